@@ -1,0 +1,3 @@
+export * from './auth-endpoints.ts';
+export * from './registry.ts';
+export * from './sync-protocol.ts';

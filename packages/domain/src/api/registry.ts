@@ -1,0 +1,32 @@
+import { historyEntryType, historyMutations } from '../history/index.ts';
+import { membershipType } from '../membership/index.ts';
+import { limitationType, profileMutations, profileType } from '../profile/index.ts';
+import { roundMutations, roundType } from '../rounds/index.ts';
+import type { DocumentType, Mutation } from '../sync/index.ts';
+
+export const DOCUMENT_TYPES: DocumentType[] = [
+  // Every synchronized document. The server has one repository for each.
+  historyEntryType,
+  limitationType,
+  membershipType,
+  profileType,
+  roundType,
+];
+
+export const MUTATIONS: Mutation[] = [
+  // Every change that a phone can push.
+  ...historyMutations,
+  ...profileMutations,
+  ...roundMutations,
+];
+
+const documentTypesByName = new Map(DOCUMENT_TYPES.map((documentType) => [documentType.name, documentType]));
+const mutationsByName = new Map(MUTATIONS.map((mutation) => [mutation.name, mutation]));
+
+export function findDocumentType(name: string): DocumentType | undefined {
+  return documentTypesByName.get(name);
+}
+
+export function findMutation(name: string): Mutation | undefined {
+  return mutationsByName.get(name);
+}

@@ -1,0 +1,57 @@
+import { z } from 'zod';
+
+import { createTextSchema, DISTANCE_UNITS, idSchema } from '../primitives/index.ts';
+
+export const positionSchema = z.object({
+  latitude: z.number().min(-90).max(90),
+  longitude: z.number().min(-180).max(180),
+});
+export type Position = z.infer<typeof positionSchema>;
+
+const teeRatingSchema = z.object({
+  courseRating: z.number().min(20).max(90).multipleOf(0.1, 'A rating has one decimal, like 71.4.'),
+  slopeRating: z.int().min(55, 'Slope runs from 55 to 155.').max(155, 'Slope runs from 55 to 155.'),
+});
+export type TeeRating = z.infer<typeof teeRatingSchema>;
+
+const teeHoleSchema = z.object({
+  par: z.int().min(3).max(6),
+  /** In the course's `distanceUnit`. */
+  distance: z.int().min(20).max(999).nullable(),
+  strokeIndex: z.int().min(1).max(18).nullable(),
+});
+export type TeeHole = z.infer<typeof teeHoleSchema>;
+
+const teeSetSchema = z.object({
+  id: idSchema,
+  name: createTextSchema(30).min(1, 'Name these tees.'),
+  /** Index 0 is hole 1. */
+  holes: z
+    .array(teeHoleSchema)
+    .refine((holes) => holes.length === 9 || holes.length === 18, 'A card has 9 or 18 holes.'),
+  /** The 18-hole rating. On a nine-hole course it covers two loops. */
+  rating: teeRatingSchema.nullable(),
+  frontNineRating: teeRatingSchema.nullable(),
+  backNineRating: teeRatingSchema.nullable(),
+});
+export type TeeSet = z.infer<typeof teeSetSchema>;
+
+/** What is printed on a scorecard. A Course Card holds one, and each round keeps a copy. */
+export const courseSchema = z.object({
+  name: createTextSchema(80).min(1, 'Enter the course name.'),
+  distanceUnit: z.enum(DISTANCE_UNITS),
+  position: positionSchema.nullable(),
+  teeSets: z
+    .array(teeSetSchema)
+    .min(1)
+    .max(16)
+    .refine(
+      (teeSets) => new Set(teeSets.map((teeSet) => teeSet.holes.length)).size === 1,
+      'Every tee needs the same number of holes.',
+    ),
+});
+export type Course = z.infer<typeof courseSchema>;
+
+export function getCourseHoleCount(course: Course): number {
+  return course.teeSets[0]?.holes.length ?? 0;
+}

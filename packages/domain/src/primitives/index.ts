@@ -1,0 +1,5 @@
+export * from './collections.ts';
+export * from './schemas.ts';
+export * from './text.ts';
+export * from './time.ts';
+export * from './units.ts';

@@ -1,0 +1,4 @@
+export * from './handicap-text.ts';
+export * from './limitation.ts';
+export * from './mutations.ts';
+export * from './profile.ts';

@@ -1,0 +1,18 @@
+import type { PlayerHole } from './player-card.ts';
+
+type ScoredHole = Pick<PlayerHole, 'par' | 'score'>;
+
+/** Whether the green was reached in par minus 2: the golfer's toggle, else inferred from strokes and putts. */
+export function getGreenInRegulation({ par, score }: ScoredHole): boolean | null {
+  if (score.greenInRegulation !== null) return score.greenInRegulation;
+  if (score.strokes === null || score.putts === null) return null;
+  return score.strokes - score.putts <= par - 2;
+}
+
+/** Whether a missed green took at most one putt: the golfer's toggle, else inferred. Null without an attempt. */
+export function getUpAndDown(hole: ScoredHole): boolean | null {
+  const { upAndDown, putts, strokes } = hole.score;
+  if (upAndDown !== null) return upAndDown;
+  if (strokes === null || putts === null || getGreenInRegulation(hole) !== false) return null;
+  return putts <= 1;
+}

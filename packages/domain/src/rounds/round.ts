@@ -1,0 +1,76 @@
+import { z } from 'zod';
+
+import { courseSchema } from '../courses/index.ts';
+import { calendarDateSchema, idSchema, instantSchema } from '../primitives/index.ts';
+import { displayNameSchema, handicapIndexSchema } from '../profile/index.ts';
+import type { DocumentType } from '../sync/index.ts';
+import { gameSchema } from './game.ts';
+import { createUnplayedScore, holeScoreSchema, type HoleScore } from './hole-score.ts';
+
+export const MAX_PLAYER_COUNT = 16;
+export const INVITE_STATUSES = ['invited', 'accepted', 'declined'] as const;
+export const PLAYER_STATUSES = ['live', 'finished', 'abandoned'] as const;
+
+export const playerSchema = z.object({
+  id: idSchema,
+  /** Null for a guest. */
+  userId: idSchema.nullable(),
+  name: displayNameSchema,
+  inviteStatus: z.enum(INVITE_STATUSES),
+  teeSetId: idSchema,
+  /** Frozen at the start of the round. */
+  handicapIndex: handicapIndexSchema.nullable(),
+  status: z.enum(PLAYER_STATUSES),
+  finishedAt: instantSchema.nullable(),
+  /** The score of a past round entered as a total, without hole scores. */
+  totalStrokes: z.int().min(9).max(270).nullable(),
+});
+export type Player = z.infer<typeof playerSchema>;
+
+export const roundSchema = z.object({
+  id: idSchema,
+  /** Null after the owner has left the round. */
+  ownerId: idSchema.nullable(),
+  /** Identifies the course across rounds. The card itself may have changed or been deleted. */
+  courseCardId: idSchema.nullable(),
+  course: courseSchema,
+  playedOn: calendarDateSchema,
+  startedAt: instantSchema,
+  /** Hole numbers in the order played. Scores are keyed by index into this list. */
+  playOrder: z
+    .array(z.int().min(1).max(18))
+    .refine((playOrder) => playOrder.length === 9 || playOrder.length === 18, 'A round has 9 or 18 holes.'),
+  players: z.array(playerSchema).min(1).max(MAX_PLAYER_COUNT),
+  games: z.array(gameSchema).max(8),
+  scores: z.array(holeScoreSchema),
+});
+export type Round = z.infer<typeof roundSchema>;
+
+export const roundType: DocumentType<Round> = { name: 'round', label: 'Round', schema: roundSchema };
+
+/** Returns the player of the account `userId`, once that account has accepted. */
+export function findAccountPlayer(round: Round, userId: string): Player | undefined {
+  return round.players.find((player) => player.userId === userId && player.inviteStatus === 'accepted');
+}
+
+/** Returns the accounts that can read and change `round`. */
+export function getRoundMemberIds(round: Round): string[] {
+  return round.players.flatMap((player) =>
+    player.userId !== null && player.inviteStatus === 'accepted' ? [player.userId] : [],
+  );
+}
+
+export function getHoleScore(round: Round, playerId: string, playOrderIndex: number): HoleScore {
+  return (
+    round.scores.find((score) => score.playerId === playerId && score.playOrderIndex === playOrderIndex) ??
+    createUnplayedScore(playerId, playOrderIndex)
+  );
+}
+
+/** Returns `round` with `score` inserted or replaced. Every other score keeps its identity. */
+export function replaceHoleScore(round: Round, score: HoleScore): Round {
+  const otherScores = round.scores.filter(
+    (other) => other.playerId !== score.playerId || other.playOrderIndex !== score.playOrderIndex,
+  );
+  return { ...round, scores: [...otherScores, score] };
+}
