@@ -21,6 +21,7 @@ export default defineConfig({
           setupFiles,
           isolate: false,
           testTimeout: 60_000,
+          expect: { poll: { timeout: 20_000 } },
           hookTimeout: 60_000,
         },
       },

@@ -1,0 +1,61 @@
+import helmet from '@fastify/helmet';
+import rateLimit from '@fastify/rate-limit';
+import websocket from '@fastify/websocket';
+import { MAX_REQUEST_BYTES } from '@golf/domain/api';
+import { MINUTE_MS } from '@golf/domain/primitives';
+import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+
+import { createAuthenticator } from './auth/authenticator.ts';
+import { registerAuthRoutes } from './auth/routes.ts';
+import { SESSION_REVOKED_CHANNEL } from './auth/sessions.ts';
+import type { RouteContext, ServerDependencies } from './context.ts';
+import { startNotificationListener } from './database/notifications.ts';
+import { handleError } from './http/errors.ts';
+import { registerHealthRoute } from './http/health.ts';
+import { createRepositories } from './repositories.ts';
+import { CHANGE_CHANNEL } from './sync/change-notifications.ts';
+import { createDocumentStore } from './sync/document-store.ts';
+import { registerSyncRoutes } from './sync/routes.ts';
+import { createSocketRegistry } from './sync/socket-registry.ts';
+import { MAX_SOCKET_MESSAGE_BYTES, registerSocketRoute } from './sync/socket-route.ts';
+
+function registerRoutes(app: FastifyInstance, context: RouteContext): void {
+  registerAuthRoutes(app, context);
+  registerHealthRoute(app, context);
+  registerSyncRoutes(app, context);
+}
+
+export async function buildServer(dependencies: ServerDependencies): Promise<FastifyInstance> {
+  const { settings, database, logger } = dependencies;
+  const authenticator = createAuthenticator(dependencies);
+  const documentStore = createDocumentStore(dependencies, createRepositories(dependencies));
+  const socketRegistry = createSocketRegistry();
+  const context: RouteContext = { ...dependencies, authenticator, documentStore };
+
+  const loggerInstance: FastifyBaseLogger = logger;
+  const app = Fastify({ loggerInstance, trustProxy: settings.trustedProxies, bodyLimit: MAX_REQUEST_BYTES });
+  app.setErrorHandler(handleError);
+  await app.register(helmet);
+  await app.register(rateLimit, { max: settings.requestsPerMinute, timeWindow: MINUTE_MS });
+  await app.register(websocket, { options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES } });
+  registerRoutes(app, context);
+  registerSocketRoute(app, context, socketRegistry);
+
+  const stopListener = await startNotificationListener({
+    database,
+    logger,
+    handlersByChannel: {
+      [CHANGE_CHANNEL]: socketRegistry.forwardChange,
+      [SESSION_REVOKED_CHANNEL]: (tokenHash) => {
+        authenticator.evictSession(tokenHash);
+        socketRegistry.closeSession(tokenHash);
+      },
+    },
+    onReconnect() {
+      authenticator.evictAllSessions();
+      socketRegistry.closeAllSockets();
+    },
+  });
+  app.addHook('onClose', stopListener);
+  return app;
+}

@@ -1,0 +1,34 @@
+import type { Clock } from '@golf/domain/primitives';
+import type { Logger } from 'pino';
+
+import type { Authenticator } from './auth/authenticator.ts';
+import type { Database } from './database/database.ts';
+import type { JobQueue } from './jobs/job-queue.ts';
+import type { Mailer } from './mail/mailer.ts';
+import type { DocumentStore } from './sync/document-store.ts';
+
+export interface ServerSettings {
+  /** Keys every HMAC: sign-in codes, rate limit keys and signed URLs. */
+  secretKey: string;
+  trustedProxies: string;
+  /** Per client address and server instance. */
+  requestsPerMinute: number;
+}
+
+/** Everything that the API and the worker receive from their entry point. */
+export interface ServerDependencies {
+  settings: ServerSettings;
+  clock: Clock;
+  logger: Logger;
+  database: Database;
+  jobQueue: JobQueue;
+  mailer: Mailer;
+}
+
+export interface JobContext extends ServerDependencies {
+  documentStore: DocumentStore;
+}
+
+export interface RouteContext extends JobContext {
+  authenticator: Authenticator;
+}

@@ -1,0 +1,38 @@
+import { fileURLToPath } from 'node:url';
+
+import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import type { PgDatabase } from 'drizzle-orm/pg-core';
+import pg from 'pg';
+import type { Logger } from 'pino';
+
+export type Database = NodePgDatabase & { $client: pg.Pool };
+
+/** The pool, or an open transaction. */
+export type Queryable = PgDatabase<NodePgQueryResultHKT>;
+
+const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
+
+/** Applies pending migrations. The advisory lock lets several instances start at once. */
+async function migrateDatabase(databaseUrl: string): Promise<void> {
+  const client = new pg.Client({ connectionString: databaseUrl });
+  await client.connect();
+  try {
+    await client.query(`select pg_advisory_lock(hashtext('migrations'))`);
+    await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_DIRECTORY });
+  } finally {
+    await client.end();
+  }
+}
+
+/** Migrates the database at `databaseUrl` and returns a connection pool for it. */
+export async function openDatabase(databaseUrl: string, logger: Logger): Promise<Database> {
+  await migrateDatabase(databaseUrl);
+  const pool = new pg.Pool({ connectionString: databaseUrl, connectionTimeoutMillis: 10_000 });
+  // A severed connection emits `error` on the pool when idle and on the client when in use.
+  // Either would end the process without a listener.
+  const logConnectionError = (error: Error): void => logger.warn({ err: error }, 'database connection lost');
+  pool.on('error', logConnectionError);
+  pool.on('connect', (client) => client.on('error', logConnectionError));
+  return drizzle(pool, { casing: 'snake_case' });
+}

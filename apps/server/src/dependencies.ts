@@ -1,0 +1,29 @@
+import type { Config } from './config.ts';
+import type { ServerDependencies } from './context.ts';
+import { openDatabase } from './database/database.ts';
+import { openJobQueue } from './jobs/job-queue.ts';
+import { createLogger } from './logger.ts';
+import { createSmtpMailer } from './mail/mailer.ts';
+
+/** Opens the production dependencies that `config` describes. */
+export async function openDependencies(config: Config): Promise<ServerDependencies> {
+  const logger = createLogger(config.LOG_LEVEL, process.stdout);
+  return {
+    settings: {
+      secretKey: config.SECRET_KEY,
+      trustedProxies: config.TRUSTED_PROXIES,
+      requestsPerMinute: config.REQUESTS_PER_MINUTE,
+    },
+    clock: { getNow: () => new Date() },
+    logger,
+    database: await openDatabase(config.DATABASE_URL, logger),
+    jobQueue: await openJobQueue(config.DATABASE_URL, logger),
+    mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
+  };
+}
+
+/** Waits for running jobs, then closes every connection. */
+export async function closeDependencies(dependencies: ServerDependencies): Promise<void> {
+  await dependencies.jobQueue.stop();
+  await dependencies.database.$client.end();
+}

@@ -1,0 +1,62 @@
+import { sql } from 'drizzle-orm';
+import { fromDrizzle, PgBoss, type Queue, type SendOptions } from 'pg-boss';
+import type { Logger } from 'pino';
+import type { z } from 'zod';
+
+import type { Queryable } from '../database/database.ts';
+
+export interface Job<Data extends object> {
+  name: string;
+  dataSchema: z.ZodType<Data>;
+  queueOptions: Omit<Queue, 'name'>;
+}
+
+export interface JobQueue {
+  /** Pass an open transaction as `database`, and the job exists only if that transaction commits. */
+  enqueueJob<Data extends object>(
+    database: Queryable,
+    job: Job<Data>,
+    data: Data,
+    options?: SendOptions,
+  ): Promise<void>;
+  /** A job is retried when `handleJob` throws or the worker dies, so `handleJob` must be idempotent. */
+  handleJobs<Data extends object>(job: Job<Data>, handleJob: (data: Data) => Promise<void>): Promise<void>;
+  scheduleJob(job: Job<object>, cronExpression: string): Promise<void>;
+  stop(): Promise<void>;
+}
+
+export async function openJobQueue(databaseUrl: string, logger: Logger): Promise<JobQueue> {
+  const boss = new PgBoss({ connectionString: databaseUrl, max: 3 });
+  boss.on('error', (error) => logger.error({ err: error }, 'job queue failed'));
+  await boss.start();
+  const createdQueueNames = new Set<string>();
+
+  async function ensureQueue({ name, queueOptions }: Job<object>): Promise<void> {
+    if (createdQueueNames.has(name)) return;
+    await boss.createQueue(name, queueOptions);
+    createdQueueNames.add(name);
+  }
+
+  return {
+    async enqueueJob(database, job, data, options) {
+      await ensureQueue(job);
+      await boss.send(job.name, data, { ...options, db: fromDrizzle(database, sql) });
+    },
+    async handleJobs(job, handleJob) {
+      await ensureQueue(job);
+      await boss.work(job.name, { pollingIntervalSeconds: 1 }, async (queuedJobs) => {
+        try {
+          for (const { data } of queuedJobs) await handleJob(job.dataSchema.parse(data));
+        } catch (error) {
+          logger.error({ err: error, jobName: job.name }, 'job failed');
+          throw error;
+        }
+      });
+    },
+    async scheduleJob(job, cronExpression) {
+      await ensureQueue(job);
+      await boss.schedule(job.name, cronExpression, {});
+    },
+    stop: () => boss.stop(),
+  };
+}

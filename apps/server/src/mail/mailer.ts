@@ -1,0 +1,26 @@
+import { createTransport } from 'nodemailer';
+
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+}
+
+export interface Mailer {
+  sendMail(mail: Mail): Promise<void>;
+}
+
+const SMTP_TIMEOUT_MS = 10_000;
+
+export function createSmtpMailer(smtpUrl: string, senderAddress: string): Mailer {
+  // Nodemailer reads options from the URL's query and ignores those passed beside a URL.
+  const url = new URL(smtpUrl);
+  for (const option of ['connectionTimeout', 'greetingTimeout', 'socketTimeout'])
+    url.searchParams.set(option, String(SMTP_TIMEOUT_MS));
+  const transport = createTransport(url.href);
+  return {
+    async sendMail(mail) {
+      await transport.sendMail({ ...mail, from: senderAddress });
+    },
+  };
+}

@@ -1,0 +1,13 @@
+import { buildServer } from './build-server.ts';
+import { parseConfig } from './config.ts';
+import { closeDependencies, openDependencies } from './dependencies.ts';
+import { waitForShutdownSignal } from './shutdown.ts';
+
+const config = parseConfig(process.env);
+const dependencies = await openDependencies(config);
+const app = await buildServer(dependencies);
+await app.listen({ host: config.HOST, port: config.PORT });
+
+await waitForShutdownSignal();
+await app.close();
+await closeDependencies(dependencies);

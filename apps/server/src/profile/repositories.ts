@@ -1,0 +1,12 @@
+import { limitationType, profileType } from '@golf/domain/profile';
+
+import { createTableRepository } from '../sync/repository.ts';
+import { limitations, profiles } from './tables.ts';
+
+export const profileRepository = createTableRepository(profileType, profiles, (profile) => profile.id);
+
+export const limitationRepository = createTableRepository(
+  limitationType,
+  limitations,
+  (limitation) => limitation.userId,
+);

@@ -1,0 +1,18 @@
+import type { ServerDependencies } from './context.ts';
+import { historyEntryRepository } from './history/repositories.ts';
+import { membershipRepository } from './membership/repositories.ts';
+import { limitationRepository, profileRepository } from './profile/repositories.ts';
+import { roundRepository } from './rounds/round-repository.ts';
+import type { DocumentRepository } from './sync/repository.ts';
+
+/** Returns one repository for each entry of the domain's `DOCUMENT_TYPES`. */
+export function createRepositories(dependencies: ServerDependencies): DocumentRepository[] {
+  return [
+    // In alphabetical order.
+    historyEntryRepository,
+    limitationRepository,
+    membershipRepository,
+    profileRepository,
+    roundRepository,
+  ];
+}

@@ -1,0 +1,13 @@
+import { registerAuthJobs } from './auth/jobs.ts';
+import type { JobContext, ServerDependencies } from './context.ts';
+import { createRepositories } from './repositories.ts';
+import { createDocumentStore } from './sync/document-store.ts';
+
+/** Starts handling background jobs. `closeDependencies` stops it. */
+export async function startWorker(dependencies: ServerDependencies): Promise<void> {
+  const context: JobContext = {
+    ...dependencies,
+    documentStore: createDocumentStore(dependencies, createRepositories(dependencies)),
+  };
+  await registerAuthJobs(context);
+}

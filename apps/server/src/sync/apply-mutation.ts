@@ -1,0 +1,46 @@
+import { findMutation, type QueuedMutation } from '@golf/domain/api';
+import { isWriteCovered, membershipType } from '@golf/domain/membership';
+import { MutationRejection, parseMutationArgs } from '@golf/domain/sync';
+
+import type { JobContext } from '../context.ts';
+import type { SyncTransaction } from './repository.ts';
+
+/** Validates, authorizes and stores one mutation by `userId`. Throws `MutationRejection` when it is refused. */
+export async function applyMutation(
+  { documentStore, clock }: JobContext,
+  transaction: SyncTransaction,
+  userId: string,
+  queuedMutation: QueuedMutation,
+): Promise<void> {
+  const mutation = findMutation(queuedMutation.name);
+  if (!mutation) throw new MutationRejection('invalid', 'This change needs a newer version of the service.');
+  const args = parseMutationArgs(mutation, queuedMutation.args);
+
+  // A phone clock that runs ahead must not date a change in the future.
+  const now = clock.getNow().toISOString();
+  const occurredAt = queuedMutation.occurredAt < now ? queuedMutation.occurredAt : now;
+
+  if (mutation.requiresMembership) {
+    const [membership = null] = await documentStore
+      .getRepository(membershipType)
+      .loadDocuments(transaction.database, [userId]);
+    if (!isWriteCovered(membership, occurredAt))
+      throw new MutationRejection('membershipRequired', 'This needs an active membership.');
+  }
+
+  const repository = documentStore.getRepository(mutation.documentType);
+  await transaction.updateDocument(
+    mutation.documentType,
+    mutation.getDocumentId(args, userId),
+    (previousDocument) => {
+      if (previousDocument && !repository.getReaderIds(previousDocument).includes(userId)) {
+        throw new MutationRejection('forbidden', 'You don’t have access to this.');
+      }
+      const document = mutation.applyChange(previousDocument, args, { userId, occurredAt });
+      return (
+        repository.validateMutation?.(transaction.database, { previousDocument, document }, userId) ??
+        document
+      );
+    },
+  );
+}

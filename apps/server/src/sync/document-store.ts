@@ -1,0 +1,104 @@
+import type { DocumentType, SyncDocument } from '@golf/domain/sync';
+import { sql } from 'drizzle-orm';
+import type { Logger } from 'pino';
+
+import type { Database, Queryable } from '../database/database.ts';
+import { listDocumentIds, recordChanges, type ChangeEntry } from './change-log.ts';
+import { publishChanges } from './change-notifications.ts';
+import { loadReadableDocuments, type DocumentRepository, type SyncTransaction } from './repository.ts';
+
+/** The only path by which documents are written, for pushed mutations and server-side changes alike. */
+export interface DocumentStore {
+  getRepository<Document extends SyncDocument>(
+    documentType: DocumentType<Document>,
+  ): DocumentRepository<Document>;
+  /** Returns the document `id` when the account `userId` can read it, otherwise null. */
+  findDocument<Document extends SyncDocument>(
+    documentType: DocumentType<Document>,
+    id: string,
+    userId: string,
+  ): Promise<Document | null>;
+  /** Returns the documents that `userId` can read: at most `maxCount`, the most recently changed. */
+  listDocuments<Document extends SyncDocument>(
+    documentType: DocumentType<Document>,
+    userId: string,
+    maxCount: number,
+  ): Promise<Document[]>;
+  runTransaction<Result>(writeDocuments: (transaction: SyncTransaction) => Promise<Result>): Promise<Result>;
+}
+
+export function createDocumentStore(
+  { database, logger }: { database: Database; logger: Logger },
+  repositories: DocumentRepository[],
+): DocumentStore {
+  function getRepository<Document extends SyncDocument>(
+    documentType: DocumentType<Document>,
+  ): DocumentRepository<Document> {
+    const repository = repositories.find(
+      (candidate): candidate is DocumentRepository<Document> => candidate.documentType === documentType,
+    );
+    if (!repository) throw new Error(`no repository is registered for documentType ${documentType.name}`);
+    return repository;
+  }
+
+  function createSyncTransaction(transactionDatabase: Queryable, entries: ChangeEntry[]): SyncTransaction {
+    const transaction: SyncTransaction = {
+      database: transactionDatabase,
+      async updateDocument(documentType, id, computeDocument) {
+        const repository = getRepository(documentType);
+        // Unlike a row lock, an advisory lock also covers a document that does not exist yet.
+        await transactionDatabase.execute(
+          sql`select pg_advisory_xact_lock(hashtextextended(${documentType.name + id}, 0))`,
+        );
+        const [previousDocument = null] = await repository.loadDocuments(transactionDatabase, [id]);
+        const document = await computeDocument(previousDocument);
+        if (document === previousDocument) return document;
+
+        if (document) await repository.saveDocument(transactionDatabase, document, previousDocument);
+        else await repository.deleteDocument(transactionDatabase, id);
+        const change = { previousDocument, document };
+        entries.push({
+          entityType: documentType.name,
+          entityId: id,
+          previousReaderIds: previousDocument ? repository.getReaderIds(previousDocument) : [],
+          readerIds: document ? repository.getReaderIds(document) : [],
+          scoreChange: repository.findScoreChange?.(change) ?? null,
+        });
+        await repository.handleChange?.(transaction, change);
+        return document;
+      },
+    };
+    return transaction;
+  }
+
+  return {
+    getRepository,
+    async findDocument(documentType, id, userId) {
+      const [document = null] = await loadReadableDocuments(
+        database,
+        getRepository(documentType),
+        [id],
+        userId,
+      );
+      return document;
+    },
+    async listDocuments(documentType, userId, maxCount) {
+      const ids = await listDocumentIds(database, { userId, entityType: documentType.name, maxCount });
+      return loadReadableDocuments(database, getRepository(documentType), ids, userId);
+    },
+    async runTransaction(writeDocuments) {
+      const { result, changes } = await database.transaction(async (transactionDatabase) => {
+        const entries: ChangeEntry[] = [];
+        return {
+          result: await writeDocuments(createSyncTransaction(transactionDatabase, entries)),
+          changes: await recordChanges(transactionDatabase, entries),
+        };
+      });
+      // NOTIFY inside the transaction would serialize all commits. Phones that miss one catch up by pulling.
+      await publishChanges(database, changes).catch((error: unknown) =>
+        logger.warn({ err: error }, 'change notification failed'),
+      );
+      return result;
+    },
+  };
+}

@@ -1,0 +1,58 @@
+import { getItemAt } from '@golf/domain/primitives';
+import { MutationRejection } from '@golf/domain/sync';
+import { and, eq, sql } from 'drizzle-orm';
+
+import type { Queryable } from '../database/database.ts';
+import { mutationResults } from './tables.ts';
+
+interface MutationKey {
+  userId: string;
+  mutationId: string;
+}
+
+const keyColumns = [mutationResults.userId, mutationResults.mutationId];
+
+/**
+ * Records the mutation as rejected, or as applied when `rejection` is null.
+ * Returns false when it already has a final result. A concurrent duplicate waits here for the first.
+ */
+export async function recordFinalResult(
+  database: Queryable,
+  key: MutationKey,
+  rejection: MutationRejection | null,
+): Promise<boolean> {
+  const result = rejection
+    ? { status: 'rejected' as const, rejectionCode: rejection.code, rejectionMessage: rejection.message }
+    : { status: 'applied' as const };
+  const { rowCount } = await database
+    .insert(mutationResults)
+    .values({ ...key, ...result })
+    .onConflictDoUpdate({ target: keyColumns, set: result, setWhere: eq(mutationResults.status, 'failed') });
+  return rowCount === 1;
+}
+
+/** Counts one unexpected error for the mutation and returns the total. */
+export async function recordFailure(database: Queryable, key: MutationKey): Promise<number> {
+  const rows = await database
+    .insert(mutationResults)
+    .values({ ...key, status: 'failed', failureCount: 1 })
+    .onConflictDoUpdate({
+      target: keyColumns,
+      set: { failureCount: sql`${mutationResults.failureCount} + 1` },
+    })
+    .returning();
+  return getItemAt(rows, 0).failureCount;
+}
+
+export async function findRecordedRejection(
+  database: Queryable,
+  { userId, mutationId }: MutationKey,
+): Promise<MutationRejection | null> {
+  const [result] = await database
+    .select()
+    .from(mutationResults)
+    .where(and(eq(mutationResults.userId, userId), eq(mutationResults.mutationId, mutationId)));
+  return result?.rejectionCode
+    ? new MutationRejection(result.rejectionCode, result.rejectionMessage ?? '')
+    : null;
+}

@@ -1,0 +1,19 @@
+import { membershipType, type MembershipPlan } from '@golf/domain/membership';
+
+import type { DocumentStore } from '../src/sync/document-store.ts';
+
+/** Gives the account `userId` a membership without a store purchase. */
+export async function grantMembership(
+  documentStore: DocumentStore,
+  userId: string,
+  plan: MembershipPlan,
+  expiryDate: Date,
+): Promise<void> {
+  await documentStore.runTransaction((transaction) =>
+    transaction.updateDocument(membershipType, userId, () => ({
+      id: userId,
+      plan,
+      expiresAt: expiryDate.toISOString(),
+    })),
+  );
+}

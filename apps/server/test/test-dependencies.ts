@@ -1,0 +1,24 @@
+import { createFakeClock } from '@golf/domain/test/fake-clock';
+
+import type { ServerDependencies } from '../src/context.ts';
+import { openDatabase } from '../src/database/database.ts';
+import { openJobQueue } from '../src/jobs/job-queue.ts';
+import { createLogger } from '../src/logger.ts';
+import { createFakeMailer } from './fake-mailer.ts';
+
+/** Opens the real database and job queue at `databaseUrl`, with a fake for each outside service. */
+export async function openTestDependencies(databaseUrl: string) {
+  const logLines: string[] = [];
+  const logger = createLogger('info', { write: (line) => logLines.push(line) });
+  const dependencies = {
+    settings: { secretKey: 'test-secret-key', trustedProxies: 'loopback', requestsPerMinute: 1_000_000 },
+    clock: createFakeClock(),
+    logger,
+    database: await openDatabase(databaseUrl, logger),
+    jobQueue: await openJobQueue(databaseUrl, logger),
+    mailer: createFakeMailer(),
+  } satisfies ServerDependencies;
+  return { ...dependencies, logLines };
+}
+
+export type TestDependencies = Awaited<ReturnType<typeof openTestDependencies>>;
