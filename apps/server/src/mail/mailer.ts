@@ -13,11 +13,12 @@ export interface Mailer {
 const SMTP_TIMEOUT_MS = 10_000;
 
 export function createSmtpMailer(smtpUrl: string, senderAddress: string): Mailer {
-  // Nodemailer reads options from the URL's query and ignores those passed beside a URL.
-  const url = new URL(smtpUrl);
-  for (const option of ['connectionTimeout', 'greetingTimeout', 'socketTimeout'])
-    url.searchParams.set(option, String(SMTP_TIMEOUT_MS));
-  const transport = createTransport(url.href);
+  const transport = createTransport({
+    url: smtpUrl,
+    connectionTimeout: SMTP_TIMEOUT_MS,
+    greetingTimeout: SMTP_TIMEOUT_MS,
+    socketTimeout: SMTP_TIMEOUT_MS,
+  });
   return {
     async sendMail(mail) {
       await transport.sendMail({ ...mail, from: senderAddress });
