@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+
+export interface NetworkMonitor {
+  /** Calls `listener` when the phone regains a connection. Returns a function that unsubscribes. */
+  subscribeToReconnect(listener: () => void): () => void;
+}
+
+export interface Haptics {
+  playSelection(): void;
+  playSuccess(): void;
+}
+
+export interface DateTimePickerProps {
+  mode: 'date' | 'time';
+  label: string;
+  value: Date;
+  minimumDate?: Date;
+  maximumDate?: Date;
+  onChange(value: Date): void;
+}
+
+/** A compact control that shows `value` and opens the system's picker. */
+export type DateTimePicker = (props: DateTimePickerProps) => ReactNode;

@@ -1,0 +1,27 @@
+import type { Clock } from '@golf/domain/primitives';
+import { createContext, use } from 'react';
+
+import type { AuthClient } from './auth-client.ts';
+import type { DateTimePicker, Haptics, NetworkMonitor } from './device.ts';
+import type { AccountStorage, SessionStorage } from './storage.ts';
+
+/** Everything that the app receives from its entry point, in alphabetical order. */
+export interface Services {
+  accountStorage: AccountStorage;
+  authClient: AuthClient;
+  clock: Clock;
+  createId(): string;
+  DateTimePicker: DateTimePicker;
+  haptics: Haptics;
+  networkMonitor: NetworkMonitor;
+  serverUrl: string;
+  sessionStorage: SessionStorage;
+}
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  const services = use(ServicesContext);
+  if (!services) throw new Error('useServices requires a ServicesContext ancestor');
+  return services;
+}

@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import Svg, { Circle, Path, Rect } from 'react-native-svg';
+
+import { useTheme } from '../theme.ts';
+import { RADIUS } from '../tokens.ts';
+import {
+  BunkerSubject,
+  CameraSubject,
+  ChartSubject,
+  CloudsSubject,
+  FriendsSubject,
+  GateSubject,
+  GreenSubject,
+  PracticeSubject,
+  ScorecardSubject,
+  TrophySubject,
+} from './subjects.tsx';
+
+const SUBJECTS = {
+  green: GreenSubject,
+  practice: PracticeSubject,
+  scorecard: ScorecardSubject,
+  chart: ChartSubject,
+  trophy: TrophySubject,
+  friends: FriendsSubject,
+  camera: CameraSubject,
+  bunker: BunkerSubject,
+  clouds: CloudsSubject,
+  gate: GateSubject,
+};
+
+export type IllustrationName = keyof typeof SUBJECTS;
+
+const TREE_PATH = 'M0-36l12 22h-6l11 20h-34l11-20h-6z';
+const TREE_TRANSFORMS = ['translate(30 122)', 'translate(56 112) scale(1.25)', 'translate(322 118)'];
+/** Below this window height the scene is cropped, to keep the action beneath it in view. */
+const SHORT_WINDOW_HEIGHT = 700;
+
+/** A course landscape with the subject `name`, as wide as its parent. */
+export function Illustration({ name }: { name: IllustrationName }): ReactNode {
+  const { sceneColors } = useTheme();
+  const aspectRatio = useWindowDimensions().height < SHORT_WINDOW_HEIGHT ? 353 / 186 : 353 / 230;
+  const Subject = SUBJECTS[name];
+  return (
+    <View aria-hidden style={{ width: '100%', aspectRatio, borderRadius: RADIUS.hero, overflow: 'hidden' }}>
+      <Svg width="100%" height="100%" viewBox="0 0 353 230" preserveAspectRatio="xMidYMid slice">
+        <Rect width={353} height={230} fill={sceneColors.sky} />
+        <Circle cx={284} cy={62} r={28} fill={sceneColors.sun} />
+        <Path d="M0 140q70-56 160-22t193-16v128H0" fill={sceneColors.farHill} />
+        {TREE_TRANSFORMS.map((transform) => (
+          <Path key={transform} d={TREE_PATH} transform={transform} fill={sceneColors.tree} />
+        ))}
+        <Path d="M0 176q110-50 210-22t143 4v72H0" fill={sceneColors.fairway} />
+        <Path d="M0 216q140-22 353 4v10H0" fill={sceneColors.rough} />
+        <Subject />
+      </Svg>
+    </View>
+  );
+}

@@ -1,0 +1,266 @@
+import { range } from 'es-toolkit';
+import type { ReactNode } from 'react';
+import { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
+
+import { useTheme } from '../theme.ts';
+
+// Each subject is drawn on the 353 by 230 landscape of `Illustration`.
+
+const PAPER = '#FFFDF6';
+const FOREST = '#14532D';
+const LIME = '#C9F158';
+const GOLD = '#F2B63C';
+const SHADOW = '#00000024';
+const roundLine = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
+
+export function GreenSubject(): ReactNode {
+  const { sceneColors } = useTheme();
+  return (
+    <G>
+      <Ellipse cx={196} cy={180} rx={86} ry={19} fill={sceneColors.green} />
+      <Path d="M52 188q16-14 40-6t-4 16-36-10" fill={sceneColors.sand} />
+      <Ellipse cx={210} cy={180} rx={7} ry={2.5} fill={sceneColors.ink} />
+      <Path d="M210 180V88" stroke={sceneColors.ball} strokeWidth={3} />
+      <Path d="M211 88l40 13-40 14" fill={sceneColors.flag} />
+      <Circle cx={168} cy={183} r={4.5} fill={sceneColors.ball} />
+    </G>
+  );
+}
+
+export function PracticeSubject(): ReactNode {
+  const { sceneColors, colors } = useTheme();
+  return (
+    <G>
+      {[58, 38, 18].map((radius, index) => (
+        <Ellipse
+          key={radius}
+          cx={246}
+          cy={184}
+          rx={radius}
+          ry={radius * 0.28}
+          fill={index === 1 ? sceneColors.fairway : sceneColors.green}
+        />
+      ))}
+      <Path d="M246 184v-52" stroke={sceneColors.ball} strokeWidth={2.5} />
+      <Path d="M247 132l24 8-24 9" fill={sceneColors.flag} />
+      <Path
+        d="M124 186Q176 10 234 178"
+        {...roundLine}
+        stroke={colors.primary}
+        strokeWidth={2.5}
+        strokeDasharray="0.5 8"
+      />
+      <Ellipse cx={80} cy={198} rx={28} ry={5} fill={SHADOW} />
+      {range(4).map((index) => (
+        <Circle key={index} cx={62 + index * 12} cy={158} r={6.5} fill={sceneColors.ball} />
+      ))}
+      {range(3).map((index) => (
+        <Circle key={index} cx={68 + index * 12} cy={149} r={6.5} fill={sceneColors.ball} stroke={SHADOW} />
+      ))}
+      <Path d="M53 160h54l-8 38H61z" fill={GOLD} />
+      <Path d="M66 168l3 22M80 168v22M94 168l-3 22" {...roundLine} stroke={SHADOW} strokeWidth={3} />
+      <Circle cx={122} cy={193} r={5.5} fill={sceneColors.ball} />
+    </G>
+  );
+}
+
+export function ScorecardSubject(): ReactNode {
+  const { sceneColors } = useTheme();
+  return (
+    <G>
+      <Ellipse cx={178} cy={198} rx={86} ry={8} fill={SHADOW} />
+      <G transform="rotate(-5 176 130)">
+        <Rect x={92} y={72} width={168} height={116} rx={14} fill={PAPER} />
+        <Path d="M92 100V86a14 14 0 0 1 14-14h140a14 14 0 0 1 14 14v14z" fill={FOREST} />
+        <Path d="M108 86h44" {...roundLine} stroke={LIME} strokeWidth={6} />
+        <Path
+          d="M92 130h168M92 159h168M140 100v88M170 100v88M200 100v88M230 100v88"
+          stroke="#E0DDD0"
+          strokeWidth={1.5}
+        />
+        <Path d="M105 115h22M105 145h16M105 173h20" {...roundLine} stroke="#B5BDB0" strokeWidth={5} />
+        <Circle cx={185} cy={115} r={9} fill="none" stroke={sceneColors.flag} strokeWidth={2.5} />
+        <Rect x={146.5} y={136} width={17} height={17} rx={3} fill="none" stroke={FOREST} strokeWidth={2.5} />
+        <Path
+          d="M155 111v8M185 112v6M215 111v8M155 142v5M185 141v8"
+          {...roundLine}
+          stroke={FOREST}
+          strokeWidth={3}
+        />
+      </G>
+      <G transform="rotate(32 252 150)">
+        <Rect x={246} y={104} width={12} height={64} rx={2} fill={GOLD} />
+        <Path d="M246 167h12l-6 16z" fill="#8A5A1E" />
+      </G>
+    </G>
+  );
+}
+
+export function ChartSubject(): ReactNode {
+  const { sceneColors } = useTheme();
+  return (
+    <G>
+      <Ellipse cx={176} cy={196} rx={92} ry={8} fill={SHADOW} />
+      {[34, 54, 76, 104].map((height, index) => (
+        <Rect
+          key={height}
+          x={100 + index * 40}
+          y={196 - height}
+          width={32}
+          height={height}
+          rx={9}
+          fill={index === 3 ? LIME : PAPER}
+        />
+      ))}
+      <Path d="M236 94V44" stroke={sceneColors.ball} strokeWidth={3} />
+      <Path d="M235 44l-30 10 30 11" fill={sceneColors.flag} />
+      <Path
+        d="M116 154q14-46 38-20q16-50 40-24"
+        {...roundLine}
+        stroke={sceneColors.flag}
+        strokeWidth={2.5}
+        strokeDasharray="0.5 7"
+      />
+      <Circle cx={196} cy={113} r={7} fill={sceneColors.ball} stroke={SHADOW} />
+    </G>
+  );
+}
+
+export function TrophySubject(): ReactNode {
+  const { sceneColors } = useTheme();
+  return (
+    <G>
+      <Ellipse cx={176} cy={194} rx={70} ry={14} fill={sceneColors.green} />
+      <Path
+        d="M142 88h-18q-2 34 26 38M210 88h18q2 34-26 38"
+        {...roundLine}
+        stroke="#D9971C"
+        strokeWidth={7}
+      />
+      <Path d="M139 74h74v28q0 36-30 44v22h-14v-22q-30-8-30-44z" fill={GOLD} />
+      <Rect x={146} y={166} width={60} height={28} rx={7} fill={FOREST} />
+      <Path d="M164 180h24" {...roundLine} stroke={LIME} strokeWidth={5} />
+      <Path d="M176 90l5 11 12 1-9 8 3 12-11-6-11 6 3-12-9-8 12-1z" fill={PAPER} />
+      <Path d="M118 54l7 9M176 36v13M232 52l-7 10" {...roundLine} stroke={sceneColors.flag} strokeWidth={4} />
+    </G>
+  );
+}
+
+export function FriendsSubject(): ReactNode {
+  const { sceneColors } = useTheme();
+  const golfers = [
+    { x: 108, y: 156, capColor: '#D97712' },
+    { x: 244, y: 156, capColor: '#1D5FA8' },
+    { x: 176, y: 166, capColor: sceneColors.flag },
+  ];
+  return (
+    <G>
+      {golfers.map(({ x, y, capColor }) => (
+        <G key={x} transform={`translate(${x} ${y})`}>
+          <Ellipse cy={31} rx={28} ry={5} fill={SHADOW} />
+          <Circle r={31} fill={sceneColors.ball} />
+          <Path d="M-30-11a31 28 0 0 1 60 0h9a3.5 3.5 0 0 1 0 7h-69z" fill={capColor} />
+          <Path
+            d="M-10 4v3M10 4v3M-9 15q9 8 18 0"
+            {...roundLine}
+            stroke={sceneColors.ink}
+            strokeWidth={3.2}
+          />
+        </G>
+      ))}
+    </G>
+  );
+}
+
+export function CameraSubject(): ReactNode {
+  const { sceneColors } = useTheme();
+  return (
+    <G>
+      <Ellipse cx={176} cy={206} rx={48} ry={6} fill={SHADOW} />
+      <Path
+        d="M176 156v50M176 168l-30 36M176 168l30 36"
+        {...roundLine}
+        stroke={sceneColors.ink}
+        strokeWidth={5}
+      />
+      <Rect
+        x={142}
+        y={42}
+        width={68}
+        height={120}
+        rx={14}
+        fill={PAPER}
+        stroke={sceneColors.ink}
+        strokeWidth={5}
+      />
+      <Path
+        d="M153 70v-9h9M199 70v-9h-9M153 124v9h9M199 124v9h-9"
+        {...roundLine}
+        stroke="#4E9F52"
+        strokeWidth={2.5}
+      />
+      <Circle cx={178} cy={76} r={5.5} fill={FOREST} />
+      <Path d="M174 85l-8 17 4 12-3 13M174 86l4 18 14 22" {...roundLine} stroke={FOREST} strokeWidth={3.5} />
+      <Circle cx={176} cy={146} r={6} fill={sceneColors.flag} />
+    </G>
+  );
+}
+
+export function BunkerSubject(): ReactNode {
+  const { sceneColors } = useTheme();
+  return (
+    <G>
+      <Path d="M70 180q10-30 70-26t96-4 52 24-70 30-92 0-56-24" fill={sceneColors.sand} />
+      <Ellipse cx={168} cy={183} rx={30} ry={7} fill={SHADOW} />
+      <Path d="M148 182a21 21 0 1 1 40 0q-20 6-40 0" fill={sceneColors.ball} />
+      <Path
+        d="M161 168v2M175 168v2M163 178q5-4 10 0"
+        {...roundLine}
+        stroke={sceneColors.ink}
+        strokeWidth={2.5}
+      />
+      <Path
+        d="M232 182l38-76M216 176l32 14M218 177l-4 8M227 181l-4 8M237 185l-4 8M246 189l-4 8"
+        {...roundLine}
+        stroke="#8A5A1E"
+        strokeWidth={3.5}
+      />
+    </G>
+  );
+}
+
+const CLOUD_PATH = 'M0 0a16 16 0 0 1 4-31a26 26 0 0 1 50-6a19 19 0 0 1 10 37z';
+
+export function CloudsSubject(): ReactNode {
+  const { sceneColors } = useTheme();
+  return (
+    <G>
+      <GreenSubject />
+      <Path d={CLOUD_PATH} transform="translate(236 84) scale(1.1)" fill="#C6D2CB" />
+      <Path d={CLOUD_PATH} transform="translate(104 80)" fill={PAPER} />
+      <Path
+        d="M114 94l-4 12M134 94l-4 12M154 94l-4 12M122 116l-4 12M142 116l-4 12"
+        {...roundLine}
+        stroke={sceneColors.water}
+        strokeWidth={3}
+      />
+    </G>
+  );
+}
+
+export function GateSubject(): ReactNode {
+  const { sceneColors } = useTheme();
+  return (
+    <G>
+      <Ellipse cx={176} cy={200} rx={120} ry={7} fill={SHADOW} />
+      <Path d="M66 146h220M66 180h220" stroke="#E4DFCB" strokeWidth={8} />
+      {range(9).map((index) => (
+        <Path key={index} d={`M${65 + index * 26} 200v-68l7-9 7 9v68z`} fill={PAPER} />
+      ))}
+      <Path d="M161 142v-14a15 15 0 0 1 30 0v14" {...roundLine} stroke={FOREST} strokeWidth={7} />
+      <Rect x={149} y={138} width={54} height={46} rx={11} fill={GOLD} />
+      <Circle cx={176} cy={157} r={6} fill={sceneColors.ink} />
+      <Path d="M176 159v11" {...roundLine} stroke={sceneColors.ink} strokeWidth={5} />
+    </G>
+  );
+}
