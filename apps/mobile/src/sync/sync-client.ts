@@ -1,0 +1,167 @@
+import {
+  MAX_PUSH_MUTATION_COUNT,
+  MAX_REQUEST_BYTES,
+  pullEndpoint,
+  pushEndpoint,
+  type SyncEvent,
+} from '@golf/domain/api';
+import type { Clock } from '@golf/domain/primitives';
+
+import { ApiError, ConnectionError, type ApiClient } from '../services/api-client.ts';
+import type { LocalStore } from './local-store.ts';
+import { isAwaitingPush, type OutboxEntry } from './outbox.ts';
+import { computeRetryDelayMs } from './retry-delay.ts';
+import { StorageError } from './row-store.ts';
+import { commitPullPage, commitPushResults, commitScoreChange } from './server-changes.ts';
+
+/** A UTF-16 code unit takes at most 3 bytes in UTF-8; the rest is left for the envelope. */
+const MAX_BATCH_CHARACTER_COUNT = MAX_REQUEST_BYTES / 4;
+
+/** The outcome of the latest attempt to sync. */
+export type SyncStatus = 'online' | 'offline' | 'unauthorized' | 'storageFull' | 'serverError';
+
+export interface SyncClient {
+  /** Syncs now, and from then on after every local write. */
+  start(): void;
+  stop(): void;
+  /** Pushes and pulls without waiting for the backoff. Resolves when the attempt ends; `getStatus` has its outcome. */
+  syncNow(): Promise<void>;
+  handleEvent(event: SyncEvent): void;
+  getStatus(): SyncStatus;
+  subscribe(listener: () => void): () => void;
+}
+
+function getFailureStatus(error: unknown): SyncStatus {
+  if (error instanceof ConnectionError) return 'offline';
+  if (error instanceof StorageError) return 'storageFull';
+  return error instanceof ApiError && error.statusCode === 401 ? 'unauthorized' : 'serverError';
+}
+
+function selectPushBatch(outbox: readonly OutboxEntry[]): OutboxEntry[] {
+  const batch: OutboxEntry[] = [];
+  let characterCount = 0;
+  for (const entry of outbox.filter(isAwaitingPush).slice(0, MAX_PUSH_MUTATION_COUNT)) {
+    characterCount += JSON.stringify(entry.mutation).length;
+    if (batch.length > 0 && characterCount > MAX_BATCH_CHARACTER_COUNT) break;
+    batch.push(entry);
+  }
+  return batch;
+}
+
+/** Runs pushes, socket events and pulls for `store` in one serial loop. */
+export function createSyncClient({
+  store,
+  apiClient,
+  clock,
+}: {
+  store: LocalStore;
+  apiClient: ApiClient;
+  clock: Clock;
+}): SyncClient {
+  const listeners = new Set<() => void>();
+  const queuedEvents: SyncEvent[] = [];
+  let status: SyncStatus = 'online';
+  let isPullNeeded = false;
+  let isStopped = false;
+  let failureCount = 0;
+  let activeLoop: Promise<void> | null = null;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let unsubscribeFromStore: (() => void) | undefined;
+
+  function setStatus(nextStatus: SyncStatus): void {
+    status = nextStatus;
+    for (const listener of listeners) listener();
+  }
+
+  async function pushBatch(batch: OutboxEntry[]): Promise<void> {
+    const { results } = await apiClient.callEndpoint(pushEndpoint, {
+      mutations: batch.map((entry) => entry.mutation),
+    });
+    if (isStopped) return;
+    commitPushResults(store, batch, results);
+    isPullNeeded ||= results.some((result) => result.status === 'rejected');
+    if (results.length < batch.length)
+      throw new Error(`the server processed ${results.length} of ${batch.length} mutations`);
+  }
+
+  function applyEvent({ version, scoreChange }: SyncEvent): void {
+    const { cursor } = store.getCheckpoint();
+    if (version <= cursor) return;
+    if (scoreChange && version === cursor + 1 && !isPullNeeded)
+      commitScoreChange(store, version, scoreChange);
+    else isPullNeeded = true;
+  }
+
+  async function pullPage(): Promise<void> {
+    isPullNeeded = false;
+    const { cursor, syncEpoch } = store.getCheckpoint();
+    const page = await apiClient.callEndpoint(pullEndpoint, { cursor, syncEpoch });
+    if (isStopped) return;
+    commitPullPage(store, page, clock.getNow());
+    isPullNeeded ||= page.hasMore;
+  }
+
+  /** Performs the next unit of work. Returns false when there is none. */
+  async function runStep(): Promise<boolean> {
+    const batch = selectPushBatch(store.getOutbox());
+    if (batch.length > 0) await pushBatch(batch);
+    else if (queuedEvents.length > 0) queuedEvents.splice(0).forEach(applyEvent);
+    else if (isPullNeeded || store.getOutbox().some((entry) => entry.appliedVersion !== null))
+      await pullPage();
+    else return false;
+    return true;
+  }
+
+  async function runLoop(): Promise<void> {
+    try {
+      while ((await runStep()) && !isStopped) setStatus('online');
+      failureCount = 0;
+    } catch (error) {
+      failureCount += 1;
+      isPullNeeded = true;
+      setStatus(getFailureStatus(error));
+      if (status !== 'unauthorized') scheduleLoop(computeRetryDelayMs(failureCount));
+    } finally {
+      activeLoop = null;
+    }
+  }
+
+  function startLoop(): Promise<void> {
+    clearTimeout(timer);
+    return isStopped ? Promise.resolve() : (activeLoop ??= runLoop());
+  }
+
+  function scheduleLoop(delayMs: number): void {
+    clearTimeout(timer);
+    if (!isStopped) timer = setTimeout(startLoop, delayMs);
+  }
+
+  function syncNow(): Promise<void> {
+    isPullNeeded = true;
+    return startLoop();
+  }
+
+  return {
+    start() {
+      isStopped = false;
+      // Scheduled, so that a score tap renders before the request is prepared. A pending backoff is kept.
+      unsubscribeFromStore = store.subscribe(() => failureCount === 0 && scheduleLoop(0));
+      void syncNow();
+    },
+    stop() {
+      isStopped = true;
+      clearTimeout(timer);
+      unsubscribeFromStore?.();
+    },
+    syncNow,
+    handleEvent(event) {
+      queuedEvents.push(event);
+      void startLoop();
+    },
+    getStatus: () => status,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}

@@ -1,0 +1,33 @@
+import type { AccountStorage, RowChange, RowStorage, StoredRow } from '../src/services/storage.ts';
+
+export type RowsByKey = Record<string, StoredRow | undefined>;
+
+export function applyRowChanges(rowsByKey: RowsByKey, changes: readonly RowChange[]): RowsByKey {
+  for (const { table, id, json } of changes)
+    rowsByKey[`${table}/${id}`] = json === null ? undefined : { table, id, json };
+  return rowsByKey;
+}
+
+export function listRows(rowsByKey: RowsByKey): StoredRow[] {
+  return Object.values(rowsByKey).filter((row) => row !== undefined);
+}
+
+export function createMemoryRowStorage(): RowStorage {
+  const rowsByKey: RowsByKey = {};
+  return {
+    readRows: () => listRows(rowsByKey),
+    writeRows: (changes) => void applyRowChanges(rowsByKey, changes),
+  };
+}
+
+export function createMemoryAccountStorage(): AccountStorage {
+  const storagesByUserId = new Map<string, RowStorage>();
+  return {
+    openRowStorage(userId) {
+      const rowStorage = storagesByUserId.get(userId) ?? createMemoryRowStorage();
+      storagesByUserId.set(userId, rowStorage);
+      return rowStorage;
+    },
+    deleteRowStorage: (userId) => void storagesByUserId.delete(userId),
+  };
+}
