@@ -1,0 +1,31 @@
+const iosPreset = require('jest-expo/ios/jest-preset');
+
+/** Packages that publish only ES modules or untranspiled source. */
+const transformedPackages = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  'tinybase',
+  'lucide-react-native',
+  '@shopify/flash-list',
+  '@siteed',
+  'd3-',
+  'internmap',
+];
+
+module.exports = {
+  preset: 'jest-expo/ios',
+  resolver: 'react-native-reanimated/jest/resolver',
+  transform: { '\\.mjs$': iosPreset.transform['\\.[jt]sx?$'] },
+  transformIgnorePatterns: [
+    `/node_modules/(?!${transformedPackages.join('|')})`,
+    '/node_modules/react-native-reanimated/plugin/',
+    '/node_modules/@react-native/babel-preset/',
+  ],
+  testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}'],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/jest-setup.ts'],
+  testTimeout: 120_000,
+};

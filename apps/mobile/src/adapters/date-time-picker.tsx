@@ -1,0 +1,35 @@
+import SystemPicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { format } from 'date-fns/format';
+import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
+
+import type { DateTimePickerProps } from '../services/device.ts';
+import { Button, useTheme } from '../ui/index.ts';
+
+/** iOS has a compact inline control. Android has only a dialog, so a button opens it. */
+export function NativeDateTimePicker({ label, onChange, ...pickerProps }: DateTimePickerProps): ReactNode {
+  const { colors, colorScheme } = useTheme();
+  const onValueChange = (_event: unknown, value: Date): void => onChange(value);
+  if (Platform.OS === 'ios') {
+    return (
+      <SystemPicker
+        {...pickerProps}
+        display="compact"
+        accessibilityLabel={label}
+        accentColor={colors.primary}
+        themeVariant={colorScheme}
+        onValueChange={onValueChange}
+      />
+    );
+  }
+  const valueText = format(pickerProps.value, pickerProps.mode === 'date' ? 'd MMM yyyy' : 'p');
+  return (
+    <Button
+      variant="secondary"
+      size="small"
+      label={valueText}
+      accessibilityLabel={`${label}, ${valueText}`}
+      onPress={() => DateTimePickerAndroid.open({ ...pickerProps, onValueChange })}
+    />
+  );
+}

@@ -1,0 +1,23 @@
+import { randomUUID } from 'expo-crypto';
+
+import { createAuthClient } from '../services/auth-client.ts';
+import type { Services } from '../services/services.ts';
+import { NativeDateTimePicker } from './date-time-picker.tsx';
+import { nativeHaptics } from './haptics.ts';
+import { keychainSessionStorage } from './keychain-session-storage.ts';
+import { nativeNetworkMonitor } from './network-monitor.ts';
+import { createSqliteAccountStorage } from './sqlite-account-storage.ts';
+
+export function createNativeServices(serverUrl: string): Services {
+  return {
+    accountStorage: createSqliteAccountStorage(),
+    authClient: createAuthClient(serverUrl),
+    clock: { getNow: () => new Date() },
+    createId: randomUUID,
+    DateTimePicker: NativeDateTimePicker,
+    haptics: nativeHaptics,
+    networkMonitor: nativeNetworkMonitor,
+    serverUrl,
+    sessionStorage: keychainSessionStorage,
+  };
+}

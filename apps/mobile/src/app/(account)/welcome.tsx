@@ -1,0 +1,1 @@
+export { LimitedHomeScreen as default } from '../../features/membership/limited-home-screen.tsx';

@@ -1,0 +1,94 @@
+import { requestCodeEndpoint } from '@golf/domain/api';
+import { zodResolver } from '@hookform/resolvers/zod';
+import Flag from 'lucide-react-native/icons/flag';
+import Target from 'lucide-react-native/icons/target';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { getErrorMessage } from '../../services/api-client.ts';
+import { useServices } from '../../services/services.ts';
+import {
+  Badge,
+  Button,
+  Card,
+  Column,
+  FormTextField,
+  Illustration,
+  Notice,
+  Row,
+  Screen,
+  Text,
+} from '../../ui/index.ts';
+
+interface EmailStepProps {
+  initialEmail: string;
+  isSessionExpired: boolean;
+  onCodeSent(email: string): void;
+}
+
+export function EmailStep({ initialEmail, isSessionExpired, onCodeSent }: EmailStepProps): ReactNode {
+  const { authClient } = useServices();
+  const { control, handleSubmit, setError, formState } = useForm({
+    resolver: zodResolver(requestCodeEndpoint.requestSchema),
+    defaultValues: { email: initialEmail },
+  });
+
+  const submitEmail = handleSubmit(async ({ email }) => {
+    try {
+      await authClient.requestCode(email);
+      onCodeSent(email);
+    } catch (error) {
+      setError('email', { message: getErrorMessage(error) });
+    }
+  });
+
+  const footer = (
+    <Column gap={12}>
+      {isSessionExpired && (
+        <Notice
+          tone="warning"
+          message="Please sign in again. Everything you entered is safe on this phone."
+        />
+      )}
+      <FormTextField
+        control={control}
+        name="email"
+        label="Email"
+        placeholder="you@example.com"
+        hint="New or returning, there’s no password."
+        keyboardType="email-address"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="send"
+        onSubmitEditing={() => submitEmail()}
+      />
+      <Button label="Send me a code" isLoading={formState.isSubmitting} onPress={submitEmail} />
+    </Column>
+  );
+
+  return (
+    <Screen footer={footer}>
+      <Card variant="hero" gap={0} style={{ flexGrow: 1, padding: 8, marginTop: 8 }}>
+        <Column gap={12} justify="center" style={{ flexGrow: 1, padding: 14 }}>
+          <Text variant="overline" color="accent">
+            Golf Improvement
+          </Text>
+          <Text role="heading" variant="largeTitle" color="onHero">
+            Every round makes the next one better
+          </Text>
+          <Text color="onHeroMuted">
+            Your coach reads your card, finds what costs you shots and plans practice that fits your week.
+          </Text>
+          <Row gap={6} canWrap>
+            <Badge tone="onHero" icon={Flag} label="Play" />
+            <Badge tone="onHero" icon={Target} label="Practice" />
+            <Badge tone="accent" icon={TrendingUp} label="Improve" />
+          </Row>
+        </Column>
+        <Illustration name="green" />
+      </Card>
+    </Screen>
+  );
+}

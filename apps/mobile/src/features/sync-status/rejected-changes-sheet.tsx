@@ -1,0 +1,75 @@
+import { findDocumentType } from '@golf/domain/api';
+import { formatCount, getItemAt } from '@golf/domain/primitives';
+import { format } from 'date-fns/format';
+import { groupBy } from 'es-toolkit';
+import { useState, type ReactNode } from 'react';
+
+import { useServices } from '../../services/services.ts';
+import { useGuardedWrite, useStoreValue } from '../../sync/hooks.ts';
+import type { OutboxEntry } from '../../sync/outbox.ts';
+import { retryRejectedEntries } from '../../sync/server-changes.ts';
+import { Button, Card, Column, Row, Sheet, Text } from '../../ui/index.ts';
+
+/** The rejected `entries` of one document. The first has the cause; later ones usually follow from it. */
+function RejectedDocumentCard({
+  entries,
+  onResolved,
+}: {
+  entries: OutboxEntry[];
+  onResolved(): void;
+}): ReactNode {
+  const { createId } = useServices();
+  const runWrite = useGuardedWrite();
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const { entityType, rejection, mutation } = getItemAt(entries, 0);
+
+  function retryEntries(): void {
+    if (runWrite((store) => retryRejectedEntries(store, entries, createId))) onResolved();
+  }
+
+  function discardEntries(): void {
+    if (runWrite((store) => store.commitChange({ removedEntries: entries }))) onResolved();
+  }
+
+  return (
+    <Card>
+      <Column>
+        <Text variant="subheading">{findDocumentType(entityType)?.label}</Text>
+        <Text variant="caption" color="textMuted">
+          {formatCount(entries.length, 'change')} from {format(mutation.occurredAt, 'd MMM, p')}
+        </Text>
+      </Column>
+      <Text>{rejection?.message}</Text>
+      <Row>
+        {isConfirmingDiscard ? (
+          <Button variant="danger" size="small" label="Discard for good" onPress={discardEntries} />
+        ) : (
+          <Button
+            variant="secondary"
+            size="small"
+            label="Discard"
+            onPress={() => setIsConfirmingDiscard(true)}
+          />
+        )}
+        <Button size="small" label="Retry" style={{ flex: 1 }} onPress={retryEntries} />
+      </Row>
+    </Card>
+  );
+}
+
+export function RejectedChangesSheet({ onClose }: { onClose(): void }): ReactNode {
+  const rejectedEntries = useStoreValue((store) => store.getOutbox()).filter((entry) => entry.rejection);
+  const groups = Object.entries(groupBy(rejectedEntries, (entry) => entry.entityType + entry.entityId));
+  return (
+    <Sheet isOpen title="Not synced" onClose={onClose}>
+      <Text color="textMuted">These stay on this phone until you retry or discard them.</Text>
+      {groups.map(([key, entries]) => (
+        <RejectedDocumentCard
+          key={key}
+          entries={entries}
+          onResolved={() => groups.length === 1 && onClose()}
+        />
+      ))}
+    </Sheet>
+  );
+}

@@ -1,0 +1,49 @@
+import { profileType } from '@golf/domain/profile';
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { useSession } from '../features/auth/session.tsx';
+import { useSessionExpiry } from '../features/auth/use-session-expiry.ts';
+import { useMembershipStatus } from '../features/membership/use-membership.ts';
+import { ProfileContext } from '../features/profile/use-profile.ts';
+import { FirstSyncScreen } from '../features/sync-status/first-sync-screen.tsx';
+import { useAccount } from '../sync/account-context.ts';
+import { AccountProvider } from '../sync/account-provider.tsx';
+import { useDocument, useStoreValue } from '../sync/hooks.ts';
+
+function AccountStack(): ReactNode {
+  useSessionExpiry();
+  const hasSynced = useStoreValue((store) => store.getCheckpoint().syncedAt !== null);
+  const profile = useDocument(profileType, useAccount().userId);
+  const hasBeenMember = useMembershipStatus() !== 'none';
+
+  if (!hasSynced) return <FirstSyncScreen />;
+  const homeRoute = hasBeenMember ? '(member)' : 'welcome';
+  const startRoute = profile ? homeRoute : 'onboarding';
+  return (
+    <ProfileContext value={profile}>
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Protected guard={startRoute === '(member)'} redirectTo={startRoute}>
+          <Stack.Screen name="(member)" />
+        </Stack.Protected>
+        <Stack.Protected guard={startRoute === 'welcome'} redirectTo={startRoute}>
+          <Stack.Screen name="welcome" />
+        </Stack.Protected>
+        <Stack.Protected guard={startRoute === 'onboarding'} redirectTo={homeRoute}>
+          <Stack.Screen name="onboarding" />
+        </Stack.Protected>
+      </Stack>
+    </ProfileContext>
+  );
+}
+
+/** Opens the signed-in account, and routes it to onboarding, the limited Home or the full app. */
+export function AccountLayout(): ReactNode {
+  const { session } = useSession();
+  if (!session) return null;
+  return (
+    <AccountProvider key={session.token} session={session}>
+      <AccountStack />
+    </AccountProvider>
+  );
+}

@@ -1,0 +1,11 @@
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+
+/** The stack of a current or lapsed member. Components that work on every screen mount beside it. */
+export function MemberLayout(): ReactNode {
+  return (
+    <>
+      <Stack screenOptions={{ headerShown: false }} />
+    </>
+  );
+}

@@ -1,0 +1,58 @@
+import { useFonts } from 'expo-font';
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+
+import { SessionProvider, useSession } from '../features/auth/session.tsx';
+import { COLORS, ColorSchemeContext, FONT_ASSETS, ToastProvider } from '../ui/index.ts';
+
+const NAVIGATION_THEMES = {
+  light: { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: COLORS.light.background } },
+  dark: { ...DarkTheme, colors: { ...DarkTheme.colors, background: COLORS.dark.background } },
+};
+
+function RootStack(): ReactNode {
+  const { session } = useSession();
+  return (
+    <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
+      <Stack.Protected guard={session !== null} redirectTo="sign-in">
+        <Stack.Screen name="(account)" />
+      </Stack.Protected>
+      <Stack.Protected guard={session === null} redirectTo="(account)">
+        <Stack.Screen name="sign-in" />
+      </Stack.Protected>
+    </Stack>
+  );
+}
+
+export function RootLayout(): ReactNode {
+  const colorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+  const isReady = areFontsLoaded || fontError !== null;
+
+  useEffect(() => {
+    if (isReady) hideSplashScreen();
+  }, [isReady]);
+
+  if (!isReady) return null;
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <ColorSchemeContext value={colorScheme}>
+          <ThemeProvider value={NAVIGATION_THEMES[colorScheme]}>
+            <StatusBar style="auto" />
+            <ToastProvider>
+              <SessionProvider>
+                <RootStack />
+              </SessionProvider>
+            </ToastProvider>
+          </ThemeProvider>
+        </ColorSchemeContext>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}

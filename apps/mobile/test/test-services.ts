@@ -1,0 +1,31 @@
+import type { Session } from '@golf/domain/api';
+import { USER_ID } from '@golf/domain/test/builders';
+import { createFakeClock } from '@golf/domain/test/fake-clock';
+
+import { createMemoryAccountStorage } from './memory-storage.ts';
+
+export const TEST_SESSION = { userId: USER_ID, email: 'sam@example.com', token: 'test-token' };
+
+/** Creates services for a signed-in golfer, with a mock for each device function. */
+export function createTestServices() {
+  let storedSession: Session | null = TEST_SESSION;
+  return {
+    accountStorage: createMemoryAccountStorage(),
+    authClient: {
+      requestCode: jest.fn(),
+      verifyCode: jest.fn(async () => TEST_SESSION),
+      getAccount: jest.fn(),
+      signOut: jest.fn(),
+    },
+    clock: createFakeClock(),
+    createId: () => crypto.randomUUID(),
+    DateTimePicker: () => null,
+    haptics: { playSelection: jest.fn(), playSuccess: jest.fn() },
+    networkMonitor: { subscribeToReconnect: () => jest.fn() },
+    serverUrl: 'http://127.0.0.1',
+    sessionStorage: {
+      readSession: () => storedSession,
+      writeSession: (session: Session | null) => (storedSession = session),
+    },
+  };
+}
