@@ -1,0 +1,3 @@
+const appConfig = require('@golf/mobile/app.config.js');
+
+module.exports = { ...appConfig, name: `${appConfig.name} Dev` };

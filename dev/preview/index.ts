@@ -1,0 +1,22 @@
+import '@expo/metro-runtime';
+
+import { createFakeAuthClient } from '@golf/dev-fakes/fake-auth-client.ts';
+import { registerApp } from '@golf/mobile/src/register-app.tsx';
+
+import { BrowserDateTimePicker, browserNetworkMonitor, silentHaptics } from './fakes/browser-device.tsx';
+import { browserAccountStorage, browserSessionStorage } from './fakes/browser-storage.ts';
+
+// `npm run dev` sets the address. End-to-end tests serve the exported preview from the server itself.
+const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL ?? window.location.origin;
+
+registerApp({
+  accountStorage: browserAccountStorage,
+  authClient: createFakeAuthClient(serverUrl),
+  clock: { getNow: () => new Date() },
+  createId: () => crypto.randomUUID(),
+  DateTimePicker: BrowserDateTimePicker,
+  haptics: silentHaptics,
+  networkMonitor: browserNetworkMonitor,
+  serverUrl,
+  sessionStorage: browserSessionStorage,
+});

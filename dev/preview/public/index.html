@@ -1,0 +1,35 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <title>Golf Improvement</title>
+    <link rel="icon" href="data:," />
+    <style>
+      html,
+      body {
+        height: 100%;
+        margin: 0;
+        overflow: hidden;
+        background: #dcd9cf;
+      }
+      /* The transform makes the phone-wide body the containing block of sheets too. */
+      body {
+        max-width: 430px;
+        margin: 0 auto !important;
+        transform: translateZ(0);
+      }
+      #root {
+        display: flex;
+        height: 100%;
+        overflow: hidden;
+      }
+      * {
+        scrollbar-width: none;
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,69 @@
+import cors from '@fastify/cors';
+import { devSessionEndpoint } from '@golf/dev-fakes/dev-endpoints.ts';
+import { createAuthenticator } from '@golf/server/src/auth/authenticator';
+import { createSession } from '@golf/server/src/auth/sessions';
+import { buildServer } from '@golf/server/src/build-server';
+import type { RouteContext, ServerDependencies } from '@golf/server/src/context';
+import { openDatabase } from '@golf/server/src/database/database';
+import { closeDependencies } from '@golf/server/src/dependencies';
+import { addEndpoint } from '@golf/server/src/http/endpoints';
+import { openJobQueue } from '@golf/server/src/jobs/job-queue';
+import { createLogger } from '@golf/server/src/logger';
+import { createRepositories } from '@golf/server/src/repositories';
+import { startWorker } from '@golf/server/src/start-worker';
+import { createDocumentStore } from '@golf/server/src/sync/document-store';
+import type { FastifyInstance } from 'fastify';
+
+export interface DevServer extends RouteContext {
+  app: FastifyInstance;
+  stop(): Promise<void>;
+}
+
+interface DevServerOptions {
+  databaseUrl: string;
+  /** Holds uploaded files. */
+  dataDirectory: string;
+}
+
+async function openDevDependencies({ databaseUrl }: DevServerOptions): Promise<ServerDependencies> {
+  const logger = createLogger('error', process.stderr);
+  return {
+    settings: {
+      secretKey: 'development-secret-key',
+      trustedProxies: 'loopback',
+      requestsPerMinute: 1_000_000,
+    },
+    clock: { getNow: () => new Date() },
+    logger,
+    database: await openDatabase(databaseUrl, logger),
+    jobQueue: await openJobQueue(databaseUrl, logger),
+    mailer: { sendMail: async ({ to, subject }) => console.log(`Mail to ${to}: ${subject}`) },
+  };
+}
+
+/** Builds the production server and starts its worker, with stand-ins for outside services. It does not listen yet. */
+export async function buildDevServer(options: DevServerOptions): Promise<DevServer> {
+  const dependencies = await openDevDependencies(options);
+  const context: RouteContext = {
+    ...dependencies,
+    authenticator: createAuthenticator(dependencies),
+    documentStore: createDocumentStore(dependencies, createRepositories(dependencies)),
+  };
+  const app = await buildServer(dependencies);
+  await app.register(cors, {
+    origin: /^http:\/\/(localhost|127\.0\.0\.1):\d+$/,
+    methods: ['GET', 'POST', 'PUT'],
+  });
+  addEndpoint(app, devSessionEndpoint, ({ email }) =>
+    createSession(context.database, email, context.clock.getNow()),
+  );
+  await startWorker(dependencies);
+  return {
+    ...context,
+    app,
+    async stop() {
+      await app.close();
+      await closeDependencies(dependencies);
+    },
+  };
+}

@@ -1,0 +1,8 @@
+import type { JobContext } from '@golf/server/src/context';
+import { createTestMember, type TestAccount } from '@golf/server/test/test-account';
+
+/** Creates a member with a season behind them, through the real mutations. */
+export async function seedDemoGolfer(context: JobContext, email?: string): Promise<TestAccount> {
+  const golfer = await createTestMember(context, { displayName: 'Alex Morgan' }, email);
+  return golfer;
+}
