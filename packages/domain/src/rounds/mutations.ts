@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { getCourseHoleCount } from '../courses/index.ts';
 import { HOUR_MS, idSchema } from '../primitives/index.ts';
 import { defineMutation, MutationRejection, requireDocument, type Mutation } from '../sync/index.ts';
+import { addPastRound } from './add-past-round.ts';
 import { holeScoreChangesSchema, isConfirmedByPlayer, playOrderIndexSchema } from './hole-score.ts';
 import { mergeHoleScore } from './merge-hole-score.ts';
 import { findCompleteHoles, getPlayerHoles } from './player-card.ts';
@@ -128,4 +129,4 @@ export const deleteRound = defineMutation({
   },
 });
 
-export const roundMutations: Mutation[] = [createRound, setHoleScore, finishRound, deleteRound];
+export const roundMutations: Mutation[] = [createRound, addPastRound, setHoleScore, finishRound, deleteRound];
