@@ -3,8 +3,14 @@ import '@expo/metro-runtime';
 import { createFakeAuthClient } from '@golf/dev-fakes/fake-auth-client.ts';
 import { registerApp } from '@golf/mobile/src/register-app.tsx';
 
-import { BrowserDateTimePicker, browserNetworkMonitor, silentHaptics } from './fakes/browser-device.tsx';
+import {
+  BrowserDateTimePicker,
+  browserNetworkMonitor,
+  fakeImageSharer,
+  silentHaptics,
+} from './fakes/browser-device.tsx';
 import { browserAccountStorage, browserSessionStorage } from './fakes/browser-storage.ts';
+import { fakeNotifications } from './fakes/fake-notifications.ts';
 
 // `npm run dev` sets the address. End-to-end tests serve the exported preview from the server itself.
 const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL ?? window.location.origin;
@@ -16,7 +22,9 @@ registerApp({
   createId: () => crypto.randomUUID(),
   DateTimePicker: BrowserDateTimePicker,
   haptics: silentHaptics,
+  imageSharer: fakeImageSharer,
   networkMonitor: browserNetworkMonitor,
+  notifications: fakeNotifications,
   serverUrl,
   sessionStorage: browserSessionStorage,
 });

@@ -12,6 +12,7 @@ import { createLogger } from '@golf/server/src/logger';
 import { createRepositories } from '@golf/server/src/repositories';
 import { startWorker } from '@golf/server/src/start-worker';
 import { createDocumentStore } from '@golf/server/src/sync/document-store';
+import { createFakePushSender } from '@golf/server/test/fake-push-sender';
 import type { FastifyInstance } from 'fastify';
 
 export interface DevServer extends RouteContext {
@@ -38,6 +39,7 @@ async function openDevDependencies({ databaseUrl }: DevServerOptions): Promise<S
     database: await openDatabase(databaseUrl, logger),
     jobQueue: await openJobQueue(databaseUrl, logger),
     mailer: { sendMail: async ({ to, subject }) => console.log(`Mail to ${to}: ${subject}`) },
+    pushSender: createFakePushSender(),
   };
 }
 

@@ -68,6 +68,8 @@ async function captureThemes(page: Page, sceneName: string): Promise<void> {
   await page.locator('#root [role]').first().waitFor({ state: 'attached' });
   if (!sceneName.startsWith('first-sync'))
     await page.getByText('Fetching your game').waitFor({ state: 'hidden' });
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: device.insets });
   await page.waitForTimeout(TRANSITION_MS);
   await applyTextScale(page, Number(options['text-scale']));
   for (const theme of themes) {
@@ -96,9 +98,6 @@ for (const [sceneName, prepareScene] of selectedScenes) {
   context.setDefaultTimeout(20_000);
   const page = await context.newPage();
   page.on('pageerror', (error) => reportFailure(sceneName, String(error.stack).slice(0, 600)));
-  await (
-    await context.newCDPSession(page)
-  ).send('Emulation.setSafeAreaInsetsOverride', { insets: device.insets });
   try {
     await prepareScene({ page, server, getDemoGolfer });
     await captureThemes(page, sceneName);

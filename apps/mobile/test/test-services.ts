@@ -21,7 +21,15 @@ export function createTestServices() {
     createId: () => crypto.randomUUID(),
     DateTimePicker: () => null,
     haptics: { playSelection: jest.fn(), playSuccess: jest.fn() },
+    imageSharer: { shareView: jest.fn() },
     networkMonitor: { subscribeToReconnect: () => jest.fn() },
+    notifications: {
+      getPermission: jest.fn(async () => 'undetermined'),
+      requestPermission: jest.fn(async () => 'granted'),
+      getPushToken: jest.fn(() => new Promise(jest.fn())),
+      replaceSchedule: jest.fn(async () => undefined),
+      subscribeToTaps: jest.fn(() => jest.fn()),
+    },
     serverUrl: 'http://127.0.0.1',
     sessionStorage: {
       readSession: () => storedSession,

@@ -17,6 +17,9 @@ const configSchema = z.object({
 
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string().includes('@'),
+
+  /** Needed only when the Expo project has enhanced push security on. */
+  EXPO_ACCESS_TOKEN: z.string().optional(),
 });
 
 export type Config = z.infer<typeof configSchema>;

@@ -5,6 +5,7 @@ import type { Authenticator } from './auth/authenticator.ts';
 import type { Database } from './database/database.ts';
 import type { JobQueue } from './jobs/job-queue.ts';
 import type { Mailer } from './mail/mailer.ts';
+import type { PushSender } from './push/push-sender.ts';
 import type { DocumentStore } from './sync/document-store.ts';
 
 export interface ServerSettings {
@@ -23,6 +24,7 @@ export interface ServerDependencies {
   database: Database;
   jobQueue: JobQueue;
   mailer: Mailer;
+  pushSender: PushSender;
 }
 
 export interface JobContext extends ServerDependencies {

@@ -4,6 +4,7 @@ import { openDatabase } from './database/database.ts';
 import { openJobQueue } from './jobs/job-queue.ts';
 import { createLogger } from './logger.ts';
 import { createSmtpMailer } from './mail/mailer.ts';
+import { createExpoPushSender } from './push/push-sender.ts';
 
 /** Opens the production dependencies that `config` describes. */
 export async function openDependencies(config: Config): Promise<ServerDependencies> {
@@ -19,6 +20,7 @@ export async function openDependencies(config: Config): Promise<ServerDependenci
     database: await openDatabase(config.DATABASE_URL, logger),
     jobQueue: await openJobQueue(config.DATABASE_URL, logger),
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
+    pushSender: createExpoPushSender(config.EXPO_ACCESS_TOKEN),
   };
 }
 

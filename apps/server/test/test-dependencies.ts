@@ -5,6 +5,7 @@ import { openDatabase } from '../src/database/database.ts';
 import { openJobQueue } from '../src/jobs/job-queue.ts';
 import { createLogger } from '../src/logger.ts';
 import { createFakeMailer } from './fake-mailer.ts';
+import { createFakePushSender } from './fake-push-sender.ts';
 
 /** Opens the real database and job queue at `databaseUrl`, with a fake for each outside service. */
 export async function openTestDependencies(databaseUrl: string) {
@@ -17,6 +18,7 @@ export async function openTestDependencies(databaseUrl: string) {
     database: await openDatabase(databaseUrl, logger),
     jobQueue: await openJobQueue(databaseUrl, logger),
     mailer: createFakeMailer(),
+    pushSender: createFakePushSender(),
   } satisfies ServerDependencies;
   return { ...dependencies, logLines };
 }

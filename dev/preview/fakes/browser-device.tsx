@@ -1,4 +1,9 @@
-import type { DateTimePickerProps, Haptics, NetworkMonitor } from '@golf/mobile/src/services/device.ts';
+import type {
+  DateTimePickerProps,
+  Haptics,
+  ImageSharer,
+  NetworkMonitor,
+} from '@golf/mobile/src/services/device.ts';
 import { FONT_FAMILIES, MIN_TARGET_SIZE, RADIUS, useTheme } from '@golf/mobile/src/ui/index.ts';
 import { format } from 'date-fns/format';
 import type { ReactNode } from 'react';
@@ -54,3 +59,8 @@ export function BrowserDateTimePicker({
     />
   );
 }
+
+export const fakeImageSharer: ImageSharer = {
+  shareView: async (_view, title) =>
+    window.alert(`On a phone, the share sheet opens with the picture “${title}”.`),
+};

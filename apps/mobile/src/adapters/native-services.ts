@@ -4,8 +4,10 @@ import { createAuthClient } from '../services/auth-client.ts';
 import type { Services } from '../services/services.ts';
 import { NativeDateTimePicker } from './date-time-picker.tsx';
 import { nativeHaptics } from './haptics.ts';
+import { nativeImageSharer } from './image-sharer.ts';
 import { keychainSessionStorage } from './keychain-session-storage.ts';
 import { nativeNetworkMonitor } from './network-monitor.ts';
+import { createNativeNotifications } from './notifications.ts';
 import { createSqliteAccountStorage } from './sqlite-account-storage.ts';
 
 export function createNativeServices(serverUrl: string): Services {
@@ -16,7 +18,9 @@ export function createNativeServices(serverUrl: string): Services {
     createId: randomUUID,
     DateTimePicker: NativeDateTimePicker,
     haptics: nativeHaptics,
+    imageSharer: nativeImageSharer,
     networkMonitor: nativeNetworkMonitor,
+    notifications: createNativeNotifications(),
     serverUrl,
     sessionStorage: keychainSessionStorage,
   };

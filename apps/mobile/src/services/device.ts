@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import type { ComponentRef, ReactNode } from 'react';
+import type { View } from 'react-native';
 
 export interface NetworkMonitor {
   /** Calls `listener` when the phone regains a connection. Returns a function that unsubscribes. */
@@ -21,3 +22,8 @@ export interface DateTimePickerProps {
 
 /** A compact control that shows `value` and opens the system's picker. */
 export type DateTimePicker = (props: DateTimePickerProps) => ReactNode;
+
+export interface ImageSharer {
+  /** Captures `view` as a PNG and opens the system's share sheet for it. */
+  shareView(view: ComponentRef<typeof View>, title: string): Promise<void>;
+}

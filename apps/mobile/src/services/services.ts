@@ -2,7 +2,8 @@ import type { Clock } from '@golf/domain/primitives';
 import { createContext, use } from 'react';
 
 import type { AuthClient } from './auth-client.ts';
-import type { DateTimePicker, Haptics, NetworkMonitor } from './device.ts';
+import type { DateTimePicker, Haptics, ImageSharer, NetworkMonitor } from './device.ts';
+import type { Notifications } from './notifications.ts';
 import type { AccountStorage, SessionStorage } from './storage.ts';
 
 /** Everything that the app receives from its entry point, in alphabetical order. */
@@ -13,7 +14,9 @@ export interface Services {
   createId(): string;
   DateTimePicker: DateTimePicker;
   haptics: Haptics;
+  imageSharer: ImageSharer;
   networkMonitor: NetworkMonitor;
+  notifications: Notifications;
   serverUrl: string;
   sessionStorage: SessionStorage;
 }

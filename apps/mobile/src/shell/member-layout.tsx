@@ -1,11 +1,14 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { NotificationHandler } from '../features/notifications/notification-handler.tsx';
+
 /** The stack of a current or lapsed member. Components that work on every screen mount beside it. */
 export function MemberLayout(): ReactNode {
   return (
     <>
       <Stack screenOptions={{ headerShown: false }} />
+      <NotificationHandler />
     </>
   );
 }
