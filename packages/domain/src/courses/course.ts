@@ -1,6 +1,7 @@
+import { sumBy } from 'es-toolkit';
 import { z } from 'zod';
 
-import { createTextSchema, DISTANCE_UNITS, idSchema } from '../primitives/index.ts';
+import { createTextSchema, DISTANCE_UNITS, formatCount, getItemAt, idSchema } from '../primitives/index.ts';
 
 export const positionSchema = z.object({
   latitude: z.number().min(-90).max(90),
@@ -54,4 +55,19 @@ export type Course = z.infer<typeof courseSchema>;
 
 export function getCourseHoleCount(course: Course): number {
   return course.teeSets[0]?.holes.length ?? 0;
+}
+
+export function computeTotalPar(holes: readonly TeeHole[]): number {
+  return sumBy(holes, (hole) => hole.par);
+}
+
+/** Returns null unless every one of `holes` has a distance. */
+export function computeTotalDistance(holes: readonly TeeHole[]): number | null {
+  return holes.some((hole) => hole.distance === null) ? null : sumBy(holes, (hole) => hole.distance ?? 0);
+}
+
+/** Summarizes `course`, such as "18 holes · Par 72 · 3 tees". */
+export function describeCourse(course: Course): string {
+  const { holes } = getItemAt(course.teeSets, 0);
+  return `${holes.length} holes · Par ${computeTotalPar(holes)} · ${formatCount(course.teeSets.length, 'tee')}`;
 }
