@@ -1,0 +1,4 @@
+export * from './catalog.ts';
+export * from './drill-text.ts';
+export * from './drill.ts';
+export * from './eligibility.ts';
