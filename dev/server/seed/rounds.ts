@@ -1,0 +1,68 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Course } from '@golf/domain/courses';
+import { DAY_MS, getItemAt, toCalendarDate } from '@golf/domain/primitives';
+import { addPastRound, createPlayOrder } from '@golf/domain/rounds';
+import type { JobContext } from '@golf/server/src/context';
+import type { TestAccount } from '@golf/server/test/test-account';
+import { mapValues } from 'es-toolkit';
+
+import { createRandomGenerator, simulateHole, type SkillProfile } from './simulate-hole.ts';
+
+const RANDOM_SEED = 2;
+const ROUND_AGES_IN_DAYS = [
+  139, 132, 124, 118, 111, 102, 97, 90, 83, 69, 62, 58, 48, 41, 34, 30, 23, 16, 9, 2,
+];
+const NINE_HOLE_ROUND_INDEXES = [6, 11];
+
+const STARTING_SKILL: SkillProfile = {
+  fairwayRate: 0.45,
+  greenRate: 0.25,
+  penaltyRate: 0.07,
+  upAndDownRate: 0.1,
+  repeatedChipRate: 0.34,
+  threePuttRate: 0.2,
+};
+
+/** The long game and putting improve over the season. The short game stays the weakest category. */
+export const CURRENT_SKILL: SkillProfile = {
+  fairwayRate: 0.56,
+  greenRate: 0.38,
+  penaltyRate: 0.03,
+  upAndDownRate: 0.13,
+  repeatedChipRate: 0.27,
+  threePuttRate: 0.12,
+};
+
+/** Adds a season of 20 rounds on `cards`, most of them on the first. */
+export async function seedRounds(
+  { clock }: JobContext,
+  golfer: TestAccount,
+  cards: readonly { id: string; course: Course }[],
+): Promise<void> {
+  const getRandom = createRandomGenerator(RANDOM_SEED);
+  const fullLengthCards = cards.filter(({ course }) => getItemAt(course.teeSets, 0).holes.length === 18);
+  for (const [roundIndex, ageInDays] of ROUND_AGES_IN_DAYS.entries()) {
+    const cardIndex = roundIndex % 3 === 2 ? 1 + (roundIndex % (fullLengthCards.length - 1)) : 0;
+    const { id: courseCardId, course } = getItemAt(fullLengthCards, cardIndex);
+    const teeSet = course.teeSets.find(({ name }) => name === 'White') ?? getItemAt(course.teeSets, 0);
+    const seasonFraction = roundIndex / (ROUND_AGES_IN_DAYS.length - 1);
+    const skill = mapValues(
+      STARTING_SKILL,
+      (rate, key) => rate + (CURRENT_SKILL[key] - rate) * seasonFraction,
+    );
+    const holeCount = NINE_HOLE_ROUND_INDEXES.includes(roundIndex) ? 9 : 18;
+    const startDate = new Date(clock.getNow().getTime() - ageInDays * DAY_MS);
+    await golfer.applyMutation(addPastRound, {
+      id: randomUUID(),
+      courseCardId,
+      course,
+      playedOn: toCalendarDate(startDate),
+      startedAt: startDate.toISOString(),
+      playOrder: createPlayOrder({ courseHoleCount: 18, holeCount, startHoleNumber: 1 }),
+      player: { id: randomUUID(), name: 'Alex Morgan', teeSetId: teeSet.id, handicapIndex: null },
+      totalStrokes: null,
+      holeScores: teeSet.holes.slice(0, holeCount).map(({ par }) => simulateHole(par, skill, getRandom)),
+    });
+  }
+}
