@@ -5,3 +5,4 @@ export * from './practice-history.ts';
 export * from './practice-plan.ts';
 export * from './validate-plan.ts';
 export type { PlanPriority } from './rank-drills.ts';
+export * from './safety-note.ts';

@@ -1,0 +1,122 @@
+import {
+  createPracticePlan,
+  drillLogType,
+  generatePracticePlan,
+  listOpenPlans,
+  listRecentDrillIds,
+  practicePlanType,
+  type PlanDraft,
+  type PlanRequest,
+  type PracticePlan,
+} from '@golf/domain/practice';
+import { toCalendarDate } from '@golf/domain/primitives';
+import { maxBy } from 'es-toolkit';
+import { router } from 'expo-router';
+import { useMemo } from 'react';
+
+import { useServices } from '../../services/services.ts';
+import { useNow } from '../../services/use-now.ts';
+import { useDocuments, useEnqueueMutation } from '../../sync/hooks.ts';
+import { useActiveLimitations } from '../limitations/use-active-limitations.ts';
+import { useRequireMembership } from '../membership/use-membership.ts';
+import { useProfile } from '../profile/use-profile.ts';
+
+/** Returns a request with the golfer's level, usual time and location, injuries and recent practice, and no priorities. */
+export function usePlanDefaults(): PlanRequest {
+  const { level, practiceMinutes, practiceLocation } = useProfile();
+  const limitations = useActiveLimitations();
+  const logs = useDocuments(drillLogType);
+  const today = toCalendarDate(useNow());
+  return useMemo(
+    () => ({
+      level,
+      limitations,
+      minutes: practiceMinutes,
+      location: practiceLocation,
+      priorities: [],
+      recentDrillIds: listRecentDrillIds(logs),
+      seed: today,
+    }),
+    [level, limitations, practiceMinutes, practiceLocation, logs, today],
+  );
+}
+
+/** Returns an unsaved plan for `priorities`, which should keep their identity between renders. */
+export function usePlanProposal(
+  priorities: PlanRequest['priorities'],
+  overrides: Partial<Pick<PlanRequest, 'minutes' | 'location'>> = {},
+): PlanDraft {
+  const defaults = usePlanDefaults();
+  const { minutes = defaults.minutes, location = defaults.location } = overrides;
+  return useMemo(
+    () => generatePracticePlan({ ...defaults, priorities, minutes, location }),
+    [defaults, priorities, minutes, location],
+  );
+}
+
+type SaveOptions = Pick<PracticePlan, 'source'> &
+  Partial<Pick<PracticePlan, 'id' | 'sourceId' | 'scheduledOn' | 'ignoresLimitations'>>;
+
+interface PlanActions {
+  /** Returns the plan's id, or null when it was not saved and the golfer has been shown why. */
+  savePlan(draft: PlanDraft, options: SaveOptions): string | null;
+  /** Opens the Drill Session of a saved plan. */
+  startPlan(planId: string): void;
+  saveAndStartPlan(draft: PlanDraft, options: SaveOptions): void;
+}
+
+/** Each action opens the Paywall instead when the membership has lapsed. */
+export function usePlanActions(): PlanActions {
+  const { createId } = useServices();
+  const enqueueMutation = useEnqueueMutation();
+  const requireMembership = useRequireMembership();
+
+  function savePlan({ title, minutes, location, items }: PlanDraft, options: SaveOptions): string | null {
+    const {
+      id = createId(),
+      source,
+      sourceId = null,
+      scheduledOn = null,
+      ignoresLimitations = false,
+    } = options;
+    let isSaved = false;
+    requireMembership(() => {
+      isSaved = enqueueMutation(createPracticePlan, {
+        id,
+        title,
+        minutes,
+        location,
+        items,
+        source,
+        sourceId,
+        scheduledOn,
+        ignoresLimitations,
+      });
+    });
+    return isSaved ? id : null;
+  }
+
+  function startPlan(planId: string): void {
+    requireMembership(() => router.push(`/plans/${planId}/session`));
+  }
+
+  function saveAndStartPlan(draft: PlanDraft, options: SaveOptions): void {
+    const planId = savePlan(draft, options);
+    if (planId !== null) startPlan(planId);
+  }
+
+  return { savePlan, startPlan, saveAndStartPlan };
+}
+
+/** Returns the unfinished plans. The first is the next planned session. */
+export function useOpenPlans(): PracticePlan[] {
+  const plans = useDocuments(practicePlanType);
+  const today = toCalendarDate(useNow());
+  return useMemo(() => listOpenPlans(plans, today), [plans, today]);
+}
+
+/** Returns the newest plan saved with `sourceId`. */
+export function usePlanForSource(sourceId: string): PracticePlan | undefined {
+  const plans = useDocuments(practicePlanType).filter((plan) => plan.sourceId === sourceId);
+  return maxBy(plans, (plan) => Date.parse(plan.createdAt));
+}
