@@ -1,0 +1,89 @@
+import { round, sortBy } from 'es-toolkit';
+
+import type { Measurement, SwingEvent, SwingFault, SwingFaultCode } from './swing-result.ts';
+
+interface ReferenceRange {
+  unit: 'torsoPercent' | 'degrees' | 'stancePercent' | 'ratio';
+  /** The event at which the fault is visible. */
+  event: SwingEvent;
+  /** The 10th and 90th percentiles of professionals' swings. */
+  low: number;
+  high: number;
+  /** A value beyond this is a fault. It is above `high` or below `low`. */
+  threshold: number;
+  /** The standard deviation of repeated measurements of one swing. */
+  standardError: number;
+}
+
+/** Measured on clips of GolfDB (McNally et al., 2019). docs/swing-analysis.md defines each measurement. */
+export const REFERENCE_RANGES: Record<SwingFaultCode, ReferenceRange> = {
+  earlyExtension: {
+    unit: 'torsoPercent',
+    event: 'impact',
+    low: -5,
+    high: 14,
+    threshold: 15,
+    standardError: 3,
+  },
+  lossOfPosture: { unit: 'degrees', event: 'impact', low: -1, high: 13, threshold: 15, standardError: 3 },
+  sway: { unit: 'torsoPercent', event: 'top', low: -9, high: 8, threshold: 12, standardError: 3 },
+  reverseSpineAngle: { unit: 'degrees', event: 'top', low: -13, high: 0, threshold: 3, standardError: 3 },
+  hangingBack: { unit: 'stancePercent', event: 'impact', low: 57, high: 78, threshold: 50, standardError: 4 },
+  quickTempo: { unit: 'ratio', event: 'top', low: 2.6, high: 4.4, threshold: 2, standardError: 0.4 },
+};
+
+/** Returns the distance of `value` beyond its threshold, in standard errors. It is positive for a fault. */
+function getFaultMargin({ code, value }: Measurement): number {
+  const { high, threshold, standardError } = REFERENCE_RANGES[code];
+  return (Math.sign(threshold - high) * (value - threshold)) / standardError;
+}
+
+export type MeasurementRating = 'inRange' | 'outsideRange' | 'fault';
+
+export function rateMeasurement(measurement: Measurement): MeasurementRating {
+  if (getFaultMargin(measurement) > 0) return 'fault';
+  const { low, high } = REFERENCE_RANGES[measurement.code];
+  return measurement.value >= low && measurement.value <= high ? 'inRange' : 'outsideRange';
+}
+
+/** The logistic approximation of the standard normal distribution function. */
+function getNormalProbability(standardScore: number): number {
+  return 1 / (1 + Math.exp(-1.702 * standardScore));
+}
+
+/**
+ * Returns a fault for each of `measurements` beyond its threshold, the most confident first. Confidence is
+ * the probability that the true value is beyond the threshold, multiplied by the tracking quality.
+ */
+export function detectFaults(
+  measurements: Measurement[],
+  eventTimesMs: Record<SwingEvent, number>,
+): SwingFault[] {
+  const faultsByMargin = sortBy(measurements, [(measurement) => -getFaultMargin(measurement)])
+    .filter((measurement) => rateMeasurement(measurement) === 'fault')
+    .map((measurement) => ({
+      code: measurement.code,
+      confidence: round(getNormalProbability(getFaultMargin(measurement)) * measurement.trackingQuality, 2),
+      frameMs: eventTimesMs[REFERENCE_RANGES[measurement.code].event],
+    }));
+  return sortBy(faultsByMargin, [(fault) => -fault.confidence]);
+}
+
+export function getConfidenceLabel(confidence: number): string {
+  if (confidence >= 0.8) return 'High confidence';
+  return confidence >= 0.6 ? 'Medium confidence' : 'Low confidence';
+}
+
+export type MeasurementTrend = 'better' | 'similar' | 'worse';
+
+function getDistanceFromRange({ code, value }: Measurement): number {
+  const { low, high } = REFERENCE_RANGES[code];
+  return Math.max(low - value, value - high, 0);
+}
+
+/** Compares two measurements of one code by their distance from the reference range, ignoring measurement noise. */
+export function getMeasurementTrend(earlier: Measurement, later: Measurement): MeasurementTrend {
+  const improvement = getDistanceFromRange(earlier) - getDistanceFromRange(later);
+  if (Math.abs(improvement) <= Math.SQRT2 * REFERENCE_RANGES[later.code].standardError) return 'similar';
+  return improvement > 0 ? 'better' : 'worse';
+}
