@@ -1,0 +1,16 @@
+/** Creates the media services for a test. The picker is cancelled and uploads fail until a test says otherwise. */
+export function createMediaMocks() {
+  return {
+    mediaFiles: {
+      copyFile: jest.fn(async (_sourceUri, _userId, fileName) => ({ fileName, byteCount: 1000 })),
+      getFileUri: jest.fn(async ({ fileName }) => `file:///uploads/${fileName}`),
+      uploadFile: jest.fn().mockRejectedValue(new Error('Network request failed')),
+      deleteFile: jest.fn().mockResolvedValue(undefined),
+      deleteAccountFiles: jest.fn().mockResolvedValue(undefined),
+    },
+    mediaPicker: {
+      pickPhoto: jest.fn().mockResolvedValue({ status: 'cancelled' }),
+      pickVideo: jest.fn().mockResolvedValue({ status: 'cancelled' }),
+    },
+  };
+}
