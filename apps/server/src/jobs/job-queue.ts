@@ -44,14 +44,18 @@ export async function openJobQueue(databaseUrl: string, logger: Logger): Promise
     },
     async handleJobs(job, handleJob) {
       await ensureQueue(job);
-      await boss.work(job.name, { pollingIntervalSeconds: 1 }, async (queuedJobs) => {
-        try {
-          for (const { data } of queuedJobs) await handleJob(job.dataSchema.parse(data));
-        } catch (error) {
-          logger.error({ err: error, jobName: job.name }, 'job failed');
-          throw error;
-        }
-      });
+      await boss.work(
+        job.name,
+        { pollingIntervalSeconds: 1, burstWhenBatchFull: true },
+        async (queuedJobs) => {
+          try {
+            for (const { data } of queuedJobs) await handleJob(job.dataSchema.parse(data));
+          } catch (error) {
+            logger.error({ err: error, jobName: job.name }, 'job failed');
+            throw error;
+          }
+        },
+      );
     },
     async scheduleJob(job, cronExpression) {
       await ensureQueue(job);
