@@ -9,7 +9,9 @@ import {
   fakeImageSharer,
   silentHaptics,
 } from './fakes/browser-device.tsx';
+import { browserLocator } from './fakes/browser-locator.ts';
 import { browserAccountStorage, browserSessionStorage } from './fakes/browser-storage.ts';
+import { fakeTextRecognizer } from './fakes/fake-text-recognizer.ts';
 import { fakeNotifications } from './fakes/fake-notifications.ts';
 
 // `npm run dev` sets the address. End-to-end tests serve the exported preview from the server itself.
@@ -23,8 +25,10 @@ registerApp({
   DateTimePicker: BrowserDateTimePicker,
   haptics: silentHaptics,
   imageSharer: fakeImageSharer,
+  locator: browserLocator,
   networkMonitor: browserNetworkMonitor,
   notifications: fakeNotifications,
   serverUrl,
   sessionStorage: browserSessionStorage,
+  textRecognizer: fakeTextRecognizer,
 });

@@ -22,6 +22,7 @@ export function createTestServices() {
     DateTimePicker: () => null,
     haptics: { playSelection: jest.fn(), playSuccess: jest.fn() },
     imageSharer: { shareView: jest.fn() },
+    locator: { findPosition: jest.fn() },
     networkMonitor: { subscribeToReconnect: () => jest.fn() },
     notifications: {
       getPermission: jest.fn(async () => 'undetermined'),
@@ -35,5 +36,6 @@ export function createTestServices() {
       readSession: () => storedSession,
       writeSession: (session: Session | null) => (storedSession = session),
     },
+    textRecognizer: { recognizeText: jest.fn() },
   };
 }

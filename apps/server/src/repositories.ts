@@ -1,4 +1,5 @@
 import type { ServerDependencies } from './context.ts';
+import { courseCardRepository } from './courses/repositories.ts';
 import { historyEntryRepository } from './history/repositories.ts';
 import { membershipRepository } from './membership/repositories.ts';
 import { limitationRepository, profileRepository } from './profile/repositories.ts';
@@ -9,6 +10,7 @@ import type { DocumentRepository } from './sync/repository.ts';
 export function createRepositories(dependencies: ServerDependencies): DocumentRepository[] {
   return [
     // In alphabetical order.
+    courseCardRepository,
     historyEntryRepository,
     limitationRepository,
     membershipRepository,

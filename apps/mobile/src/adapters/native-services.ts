@@ -6,9 +6,11 @@ import { NativeDateTimePicker } from './date-time-picker.tsx';
 import { nativeHaptics } from './haptics.ts';
 import { nativeImageSharer } from './image-sharer.ts';
 import { keychainSessionStorage } from './keychain-session-storage.ts';
+import { nativeLocator } from './locator.ts';
 import { nativeNetworkMonitor } from './network-monitor.ts';
 import { createNativeNotifications } from './notifications.ts';
 import { createSqliteAccountStorage } from './sqlite-account-storage.ts';
+import { nativeTextRecognizer } from './text-recognizer.ts';
 
 export function createNativeServices(serverUrl: string): Services {
   return {
@@ -19,9 +21,11 @@ export function createNativeServices(serverUrl: string): Services {
     DateTimePicker: NativeDateTimePicker,
     haptics: nativeHaptics,
     imageSharer: nativeImageSharer,
+    locator: nativeLocator,
     networkMonitor: nativeNetworkMonitor,
     notifications: createNativeNotifications(),
     serverUrl,
     sessionStorage: keychainSessionStorage,
+    textRecognizer: nativeTextRecognizer,
   };
 }

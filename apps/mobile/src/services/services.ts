@@ -3,8 +3,10 @@ import { createContext, use } from 'react';
 
 import type { AuthClient } from './auth-client.ts';
 import type { DateTimePicker, Haptics, ImageSharer, NetworkMonitor } from './device.ts';
+import type { Locator } from './locator.ts';
 import type { Notifications } from './notifications.ts';
 import type { AccountStorage, SessionStorage } from './storage.ts';
+import type { TextRecognizer } from './text-recognizer.ts';
 
 /** Everything that the app receives from its entry point, in alphabetical order. */
 export interface Services {
@@ -15,10 +17,12 @@ export interface Services {
   DateTimePicker: DateTimePicker;
   haptics: Haptics;
   imageSharer: ImageSharer;
+  locator: Locator;
   networkMonitor: NetworkMonitor;
   notifications: Notifications;
   serverUrl: string;
   sessionStorage: SessionStorage;
+  textRecognizer: TextRecognizer;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

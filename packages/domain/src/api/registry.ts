@@ -1,3 +1,4 @@
+import { courseCardType, courseMutations } from '../courses/index.ts';
 import { historyEntryType, historyMutations } from '../history/index.ts';
 import { membershipType } from '../membership/index.ts';
 import { limitationType, profileMutations, profileType } from '../profile/index.ts';
@@ -6,6 +7,7 @@ import type { DocumentType, Mutation } from '../sync/index.ts';
 
 export const DOCUMENT_TYPES: DocumentType[] = [
   // Every synchronized document. The server has one repository for each.
+  courseCardType,
   historyEntryType,
   limitationType,
   membershipType,
@@ -15,6 +17,7 @@ export const DOCUMENT_TYPES: DocumentType[] = [
 
 export const MUTATIONS: Mutation[] = [
   // Every change that a phone can push.
+  ...courseMutations,
   ...historyMutations,
   ...profileMutations,
   ...roundMutations,
