@@ -1,6 +1,7 @@
 import { courseCardType, courseMutations } from '../courses/index.ts';
 import { historyEntryType, historyMutations } from '../history/index.ts';
 import { membershipType } from '../membership/index.ts';
+import { drillLogType, practiceMutations, practicePlanType } from '../practice/index.ts';
 import { limitationType, profileMutations, profileType } from '../profile/index.ts';
 import { roundMutations, roundType } from '../rounds/index.ts';
 import type { DocumentType, Mutation } from '../sync/index.ts';
@@ -8,9 +9,11 @@ import type { DocumentType, Mutation } from '../sync/index.ts';
 export const DOCUMENT_TYPES: DocumentType[] = [
   // Every synchronized document. The server has one repository for each.
   courseCardType,
+  drillLogType,
   historyEntryType,
   limitationType,
   membershipType,
+  practicePlanType,
   profileType,
   roundType,
 ];
@@ -19,6 +22,7 @@ export const MUTATIONS: Mutation[] = [
   // Every change that a phone can push.
   ...courseMutations,
   ...historyMutations,
+  ...practiceMutations,
   ...profileMutations,
   ...roundMutations,
 ];
