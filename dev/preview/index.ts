@@ -10,6 +10,8 @@ import {
   silentHaptics,
 } from './fakes/browser-device.tsx';
 import { browserLocator } from './fakes/browser-locator.ts';
+import { browserMediaFiles } from './fakes/browser-media-files.ts';
+import { browserMediaPicker } from './fakes/browser-media-picker.ts';
 import { browserAccountStorage, browserSessionStorage } from './fakes/browser-storage.ts';
 import { fakeTextRecognizer } from './fakes/fake-text-recognizer.ts';
 import { fakeNotifications } from './fakes/fake-notifications.ts';
@@ -26,6 +28,8 @@ registerApp({
   haptics: silentHaptics,
   imageSharer: fakeImageSharer,
   locator: browserLocator,
+  mediaFiles: browserMediaFiles,
+  mediaPicker: browserMediaPicker,
   networkMonitor: browserNetworkMonitor,
   notifications: fakeNotifications,
   serverUrl,

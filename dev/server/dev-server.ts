@@ -9,6 +9,7 @@ import { closeDependencies } from '@golf/server/src/dependencies';
 import { addEndpoint } from '@golf/server/src/http/endpoints';
 import { openJobQueue } from '@golf/server/src/jobs/job-queue';
 import { createLogger } from '@golf/server/src/logger';
+import { createDiskMediaStore } from '@golf/server/src/media/media-store';
 import { createRepositories } from '@golf/server/src/repositories';
 import { startWorker } from '@golf/server/src/start-worker';
 import { createDocumentStore } from '@golf/server/src/sync/document-store';
@@ -26,7 +27,10 @@ interface DevServerOptions {
   dataDirectory: string;
 }
 
-async function openDevDependencies({ databaseUrl }: DevServerOptions): Promise<ServerDependencies> {
+async function openDevDependencies({
+  databaseUrl,
+  dataDirectory,
+}: DevServerOptions): Promise<ServerDependencies> {
   const logger = createLogger('error', process.stderr);
   return {
     settings: {
@@ -39,6 +43,7 @@ async function openDevDependencies({ databaseUrl }: DevServerOptions): Promise<S
     database: await openDatabase(databaseUrl, logger),
     jobQueue: await openJobQueue(databaseUrl, logger),
     mailer: { sendMail: async ({ to, subject }) => console.log(`Mail to ${to}: ${subject}`) },
+    mediaStore: createDiskMediaStore(dataDirectory),
     pushSender: createFakePushSender(),
   };
 }

@@ -2,6 +2,7 @@ import type { Session } from '@golf/domain/api';
 import { USER_ID } from '@golf/domain/test/builders';
 import { createFakeClock } from '@golf/domain/test/fake-clock';
 
+import { createMediaMocks } from './media-mocks.ts';
 import { createMemoryAccountStorage } from './memory-storage.ts';
 
 export const TEST_SESSION = { userId: USER_ID, email: 'sam@example.com', token: 'test-token' };
@@ -23,6 +24,7 @@ export function createTestServices() {
     haptics: { playSelection: jest.fn(), playSuccess: jest.fn() },
     imageSharer: { shareView: jest.fn() },
     locator: { findPosition: jest.fn() },
+    ...createMediaMocks(),
     networkMonitor: { subscribeToReconnect: () => jest.fn() },
     notifications: {
       getPermission: jest.fn(async () => 'undetermined'),

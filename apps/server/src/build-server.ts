@@ -12,6 +12,7 @@ import type { RouteContext, ServerDependencies } from './context.ts';
 import { startNotificationListener } from './database/notifications.ts';
 import { handleError } from './http/errors.ts';
 import { registerHealthRoute } from './http/health.ts';
+import { registerMediaRoutes } from './media/routes.ts';
 import { registerPushRoutes } from './push/routes.ts';
 import { createRepositories } from './repositories.ts';
 import { CHANGE_CHANNEL } from './sync/change-notifications.ts';
@@ -23,6 +24,7 @@ import { MAX_SOCKET_MESSAGE_BYTES, registerSocketRoute } from './sync/socket-rou
 function registerRoutes(app: FastifyInstance, context: RouteContext): void {
   registerAuthRoutes(app, context);
   registerHealthRoute(app, context);
+  registerMediaRoutes(app, context);
   registerPushRoutes(app, context);
   registerSyncRoutes(app, context);
 }

@@ -14,6 +14,8 @@ const configSchema = z.object({
   /** Comma-separated addresses or CIDR ranges whose X-Forwarded-For header is believed. */
   TRUSTED_PROXIES: z.string().default('loopback'),
   REQUESTS_PER_MINUTE: z.coerce.number().int().positive().default(1200),
+  /** Shared by every API instance and worker. */
+  MEDIA_DIRECTORY: z.string().min(1).default('.data/media'),
 
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string().includes('@'),

@@ -5,6 +5,7 @@ import type { Authenticator } from './auth/authenticator.ts';
 import type { Database } from './database/database.ts';
 import type { JobQueue } from './jobs/job-queue.ts';
 import type { Mailer } from './mail/mailer.ts';
+import type { MediaStore } from './media/media-store.ts';
 import type { PushSender } from './push/push-sender.ts';
 import type { DocumentStore } from './sync/document-store.ts';
 
@@ -24,6 +25,7 @@ export interface ServerDependencies {
   database: Database;
   jobQueue: JobQueue;
   mailer: Mailer;
+  mediaStore: MediaStore;
   pushSender: PushSender;
 }
 

@@ -4,6 +4,7 @@ import { openDatabase } from './database/database.ts';
 import { openJobQueue } from './jobs/job-queue.ts';
 import { createLogger } from './logger.ts';
 import { createSmtpMailer } from './mail/mailer.ts';
+import { createDiskMediaStore } from './media/media-store.ts';
 import { createExpoPushSender } from './push/push-sender.ts';
 
 /** Opens the production dependencies that `config` describes. */
@@ -20,6 +21,7 @@ export async function openDependencies(config: Config): Promise<ServerDependenci
     database: await openDatabase(config.DATABASE_URL, logger),
     jobQueue: await openJobQueue(config.DATABASE_URL, logger),
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
+    mediaStore: createDiskMediaStore(config.MEDIA_DIRECTORY),
     pushSender: createExpoPushSender(config.EXPO_ACCESS_TOKEN),
   };
 }

@@ -1,5 +1,6 @@
 import { registerAuthJobs } from './auth/jobs.ts';
 import type { JobContext, ServerDependencies } from './context.ts';
+import { registerMediaJobs } from './media/jobs.ts';
 import { registerPushJobs } from './push/jobs.ts';
 import { createRepositories } from './repositories.ts';
 import { createDocumentStore } from './sync/document-store.ts';
@@ -11,5 +12,6 @@ export async function startWorker(dependencies: ServerDependencies): Promise<voi
     documentStore: createDocumentStore(dependencies, createRepositories(dependencies)),
   };
   await registerAuthJobs(context);
+  await registerMediaJobs(context);
   await registerPushJobs(context);
 }

@@ -1,11 +1,20 @@
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
 import { createFakeClock } from '@golf/domain/test/fake-clock';
 
 import type { ServerDependencies } from '../src/context.ts';
 import { openDatabase } from '../src/database/database.ts';
 import { openJobQueue } from '../src/jobs/job-queue.ts';
 import { createLogger } from '../src/logger.ts';
+import { createDiskMediaStore } from '../src/media/media-store.ts';
 import { createFakeMailer } from './fake-mailer.ts';
 import { createFakePushSender } from './fake-push-sender.ts';
+
+/** Instances on one database share a media directory, as they do in production. */
+export function getMediaDirectory(databaseUrl: string): string {
+  return join(tmpdir(), new URL(databaseUrl).pathname);
+}
 
 /** Opens the real database and job queue at `databaseUrl`, with a fake for each outside service. */
 export async function openTestDependencies(databaseUrl: string) {
@@ -18,6 +27,7 @@ export async function openTestDependencies(databaseUrl: string) {
     database: await openDatabase(databaseUrl, logger),
     jobQueue: await openJobQueue(databaseUrl, logger),
     mailer: createFakeMailer(),
+    mediaStore: createDiskMediaStore(getMediaDirectory(databaseUrl)),
     pushSender: createFakePushSender(),
   } satisfies ServerDependencies;
   return { ...dependencies, logLines };

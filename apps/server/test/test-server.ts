@@ -1,3 +1,5 @@
+import { rm } from 'node:fs/promises';
+
 import type { Endpoint } from '@golf/domain/sync';
 import type { FastifyInstance, LightMyRequestResponse } from 'fastify';
 
@@ -6,7 +8,7 @@ import { closeDependencies } from '../src/dependencies.ts';
 import { createRepositories } from '../src/repositories.ts';
 import { createDocumentStore, type DocumentStore } from '../src/sync/document-store.ts';
 import { createTemporaryDatabase } from './temporary-database.ts';
-import { openTestDependencies, type TestDependencies } from './test-dependencies.ts';
+import { getMediaDirectory, openTestDependencies, type TestDependencies } from './test-dependencies.ts';
 
 export interface TestServer extends TestDependencies {
   app: FastifyInstance;
@@ -50,6 +52,7 @@ export async function startTestServer(): Promise<TestServer> {
     async stop() {
       await server.stop();
       await temporaryDatabase.dropDatabase();
+      await rm(getMediaDirectory(temporaryDatabase.url), { recursive: true, force: true });
     },
   };
 }

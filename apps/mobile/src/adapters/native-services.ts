@@ -7,6 +7,8 @@ import { nativeHaptics } from './haptics.ts';
 import { nativeImageSharer } from './image-sharer.ts';
 import { keychainSessionStorage } from './keychain-session-storage.ts';
 import { nativeLocator } from './locator.ts';
+import { nativeMediaFiles } from './media-files.ts';
+import { nativeMediaPicker } from './media-picker.ts';
 import { nativeNetworkMonitor } from './network-monitor.ts';
 import { createNativeNotifications } from './notifications.ts';
 import { createSqliteAccountStorage } from './sqlite-account-storage.ts';
@@ -22,6 +24,8 @@ export function createNativeServices(serverUrl: string): Services {
     haptics: nativeHaptics,
     imageSharer: nativeImageSharer,
     locator: nativeLocator,
+    mediaFiles: nativeMediaFiles,
+    mediaPicker: nativeMediaPicker,
     networkMonitor: nativeNetworkMonitor,
     notifications: createNativeNotifications(),
     serverUrl,

@@ -23,6 +23,13 @@ export class ConnectionError extends Error {
   }
 }
 
+export function parseErrorResponse(status: number, body: unknown): ApiError | ConnectionError {
+  const errorBody = errorResponseSchema.safeParse(body);
+  return errorBody.success
+    ? new ApiError(status, errorBody.data.code, errorBody.data.message)
+    : new ConnectionError(errorBody.error);
+}
+
 export interface ApiClient {
   /** Throws `ApiError` or `ConnectionError`. */
   callEndpoint<RequestSchema extends z.ZodType, ResponseSchema extends z.ZodType>(
@@ -54,10 +61,7 @@ export function createApiClient(serverUrl: string, token: string | null): ApiCli
     async callEndpoint(endpoint, request) {
       const { status, body } = await postJson(endpoint.path, request);
       if (status === 200) return endpoint.responseSchema.parse(body);
-      const errorBody = errorResponseSchema.safeParse(body);
-      throw errorBody.success
-        ? new ApiError(status, errorBody.data.code, errorBody.data.message)
-        : new ConnectionError(errorBody.error);
+      throw parseErrorResponse(status, body);
     },
   };
 }

@@ -4,6 +4,7 @@ import { createContext, use } from 'react';
 import type { AuthClient } from './auth-client.ts';
 import type { DateTimePicker, Haptics, ImageSharer, NetworkMonitor } from './device.ts';
 import type { Locator } from './locator.ts';
+import type { MediaFiles, MediaPicker } from './media.ts';
 import type { Notifications } from './notifications.ts';
 import type { AccountStorage, SessionStorage } from './storage.ts';
 import type { TextRecognizer } from './text-recognizer.ts';
@@ -18,6 +19,8 @@ export interface Services {
   haptics: Haptics;
   imageSharer: ImageSharer;
   locator: Locator;
+  mediaFiles: MediaFiles;
+  mediaPicker: MediaPicker;
   networkMonitor: NetworkMonitor;
   notifications: Notifications;
   serverUrl: string;

@@ -5,6 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { useServices } from '../services/services.ts';
 import { AccountContext } from './account-context.ts';
 import { openAccount } from './open-account.ts';
+import { UploadQueueProvider } from './upload-hooks.tsx';
 import { useSyncLifecycle } from './use-sync-lifecycle.ts';
 
 /** Requests outside sync fail at once, so that a screen can show "Needs connection" with a retry. */
@@ -19,7 +20,9 @@ export function AccountProvider({ session, children }: { session: Session; child
   useSyncLifecycle(account);
   return (
     <AccountContext value={account}>
-      <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+      <QueryClientProvider client={queryClient}>
+        <UploadQueueProvider>{children}</UploadQueueProvider>
+      </QueryClientProvider>
     </AccountContext>
   );
 }
