@@ -1,0 +1,3 @@
+export * from './chat-message.ts';
+export * from './endpoints.ts';
+export * from './swing-opinion.ts';
