@@ -14,6 +14,7 @@ export async function grantMembership(
       id: userId,
       plan,
       expiresAt: expiryDate.toISOString(),
+      renewalStatus: 'renewing',
     })),
   );
 }
