@@ -27,6 +27,7 @@ const iconBarrel = {
 };
 const deviceLibraries = {
   group: [
+    'expo-camera',
     'expo-crypto',
     'expo-file-system',
     'expo-haptics',

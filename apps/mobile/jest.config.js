@@ -13,6 +13,7 @@ const transformedPackages = [
   '@siteed',
   'd3-',
   'internmap',
+  'uuid',
 ];
 
 module.exports = {
