@@ -6,6 +6,7 @@ import { useEffect, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { SessionProvider, useSession } from '../features/auth/session.tsx';
 import { COLORS, ColorSchemeContext, FONT_ASSETS, ToastProvider } from '../ui/index.ts';
@@ -41,18 +42,20 @@ export function RootLayout(): ReactNode {
   if (!isReady) return null;
   return (
     <GestureHandlerRootView>
-      <KeyboardProvider>
-        <ColorSchemeContext value={colorScheme}>
-          <ThemeProvider value={NAVIGATION_THEMES[colorScheme]}>
-            <StatusBar style="auto" />
-            <ToastProvider>
-              <SessionProvider>
-                <RootStack />
-              </SessionProvider>
-            </ToastProvider>
-          </ThemeProvider>
-        </ColorSchemeContext>
-      </KeyboardProvider>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <ColorSchemeContext value={colorScheme}>
+            <ThemeProvider value={NAVIGATION_THEMES[colorScheme]}>
+              <StatusBar style="auto" />
+              <ToastProvider>
+                <SessionProvider>
+                  <RootStack />
+                </SessionProvider>
+              </ToastProvider>
+            </ThemeProvider>
+          </ColorSchemeContext>
+        </KeyboardProvider>
+      </SafeAreaProvider>
     </GestureHandlerRootView>
   );
 }
