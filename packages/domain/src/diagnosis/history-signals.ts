@@ -1,0 +1,72 @@
+import { sortBy, uniq } from 'es-toolkit';
+
+import type { HistoryEntry } from '../history/index.ts';
+import { DAY_MS } from '../primitives/index.ts';
+import { CATEGORY_LABELS, FAULTS, mapCategories, type Category, type FaultCode } from '../skills/index.ts';
+import type { Signal } from './signal.ts';
+
+/** What the golfer told the coach last counts for more, so the advice answers it. */
+const LATEST_ENTRY_WEIGHT = 2.6;
+const ENTRY_WEIGHT = 1.8;
+const HALF_LIFE_DAYS = 21;
+const MAX_AGE_DAYS = 90;
+/** Each older mention of a category counts this fraction of the one after it, so notes cannot pile up without limit. */
+const REPEAT_FACTOR = 0.4;
+const MAX_MENTION_COUNT = 3;
+
+const INTRODUCTIONS: Record<HistoryEntry['type'], string> = {
+  swing: 'Your swing video showed',
+  voice: 'Your recap mentioned',
+  painPoint: 'Your pain points include',
+  lessonNote: 'Your lesson notes mention',
+};
+
+function describeMention(
+  entryType: HistoryEntry['type'],
+  category: Category,
+  faultCodes: FaultCode[],
+): Pick<Signal, 'headline' | 'text'> {
+  const faultLabels = faultCodes.map((faultCode) => FAULTS[faultCode].label.toLowerCase());
+  const [firstLabel = `your ${CATEGORY_LABELS[category].toLowerCase()}`, secondLabel] = faultLabels;
+  return {
+    headline: `Time to tackle ${firstLabel}`,
+    text: `${INTRODUCTIONS[entryType]} ${firstLabel}${secondLabel ? ` and ${secondLabel}` : ''}.`,
+  };
+}
+
+/**
+ * Returns a signal for each category that `entries` of the 90 days before `now` mention. A fault stops counting
+ * once a later swing analysis finds it absent.
+ */
+export function getHistorySignals(entries: readonly HistoryEntry[], now: Date): Signal[] {
+  const earliestInstant = new Date(now.getTime() - MAX_AGE_DAYS * DAY_MS).toISOString();
+  const recentEntries = entries.filter((entry) => entry.createdAt >= earliestInstant);
+  const clearedFaultCodes = new Set<FaultCode>();
+  const mentionCounts = mapCategories(() => 0);
+  const signals: Signal[] = [];
+
+  for (const entry of sortBy(recentEntries, ['createdAt', 'id']).reverse()) {
+    const ageDays = Math.max(0, Math.floor((now.getTime() - Date.parse(entry.createdAt)) / DAY_MS));
+    const weight =
+      (signals.length === 0 ? LATEST_ENTRY_WEIGHT : ENTRY_WEIGHT) * 0.5 ** (ageDays / HALF_LIFE_DAYS);
+    const faultCategories = entry.faultCodes.map((faultCode) => FAULTS[faultCode].category);
+    // A swing without a fault is no evidence of a weakness, whichever categories it is filed under.
+    for (const category of uniq([...faultCategories, ...(entry.type === 'swing' ? [] : entry.categories)])) {
+      const faultCodes = entry.faultCodes.filter(
+        (faultCode) => FAULTS[faultCode].category === category && !clearedFaultCodes.has(faultCode),
+      );
+      const isCleared = faultCodes.length === 0 && faultCategories.includes(category);
+      if (isCleared || mentionCounts[category] === MAX_MENTION_COUNT) continue;
+      signals.push({
+        category,
+        source: 'history',
+        weight: weight * REPEAT_FACTOR ** mentionCounts[category],
+        faultCodes,
+        ...describeMention(entry.type, category, faultCodes),
+      });
+      mentionCounts[category] += 1;
+    }
+    for (const faultCode of entry.absentFaultCodes) clearedFaultCodes.add(faultCode);
+  }
+  return signals;
+}

@@ -1,0 +1,4 @@
+export * from './baseline.ts';
+export * from './round-score.ts';
+export * from './round-stats.ts';
+export * from './strokes-lost.ts';
