@@ -1,4 +1,4 @@
-import { membershipType, type MembershipPlan } from '@golf/domain/membership';
+import { membershipType, type Membership, type MembershipPlan } from '@golf/domain/membership';
 
 import type { DocumentStore } from '../src/sync/document-store.ts';
 
@@ -10,7 +10,7 @@ export async function grantMembership(
   expiryDate: Date,
 ): Promise<void> {
   await documentStore.runTransaction((transaction) =>
-    transaction.updateDocument(membershipType, userId, () => ({
+    transaction.updateDocument(membershipType, userId, (): Membership => ({
       id: userId,
       plan,
       expiresAt: expiryDate.toISOString(),
