@@ -1,6 +1,8 @@
 import '@expo/metro-runtime';
 
 import { createFakeAuthClient } from '@golf/dev-fakes/fake-auth-client.ts';
+import { createFakeMembershipClient } from '@golf/dev-fakes/fake-membership-client.ts';
+import { disabledAnalytics } from '@golf/domain/analytics';
 import { registerApp } from '@golf/mobile/src/register-app.tsx';
 
 import {
@@ -12,6 +14,7 @@ import {
 import { browserLocator } from './fakes/browser-locator.ts';
 import { browserMediaFiles } from './fakes/browser-media-files.ts';
 import { browserMediaPicker } from './fakes/browser-media-picker.ts';
+import { browserAppearanceStorage, browserExportSharer } from './fakes/browser-settings.ts';
 import { browserAccountStorage, browserSessionStorage } from './fakes/browser-storage.ts';
 import { fakeTextRecognizer } from './fakes/fake-text-recognizer.ts';
 import { fakeNotifications } from './fakes/fake-notifications.ts';
@@ -21,15 +24,19 @@ const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL ?? window.location.origin;
 
 registerApp({
   accountStorage: browserAccountStorage,
+  analytics: disabledAnalytics,
+  appearanceStorage: browserAppearanceStorage,
   authClient: createFakeAuthClient(serverUrl),
   clock: { getNow: () => new Date() },
   createId: () => crypto.randomUUID(),
   DateTimePicker: BrowserDateTimePicker,
+  exportSharer: browserExportSharer,
   haptics: silentHaptics,
   imageSharer: fakeImageSharer,
   locator: browserLocator,
   mediaFiles: browserMediaFiles,
   mediaPicker: browserMediaPicker,
+  membershipClient: createFakeMembershipClient(serverUrl),
   networkMonitor: browserNetworkMonitor,
   notifications: fakeNotifications,
   serverUrl,

@@ -1,5 +1,6 @@
 import cors from '@fastify/cors';
 import { devSessionEndpoint } from '@golf/dev-fakes/dev-endpoints.ts';
+import { disabledAnalytics } from '@golf/domain/analytics';
 import { createAuthenticator } from '@golf/server/src/auth/authenticator';
 import { createSession } from '@golf/server/src/auth/sessions';
 import { buildServer } from '@golf/server/src/build-server';
@@ -15,6 +16,8 @@ import { startWorker } from '@golf/server/src/start-worker';
 import { createDocumentStore } from '@golf/server/src/sync/document-store';
 import { createFakePushSender } from '@golf/server/test/fake-push-sender';
 import type { FastifyInstance } from 'fastify';
+
+import { registerDevPurchaseRoute } from './dev-purchase-route.ts';
 
 export interface DevServer extends RouteContext {
   app: FastifyInstance;
@@ -35,15 +38,18 @@ async function openDevDependencies({
   return {
     settings: {
       secretKey: 'development-secret-key',
+      supportEmail: 'help@example.com',
       trustedProxies: 'loopback',
       requestsPerMinute: 1_000_000,
     },
     clock: { getNow: () => new Date() },
     logger,
+    analytics: disabledAnalytics,
     database: await openDatabase(databaseUrl, logger),
     jobQueue: await openJobQueue(databaseUrl, logger),
     mailer: { sendMail: async ({ to, subject }) => console.log(`Mail to ${to}: ${subject}`) },
     mediaStore: createDiskMediaStore(dataDirectory),
+    purchaseVerifiers: {},
     pushSender: createFakePushSender(),
   };
 }
@@ -64,6 +70,7 @@ export async function buildDevServer(options: DevServerOptions): Promise<DevServ
   addEndpoint(app, devSessionEndpoint, ({ email }) =>
     createSession(context.database, email, context.clock.getNow()),
   );
+  registerDevPurchaseRoute(app, context);
   await startWorker(dependencies);
   return {
     ...context,

@@ -27,7 +27,10 @@ export async function renderApp({
     checkpoint: { cursor: 0, syncEpoch: null, syncedAt },
     serverDocuments: [
       [profileType, { ...buildProfileSettings(), id: USER_ID, createdAt: syncedAt }],
-      [membershipType, { id: USER_ID, plan: 'annual', expiresAt: '2099-01-01T00:00:00.000Z' }],
+      [
+        membershipType,
+        { id: USER_ID, plan: 'annual', expiresAt: '2099-01-01T00:00:00.000Z', renewalStatus: 'renewing' },
+      ],
       ...documents,
     ].map(([{ name }, document]) => ({ entityType: name, entityId: document.id, document })),
   });

@@ -12,6 +12,8 @@ export function createTestServices() {
   let storedSession: Session | null = TEST_SESSION;
   return {
     accountStorage: createMemoryAccountStorage(),
+    analytics: { captureEvent: jest.fn(), captureException: jest.fn() },
+    appearanceStorage: { readAppearance: () => 'auto', writeAppearance: jest.fn() },
     authClient: {
       requestCode: jest.fn(),
       verifyCode: jest.fn(async () => TEST_SESSION),
@@ -21,10 +23,19 @@ export function createTestServices() {
     clock: createFakeClock(),
     createId: () => crypto.randomUUID(),
     DateTimePicker: () => null,
+    exportSharer: { shareExport: jest.fn(), deleteExports: jest.fn() },
     haptics: { playSelection: jest.fn(), playSuccess: jest.fn() },
     imageSharer: { shareView: jest.fn() },
     locator: { findPosition: jest.fn() },
     ...createMediaMocks(),
+    membershipClient: {
+      getPrices: jest.fn(() => new Promise(jest.fn())),
+      purchasePlan: jest.fn(),
+      restorePurchases: jest.fn(),
+      checkEntitlements: jest.fn(async () => undefined),
+      subscribeToPurchases: jest.fn(() => jest.fn()),
+      openSubscriptionSettings: jest.fn(),
+    },
     networkMonitor: { subscribeToReconnect: () => jest.fn() },
     notifications: {
       getPermission: jest.fn(async () => 'undetermined'),

@@ -13,6 +13,7 @@ import { startNotificationListener } from './database/notifications.ts';
 import { handleError } from './http/errors.ts';
 import { registerHealthRoute } from './http/health.ts';
 import { registerMediaRoutes } from './media/routes.ts';
+import { registerMembershipRoutes } from './membership/routes.ts';
 import { registerPushRoutes } from './push/routes.ts';
 import { createRepositories } from './repositories.ts';
 import { CHANGE_CHANNEL } from './sync/change-notifications.ts';
@@ -25,6 +26,7 @@ function registerRoutes(app: FastifyInstance, context: RouteContext): void {
   registerAuthRoutes(app, context);
   registerHealthRoute(app, context);
   registerMediaRoutes(app, context);
+  registerMembershipRoutes(app, context);
   registerPushRoutes(app, context);
   registerSyncRoutes(app, context);
 }

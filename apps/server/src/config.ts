@@ -1,5 +1,8 @@
 import { z } from 'zod';
 
+import { analyticsConfigSchema } from './analytics/analytics.ts';
+import { storeConfigSchema } from './membership/store-config.ts';
+
 const configSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
   HOST: z.string().default('127.0.0.1'),
@@ -19,6 +22,11 @@ const configSchema = z.object({
 
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string().includes('@'),
+  /** The contact on the terms and privacy pages. Defaults to MAIL_FROM. */
+  SUPPORT_EMAIL: z.email().optional(),
+
+  ...analyticsConfigSchema.shape,
+  ...storeConfigSchema.shape,
 
   /** Needed only when the Expo project has enhanced push security on. */
   EXPO_ACCESS_TOKEN: z.string().optional(),

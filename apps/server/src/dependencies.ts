@@ -1,3 +1,4 @@
+import { createAnalytics } from './analytics/analytics.ts';
 import type { Config } from './config.ts';
 import type { ServerDependencies } from './context.ts';
 import { openDatabase } from './database/database.ts';
@@ -5,23 +6,28 @@ import { openJobQueue } from './jobs/job-queue.ts';
 import { createLogger } from './logger.ts';
 import { createSmtpMailer } from './mail/mailer.ts';
 import { createDiskMediaStore } from './media/media-store.ts';
+import { createPurchaseVerifiers } from './membership/store-config.ts';
 import { createExpoPushSender } from './push/push-sender.ts';
 
 /** Opens the production dependencies that `config` describes. */
 export async function openDependencies(config: Config): Promise<ServerDependencies> {
-  const logger = createLogger(config.LOG_LEVEL, process.stdout);
+  const analytics = createAnalytics(config);
+  const logger = createLogger(config.LOG_LEVEL, process.stdout, analytics.captureException);
   return {
     settings: {
       secretKey: config.SECRET_KEY,
+      supportEmail: config.SUPPORT_EMAIL ?? config.MAIL_FROM,
       trustedProxies: config.TRUSTED_PROXIES,
       requestsPerMinute: config.REQUESTS_PER_MINUTE,
     },
     clock: { getNow: () => new Date() },
     logger,
+    analytics,
     database: await openDatabase(config.DATABASE_URL, logger),
     jobQueue: await openJobQueue(config.DATABASE_URL, logger),
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
     mediaStore: createDiskMediaStore(config.MEDIA_DIRECTORY),
+    purchaseVerifiers: createPurchaseVerifiers(config),
     pushSender: createExpoPushSender(config.EXPO_ACCESS_TOKEN),
   };
 }
@@ -30,4 +36,5 @@ export async function openDependencies(config: Config): Promise<ServerDependenci
 export async function closeDependencies(dependencies: ServerDependencies): Promise<void> {
   await dependencies.jobQueue.stop();
   await dependencies.database.$client.end();
+  await dependencies.analytics.stop();
 }

@@ -1,7 +1,10 @@
 import { DrizzleQueryError } from 'drizzle-orm';
+import { isPlainObject } from 'es-toolkit';
 import type { FastifyRequest } from 'fastify';
 import pg from 'pg';
 import { pino, type DestinationStream, type LevelWithSilent, type Logger } from 'pino';
+
+const ERROR_LEVEL = 50;
 
 /** Database errors quote parameters and rows, which hold injuries and chat, so only their structure is logged. */
 function serializeError(error: unknown): object {
@@ -17,6 +20,24 @@ function serializeRequest(request: FastifyRequest): object {
   return { method: request.method, route: request.routeOptions.url };
 }
 
-export function createLogger(level: LevelWithSilent, destination: DestinationStream): Logger {
-  return pino({ level, serializers: { err: serializeError, req: serializeRequest } }, destination);
+/** `reportError` receives the `err` of each entry at the error level or above. */
+export function createLogger(
+  level: LevelWithSilent,
+  destination: DestinationStream,
+  reportError?: (error: unknown) => void,
+): Logger {
+  return pino(
+    {
+      level,
+      serializers: { err: serializeError, req: serializeRequest },
+      hooks: {
+        logMethod(args, writeEntry, entryLevel) {
+          const [fields] = args;
+          if (entryLevel >= ERROR_LEVEL && isPlainObject(fields)) reportError?.(fields.err);
+          writeEntry.apply(this, args);
+        },
+      },
+    },
+    destination,
+  );
 }

@@ -1,6 +1,7 @@
 import { registerAuthJobs } from './auth/jobs.ts';
 import type { JobContext, ServerDependencies } from './context.ts';
 import { registerMediaJobs } from './media/jobs.ts';
+import { registerMembershipJobs } from './membership/jobs.ts';
 import { registerPushJobs } from './push/jobs.ts';
 import { createRepositories } from './repositories.ts';
 import { createDocumentStore } from './sync/document-store.ts';
@@ -13,5 +14,6 @@ export async function startWorker(dependencies: ServerDependencies): Promise<voi
   };
   await registerAuthJobs(context);
   await registerMediaJobs(context);
+  await registerMembershipJobs(context);
   await registerPushJobs(context);
 }

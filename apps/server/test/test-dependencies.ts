@@ -1,6 +1,7 @@
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
+import { disabledAnalytics } from '@golf/domain/analytics';
 import { createFakeClock } from '@golf/domain/test/fake-clock';
 
 import type { ServerDependencies } from '../src/context.ts';
@@ -21,13 +22,20 @@ export async function openTestDependencies(databaseUrl: string) {
   const logLines: string[] = [];
   const logger = createLogger('info', { write: (line) => logLines.push(line) });
   const dependencies = {
-    settings: { secretKey: 'test-secret-key', trustedProxies: 'loopback', requestsPerMinute: 1_000_000 },
+    settings: {
+      secretKey: 'test-secret-key',
+      supportEmail: 'help@example.com',
+      trustedProxies: 'loopback',
+      requestsPerMinute: 1_000_000,
+    },
     clock: createFakeClock(),
     logger,
+    analytics: disabledAnalytics,
     database: await openDatabase(databaseUrl, logger),
     jobQueue: await openJobQueue(databaseUrl, logger),
     mailer: createFakeMailer(),
     mediaStore: createDiskMediaStore(getMediaDirectory(databaseUrl)),
+    purchaseVerifiers: {},
     pushSender: createFakePushSender(),
   } satisfies ServerDependencies;
   return { ...dependencies, logLines };

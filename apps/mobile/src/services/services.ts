@@ -1,10 +1,14 @@
 import type { Clock } from '@golf/domain/primitives';
 import { createContext, use } from 'react';
 
+import type { Analytics } from './analytics.ts';
+import type { AppearanceStorage } from './appearance-storage.ts';
 import type { AuthClient } from './auth-client.ts';
 import type { DateTimePicker, Haptics, ImageSharer, NetworkMonitor } from './device.ts';
+import type { ExportSharer } from './export-sharer.ts';
 import type { Locator } from './locator.ts';
 import type { MediaFiles, MediaPicker } from './media.ts';
+import type { MembershipClient } from './membership-client.ts';
 import type { Notifications } from './notifications.ts';
 import type { AccountStorage, SessionStorage } from './storage.ts';
 import type { TextRecognizer } from './text-recognizer.ts';
@@ -12,15 +16,19 @@ import type { TextRecognizer } from './text-recognizer.ts';
 /** Everything that the app receives from its entry point, in alphabetical order. */
 export interface Services {
   accountStorage: AccountStorage;
+  analytics: Analytics;
+  appearanceStorage: AppearanceStorage;
   authClient: AuthClient;
   clock: Clock;
   createId(): string;
   DateTimePicker: DateTimePicker;
+  exportSharer: ExportSharer;
   haptics: Haptics;
   imageSharer: ImageSharer;
   locator: Locator;
   mediaFiles: MediaFiles;
   mediaPicker: MediaPicker;
+  membershipClient: MembershipClient;
   networkMonitor: NetworkMonitor;
   notifications: Notifications;
   serverUrl: string;

@@ -1,6 +1,7 @@
 import type { MutationResult, QueuedMutation } from '@golf/domain/api';
 import { MutationRejection } from '@golf/domain/sync';
 
+import { countMutation } from '../analytics/count-mutation.ts';
 import type { JobContext } from '../context.ts';
 import { isInvalidDataError, isTransientError } from '../database/errors.ts';
 import { applyMutation } from './apply-mutation.ts';
@@ -35,7 +36,10 @@ async function processMutation(
       await applyMutation(context, transaction, userId, queuedMutation);
       return true;
     });
-    if (isFirstResult) return null;
+    if (isFirstResult) {
+      countMutation(context.analytics, userId, queuedMutation.name);
+      return null;
+    }
   } catch (error) {
     await recordFinalResult(database, key, await convertToRejection(error));
   }
