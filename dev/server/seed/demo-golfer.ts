@@ -2,10 +2,12 @@ import type { JobContext } from '@golf/server/src/context';
 import { createTestMember, type TestAccount } from '@golf/server/test/test-account';
 
 import { seedCourses } from './courses.ts';
+import { seedRounds } from './rounds.ts';
 
 /** Creates a member with a season behind them, through the real mutations. */
 export async function seedDemoGolfer(context: JobContext, email?: string): Promise<TestAccount> {
   const golfer = await createTestMember(context, { displayName: 'Alex Morgan' }, email);
-  await seedCourses(context, golfer);
+  const courseCards = await seedCourses(context, golfer);
+  await seedRounds(context, golfer, courseCards);
   return golfer;
 }
