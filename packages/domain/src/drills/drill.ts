@@ -7,6 +7,7 @@ import {
   type Level,
   type PracticeLocation,
 } from '../skills/index.ts';
+import type { DrillDiagram } from './diagram.ts';
 
 /** A `recovery` item is rest or mobility. It has no rating and earns no Vitality. */
 export type DrillKind = 'warmUp' | 'skill' | 'test' | 'recovery';
@@ -47,6 +48,7 @@ export interface Drill {
   steps: readonly string[];
   /** Null only for `recovery` items. */
   measure: DrillMeasure | null;
+  diagram: DrillDiagram;
 }
 
 export function getDrillTarget(measure: DrillMeasure, level: Level): number {
