@@ -1,8 +1,11 @@
 import { APPROACH_TESTS } from './catalog/approach-tests.ts';
-import { CHIPPING_DRILLS } from './catalog/chipping.ts';
+import { CHIPPING_CONTACT_DRILLS } from './catalog/chipping-contact.ts';
+import { CHIPPING_TOUCH_DRILLS } from './catalog/chipping-touch.ts';
 import { COURSE_DECISIONS_DRILLS } from './catalog/course-decisions.ts';
 import { COURSE_MANAGEMENT_TESTS } from './catalog/course-management-tests.ts';
 import { COURSE_PLANNING_DRILLS } from './catalog/course-planning.ts';
+import { DRIVING_FACE_DRILLS } from './catalog/driving-face.ts';
+import { DRIVING_MOVEMENT_DRILLS } from './catalog/driving-movement.ts';
 import { DRIVING_PATH_DRILLS } from './catalog/driving-path.ts';
 import { DRIVING_POWER_DRILLS } from './catalog/driving-power.ts';
 import { GREEN_READING_DRILLS } from './catalog/green-reading.ts';
@@ -33,7 +36,8 @@ export const DRILLS: readonly Drill[] = [
   ...PUTTING_PACE_DRILLS,
   ...GREEN_READING_DRILLS,
   ...PUTTING_TESTS,
-  ...CHIPPING_DRILLS,
+  ...CHIPPING_TOUCH_DRILLS,
+  ...CHIPPING_CONTACT_DRILLS,
   ...SHORT_GAME_TESTS,
   ...PITCHING_AND_SAND_DRILLS,
   ...LONG_GAME_WARM_UPS,
@@ -42,8 +46,10 @@ export const DRILLS: readonly Drill[] = [
   ...APPROACH_TESTS,
   ...IRON_MOVEMENT_DRILLS,
   ...DRIVING_PATH_DRILLS,
+  ...DRIVING_FACE_DRILLS,
   ...TEE_SHOT_TESTS,
   ...DRIVING_POWER_DRILLS,
+  ...DRIVING_MOVEMENT_DRILLS,
   ...THINKING_WARM_UPS,
   ...MENTAL_ROUTINE_DRILLS,
   ...MENTAL_GAME_TESTS,

@@ -7,8 +7,16 @@ import { AiNotice, Card, Column, Text } from '../../ui/index.ts';
 import { DrillRow } from '../drills/drill-row.tsx';
 import { SafetyNotice } from './safety-notice.tsx';
 
-/** A saved or proposed plan with its safety note and the AI notice. `children` are its buttons. */
-export function PlanCard({ plan, children }: { plan: PlanDraft; children?: ReactNode }): ReactNode {
+interface PlanCardProps {
+  plan: PlanDraft;
+  /** Turn off only on a screen that always shows the notice itself. */
+  hasAiNotice?: boolean;
+  /** The plan's buttons. */
+  children?: ReactNode;
+}
+
+/** A saved or proposed plan with its safety note. */
+export function PlanCard({ plan, hasAiNotice = true, children }: PlanCardProps): ReactNode {
   return (
     <Card gap={10}>
       <Column>
@@ -39,7 +47,7 @@ export function PlanCard({ plan, children }: { plan: PlanDraft; children?: React
       </Column>
       <SafetyNotice plan={plan} />
       {children}
-      <AiNotice />
+      {hasAiNotice && <AiNotice />}
     </Card>
   );
 }

@@ -1,4 +1,5 @@
 import {
+  choosePracticeLocation,
   createPracticePlan,
   drillLogType,
   generatePracticePlan,
@@ -47,7 +48,10 @@ export function usePlanProposal(
   overrides: Partial<Pick<PlanRequest, 'minutes' | 'location'>> = {},
 ): PlanDraft {
   const defaults = usePlanDefaults();
-  const { minutes = defaults.minutes, location = defaults.location } = overrides;
+  const {
+    minutes = defaults.minutes,
+    location = choosePracticeLocation(priorities[0]?.category, defaults.location),
+  } = overrides;
   return useMemo(
     () => generatePracticePlan({ ...defaults, priorities, minutes, location }),
     [defaults, priorities, minutes, location],

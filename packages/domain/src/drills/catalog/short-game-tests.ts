@@ -36,11 +36,11 @@ export const SHORT_GAME_TESTS: readonly Drill[] = [
     minutes: 5,
     intensity: 1,
     levelMin: 'beginner',
-    locations: ['backyard', 'shortGameArea'],
+    locations: ['backyard', 'indoor', 'shortGameArea'],
     contraindications: ['wrist'],
     faultCodes: ['chipDistance'],
     purpose: 'Tests whether you can feel a chip’s length, from an easy upright stance.',
-    equipment: ['7-iron', '8 balls', 'Towel'],
+    equipment: ['7-iron', '8 balls (foam indoors)', 'Towel'],
     steps: [
       'Stand tall and chip with your arms toward a towel {4 yd} away.',
       'Before you look, call the landing: short, long or on.',
