@@ -13,7 +13,7 @@ import { cacheByIdentity } from './cache-by-identity.ts';
 const RECENT_ROUND_COUNT = 10;
 const TYPICAL_HANDICAPS: Record<Level, number> = { beginner: 36, casual: 24, regular: 16, competitive: 6 };
 /** An index reflects a golfer's better rounds, so the average score is about this far above it. */
-const AVERAGE_STROKES_OVER_INDEX = 3;
+export const AVERAGE_STROKES_OVER_INDEX = 3;
 
 /** The facts that a golfer's progress is derived from. Replays are reused while the arrays keep their identity. */
 export interface GolferRecord {
@@ -33,17 +33,22 @@ export function getHandicapIndex({ profile, finishedRounds }: ScoringRecord): nu
   return getHandicapEstimate(finishedRounds).handicapIndex ?? profile.declaredHandicapIndex;
 }
 
-/** Returns the baseline of the next step from the golfer's index, else from recent scores, else from their level. */
-export function selectBaseline(record: ScoringRecord): Baseline {
+/** Returns the golfer's index, else an approximation from recent scores, else one from their level. */
+export function estimateHandicap(record: ScoringRecord): number {
   const handicapIndex = getHandicapIndex(record);
-  if (handicapIndex !== null) return getNextBaseline(handicapIndex);
+  if (handicapIndex !== null) return handicapIndex;
   const recentRounds = record.finishedRounds.filter((round) => !round.isScramble).slice(-RECENT_ROUND_COUNT);
-  if (recentRounds.length === 0) return getNextBaseline(TYPICAL_HANDICAPS[record.profile.level]);
+  if (recentRounds.length === 0) return TYPICAL_HANDICAPS[record.profile.level];
   const meanToPar = meanBy(
     recentRounds,
     (round) => (computeRoundScore(round).toPar * 18) / round.holes.length,
   );
-  return getNextBaseline(meanToPar - AVERAGE_STROKES_OVER_INDEX);
+  return meanToPar - AVERAGE_STROKES_OVER_INDEX;
+}
+
+/** Returns the baseline of the golfer's next handicap step. */
+export function selectBaseline(record: ScoringRecord): Baseline {
+  return getNextBaseline(estimateHandicap(record));
 }
 
 function createRoundEvent({ round, finishedAt }: FinishedRound): VitalityEvent {
