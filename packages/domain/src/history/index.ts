@@ -1,1 +1,2 @@
 export * from './history-entry.ts';
+export * from './tag-note.ts';
