@@ -1,3 +1,4 @@
+import { Camera } from 'expo-camera';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchCamera, launchImageLibrary, type Asset, type CameraOptions } from 'react-native-image-picker';
 
@@ -10,6 +11,9 @@ async function pickAsset(
   source: MediaSource,
   options: CameraOptions,
 ): Promise<PickResult<Asset & { uri: string }>> {
+  // The picker does not check this itself: on iOS a denied camera would open as a black viewfinder.
+  if (source === 'camera' && !(await Camera.requestCameraPermissionsAsync()).granted)
+    return { status: 'denied' };
   const response = await (source === 'camera' ? launchCamera(options) : launchImageLibrary(options));
   if (response.didCancel) return { status: 'cancelled' };
   if (response.errorCode === 'permission') return { status: 'denied' };
