@@ -12,7 +12,7 @@ import {
   type UploadContext,
 } from './upload-transfer.ts';
 
-const queuedUploadsValue: LocalValue<QueuedUpload[]> = {
+export const queuedUploadsValue: LocalValue<QueuedUpload[]> = {
   key: 'queuedUploads',
   schema: z.array(queuedUploadSchema),
   defaultValue: [],
