@@ -1,0 +1,155 @@
+import { upperFirst } from 'es-toolkit';
+
+import { formatCount, formatDistance, getItemAt, type DistanceUnit } from '../primitives/index.ts';
+import type { ProfileSettings } from '../profile/index.ts';
+import { CLUBS, type ClubId } from './bag.ts';
+import type { AimLine, HoleAdvice, HolePlan, PlannedShot, RiskLevel, Side, Threat } from './game-plan.ts';
+import type { HazardKind } from './hole-layout.ts';
+
+export const RISK_LEVEL_LABELS: Record<RiskLevel, string> = {
+  safe: 'Safe',
+  balanced: 'Balanced',
+  bold: 'Bold',
+};
+
+export const AIM_LABELS: Record<AimLine, string> = {
+  leftEdge: 'Left edge',
+  leftHalf: 'Left half',
+  center: 'Middle',
+  rightHalf: 'Right half',
+  rightEdge: 'Right edge',
+};
+
+const AIM_SIDES: Record<AimLine, Side | null> = {
+  leftEdge: 'left',
+  leftHalf: 'left',
+  center: null,
+  rightHalf: 'right',
+  rightEdge: 'right',
+};
+
+const THREAT_SUBJECTS: Record<HazardKind, string> = {
+  water: 'Water is',
+  bunker: 'Sand is',
+  trees: 'Trees are',
+  outOfBounds: 'Out of bounds is',
+};
+
+/** A smaller difference is within the model's error. */
+const MIN_NOTABLE_STROKES = 0.05;
+const MAX_HARD_STROKE_INDEX = 4;
+
+type Reader = Pick<ProfileSettings, 'handedness' | 'distanceUnit'>;
+
+/** Names `clubId` inside a sentence. */
+export function getClubName(clubId: ClubId): string {
+  return CLUBS[clubId].label.toLowerCase();
+}
+
+/** Describes `shot` inside a sentence, such as "3 wood at the left half". */
+export function describeShot({
+  clubId,
+  aim,
+  target,
+}: Pick<PlannedShot, 'clubId' | 'aim' | 'target'>): string {
+  const clubName = getClubName(clubId);
+  const aimName = AIM_LABELS[aim].toLowerCase();
+  if (target === 'green') return `${clubName} at the ${aimName} of the green`;
+  if (target === 'layUp') return `lay up with ${clubName}${aim === 'center' ? '' : ` at the ${aimName}`}`;
+  return `${clubName} ${aim === 'center' ? 'down' : 'at'} the ${aimName}`;
+}
+
+function describeThreat({ kind, side, isGreenside }: Threat): string {
+  if (!isGreenside) return `${THREAT_SUBJECTS[kind]} ${side === 'across' ? 'ahead' : side}`;
+  return `${THREAT_SUBJECTS[kind]} ${side === 'long' ? 'behind' : `${side} of`} the green`;
+}
+
+/** Returns the tee shot in one line, for Live Round and the watch: "3 wood at the left half. Water is right." */
+export function getStrategyLine({ shots }: HoleAdvice): string {
+  const teeShot = getItemAt(shots, 0);
+  const shotText = `${upperFirst(describeShot(teeShot))}.`;
+  const threat = shots.find((shot) => shot.threat)?.threat;
+  if (!threat) return shotText;
+  // The first sentence of a par 3 has already named the green.
+  return `${shotText} ${describeThreat({ ...threat, isGreenside: threat.isGreenside && teeShot.target !== 'green' })}.`;
+}
+
+function explainThreat(hole: HolePlan, shot: PlannedShot, threat: Threat, unit: DistanceUnit): string {
+  const fact = describeThreat(threat);
+  if (shot !== hole.shots[0]) {
+    if (shot.target === 'layUp') return `${fact}, so lay up after the tee shot.`;
+    return shot.missSide
+      ? `${fact}, so miss ${shot.missSide} with the ${getClubName(shot.clubId)}.`
+      : `${fact}.`;
+  }
+  const start = formatDistance(threat.startYards, unit);
+  const end = formatDistance(threat.endYards, unit);
+  if (shot.target === 'layUp') return `The carry is ${end}, so stay short of ${start}.`;
+  if (threat.side === 'across' || threat.side === 'short')
+    return shot.along < threat.startYards
+      ? `${fact}, starting at ${start}.`
+      : `${fact}. The carry is ${end}.`;
+  const range = threat.isGreenside || threat.startYards === 0 ? '' : ` from ${start}`;
+  if (threat.side === hole.usualMiss) return `${fact}${range}, and your misses go that way.`;
+  return shot.missSide ? `${fact}${range}, so the safe miss is ${shot.missSide}.` : `${fact}${range}.`;
+}
+
+function explainOpenHole(hole: HolePlan, { handedness, distanceUnit }: Reader): string {
+  const teeShot = getItemAt(hole.shots, 0);
+  const lastShot = getItemAt(hole.shots, hole.shots.length - 1);
+  const aimSide = AIM_SIDES[teeShot.aim];
+  if (hole.usualMiss && aimSide && aimSide !== hole.usualMiss) {
+    const shape = hole.usualMiss === handedness ? 'fade or push' : 'draw or pull';
+    return `Your usual miss is a ${shape} to the ${hole.usualMiss}, so start it ${aimSide}.`;
+  }
+  if (teeShot.target === 'green')
+    return teeShot.distanceYards > hole.lengthYards
+      ? 'Most misses finish short, so this club is enough to pass the flag.'
+      : 'Play for the widest part of the green, wherever the flag is.';
+  if (hole.shots.length > hole.par - 2)
+    return `It takes you ${hole.shots.length} shots to reach, so play it as a par ${hole.shots.length + 2}.`;
+  const leave = `${getClubName(lastShot.clubId)} from ${formatDistance(hole.lengthYards - getItemAt(hole.shots, hole.shots.length - 2).along, distanceUnit)}`;
+  const isHard = hole.strokeIndex !== null && hole.strokeIndex <= MAX_HARD_STROKE_INDEX;
+  return isHard
+    ? `One of the hardest here. Keep it in play and you have ${leave}.`
+    : `This route leaves you ${leave}.`;
+}
+
+/** Gives the reason for the tee shot of `hole`, in the terms and units of `reader`. */
+export function explainHolePlan(hole: HolePlan, reader: Reader): string {
+  if (hole.hasImpossibleCarry)
+    return 'No club in your bag carries the water here. Play around it, or look for a drop zone.';
+  const shot = hole.shots.find(({ threat }) => threat);
+  return shot?.threat
+    ? explainThreat(hole, shot, shot.threat, reader.distanceUnit)
+    : explainOpenHole(hole, reader);
+}
+
+function formatChance(chance: number): string {
+  return `${Math.round(chance * 100)}%`;
+}
+
+/** States what the next-best club costs, or null when the bag offers none. */
+export function describeAlternative({ alternative }: HoleAdvice): string | null {
+  if (!alternative) return null;
+  const { label } = CLUBS[alternative.clubId];
+  const strokes = Math.abs(alternative.extraStrokes);
+  if (strokes < MIN_NOTABLE_STROKES) return `${label} scores about the same.`;
+  return `${label} ${alternative.extraStrokes > 0 ? 'costs' : 'saves'} about ${strokes.toFixed(1)} shots.`;
+}
+
+/** Compares how often the two tee shots find a recorded hazard. Null when neither does. */
+export function describeHazardChance({ alternative, hazardChance }: HoleAdvice): string | null {
+  if (hazardChance === 0 && !alternative?.hazardChance) return null;
+  const comparison = alternative
+    ? `, against ${formatChance(alternative.hazardChance)} with ${getClubName(alternative.clubId)}`
+    : '';
+  return `About ${formatChance(hazardChance)} of your tee shots find trouble${comparison}.`;
+}
+
+export function describePastScores({ pastScores }: HolePlan): string | null {
+  return (
+    pastScores &&
+    `You average ${pastScores.averageStrokes.toFixed(1)} here over ${formatCount(pastScores.playCount, 'visit')}.`
+  );
+}

@@ -1,0 +1,108 @@
+import { mean, round, sumBy } from 'es-toolkit';
+
+import type { WeatherHour } from '../climate/index.ts';
+import { STANDARD_SLOPE_RATING } from '../handicap/index.ts';
+import type { FinishedRound, PlayerHole } from '../rounds/index.ts';
+import { hasPersonalHoleScores } from '../stats/index.ts';
+import { adviseHole } from './advise-hole.ts';
+import type { Club } from './bag.ts';
+import type { HolePlan, RiskLevel } from './game-plan.ts';
+import { getHoleLayout, type CourseLayout } from './hole-layout.ts';
+import { createHoleWeather } from './hole-weather.ts';
+import { estimateMissBias, findUsualMiss } from './miss-pattern.ts';
+
+const RECENT_ROUND_COUNT = 8;
+const MAX_PAST_PLAY_COUNT = 10;
+const TYPICAL_LENGTHS_BY_PAR: Record<number, number> = { 3: 155, 4: 360, 5: 490 };
+const TYPICAL_PAR_SIX_YARDS = 660;
+const MEAN_STROKE_INDEX = 9.5;
+const SEVERITY_PER_STROKE_INDEX = 0.025;
+/** Imaginary plays without a penalty, which keep one bad visit from defining a hole. */
+const PRIOR_PLAY_COUNT = 3;
+
+/** What is known about a golfer and a course before any hole is planned. */
+export interface StrategyContext {
+  clubs: Club[];
+  handicapIndex: number;
+  riskLevel: RiskLevel;
+  /** Oldest first. */
+  finishedRounds: readonly FinishedRound[];
+  courseCardId: string | null;
+  courseLayout: CourseLayout | null;
+  slopeRating: number | null;
+}
+
+export type CardHole = Pick<PlayerHole, 'holeNumber' | 'par' | 'strokeIndex' | 'distanceYards'>;
+
+/** Returns the distance on the card, or a typical one for the par when the card has none. */
+export function getHoleLength({ par, distanceYards }: Pick<CardHole, 'par' | 'distanceYards'>): number {
+  return round(distanceYards ?? TYPICAL_LENGTHS_BY_PAR[par] ?? TYPICAL_PAR_SIX_YARDS, 1);
+}
+
+/** Returns the latest of `finishedRounds` (oldest first) that hold the golfer's own hole scores. */
+export function selectRecentRounds(finishedRounds: readonly FinishedRound[]): FinishedRound[] {
+  return finishedRounds.filter(hasPersonalHoleScores).slice(-RECENT_ROUND_COUNT);
+}
+
+function listPastPlays({ finishedRounds, courseCardId }: StrategyContext, hole: CardHole): PlayerHole[] {
+  if (courseCardId === null) return [];
+  return finishedRounds
+    .filter(
+      (finishedRound) =>
+        finishedRound.round.courseCardId === courseCardId && hasPersonalHoleScores(finishedRound),
+    )
+    .flatMap(({ holes }) =>
+      holes.filter(({ holeNumber, par }) => holeNumber === hole.holeNumber && par === hole.par),
+    )
+    .slice(-MAX_PAST_PLAY_COUNT);
+}
+
+/** A high slope, a low stroke index and past penalties are all evidence of trouble that the layout may omit. */
+function estimateSeverity(
+  slopeRating: number | null,
+  strokeIndex: number | null,
+  pastPlays: PlayerHole[],
+): number {
+  const slopeFactor = (slopeRating ?? STANDARD_SLOPE_RATING) / STANDARD_SLOPE_RATING;
+  const indexFactor =
+    1 + (MEAN_STROKE_INDEX - (strokeIndex ?? MEAN_STROKE_INDEX)) * SEVERITY_PER_STROKE_INDEX;
+  const penaltyRate =
+    sumBy(pastPlays, ({ score }) => score.penalties ?? 0) / (pastPlays.length + PRIOR_PLAY_COUNT);
+  return slopeFactor * indexFactor * (1 + penaltyRate);
+}
+
+/** Plans `hole` during `weatherHour`. `expectedStrokes` comes from the shot model alone. */
+export function planHole(
+  context: StrategyContext,
+  hole: CardHole,
+  weatherHour: WeatherHour | null,
+): Omit<HolePlan, 'targetScore'> {
+  const { clubs, handicapIndex, riskLevel } = context;
+  const { holeNumber, par, strokeIndex } = hole;
+  const description = {
+    par,
+    lengthYards: getHoleLength(hole),
+    layout: getHoleLayout(context.courseLayout, holeNumber),
+  };
+  const pastPlays = listPastPlays(context, hole);
+  const pastStrokes = pastPlays.flatMap(({ score }) => score.strokes ?? []);
+  // A recent drive on this hole is in both lists, so it counts twice.
+  const missBias = estimateMissBias([
+    ...selectRecentRounds(context.finishedRounds).flatMap(({ holes }) => holes),
+    ...pastPlays,
+  ]);
+  const severity = estimateSeverity(context.slopeRating, strokeIndex, pastPlays);
+  return {
+    ...description,
+    ...adviseHole({ ...description, clubs, handicapIndex, riskLevel, missBias, severity, weatherHour }),
+    holeNumber,
+    strokeIndex,
+    isLengthAssumed: hole.distanceYards === null,
+    usualMiss: findUsualMiss(missBias),
+    pastScores:
+      pastStrokes.length > 0
+        ? { playCount: pastStrokes.length, averageStrokes: round(mean(pastStrokes), 2) }
+        : null,
+    weather: weatherHour && createHoleWeather(weatherHour, description.layout.bearingDegrees),
+  };
+}

@@ -1,0 +1,37 @@
+import { range } from 'es-toolkit';
+
+const GOLDEN_ANGLE_RADIANS = Math.PI * (3 - Math.sqrt(5));
+const LONG_ERROR_FACTOR = 0.6;
+const SHORT_ERROR_FACTOR = 0.7;
+const MISHIT_FACTOR = 0.45;
+
+/** One equally likely outcome of a shot, in multiples of its `ShotSpread`. Positive is right, and long. */
+export interface ShotError {
+  lateral: number;
+  depth: number;
+}
+
+/** Poor contact loses far more distance than pure contact gains, so the short tail is the heavy one. */
+function skewDepth(normalDeviate: number): number {
+  return normalDeviate > 0
+    ? LONG_ERROR_FACTOR * normalDeviate
+    : SHORT_ERROR_FACTOR * normalDeviate - MISHIT_FACTOR * normalDeviate ** 2;
+}
+
+/**
+ * Returns `pointCount` fixed quadrature points for the distribution of shot errors: a golden-angle spiral
+ * through the quantiles of a bivariate normal. Each point has a mirror image, so neither side is favored.
+ */
+export function createShotErrors(pointCount: number): ShotError[] {
+  const pairCount = pointCount / 2;
+  return range(pairCount).flatMap((index) => {
+    const radius = Math.sqrt(-2 * Math.log(1 - (index + 0.5) / pairCount));
+    const angle = (((index + 0.5) * GOLDEN_ANGLE_RADIANS) % (2 * Math.PI)) / 2;
+    const lateral = radius * Math.sin(angle);
+    const depth = skewDepth(radius * Math.cos(angle));
+    return [
+      { lateral, depth },
+      { lateral: -lateral, depth },
+    ];
+  });
+}
