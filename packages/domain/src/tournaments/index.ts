@@ -1,0 +1,4 @@
+export * from './course-features.ts';
+export * from './prep-schedule.ts';
+export * from './prep-session.ts';
+export * from './tournament.ts';
