@@ -90,7 +90,7 @@ export function computeDiagnosis(record: GolferRecord, now: Date, roundId?: stri
     .filter(hasPersonalHoleScores)
     .slice(-SAMPLE_ROUND_COUNT);
   const holes = sampleRounds.flatMap((round) => round.holes);
-  const strokesLost = computeStrokesLost(holes, baseline);
+  const strokesLost = computeStrokesLost(sampleRounds, baseline);
   const trackedHoleCount = strokesLost?.holeCount ?? 0;
   const signals = [
     ...(strokesLost ? getShotSignals(strokesLost, { holes, baseline, handedness: profile.handedness }) : []),

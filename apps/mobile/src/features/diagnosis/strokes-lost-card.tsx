@@ -13,7 +13,7 @@ export function StrokesLostCard({ roundId }: { roundId: string }): ReactNode {
   const baseline = selectBaseline({ profile: useProfile(), finishedRounds });
   const finishedRound = finishedRounds.find(({ round }) => round.id === roundId);
   if (!finishedRound || !hasPersonalHoleScores(finishedRound)) return null;
-  const strokesLost = computeStrokesLost(finishedRound.holes, baseline);
+  const strokesLost = computeStrokesLost([finishedRound], baseline);
   return (
     <Card>
       <Column gap={2}>
