@@ -1,12 +1,23 @@
 import { z } from 'zod';
 
-import { defineMutation, MutationRejection } from '../sync/index.ts';
+import { idSchema } from '../primitives/index.ts';
+import { defineMutation, MutationRejection, requireDocument } from '../sync/index.ts';
 import { createUnplayedScore, holeScoreChangesSchema, isHoleScored, MAX_STROKES } from './hole-score.ts';
 import { mergeHoleScore } from './merge-hole-score.ts';
-import { playerSchema, roundSchema, roundType } from './round.ts';
+import { requireAccountPlayer } from './round-access.ts';
+import { playerSchema, replacePlayer, roundSchema, roundType } from './round.ts';
 import { validateRound } from './validate-round.ts';
 
-const MIN_AVERAGE_STROKES = 2;
+export const MIN_AVERAGE_STROKES = 2;
+
+function validateTotalStrokes(totalStrokes: number, holeCount: number): void {
+  const [minimum, maximum] = [holeCount * MIN_AVERAGE_STROKES, holeCount * MAX_STROKES];
+  if (totalStrokes < minimum || totalStrokes > maximum)
+    throw new MutationRejection(
+      'invalid',
+      `A total for ${holeCount} holes runs from ${minimum} to ${maximum}.`,
+    );
+}
 
 /** Adds a finished solo round, from `totalStrokes` or from one entry of `holeScores` per hole in play order. */
 export const addPastRound = defineMutation({
@@ -49,11 +60,19 @@ export const addPastRound = defineMutation({
   },
 });
 
-export function validateTotalStrokes(totalStrokes: number, holeCount: number): void {
-  const [minimum, maximum] = [holeCount * MIN_AVERAGE_STROKES, holeCount * MAX_STROKES];
-  if (totalStrokes < minimum || totalStrokes > maximum)
-    throw new MutationRejection(
-      'invalid',
-      `A total for ${holeCount} holes runs from ${minimum} to ${maximum}.`,
-    );
-}
+/** Corrects a round that was entered as a total. */
+export const setTotalStrokes = defineMutation({
+  name: 'setTotalStrokes',
+  documentType: roundType,
+  argsSchema: z.object({ roundId: idSchema, totalStrokes: z.int() }),
+  requiresMembership: false,
+  getDocumentId: ({ roundId }) => roundId,
+  applyChange(document, { totalStrokes }, { userId }) {
+    const round = requireDocument(document);
+    const player = requireAccountPlayer(round, userId);
+    if (player.totalStrokes === null)
+      throw new MutationRejection('invalid', 'This round is scored by hole, so correct a hole instead.');
+    validateTotalStrokes(totalStrokes, round.playOrder.length);
+    return replacePlayer(round, { ...player, totalStrokes });
+  },
+});

@@ -2,6 +2,7 @@ import { pick } from 'es-toolkit';
 
 import {
   HOLE_SCORE_FIELDS,
+  isConfirmedByPlayer,
   type FieldEdit,
   type HoleScore,
   type HoleScoreChanges,
@@ -45,4 +46,24 @@ export function mergeHoleScore(score: HoleScore, changes: HoleScoreChanges, edit
   const fieldEdits = { ...score.fieldEdits };
   for (const field of acceptedFields) fieldEdits[getEditKey(field)] = edit;
   return clearImpossibleStats({ ...score, ...pick(normalizedChanges, acceptedFields), fieldEdits });
+}
+
+/** Returns the stats of `previousScore` that `score` lost because they no longer fit its strokes. */
+export function findClearedStats(previousScore: HoleScore, score: HoleScore): ('putts' | 'penalties')[] {
+  return (['putts', 'penalties'] as const).filter(
+    (stat) =>
+      previousScore[stat] !== null &&
+      score[stat] === null &&
+      clearImpossibleStats({ ...score, [stat]: previousScore[stat] })[stat] === null,
+  );
+}
+
+/** Whether `changes` from another scorer would replace a value that the player of `score` entered or confirmed. */
+export function overwritesOwnEntry(score: HoleScore, changes: HoleScoreChanges): boolean {
+  const normalizedChanges = normalizeResult(changes);
+  return HOLE_SCORE_FIELDS.some((field) => {
+    const isChanged = normalizedChanges[field] !== undefined && normalizedChanges[field] !== score[field];
+    const isOwnValue = score[field] !== null && score.fieldEdits[field]?.authorId === score.playerId;
+    return isChanged && (isOwnValue || isConfirmedByPlayer(score));
+  });
 }

@@ -19,6 +19,7 @@ export function createPlayOrder({
 /** Describes `playOrder` for a golfer, such as "Back nine" or "18 holes from 10". */
 export function describePlayOrder(playOrder: readonly number[]): string {
   const [startHoleNumber] = playOrder;
+  if (playOrder[9] === startHoleNumber) return startHoleNumber === 10 ? 'Back nine twice' : 'Nine twice';
   if (playOrder.length === 9 && startHoleNumber === 10) return 'Back nine';
   return `${playOrder.length} holes${startHoleNumber === 1 ? '' : ` from ${startHoleNumber}`}`;
 }

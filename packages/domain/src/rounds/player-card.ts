@@ -1,5 +1,6 @@
 import type { TeeSet } from '../courses/index.ts';
 import { compareStrings, convertDistance, getItemAt } from '../primitives/index.ts';
+import { findScrambleTeam } from './game-sides.ts';
 import { createUnplayedScore, isHoleScored, type HoleScore } from './hole-score.ts';
 import { findAccountPlayer, type Player, type Round } from './round.ts';
 
@@ -67,16 +68,13 @@ export function findFinishedRound(round: Round, userId: string): FinishedRound |
   const playerHoles = getPlayerHoles(round, player);
   const holes = player.totalStrokes === null ? findCompleteHoles(playerHoles) : playerHoles;
   if (holes === null) return null;
-  const isScramble = round.games.some(
-    (game) => game.format === 'scramble' && game.sides.flat().includes(player.id),
-  );
   return {
     round,
     player,
     teeSet: getPlayerTeeSet(round, player),
     finishedAt: player.finishedAt,
     holes,
-    isScramble,
+    isScramble: findScrambleTeam(round.games, player.id) !== undefined,
   };
 }
 

@@ -4,8 +4,8 @@ import { courseSchema } from '../courses/index.ts';
 import { calendarDateSchema, idSchema, instantSchema } from '../primitives/index.ts';
 import { displayNameSchema, handicapIndexSchema } from '../profile/index.ts';
 import type { DocumentType } from '../sync/index.ts';
-import { gameSchema } from './game.ts';
-import { createUnplayedScore, holeScoreSchema, type HoleScore } from './hole-score.ts';
+import { gameSchema, MAX_GAME_COUNT } from './game.ts';
+import { createUnplayedScore, holeScoreSchema, isHoleScored, type HoleScore } from './hole-score.ts';
 
 export const MAX_PLAYER_COUNT = 16;
 export const INVITE_STATUSES = ['invited', 'accepted', 'declined'] as const;
@@ -27,6 +27,16 @@ export const playerSchema = z.object({
 });
 export type Player = z.infer<typeof playerSchema>;
 
+/** What the organizer chooses about a player. */
+export const playerSetupSchema = playerSchema.pick({
+  id: true,
+  userId: true,
+  name: true,
+  teeSetId: true,
+  handicapIndex: true,
+});
+export type PlayerSetup = z.infer<typeof playerSetupSchema>;
+
 export const roundSchema = z.object({
   id: idSchema,
   /** Null after the owner has left the round. */
@@ -41,7 +51,7 @@ export const roundSchema = z.object({
     .array(z.int().min(1).max(18))
     .refine((playOrder) => playOrder.length === 9 || playOrder.length === 18, 'A round has 9 or 18 holes.'),
   players: z.array(playerSchema).min(1).max(MAX_PLAYER_COUNT),
-  games: z.array(gameSchema).max(8),
+  games: z.array(gameSchema).max(MAX_GAME_COUNT),
   scores: z.array(holeScoreSchema),
 });
 export type Round = z.infer<typeof roundSchema>;
@@ -58,6 +68,35 @@ export function getRoundMemberIds(round: Round): string[] {
   return round.players.flatMap((player) =>
     player.userId !== null && player.inviteStatus === 'accepted' ? [player.userId] : [],
   );
+}
+
+/** Whether `player` has the round on their own phone. */
+export function isRoundMember(player: Player): boolean {
+  return player.userId !== null && player.inviteStatus === 'accepted';
+}
+
+/** The owner changes players and games. Once the owner has left, every member can. */
+export function canOrganizeRound(round: Round, userId: string): boolean {
+  return round.ownerId === null || round.ownerId === userId;
+}
+
+/** Creates a player whom the account `organizerId` adds. Any other account starts as invited. */
+export function createPlayer(setup: PlayerSetup, organizerId: string): Player {
+  return {
+    ...setup,
+    inviteStatus: setup.userId === null || setup.userId === organizerId ? 'accepted' : 'invited',
+    status: 'live',
+    finishedAt: null,
+    totalStrokes: null,
+  };
+}
+
+export function replacePlayer(round: Round, player: Player): Round {
+  return { ...round, players: round.players.map((other) => (other.id === player.id ? player : other)) };
+}
+
+export function hasPlayerScored(round: Round, playerId: string): boolean {
+  return round.scores.some((score) => score.playerId === playerId && isHoleScored(score));
 }
 
 export function getHoleScore(round: Round, playerId: string, playOrderIndex: number): HoleScore {

@@ -1,0 +1,72 @@
+import { sumBy } from 'es-toolkit';
+
+import { allocateHandicapStrokes, computeMatchStrokes } from '../handicap/index.ts';
+import { getItemAt } from '../primitives/index.ts';
+import {
+  findCourseHandicap,
+  getPlayerHoles,
+  getSidePlayers,
+  type Game,
+  type Player,
+  type PlayerHole,
+  type Round,
+} from '../rounds/index.ts';
+import { createFieldGame } from './catalog.ts';
+import { computeTeamHandicap } from './scramble.ts';
+
+interface Entrant {
+  player: Player;
+  holes: PlayerHole[];
+}
+
+/** Whether `game` is won hole by hole, and so is played off the lowest handicap. */
+export function isPlayedOffLowest(game: Game): boolean {
+  const format = game.format === 'custom' ? game.rules.base : game.format;
+  return ['matchPlay', 'nassau', 'skins', 'wolf'].includes(format);
+}
+
+/** Whether strokes, and so handicaps, affect the result of `game`. */
+export function isScoredByStrokes(game: Game): boolean {
+  return game.format !== 'custom' || game.rules.base !== 'none';
+}
+
+function computePlayingHandicaps(round: Round, game: Game, entrants: Entrant[]): number[] {
+  const getHandicap = ({ player, holes }: Entrant, allowancePercent: number): number =>
+    findCourseHandicap(round, player, holes, allowancePercent) ?? 0;
+
+  if (game.format === 'scramble')
+    return entrants.map(({ player }) => computeTeamHandicap(round, game, player.id));
+  if (!isPlayedOffLowest(game)) return entrants.map((entrant) => getHandicap(entrant, game.allowancePercent));
+  // A match compares strokes, not scores to par, so tees with a higher par add the difference (Rule 6.2b).
+  return computeMatchStrokes(
+    entrants.map((entrant) => getHandicap(entrant, 100) + sumBy(entrant.holes, (hole) => hole.par)),
+    game.allowancePercent,
+  );
+}
+
+/** Returns the strokes that each player of `game` receives per hole in play order. It is empty for a gross game. */
+export function computeReceivedStrokes(round: Round, game: Game): Record<string, number[]> {
+  if (!game.isNet || !isScoredByStrokes(game)) return {};
+  const entrants = getSidePlayers(round, game.sides.flat()).map((player) => ({
+    player,
+    holes: getPlayerHoles(round, player),
+  }));
+  const playingHandicaps = computePlayingHandicaps(round, game, entrants);
+  return Object.fromEntries(
+    entrants.map(({ player, holes }, index) => [
+      player.id,
+      allocateHandicapStrokes(
+        getItemAt(playingHandicaps, index),
+        holes.map((hole) => hole.strokeIndex),
+      ),
+    ]),
+  );
+}
+
+/** Returns the strokes to mark on the card of `round`: those of its first net game, or without games full handicaps. */
+export function computeCardStrokes(round: Round): Record<string, number[]> {
+  if (round.games.length === 0)
+    return computeReceivedStrokes(round, { ...createFieldGame(round), isNet: true });
+  const netGame = round.games.find((game) => game.isNet && isScoredByStrokes(game));
+  return netGame ? computeReceivedStrokes(round, netGame) : {};
+}

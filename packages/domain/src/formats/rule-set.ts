@@ -1,0 +1,55 @@
+import type { z } from 'zod';
+
+import { idSchema } from '../primitives/index.ts';
+import { customRulesSchema, type CustomBase, type CustomRules, type RuleItem } from '../rounds/index.ts';
+import { defineDeleteMutation, defineMutation, type DocumentType, type Mutation } from '../sync/index.ts';
+
+export const CUSTOM_BASE_NAMES: Record<CustomBase, string> = {
+  none: 'Points only',
+  strokePlay: 'Stroke Play',
+  stableford: 'Stableford',
+  skins: 'Skins',
+};
+
+export const STARTER_RULE_ITEMS: (RuleItem & { description: string })[] = [
+  { label: 'Greenie', points: 1, description: 'Closest on the green of a par 3' },
+  { label: 'Sandy', points: 1, description: 'Par or better from a bunker' },
+  { label: 'Three-putt', points: -1, description: 'Three putts or more' },
+  { label: 'Birdie', points: 1, description: 'One under par' },
+  { label: 'Chip-in', points: 2, description: 'Holed from off the green' },
+  { label: 'Barkie', points: 1, description: 'Par after hitting a tree' },
+  { label: 'Water ball', points: -1, description: 'A ball in the water' },
+];
+
+export const STARTER_RULES: CustomRules = {
+  name: 'Dots',
+  base: 'none',
+  items: STARTER_RULE_ITEMS.slice(0, 3).map(({ label, points }) => ({ label, points })),
+};
+
+const ruleSetSchema = customRulesSchema.extend({ id: idSchema, userId: idSchema });
+export type RuleSet = z.infer<typeof ruleSetSchema>;
+
+export const ruleSetType: DocumentType<RuleSet> = {
+  name: 'ruleSet',
+  label: 'Custom format',
+  schema: ruleSetSchema,
+};
+
+export const saveRuleSet = defineMutation({
+  name: 'saveRuleSet',
+  documentType: ruleSetType,
+  argsSchema: ruleSetSchema.omit({ userId: true }),
+  requiresMembership: true,
+  getDocumentId: ({ id }) => id,
+  applyChange: (_ruleSet, args, { userId }) => ({ ...args, userId }),
+});
+
+export const deleteRuleSet = defineDeleteMutation('deleteRuleSet', ruleSetType);
+
+export const ruleSetMutations: Mutation[] = [saveRuleSet, deleteRuleSet];
+
+/** Summarizes `rules`, such as "Stableford · Greenie, Sandy". */
+export function describeRules({ base, items }: CustomRules): string {
+  return `${CUSTOM_BASE_NAMES[base]} · ${items.map(({ label }) => label).join(', ')}`;
+}

@@ -1,0 +1,4 @@
+export * from './friend-code.ts';
+export * from './friendship.ts';
+export * from './mutations.ts';
+export * from './round-invite.ts';
