@@ -1,5 +1,7 @@
 import type { Course } from '@golf/domain/courses';
+import type { InviteSummary } from '@golf/domain/friends';
 import {
+  CUSTOM_BASES,
   FAIRWAY_RESULTS,
   INVITE_STATUSES,
   MAX_PUTTS,
@@ -7,6 +9,7 @@ import {
   PLAYER_STATUSES,
   type Game,
   type HoleScore,
+  type RuleItem,
 } from '@golf/domain/rounds';
 import { sql } from 'drizzle-orm';
 import {
@@ -22,6 +25,7 @@ import {
   primaryKey,
   smallint,
   text,
+  unique,
   uuid,
 } from 'drizzle-orm/pg-core';
 
@@ -31,6 +35,7 @@ import { createRangeCheck, instant } from '../database/columns.ts';
 export const inviteStatus = pgEnum('invite_status', INVITE_STATUSES);
 export const playerStatus = pgEnum('player_status', PLAYER_STATUSES);
 export const fairwayResult = pgEnum('fairway_result', FAIRWAY_RESULTS);
+export const customBase = pgEnum('custom_base', CUSTOM_BASES);
 
 export const rounds = pgTable(
   'rounds',
@@ -98,4 +103,34 @@ export const holeScores = pgTable(
       sql`coalesce(${table.putts}, 0) + coalesce(${table.penalties}, 0) < ${table.strokes}`,
     ),
   ],
+);
+
+export const roundInvites = pgTable(
+  'round_invites',
+  {
+    id: uuid().primaryKey(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    /** Not a foreign key: a cascade would delete the invite without telling the invitee's phone. */
+    roundId: uuid().notNull(),
+    summary: jsonb().$type<InviteSummary>().notNull(),
+    status: inviteStatus().notNull(),
+    handicapIndex: numeric({ precision: 3, scale: 1, mode: 'number' }),
+  },
+  (table) => [unique('round_invites_invitee').on(table.roundId, table.userId), index().on(table.userId)],
+);
+
+export const ruleSets = pgTable(
+  'rule_sets',
+  {
+    id: uuid().primaryKey(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    name: text().notNull(),
+    base: customBase().notNull(),
+    items: jsonb().$type<RuleItem[]>().notNull(),
+  },
+  (table) => [index().on(table.userId)],
 );
