@@ -14,6 +14,7 @@ import { createDiskMediaStore } from '@golf/server/src/media/media-store';
 import { createRepositories } from '@golf/server/src/repositories';
 import { startWorker } from '@golf/server/src/start-worker';
 import { createDocumentStore } from '@golf/server/src/sync/document-store';
+import { climateWeatherSource } from '@golf/server/src/weather/weather-source';
 import { createFakePushSender } from '@golf/server/test/fake-push-sender';
 import type { FastifyInstance } from 'fastify';
 
@@ -51,6 +52,7 @@ async function openDevDependencies({
     mediaStore: createDiskMediaStore(dataDirectory),
     purchaseVerifiers: {},
     pushSender: createFakePushSender(),
+    weatherSource: climateWeatherSource,
   };
 }
 

@@ -16,6 +16,7 @@ import { registerMediaRoutes } from './media/routes.ts';
 import { registerMembershipRoutes } from './membership/routes.ts';
 import { registerPushRoutes } from './push/routes.ts';
 import { createRepositories } from './repositories.ts';
+import { registerStrategyRoutes } from './strategy/routes.ts';
 import { CHANGE_CHANNEL } from './sync/change-notifications.ts';
 import { createDocumentStore } from './sync/document-store.ts';
 import { registerSyncRoutes } from './sync/routes.ts';
@@ -28,6 +29,7 @@ function registerRoutes(app: FastifyInstance, context: RouteContext): void {
   registerMediaRoutes(app, context);
   registerMembershipRoutes(app, context);
   registerPushRoutes(app, context);
+  registerStrategyRoutes(app, context);
   registerSyncRoutes(app, context);
 }
 

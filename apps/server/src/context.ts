@@ -10,6 +10,7 @@ import type { MediaStore } from './media/media-store.ts';
 import type { PurchaseVerifiers } from './membership/purchase-verifier.ts';
 import type { PushSender } from './push/push-sender.ts';
 import type { DocumentStore } from './sync/document-store.ts';
+import type { WeatherSource } from './weather/weather-source.ts';
 
 export interface ServerSettings {
   /** Keys every HMAC: sign-in codes, rate limit keys and signed URLs. */
@@ -32,6 +33,7 @@ export interface ServerDependencies {
   mediaStore: MediaStore;
   purchaseVerifiers: PurchaseVerifiers;
   pushSender: PushSender;
+  weatherSource: WeatherSource;
 }
 
 export interface JobContext extends ServerDependencies {

@@ -8,6 +8,7 @@ import { createSmtpMailer } from './mail/mailer.ts';
 import { createDiskMediaStore } from './media/media-store.ts';
 import { createPurchaseVerifiers } from './membership/store-config.ts';
 import { createExpoPushSender } from './push/push-sender.ts';
+import { climateWeatherSource } from './weather/weather-source.ts';
 
 /** Opens the production dependencies that `config` describes. */
 export async function openDependencies(config: Config): Promise<ServerDependencies> {
@@ -29,6 +30,7 @@ export async function openDependencies(config: Config): Promise<ServerDependenci
     mediaStore: createDiskMediaStore(config.MEDIA_DIRECTORY),
     purchaseVerifiers: createPurchaseVerifiers(config),
     pushSender: createExpoPushSender(config.EXPO_ACCESS_TOKEN),
+    weatherSource: climateWeatherSource,
   };
 }
 

@@ -5,19 +5,25 @@ import { membershipRepository } from './membership/repositories.ts';
 import { drillLogRepository, practicePlanRepository } from './practice/repositories.ts';
 import { limitationRepository, profileRepository } from './profile/repositories.ts';
 import { roundRepository } from './rounds/round-repository.ts';
+import { bagRepository, courseLayoutRepository, gamePlanRepository } from './strategy/repositories.ts';
 import type { DocumentRepository } from './sync/repository.ts';
+import { tournamentRepository } from './tournaments/repositories.ts';
 
 /** Returns one repository for each entry of the domain's `DOCUMENT_TYPES`. */
 export function createRepositories(dependencies: ServerDependencies): DocumentRepository[] {
   return [
     // In alphabetical order.
+    bagRepository,
     courseCardRepository,
+    courseLayoutRepository,
     drillLogRepository,
+    gamePlanRepository,
     historyEntryRepository,
     limitationRepository,
     membershipRepository,
     practicePlanRepository,
     profileRepository,
     roundRepository,
+    tournamentRepository,
   ];
 }

@@ -11,6 +11,7 @@ import { createLogger } from '../src/logger.ts';
 import { createDiskMediaStore } from '../src/media/media-store.ts';
 import { createFakeMailer } from './fake-mailer.ts';
 import { createFakePushSender } from './fake-push-sender.ts';
+import { fakeWeatherSource } from './fake-weather-source.ts';
 
 /** Instances on one database share a media directory, as they do in production. */
 export function getMediaDirectory(databaseUrl: string): string {
@@ -37,6 +38,7 @@ export async function openTestDependencies(databaseUrl: string) {
     mediaStore: createDiskMediaStore(getMediaDirectory(databaseUrl)),
     purchaseVerifiers: {},
     pushSender: createFakePushSender(),
+    weatherSource: fakeWeatherSource,
   } satisfies ServerDependencies;
   return { ...dependencies, logLines };
 }

@@ -4,18 +4,24 @@ import { membershipType } from '../membership/index.ts';
 import { drillLogType, practiceMutations, practicePlanType } from '../practice/index.ts';
 import { limitationType, profileMutations, profileType } from '../profile/index.ts';
 import { roundMutations, roundType } from '../rounds/index.ts';
+import { bagType, courseLayoutType, gamePlanType, strategyMutations } from '../strategy/index.ts';
 import type { DocumentType, Mutation } from '../sync/index.ts';
+import { tournamentMutations, tournamentType } from '../tournaments/index.ts';
 
 export const DOCUMENT_TYPES: DocumentType[] = [
   // Every synchronized document. The server has one repository for each.
+  bagType,
   courseCardType,
+  courseLayoutType,
   drillLogType,
+  gamePlanType,
   historyEntryType,
   limitationType,
   membershipType,
   practicePlanType,
   profileType,
   roundType,
+  tournamentType,
 ];
 
 export const MUTATIONS: Mutation[] = [
@@ -25,6 +31,8 @@ export const MUTATIONS: Mutation[] = [
   ...practiceMutations,
   ...profileMutations,
   ...roundMutations,
+  ...strategyMutations,
+  ...tournamentMutations,
 ];
 
 const documentTypesByName = new Map(DOCUMENT_TYPES.map((documentType) => [documentType.name, documentType]));
