@@ -10,6 +10,7 @@ import { registerAuthRoutes } from './auth/routes.ts';
 import { SESSION_REVOKED_CHANNEL } from './auth/sessions.ts';
 import type { RouteContext, ServerDependencies } from './context.ts';
 import { startNotificationListener } from './database/notifications.ts';
+import { registerFriendRoutes } from './friends/routes.ts';
 import { handleError } from './http/errors.ts';
 import { registerHealthRoute } from './http/health.ts';
 import { registerMediaRoutes } from './media/routes.ts';
@@ -25,6 +26,7 @@ import { MAX_SOCKET_MESSAGE_BYTES, registerSocketRoute } from './sync/socket-rou
 
 function registerRoutes(app: FastifyInstance, context: RouteContext): void {
   registerAuthRoutes(app, context);
+  registerFriendRoutes(app, context);
   registerHealthRoute(app, context);
   registerMediaRoutes(app, context);
   registerMembershipRoutes(app, context);

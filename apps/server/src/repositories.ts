@@ -1,11 +1,13 @@
 import type { ServerDependencies } from './context.ts';
 import { courseCardRepository } from './courses/repositories.ts';
+import { friendshipRepository } from './friends/friendship-repository.ts';
 import { historyEntryRepository } from './history/repositories.ts';
 import { membershipRepository } from './membership/repositories.ts';
 import { drillLogRepository, practicePlanRepository } from './practice/repositories.ts';
 import { limitationRepository, profileRepository } from './profile/repositories.ts';
 import { roundRepository } from './rounds/round-repository.ts';
 import { bagRepository, courseLayoutRepository, gamePlanRepository } from './strategy/repositories.ts';
+import { createRoundRepositories } from './rounds/repositories.ts';
 import type { DocumentRepository } from './sync/repository.ts';
 import { tournamentRepository } from './tournaments/repositories.ts';
 
@@ -18,6 +20,7 @@ export function createRepositories(dependencies: ServerDependencies): DocumentRe
     courseLayoutRepository,
     drillLogRepository,
     gamePlanRepository,
+    friendshipRepository,
     historyEntryRepository,
     limitationRepository,
     membershipRepository,
@@ -25,5 +28,6 @@ export function createRepositories(dependencies: ServerDependencies): DocumentRe
     profileRepository,
     roundRepository,
     tournamentRepository,
+    ...createRoundRepositories(dependencies),
   ];
 }

@@ -4,6 +4,7 @@ import { registerMediaJobs } from './media/jobs.ts';
 import { registerMembershipJobs } from './membership/jobs.ts';
 import { registerPushJobs } from './push/jobs.ts';
 import { createRepositories } from './repositories.ts';
+import { registerRoundJobs } from './rounds/score-push.ts';
 import { createDocumentStore } from './sync/document-store.ts';
 
 /** Starts handling background jobs. `closeDependencies` stops it. */
@@ -16,4 +17,5 @@ export async function startWorker(dependencies: ServerDependencies): Promise<voi
   await registerMediaJobs(context);
   await registerMembershipJobs(context);
   await registerPushJobs(context);
+  await registerRoundJobs(context);
 }

@@ -1,4 +1,6 @@
 import { courseCardType, courseMutations } from '../courses/index.ts';
+import { ruleSetMutations, ruleSetType } from '../formats/index.ts';
+import { friendMutations, friendshipType, roundInviteType } from '../friends/index.ts';
 import { historyEntryType, historyMutations } from '../history/index.ts';
 import { membershipType } from '../membership/index.ts';
 import { drillLogType, practiceMutations, practicePlanType } from '../practice/index.ts';
@@ -15,24 +17,29 @@ export const DOCUMENT_TYPES: DocumentType[] = [
   courseLayoutType,
   drillLogType,
   gamePlanType,
+  friendshipType,
   historyEntryType,
   limitationType,
   membershipType,
   practicePlanType,
   profileType,
+  roundInviteType,
   roundType,
   tournamentType,
+  ruleSetType,
 ];
 
 export const MUTATIONS: Mutation[] = [
   // Every change that a phone can push.
   ...courseMutations,
+  ...friendMutations,
   ...historyMutations,
   ...practiceMutations,
   ...profileMutations,
   ...roundMutations,
   ...strategyMutations,
   ...tournamentMutations,
+  ...ruleSetMutations,
 ];
 
 const documentTypesByName = new Map(DOCUMENT_TYPES.map((documentType) => [documentType.name, documentType]));
