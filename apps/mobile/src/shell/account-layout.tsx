@@ -4,18 +4,24 @@ import type { ReactNode } from 'react';
 
 import { useSession } from '../features/auth/session.tsx';
 import { useSessionExpiry } from '../features/auth/use-session-expiry.ts';
-import { useMembershipStatus } from '../features/membership/use-membership.ts';
+import { useOfflineTracking } from '../features/membership/offline-since.ts';
+import { useEntitlementChecks } from '../features/membership/use-entitlement-checks.ts';
+import { useMembership } from '../features/membership/use-membership.ts';
 import { ProfileContext } from '../features/profile/use-profile.ts';
+import { useRemoteDeletion } from '../features/settings/use-remote-deletion.ts';
 import { FirstSyncScreen } from '../features/sync-status/first-sync-screen.tsx';
 import { useAccount } from '../sync/account-context.ts';
 import { AccountProvider } from '../sync/account-provider.tsx';
 import { useDocument, useStoreValue } from '../sync/hooks.ts';
 
 function AccountStack(): ReactNode {
+  useRemoteDeletion();
   useSessionExpiry();
+  useEntitlementChecks();
+  useOfflineTracking();
   const hasSynced = useStoreValue((store) => store.getCheckpoint().syncedAt !== null);
   const profile = useDocument(profileType, useAccount().userId);
-  const hasBeenMember = useMembershipStatus() !== 'none';
+  const hasBeenMember = useMembership() !== null;
 
   if (!hasSynced) return <FirstSyncScreen />;
   const homeRoute = hasBeenMember ? '(member)' : 'welcome';
@@ -29,8 +35,15 @@ function AccountStack(): ReactNode {
         <Stack.Protected guard={startRoute === 'welcome'} redirectTo={startRoute}>
           <Stack.Screen name="welcome" />
         </Stack.Protected>
-        <Stack.Protected guard={startRoute === 'onboarding'} redirectTo={homeRoute}>
+        <Stack.Protected
+          guard={startRoute === 'onboarding'}
+          redirectTo={hasBeenMember ? '(member)' : 'paywall'}
+        >
           <Stack.Screen name="onboarding" />
+        </Stack.Protected>
+        <Stack.Protected guard={profile !== null} redirectTo="onboarding">
+          <Stack.Screen name="paywall" options={{ animation: 'slide_from_bottom' }} />
+          <Stack.Screen name="settings" />
         </Stack.Protected>
       </Stack>
     </ProfileContext>

@@ -1,16 +1,34 @@
+import { format } from 'date-fns/format';
 import { router } from 'expo-router';
+import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
 
-import { LockedState, Screen, TabHeader } from '../../ui/index.ts';
+import { useNow } from '../../services/use-now.ts';
+import { useAccount } from '../../sync/account-context.ts';
+import { Button, Column, IconButton, Screen, TabHeader } from '../../ui/index.ts';
 import { useProfile } from '../profile/use-profile.ts';
+import { SyncNotice } from '../sync-status/sync-notice.tsx';
+import { MembershipHero } from './membership-hero.tsx';
 
+/** Home for an account that has never had a membership. */
 export function LimitedHomeScreen(): ReactNode {
+  const header = (
+    <TabHeader
+      subtitle={format(useNow(), 'EEEE d MMMM')}
+      title={`Hello, ${useProfile().displayName}`}
+      trailing={<IconButton icon={Settings} label="Settings" onPress={() => router.push('/settings')} />}
+    />
+  );
   return (
-    <Screen header={<TabHeader title={`Hello, ${useProfile().displayName}`} />}>
-      <LockedState
-        message="Members get the coach, practice plans and the scorecard."
-        onUnlock={() => router.push('/paywall')}
-      />
+    <Screen
+      header={header}
+      footer={<Button label="See membership" onPress={() => router.push('/paywall')} />}
+      onRefresh={useAccount().syncClient.syncNow}
+    >
+      <SyncNotice />
+      <Column>
+        <MembershipHero title="Ready when you are" />
+      </Column>
     </Screen>
   );
 }

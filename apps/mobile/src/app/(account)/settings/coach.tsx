@@ -1,0 +1,1 @@
+export { CoachStyleScreen as default } from '../../../features/settings/coach-style-screen.tsx';

@@ -1,0 +1,1 @@
+export { PracticeDefaultsScreen as default } from '../../../features/settings/practice-defaults-screen.tsx';

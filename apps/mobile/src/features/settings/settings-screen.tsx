@@ -1,0 +1,147 @@
+import { COACH_STYLE_LABELS, updateProfile } from '@golf/domain/profile';
+import { LEVEL_LABELS, PRACTICE_LOCATION_LABELS } from '@golf/domain/skills';
+import { router, type Href } from 'expo-router';
+import type { LucideIcon } from 'lucide-react-native';
+import Bell from 'lucide-react-native/icons/bell';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Download from 'lucide-react-native/icons/download';
+import FileText from 'lucide-react-native/icons/file-text';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Moon from 'lucide-react-native/icons/moon';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import Sun from 'lucide-react-native/icons/sun';
+import SunMoon from 'lucide-react-native/icons/sun-moon';
+import Timer from 'lucide-react-native/icons/timer';
+import Trash from 'lucide-react-native/icons/trash';
+import UserRound from 'lucide-react-native/icons/user-round';
+import type { ReactNode } from 'react';
+
+import { useEnqueueMutation } from '../../sync/hooks.ts';
+import {
+  Card,
+  IconTile,
+  ListCard,
+  ListRow,
+  Screen,
+  ScreenHeader,
+  SectionHeader,
+  SegmentedControl,
+  SwitchRow,
+} from '../../ui/index.ts';
+import { useMembership } from '../membership/use-membership.ts';
+import { DistanceUnitPicker, HANDEDNESS_LABELS } from '../profile/profile-pickers.tsx';
+import { useProfile } from '../profile/use-profile.ts';
+import { AccountCard } from './account-card.tsx';
+import { useAppearance } from './appearance.tsx';
+import { SignOutButton } from './sign-out-button.tsx';
+import { useOpenWebPage } from './use-open-web-page.ts';
+
+const TILE_SIZE = 38;
+
+const APPEARANCE_OPTIONS = [
+  { value: 'auto', label: 'Auto', icon: SunMoon },
+  { value: 'light', label: 'Light', icon: Sun },
+  { value: 'dark', label: 'Dark', icon: Moon },
+] as const;
+
+interface LinkRowProps {
+  icon: LucideIcon;
+  title: string;
+  subtitle?: string;
+  href: Href;
+}
+
+function LinkRow({ icon, href, ...textProps }: LinkRowProps): ReactNode {
+  return (
+    <ListRow
+      {...textProps}
+      leading={<IconTile icon={icon} size={TILE_SIZE} />}
+      onPress={() => router.push(href)}
+    />
+  );
+}
+
+export function SettingsScreen(): ReactNode {
+  const profile = useProfile();
+  const hasBeenMember = useMembership() !== null;
+  const { appearance, changeAppearance } = useAppearance();
+  const enqueueMutation = useEnqueueMutation();
+  const openWebPage = useOpenWebPage();
+
+  return (
+    <Screen header={<ScreenHeader title="Settings" />}>
+      <AccountCard />
+      <ListCard>
+        <LinkRow
+          icon={UserRound}
+          title="Profile"
+          subtitle={`${LEVEL_LABELS[profile.level]} · ${HANDEDNESS_LABELS[profile.handedness]}`}
+          href="/settings/profile"
+        />
+        <LinkRow
+          icon={MessageCircle}
+          title="Coaching style"
+          subtitle={COACH_STYLE_LABELS[profile.coachStyle]}
+          href="/settings/coach"
+        />
+        <LinkRow
+          icon={Timer}
+          title="Practice defaults"
+          subtitle={`${profile.practiceMinutes} min · ${PRACTICE_LOCATION_LABELS[profile.practiceLocation]}`}
+          href="/settings/practice"
+        />
+        {hasBeenMember && (
+          <LinkRow icon={Bell} title="Notifications" subtitle="Reminders and alerts" href="/reminders" />
+        )}
+      </ListCard>
+
+      <SectionHeader title="Units and appearance" />
+      <Card gap={10}>
+        <DistanceUnitPicker
+          value={profile.distanceUnit}
+          onChange={(distanceUnit) => enqueueMutation(updateProfile, { distanceUnit })}
+        />
+        <SegmentedControl
+          label="Appearance"
+          options={APPEARANCE_OPTIONS}
+          value={appearance}
+          onChange={changeAppearance}
+        />
+      </Card>
+
+      <SectionHeader title="Your data" />
+      <ListCard>
+        <SwitchRow
+          leading={<IconTile icon={Sparkles} size={TILE_SIZE} />}
+          title="Use outside AI"
+          subtitle="Shares your questions, stats, injuries, recaps and swing frames with our AI provider for fuller answers."
+          value={profile.hasAiConsent === true}
+          onChange={(hasAiConsent) => enqueueMutation(updateProfile, { hasAiConsent })}
+        />
+        <LinkRow icon={Download} title="Export your data" href="/settings/export" />
+        <ListRow
+          leading={<IconTile icon={Trash} size={TILE_SIZE} color="danger" backgroundColor="dangerSurface" />}
+          title="Delete account"
+          onPress={() => router.push('/settings/delete-account')}
+        />
+      </ListCard>
+
+      <SectionHeader title="About" />
+      <ListCard>
+        <LinkRow icon={BookOpen} title="Data credits" href="/settings/credits" />
+        <ListRow
+          leading={<IconTile icon={ShieldCheck} size={TILE_SIZE} />}
+          title="Privacy policy"
+          onPress={() => openWebPage('privacy')}
+        />
+        <ListRow
+          leading={<IconTile icon={FileText} size={TILE_SIZE} />}
+          title="Terms of use"
+          onPress={() => openWebPage('terms')}
+        />
+      </ListCard>
+      <SignOutButton />
+    </Screen>
+  );
+}
