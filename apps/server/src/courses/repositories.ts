@@ -1,6 +1,9 @@
-import { courseCardType } from '@golf/domain/courses';
+import { courseCardType, type CourseCard } from '@golf/domain/courses';
+import { difference } from 'es-toolkit';
 
-import { createTableRepository } from '../sync/repository.ts';
+import type { ServerDependencies } from '../context.ts';
+import { deleteMediaJob } from '../media/jobs.ts';
+import { createTableRepository, type DocumentRepository } from '../sync/repository.ts';
 import { courseCards } from './tables.ts';
 
 export const courseCardRepository = createTableRepository(
@@ -8,3 +11,14 @@ export const courseCardRepository = createTableRepository(
   courseCards,
   (card) => card.ownerId,
 );
+
+export function createCourseCardRepository({ jobQueue }: ServerDependencies): DocumentRepository<CourseCard> {
+  return {
+    ...courseCardRepository,
+    async handleChange({ database }, { previousDocument, document }) {
+      if (!previousDocument) return;
+      for (const mediaKey of difference(previousDocument.photoKeys, document?.photoKeys ?? []))
+        await jobQueue.enqueueJob(database, deleteMediaJob, { userId: previousDocument.ownerId, mediaKey });
+    },
+  };
+}

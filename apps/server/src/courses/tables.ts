@@ -13,7 +13,7 @@ export const libraryCourses = pgTable(
     id: uuid().primaryKey(),
     course: jsonb().$type<Course>().notNull(),
     townName: text(),
-    /** The course and town names after `normalizeSearchText`. */
+    /** The result of `createSearchText`. */
     searchText: text().notNull(),
     latitude: doublePrecision(),
     longitude: doublePrecision(),

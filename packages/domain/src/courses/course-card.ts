@@ -16,7 +16,7 @@ export const courseCardSchema = z.object({
   course: courseSchema,
   /** The town nearest to `course.position`. */
   townName: createTextSchema(80).nullable(),
-  photoKeys: z.array(z.string().max(200)).max(MAX_PHOTO_COUNT),
+  photoKeys: z.array(idSchema).max(MAX_PHOTO_COUNT),
   /** The library course that this card published, copies or corrects. */
   libraryCourseId: idSchema.nullable(),
   reviewState: z.enum(REVIEW_STATES),

@@ -9,21 +9,50 @@ export const positionSchema = z.object({
 });
 export type Position = z.infer<typeof positionSchema>;
 
-const teeRatingSchema = z.object({
-  courseRating: z.number().min(20).max(90).multipleOf(0.1, 'A rating has one decimal, like 71.4.'),
+/** A nine-hole rating is always lower, and an 18-hole rating higher, even on a par-3 course. */
+export const MIN_EIGHTEEN_HOLE_RATING = 45;
+export const MAX_TEE_COUNT = 16;
+
+export const HOLE_VALUE_RANGES = {
+  par: { minimum: 3, maximum: 6 },
+  distance: { minimum: 20, maximum: 999 },
+  strokeIndex: { minimum: 1, maximum: 18 },
+};
+export type HoleField = keyof typeof HOLE_VALUE_RANGES;
+
+function createHoleValueSchema(field: HoleField): z.ZodInt {
+  return z.int().min(HOLE_VALUE_RANGES[field].minimum).max(HOLE_VALUE_RANGES[field].maximum);
+}
+
+export const teeRatingSchema = z.object({
+  courseRating: z
+    .number()
+    .min(20, 'A rating is close to par, like 71.4.')
+    .max(90, 'A rating is close to par, like 71.4.')
+    .multipleOf(0.1, 'A rating has one decimal, like 71.4.'),
   slopeRating: z.int().min(55, 'Slope runs from 55 to 155.').max(155, 'Slope runs from 55 to 155.'),
 });
 export type TeeRating = z.infer<typeof teeRatingSchema>;
 
+const nineHoleRatingSchema = teeRatingSchema.refine(
+  ({ courseRating }) => courseRating < MIN_EIGHTEEN_HOLE_RATING,
+  'That’s an 18-hole rating. A nine is about half of it.',
+);
+
+const eighteenHoleRatingSchema = teeRatingSchema.refine(
+  ({ courseRating }) => courseRating >= MIN_EIGHTEEN_HOLE_RATING,
+  'That’s a nine-hole rating. 18 holes are about twice that.',
+);
+
 const teeHoleSchema = z.object({
-  par: z.int().min(3).max(6),
+  par: createHoleValueSchema('par'),
   /** In the course's `distanceUnit`. */
-  distance: z.int().min(20).max(999).nullable(),
-  strokeIndex: z.int().min(1).max(18).nullable(),
+  distance: createHoleValueSchema('distance').nullable(),
+  strokeIndex: createHoleValueSchema('strokeIndex').nullable(),
 });
 export type TeeHole = z.infer<typeof teeHoleSchema>;
 
-const teeSetSchema = z.object({
+export const teeSetSchema = z.object({
   id: idSchema,
   name: createTextSchema(30).min(1, 'Name these tees.'),
   /** Index 0 is hole 1. */
@@ -31,9 +60,9 @@ const teeSetSchema = z.object({
     .array(teeHoleSchema)
     .refine((holes) => holes.length === 9 || holes.length === 18, 'A card has 9 or 18 holes.'),
   /** The 18-hole rating. On a nine-hole course it covers two loops. */
-  rating: teeRatingSchema.nullable(),
-  frontNineRating: teeRatingSchema.nullable(),
-  backNineRating: teeRatingSchema.nullable(),
+  rating: eighteenHoleRatingSchema.nullable(),
+  frontNineRating: nineHoleRatingSchema.nullable(),
+  backNineRating: nineHoleRatingSchema.nullable(),
 });
 export type TeeSet = z.infer<typeof teeSetSchema>;
 
@@ -45,7 +74,7 @@ export const courseSchema = z.object({
   teeSets: z
     .array(teeSetSchema)
     .min(1)
-    .max(16)
+    .max(MAX_TEE_COUNT)
     .refine(
       (teeSets) => new Set(teeSets.map((teeSet) => teeSet.holes.length)).size === 1,
       'Every tee needs the same number of holes.',

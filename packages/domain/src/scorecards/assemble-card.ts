@@ -104,7 +104,7 @@ function isSameTee(first: ScannedTee, second: ScannedTee): boolean {
   const conflictCount = pairs.filter(
     ([cell, other]) => cell.value !== other.value && !cell.isUncertain && !other.isUncertain,
   ).length;
-  const haveDifferentTotals = first.printedTotals.every(
+  const haveDifferentTotals = first.printedTotals.some(
     (total, index) => total && total !== (second.printedTotals[index] ?? total),
   );
   if (haveDifferentTotals) return false;

@@ -31,7 +31,9 @@ const MAX_TOTAL_COLUMN_COUNT = 3;
 
 function scoreValue(value: number): number {
   if (value <= 18) return 0.4;
-  return value >= 80 && value < 700 ? 1 : -1;
+  if (value <= 40 || value >= 700) return -1;
+  // From 41 to 79 it is a very short hole, or a total of pars or scores.
+  return value >= 80 ? 1 : 0;
 }
 
 function clusterTokens(tokens: Token[], pitch: number): Cluster[] {

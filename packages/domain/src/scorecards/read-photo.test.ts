@@ -1,5 +1,5 @@
 import { range, sum, zip } from 'es-toolkit';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import {

@@ -1,0 +1,40 @@
+import { deburr } from 'es-toolkit';
+import { z } from 'zod';
+
+import { createTextSchema, idSchema } from '../primitives/index.ts';
+import type { Endpoint } from '../sync/index.ts';
+import { courseSchema, positionSchema, type Course } from './course.ts';
+
+export const MAX_COURSE_QUERY_LENGTH = 80;
+
+const libraryCourseSchema = z.object({
+  id: idSchema,
+  course: courseSchema,
+  townName: z.string().nullable(),
+  /** From the position that was searched. */
+  distanceKilometers: z.number().nullable(),
+});
+export type LibraryCourse = z.infer<typeof libraryCourseSchema>;
+
+/** Finds approved courses that match every word of `query`, nearest to `position` first. */
+export const searchCoursesEndpoint = {
+  path: '/v1/courses/search',
+  requestSchema: z.object({
+    query: createTextSchema(MAX_COURSE_QUERY_LENGTH),
+    position: positionSchema.nullable(),
+  }),
+  responseSchema: z.object({ courses: z.array(libraryCourseSchema) }),
+} satisfies Endpoint;
+
+/** Splits `text` into words without letter case, accents or punctuation. */
+export function splitSearchWords(text: string): string[] {
+  return deburr(text.normalize('NFKC'))
+    .toLowerCase()
+    .replace(/['’]/g, '')
+    .split(/[^a-z0-9\u0100-\u1fff\u3040-\uffff]+/)
+    .filter((word) => word !== '');
+}
+
+export function createSearchText({ course, townName }: { course: Course; townName: string | null }): string {
+  return splitSearchWords(`${course.name} ${townName ?? ''}`).join(' ');
+}
