@@ -69,8 +69,8 @@ it.each([
   expect(cells[2]).toMatchObject({ value: 15, isUncertain: true });
 });
 
-it('corrects or flags any one misread distance', () => {
-  fc.assert(
+it('corrects or flags any one misread distance', async () => {
+  await fc.assert(
     fc.property(fc.integer({ min: 1, max: 9 }), fc.integer({ min: 100, max: 999 }), (holeNumber, value) => {
       const cell = scanAlteredCard(WHITE_ROW, { [holeNumber]: value }).tees[1].cells[holeNumber - 1];
       expect(cell.isUncertain || cell.value === SAMPLE_CARD.white[holeNumber - 1]).toBe(true);

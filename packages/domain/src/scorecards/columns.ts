@@ -58,7 +58,8 @@ function traceNine(clusters: Cluster[], startX: number, pitch: number): NineCand
   const positions: number[] = [];
   let [score, visibleCount, x] = [0, 0, startX - pitch];
   for (let holeIndex = 0; holeIndex < HOLES_PER_NINE; holeIndex += 1) {
-    const expectedX = x + (holeIndex < 3 ? pitch : (x - startX) / (holeIndex - 1));
+    // The halves of a folded card differ in scale, so the spacing seen so far is blended with `pitch`.
+    const expectedX = x + (x - startX + 4 * pitch) / (holeIndex + 3);
     const nearClusters = clusters.filter((cluster) => Math.abs(cluster.x - expectedX) < 0.4 * pitch);
     const cluster = maxBy(nearClusters, ({ values }) => values.length);
     x = cluster?.x ?? expectedX;

@@ -155,7 +155,7 @@ describe('other photos', () => {
     expect(readScorecardPhoto(words)).toBeNull();
   });
 
-  it('returns whole nines for arbitrary word boxes', () => {
+  it('returns whole nines for arbitrary word boxes', async () => {
     const coordinate = fc.oneof(
       fc.double(),
       fc.nat(30).map((step) => step * 31),
@@ -175,7 +175,7 @@ describe('other photos', () => {
     });
     const words = fc.array(word, { maxLength: 120, size: 'max' });
 
-    fc.assert(
+    await fc.assert(
       fc.property(words, fc.subarray(buildSampleWords()), (noiseWords, cardWords) => {
         const grid = readGrid([...noiseWords, ...cardWords]);
         expect(grid.pars.length % 9).toBe(0);

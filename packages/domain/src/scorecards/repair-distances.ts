@@ -64,7 +64,7 @@ function fillUnreadCell(cells: ScannedCell[], total: number, estimates: Estimate
   return minBy(filledVariants, computeCost) ?? cells;
 }
 
-/** Corrects the cell that explains a sum that is `shortfall` too low, or flags every cell that could. */
+/** Corrects the cell that explains a sum that is `shortfall` too low, or else flags them all. */
 function resolveMismatch(cells: ScannedCell[], shortfall: number, estimates: Estimates): ScannedCell[] {
   const suspects = cells.flatMap(({ value, isUncertain }, index) => {
     const correctedValue = (value ?? 0) + shortfall;
@@ -78,11 +78,7 @@ function resolveMismatch(cells: ScannedCell[], shortfall: number, estimates: Est
   const [likelySuspect, ...otherLikelySuspects] = suspects.filter(({ gain }) => gain > MIN_CORRECTION_GAIN);
   if (likelySuspect && otherLikelySuspects.length === 0)
     return replaceValue(cells, likelySuspect.index, likelySuspect.correctedValue);
-  return cells.map((cell, index) =>
-    suspects.length === 0 || suspects.some((suspect) => suspect.index === index)
-      ? { ...cell, isUncertain: true }
-      : cell,
-  );
+  return cells.map((cell) => ({ ...cell, isUncertain: true }));
 }
 
 /** Checks one tee's `cells` on one nine against their printed `total` and against the same holes of `otherTees`. */
