@@ -1,4 +1,5 @@
 import { createFakeAuthClient } from '@golf/dev-fakes/fake-auth-client.ts';
+import { createFakeMembershipClient } from '@golf/dev-fakes/fake-membership-client.ts';
 import { createNativeServices } from '@golf/mobile/src/adapters/native-services.ts';
 import { registerApp } from '@golf/mobile/src/register-app.tsx';
 
@@ -8,4 +9,5 @@ const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL ?? 'http://localhost:3000';
 registerApp({
   ...createNativeServices(serverUrl),
   authClient: createFakeAuthClient(serverUrl),
+  membershipClient: createFakeMembershipClient(serverUrl),
 });
