@@ -1,1 +1,2 @@
+export * from './anonymize-player.ts';
 export * from './endpoints.ts';

@@ -1,0 +1,77 @@
+import { convertDistance } from '@golf/domain/primitives';
+import {
+  findAccountPlayer,
+  getGreenInRegulation,
+  getPlayerHoles,
+  getPlayerTeeSet,
+  getUpAndDown,
+  type Player,
+  type Round,
+} from '@golf/domain/rounds';
+import { stringify } from 'csv-stringify/sync';
+import { sortBy, sumBy } from 'es-toolkit';
+
+const COLUMN_HEADINGS = {
+  roundNumber: 'Round',
+  playedOn: 'Date',
+  courseName: 'Course',
+  teeName: 'Tees',
+  status: 'Status',
+  holeNumber: 'Hole',
+  par: 'Par',
+  distance: 'Distance',
+  distanceUnit: 'Unit',
+  strokeIndex: 'Stroke index',
+  strokes: 'Strokes',
+  isPickedUp: 'Picked up',
+  putts: 'Putts',
+  penalties: 'Penalties',
+  fairway: 'Fairway',
+  greenInRegulation: 'Green in regulation',
+  upAndDown: 'Up and down',
+  sandSave: 'Sand save',
+};
+
+type CsvRow = Partial<Record<keyof typeof COLUMN_HEADINGS, string | number | boolean | null>>;
+
+/** Returns one row per hole, or one row without a hole number for a round entered as a total. */
+function getScoreRows(round: Round, player: Player): CsvRow[] {
+  const holes = getPlayerHoles(round, player);
+  if (player.totalStrokes !== null)
+    return [{ par: sumBy(holes, (hole) => hole.par), strokes: player.totalStrokes }];
+  const { distanceUnit } = round.course;
+  return holes.map((hole) => ({
+    ...hole,
+    ...hole.score,
+    distance: hole.distanceYards && Math.round(convertDistance(hole.distanceYards, 'yards', distanceUnit)),
+    distanceUnit,
+    greenInRegulation: getGreenInRegulation(hole),
+    upAndDown: getUpAndDown(hole),
+  }));
+}
+
+/** Formats the scores of the account `userId`, oldest first. Text that a spreadsheet would run as a formula is escaped. */
+export function formatRoundsCsv(rounds: Round[], userId: string): string {
+  const rows = sortBy(rounds, ['playedOn', 'startedAt']).flatMap((round, index): CsvRow[] => {
+    const player = findAccountPlayer(round, userId);
+    if (!player) return [];
+    return getScoreRows(round, player).map((row) => ({
+      ...row,
+      roundNumber: index + 1,
+      playedOn: round.playedOn,
+      courseName: round.course.name,
+      teeName: getPlayerTeeSet(round, player).name,
+      status: player.status,
+    }));
+  });
+  return stringify(rows, {
+    // Excel reads a file as UTF-8 only when it has a byte order mark.
+    bom: true,
+    cast: { boolean: (value) => (value ? 'yes' : 'no') },
+    columns: COLUMN_HEADINGS,
+    escape_formulas: true,
+    header: true,
+    quoted_string: true,
+    record_delimiter: 'windows',
+  });
+}
