@@ -1,0 +1,75 @@
+import assert from 'node:assert/strict';
+import { readFileSync, statSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { z } from 'zod';
+
+import { ROOT_DIRECTORY, runExpo } from '../../dev/server/expo-process.ts';
+
+const MAX_BUNDLE_BYTES = 8_000_000;
+
+/** React Native ships no Hermes compiler for Linux on Arm. */
+const HAS_HERMES_COMPILER = !(process.platform === 'linux' && process.arch === 'arm64');
+
+const metadataSchema = z.object({ fileMetadata: z.record(z.string(), z.object({ bundle: z.string() })) });
+const sourceMapSchema = z.object({ sources: z.array(z.string()) });
+
+interface Bundle {
+  platform: string;
+  byteCount: number;
+  /** The bundled files of this repository. */
+  sourcePaths: string[];
+}
+
+function readJson(filePath: string): unknown {
+  return JSON.parse(readFileSync(filePath, 'utf8'));
+}
+
+async function exportBundles(projectDirectory: string, platforms: string[]): Promise<Bundle[]> {
+  const args = ['export', '--source-maps', ...platforms.flatMap((platform) => ['--platform', platform])];
+  await runExpo(projectDirectory, HAS_HERMES_COMPILER ? args : [...args, '--no-bytecode'], {
+    EXPO_PUBLIC_SERVER_URL: process.env.EXPO_PUBLIC_SERVER_URL ?? 'https://api.example.com',
+  });
+
+  const outputDirectory = join(ROOT_DIRECTORY, projectDirectory, 'dist');
+  const { fileMetadata } = metadataSchema.parse(readJson(join(outputDirectory, 'metadata.json')));
+  return platforms.map((platform) => {
+    const metadata = fileMetadata[platform];
+    assert(metadata, `${projectDirectory} exported no ${platform} bundle`);
+    const bundlePath = join(outputDirectory, metadata.bundle);
+    const sourcePaths = sourceMapSchema
+      .parse(readJson(`${bundlePath}.map`))
+      .sources.filter((path) => !path.includes('node_modules'))
+      .map((path) => path.replace(ROOT_DIRECTORY, ''));
+    return { platform, byteCount: statSync(bundlePath).size, sourcePaths };
+  });
+}
+
+function isDevelopmentFile(path: string): boolean {
+  return /(^|\/)(dev|test|e2e)\/|\.test\./.test(path);
+}
+
+/** Exports the production app, and asserts that each bundle has the real adapters, no development code and a size within the limit. */
+export async function checkProductionBundles(): Promise<void> {
+  for (const { platform, byteCount, sourcePaths } of await exportBundles('apps/mobile', ['ios', 'android'])) {
+    const bundleFormat = HAS_HERMES_COMPILER ? 'Hermes bytecode' : 'JavaScript';
+    console.log(`${platform}: ${(byteCount / 1e6).toFixed(2)} MB of ${bundleFormat}`);
+    assert.deepEqual(sourcePaths.filter(isDevelopmentFile), []);
+    assert(
+      sourcePaths.some((path) => path.endsWith('adapters/native-services.ts')),
+      `the ${platform} bundle lacks the native adapters`,
+    );
+    assert(
+      byteCount < MAX_BUNDLE_BYTES,
+      `the ${platform} bundle must be under ${MAX_BUNDLE_BYTES} bytes, received ${byteCount}`,
+    );
+  }
+}
+
+/** Exports `dev/phone`. Finding its fakes also proves that `isDevelopmentFile` recognizes the source map's paths. */
+export async function checkDevelopmentBundle(): Promise<void> {
+  for (const { platform, sourcePaths } of await exportBundles('dev/phone', ['ios'])) {
+    assert(sourcePaths.some(isDevelopmentFile), 'the dev/phone bundle lacks the development fakes');
+    console.log(`dev/phone: bundles for ${platform}`);
+  }
+}

@@ -1,0 +1,84 @@
+import assert from 'node:assert/strict';
+import { cpSync, globSync, mkdirSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { basename, join } from 'node:path';
+
+import { difference, uniq } from 'es-toolkit';
+
+import appPackage from '../../apps/mobile/package.json' with { type: 'json' };
+import { ROOT_DIRECTORY, runExpo } from '../../dev/server/expo-process.ts';
+
+const EXPECTED_IOS_PERMISSIONS = [
+  'NSCameraUsageDescription',
+  'NSLocationWhenInUseUsageDescription',
+  'NSMicrophoneUsageDescription',
+  'NSPhotoLibraryUsageDescription',
+];
+
+const EXPECTED_ANDROID_PERMISSIONS = [
+  'android.permission.ACCESS_COARSE_LOCATION',
+  'android.permission.ACCESS_FINE_LOCATION',
+  'android.permission.ACCESS_NETWORK_STATE',
+  'android.permission.ACCESS_WIFI_STATE',
+  'android.permission.CAMERA',
+  'android.permission.INTERNET',
+  'android.permission.MODIFY_AUDIO_SETTINGS',
+  'android.permission.POST_NOTIFICATIONS',
+  'android.permission.RECEIVE_BOOT_COMPLETED',
+  'android.permission.RECORD_AUDIO',
+  'android.permission.VIBRATE',
+  'com.android.vending.BILLING',
+];
+
+const GENERATED_DIRECTORY_NAMES = ['.expo', 'android', 'dist', 'ios', 'node_modules'];
+
+/** Returns every match of `pattern` in the files that `globs` select. */
+function findMatches(globs: string[], pattern: RegExp): string[] {
+  return globSync(globs, { cwd: ROOT_DIRECTORY }).flatMap(
+    (path) => readFileSync(join(ROOT_DIRECTORY, path), 'utf8').match(pattern) ?? [],
+  );
+}
+
+/** Merges the app's manifest with those of its libraries, as Gradle does. Maven dependencies are not covered. */
+function listAndroidPermissions(projectDirectory: string): string[] {
+  const libraryManifests = Object.keys(appPackage.dependencies).map(
+    (name) => `{.,apps/mobile}/node_modules/${name}/android/src/main/AndroidManifest.xml`,
+  );
+  const elements = findMatches(
+    [`${projectDirectory}/android/app/src/main/AndroidManifest.xml`, ...libraryManifests],
+    /<uses-permission[^>]*>/g,
+  );
+  const getNames = (element: string): string[] => element.match(/(?<=android:name=")[^"]+/g) ?? [];
+  const removals = elements.filter((element) => element.includes('tools:node="remove"'));
+  return difference(uniq(elements.flatMap(getNames)), removals.flatMap(getNames)).sort();
+}
+
+/** Generates the native projects in a temporary copy of the app, and asserts that they declare exactly the expected permissions. */
+export async function checkPermissions(): Promise<void> {
+  // The copy is inside the repository, so that its plugins resolve from the root node_modules.
+  mkdirSync(join(ROOT_DIRECTORY, '.data'), { recursive: true });
+  const copyPath = mkdtempSync(join(ROOT_DIRECTORY, '.data/prebuild-'));
+  const projectDirectory = `.data/${basename(copyPath)}`;
+  try {
+    cpSync(join(ROOT_DIRECTORY, 'apps/mobile'), copyPath, {
+      recursive: true,
+      filter: (path) => !GENERATED_DIRECTORY_NAMES.includes(basename(path)),
+    });
+    await runExpo(projectDirectory, ['prebuild', '--no-install'], { CI: '1', EXPO_NO_GIT_STATUS: '1' });
+
+    const infoPlists = [`${projectDirectory}/ios/*/Info.plist`];
+    assert.deepEqual(findMatches(infoPlists, /NS\w+UsageDescription\w*/g).sort(), EXPECTED_IOS_PERMISSIONS);
+    // A library's default permission text starts this way.
+    assert.deepEqual(findMatches(infoPlists, /Allow \$\(PRODUCT_NAME\)[^<]*/g), []);
+    assert.deepEqual(findMatches(infoPlists, /UIBackgroundModes<\/key>\s*<array>\s*<string>[^<]*/g), []);
+    assert.deepEqual(listAndroidPermissions(projectDirectory), EXPECTED_ANDROID_PERMISSIONS);
+    assert.equal(
+      findMatches([`${projectDirectory}/ios/*/PrivacyInfo.xcprivacy`], /DataTypeHealth/g).length,
+      1,
+    );
+    console.log(
+      `Permissions: ${EXPECTED_IOS_PERMISSIONS.length} on iOS and ${EXPECTED_ANDROID_PERMISSIONS.length} on Android, as expected`,
+    );
+  } finally {
+    rmSync(copyPath, { recursive: true });
+  }
+}
