@@ -5,6 +5,7 @@ import { MAX_REQUEST_BYTES } from '@golf/domain/api';
 import { MINUTE_MS } from '@golf/domain/primitives';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 
+import { registerAccountRoutes } from './account/routes.ts';
 import { createAuthenticator } from './auth/authenticator.ts';
 import { registerAuthRoutes } from './auth/routes.ts';
 import { SESSION_REVOKED_CHANNEL } from './auth/sessions.ts';
@@ -25,6 +26,7 @@ import { createSocketRegistry } from './sync/socket-registry.ts';
 import { MAX_SOCKET_MESSAGE_BYTES, registerSocketRoute } from './sync/socket-route.ts';
 
 function registerRoutes(app: FastifyInstance, context: RouteContext): void {
+  registerAccountRoutes(app, context);
   registerAuthRoutes(app, context);
   registerFriendRoutes(app, context);
   registerHealthRoute(app, context);

@@ -1,3 +1,4 @@
+import { registerAccountJobs } from './account/jobs.ts';
 import { registerAuthJobs } from './auth/jobs.ts';
 import type { JobContext, ServerDependencies } from './context.ts';
 import { registerMediaJobs } from './media/jobs.ts';
@@ -13,6 +14,7 @@ export async function startWorker(dependencies: ServerDependencies): Promise<voi
     ...dependencies,
     documentStore: createDocumentStore(dependencies, createRepositories(dependencies)),
   };
+  await registerAccountJobs(context);
   await registerAuthJobs(context);
   await registerMediaJobs(context);
   await registerMembershipJobs(context);
