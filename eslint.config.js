@@ -71,6 +71,14 @@ export default defineConfig(
       'import/no-unresolved': 'off',
       'no-empty': 'error',
       'no-nested-ternary': 'error',
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "ExpressionStatement > CallExpression:matches([callee.property.name='assert'], [callee.name='assert'])[arguments.0.type='CallExpression']",
+          message: "fast-check's assert returns a promise. Await it.",
+        },
+      ],
     },
   },
   {

@@ -18,8 +18,8 @@ it.each([
   expect(parseHandicapIndex(text)).toBe(expectedIndex);
 });
 
-it('accepts every formatted index', () => {
-  fc.assert(
+it('accepts every formatted index', async () => {
+  await fc.assert(
     fc.property(fc.integer({ min: -100, max: 540 }), (tenths) => {
       expect(handicapIndexSchema.parse(parseHandicapIndex(formatHandicapIndex(tenths / 10)))).toBe(
         tenths / 10,
