@@ -1,1 +1,2 @@
 export * from './vitality.ts';
+export * from './vitality-series.ts';

@@ -2,8 +2,8 @@ import { selectBaseline } from '@golf/domain/diagnosis';
 import { computeStrokesLost, describeBaseline, hasPersonalHoleScores } from '@golf/domain/stats';
 import type { ReactNode } from 'react';
 
-import { Card, Column, Text } from '../../ui/index.ts';
 import { useProfile } from '../profile/use-profile.ts';
+import { TitledCard } from '../progress/titled-card.tsx';
 import { useFinishedRounds } from '../rounds/use-finished-rounds.ts';
 import { StrokesLostBars } from './strokes-lost-bars.tsx';
 
@@ -14,19 +14,12 @@ export function StrokesLostCard({ roundId }: { roundId: string }): ReactNode {
   const finishedRound = finishedRounds.find(({ round }) => round.id === roundId);
   if (!finishedRound || !hasPersonalHoleScores(finishedRound)) return null;
   const strokesLost = computeStrokesLost([finishedRound], baseline);
+  const caption = strokesLost
+    ? `Estimate against a ${describeBaseline(baseline)} · ${strokesLost.holeCount} holes`
+    : 'Add putts and fairways as you score, and this shows which part of your game cost the most.';
   return (
-    <Card>
-      <Column gap={2}>
-        <Text role="heading" variant="subheading">
-          Where the shots went
-        </Text>
-        <Text variant="caption" color="textMuted">
-          {strokesLost
-            ? `Estimate against a ${describeBaseline(baseline)} · ${strokesLost.holeCount} holes`
-            : 'Add putts and fairways as you score, and this shows which part of your game cost the most.'}
-        </Text>
-      </Column>
+    <TitledCard title="Where the shots went" caption={caption}>
       {strokesLost && <StrokesLostBars strokesLost={strokesLost} />}
-    </Card>
+    </TitledCard>
   );
 }

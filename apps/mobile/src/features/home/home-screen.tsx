@@ -1,23 +1,23 @@
 import type { ReactNode } from 'react';
 
 import { useAccount } from '../../sync/account-context.ts';
-import { EmptyState, Screen, TabHeader } from '../../ui/index.ts';
-import { useProfile } from '../profile/use-profile.ts';
+import { Screen } from '../../ui/index.ts';
 import { SyncNotice } from '../sync-status/sync-notice.tsx';
+import { VitalityCard } from '../vitality/vitality-card.tsx';
+import { HomeHeader } from './home-header.tsx';
+import { NextSessionCard } from './next-session-card.tsx';
+import { PriorityHero } from './priority-hero.tsx';
+import { Shortcuts } from './shortcuts.tsx';
 
 export function HomeScreen(): ReactNode {
   const { syncClient } = useAccount();
   return (
-    <Screen
-      header={<TabHeader title={`Hello, ${useProfile().displayName}`} />}
-      onRefresh={syncClient.syncNow}
-    >
+    <Screen header={<HomeHeader />} onRefresh={syncClient.syncNow}>
       <SyncNotice />
-      <EmptyState
-        illustration="green"
-        title="Your first round starts the loop"
-        message="Score 9 or 18 holes and your coach turns the card into your next practice plan."
-      />
+      <PriorityHero />
+      <VitalityCard />
+      <NextSessionCard />
+      <Shortcuts />
     </Screen>
   );
 }

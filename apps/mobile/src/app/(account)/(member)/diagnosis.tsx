@@ -1,0 +1,1 @@
+export { DiagnosisScreen as default } from '../../../features/diagnosis/diagnosis-screen.tsx';

@@ -1,0 +1,1 @@
+export { PastRoundScreen as default } from '../../../features/past-round/past-round-screen.tsx';

@@ -1,0 +1,105 @@
+import type { DifferentialEntry } from '@golf/domain/handicap';
+import { formatCount } from '@golf/domain/primitives';
+import { computeRoundScore } from '@golf/domain/stats';
+import { parseISO } from 'date-fns/parseISO';
+import { uniq } from 'es-toolkit';
+import { router } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
+import Plus from 'lucide-react-native/icons/plus';
+import { useMemo, useState, type ReactNode } from 'react';
+
+import { useNow } from '../../services/use-now.ts';
+import { Button, Column, Icon, ListCard, ListRow, Notice, Row, SectionHeader, Text } from '../../ui/index.ts';
+import { formatDay } from '../progress/format-day.ts';
+import { computeHandicapData } from '../progress/progress-data.ts';
+import { TitledCard } from '../progress/titled-card.tsx';
+import { useFinishedRounds } from '../rounds/use-finished-rounds.ts';
+import { DifferentialSheet, formatDifferential } from './differential-sheet.tsx';
+import { HandicapHero } from './handicap-hero.tsx';
+
+interface DifferentialRowProps {
+  entry: DifferentialEntry;
+  isCounting: boolean;
+  now: Date;
+  onPress(): void;
+}
+
+function DifferentialRow({ entry, isCounting, now, onPress }: DifferentialRowProps): ReactNode {
+  const rounds = entry.ratedRounds.map((ratedRound) => ratedRound.finishedRound);
+  const scores = rounds.map((round) => computeRoundScore(round).strokes).join(' and ');
+  return (
+    <ListRow
+      title={uniq(rounds.map(({ round }) => round.course.name)).join(' and ')}
+      subtitle={`${formatDay(parseISO(entry.playedOn), now)} · ${rounds.length === 1 ? 'Score' : 'Nines of'} ${scores}`}
+      trailing={
+        <Column align="flex-end">
+          <Text variant="subheading" color={isCounting ? 'text' : 'textMuted'}>
+            {formatDifferential(entry.scoreDifferential)}
+          </Text>
+          {isCounting && (
+            <Row gap={2}>
+              <Icon icon={Check} size={12} color="positive" />
+              <Text variant="micro" color="positive">
+                Counts
+              </Text>
+            </Row>
+          )}
+        </Column>
+      }
+      onPress={onPress}
+    />
+  );
+}
+
+/** The content of the Handicap screen, and of the Progress tab's section. */
+export function HandicapSection(): ReactNode {
+  const finishedRounds = useFinishedRounds();
+  const now = useNow();
+  const data = useMemo(() => computeHandicapData(finishedRounds), [finishedRounds]);
+  const [openEntryId, setOpenEntryId] = useState<string | null>(null);
+  const { handicapIndex, recentEntries, countingEntries, unpairedNine, unratedRoundCount } = data;
+  const openEntry = recentEntries.find(({ id }) => id === openEntryId);
+  return (
+    <>
+      <HandicapHero data={data} />
+      <Button
+        variant={handicapIndex === null ? 'primary' : 'secondary'}
+        icon={Plus}
+        label="Add a past round"
+        onPress={() => router.push('/past-round')}
+      />
+      {unpairedNine && (
+        <Notice
+          message={`Your nine at ${unpairedNine.finishedRound.round.course.name} counts once you play a second nine.`}
+        />
+      )}
+      {unratedRoundCount > 0 && (
+        <Notice
+          tone="warning"
+          message={`${formatCount(unratedRoundCount, 'round is', 'rounds are')} left out because the tees had no rating and slope.`}
+        />
+      )}
+      {recentEntries.length > 0 && (
+        <>
+          <SectionHeader title="Score differentials" />
+          <ListCard>
+            {recentEntries.map((entry) => (
+              <DifferentialRow
+                key={entry.id}
+                entry={entry}
+                isCounting={countingEntries.includes(entry)}
+                now={now}
+                onPress={() => setOpenEntryId(entry.id)}
+              />
+            ))}
+          </ListCard>
+        </>
+      )}
+      <TitledCard
+        title="Not an official handicap"
+        caption="This estimate follows the World Handicap System’s method, but you can’t use it in competitions. An official index can differ: it treats nines differently, limits how fast it can rise, and adjusts for playing conditions and exceptional scores. Scrambles never count."
+      />
+      {openEntry && <DifferentialSheet entry={openEntry} data={data} onClose={() => setOpenEntryId(null)} />}
+    </>
+  );
+}

@@ -1,0 +1,181 @@
+import { formatToPar, MAX_STROKES, type HoleScoreValues } from '@golf/domain/rounds';
+import { chunk, range, sumBy } from 'es-toolkit';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { useState, type ReactNode } from 'react';
+
+import {
+  Button,
+  Card,
+  Column,
+  createThemedStyles,
+  IconButton,
+  RADIUS,
+  Row,
+  Screen,
+  ScreenHeader,
+  Text,
+  Touchable,
+  useAndroidBack,
+} from '../../ui/index.ts';
+import { describeScore, ScoreMark } from '../rounds/score-mark.tsx';
+import type { PlayedHole } from './round-details.tsx';
+
+export type EnteredScore = Pick<HoleScoreValues, 'strokes' | 'isPickedUp'>;
+/** Keyed by play order index. */
+export type EnteredScores = Partial<Record<number, EnteredScore>>;
+
+const UNPLAYED_SCORE: EnteredScore = { strokes: null, isPickedUp: false };
+const FIRST_HIGH_SCORE = 11;
+const KEYS_PER_ROW = 6;
+
+function Keypad({ onEnter }: { onEnter(score: EnteredScore): void }): ReactNode {
+  const styles = useStyles();
+  const [isShowingHighScores, setIsShowingHighScores] = useState(false);
+
+  function enterScore(score: EnteredScore): void {
+    setIsShowingHighScores(false);
+    onEnter(score);
+  }
+
+  const firstStrokes = isShowingHighScores ? MAX_STROKES + 2 - FIRST_HIGH_SCORE : 1;
+  const keys = [
+    ...range(firstStrokes, firstStrokes + FIRST_HIGH_SCORE - 1).map((strokes) => ({
+      text: String(strokes),
+      label: `Score ${strokes}`,
+      onPress: () => enterScore({ strokes, isPickedUp: false }),
+    })),
+    {
+      text: isShowingHighScores ? '1–5' : `${FIRST_HIGH_SCORE}+`,
+      label: isShowingHighScores ? 'Lower scores' : 'Higher scores',
+      onPress: () => setIsShowingHighScores(!isShowingHighScores),
+    },
+    { text: 'X', label: 'Picked up', onPress: () => enterScore({ strokes: null, isPickedUp: true }) },
+  ];
+  return chunk(keys, KEYS_PER_ROW).map((rowKeys, rowIndex) => (
+    <Row key={rowIndex} gap={6}>
+      {rowKeys.map(({ text, label, onPress }) => (
+        <Touchable key={text} aria-label={label} hasHaptic style={styles.key} onPress={onPress}>
+          <Text variant="heading" maxFontSizeMultiplier={1}>
+            {text}
+          </Text>
+        </Touchable>
+      ))}
+    </Row>
+  ));
+}
+
+interface HoleEntryProps {
+  courseName: string;
+  holes: PlayedHole[];
+  scores: EnteredScores;
+  onChange(scores: EnteredScores): void;
+  onSave(holeScores: EnteredScore[]): void;
+  onBack(): void;
+}
+
+/** A scorecard with a keypad. Each key scores the selected hole and moves to the next. */
+export function HoleEntry({
+  courseName,
+  holes,
+  scores,
+  onChange,
+  onSave,
+  onBack,
+}: HoleEntryProps): ReactNode {
+  const styles = useStyles();
+  const cells = holes.map((hole, index) => ({ ...hole, index, score: scores[index] ?? UNPLAYED_SCORE }));
+  const blankCells = cells.filter(({ score }) => score === UNPLAYED_SCORE);
+  const [selectedIndex, setSelectedIndex] = useState(blankCells[0]?.index ?? 0);
+  useAndroidBack(onBack);
+  const totalStrokes = sumBy(cells, ({ score }) => score.strokes ?? 0);
+  const toPar = sumBy(cells, ({ score, par }) => (score.strokes ?? par) - par);
+
+  function enterScore(score: EnteredScore): void {
+    onChange({ ...scores, [selectedIndex]: score });
+    setSelectedIndex(Math.min(selectedIndex + 1, holes.length - 1));
+  }
+
+  const footer = (
+    <>
+      <Keypad onEnter={enterScore} />
+      <Button
+        label={
+          blankCells.length > 0
+            ? `Hole ${holes[selectedIndex]?.holeNumber} · ${blankCells.length} to go`
+            : 'Save round'
+        }
+        isDisabled={blankCells.length > 0}
+        onPress={() => onSave(cells.map(({ score }) => score))}
+      />
+    </>
+  );
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={courseName}
+          subtitle={
+            totalStrokes === 0 ? 'Tap each score in order' : `${totalStrokes} strokes · ${formatToPar(toPar)}`
+          }
+          leading={<IconButton icon={ChevronLeft} label="Back" onPress={onBack} />}
+        />
+      }
+      footer={footer}
+    >
+      <Card style={styles.card}>
+        <Row role="radiogroup" aria-label="Holes" canWrap gap={0}>
+          {cells.map(({ index, holeNumber, par, score }) => (
+            <Touchable
+              key={index}
+              role="radio"
+              aria-label={`Hole ${holeNumber}, par ${par}, ${describeScore({ ...score, par })}`}
+              aria-checked={index === selectedIndex}
+              style={[
+                styles.cell,
+                { width: holes.length === 9 ? '33.33%' : '16.66%' },
+                index === selectedIndex && styles.selectedCell,
+              ]}
+              onPress={() => setSelectedIndex(index)}
+            >
+              <Column align="center">
+                <Text variant="captionStrong" maxFontSizeMultiplier={1.2}>
+                  {holeNumber}
+                </Text>
+                <Text variant="micro" color="textMuted" maxFontSizeMultiplier={1.2}>
+                  Par {par}
+                </Text>
+              </Column>
+              <ScoreMark {...score} par={par} size={36} />
+            </Touchable>
+          ))}
+        </Row>
+      </Card>
+      <Text variant="caption" color="textMuted" align="center">
+        X marks a pickup. You can add putts and fairways later from the round’s scorecard.
+      </Text>
+    </Screen>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  card: { padding: 8 },
+  cell: {
+    alignItems: 'center',
+    gap: 4,
+    paddingVertical: 8,
+    borderRadius: RADIUS.control,
+    borderWidth: 1.5,
+    borderColor: colors.surface,
+  },
+  selectedCell: { backgroundColor: colors.tint, borderColor: colors.primary },
+  key: {
+    flex: 1,
+    height: 56,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+}));

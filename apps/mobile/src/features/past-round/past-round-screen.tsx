@@ -1,0 +1,173 @@
+import { getCourseHoleCount, type CourseCard } from '@golf/domain/courses';
+import { getItemAt, toCalendarDate } from '@golf/domain/primitives';
+import { addPastRound, deleteRound, type FinishedRound } from '@golf/domain/rounds';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { subDays } from 'date-fns/subDays';
+import { sumBy } from 'es-toolkit';
+import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
+import { useState, type ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+
+import { useServices } from '../../services/services.ts';
+import { useEnqueueMutation } from '../../sync/hooks.ts';
+import {
+  Button,
+  EmptyState,
+  FormTextField,
+  navigateBack,
+  Screen,
+  ScreenHeader,
+  SectionHeader,
+  useDiscardGuard,
+  useToast,
+} from '../../ui/index.ts';
+import { CoursePicker } from '../courses/course-picker.tsx';
+import { useCourseCards } from '../courses/use-course-cards.ts';
+import { useHandicapIndex } from '../handicap/use-handicap-index.ts';
+import { MembersOnly } from '../membership/members-only.tsx';
+import { useProfile } from '../profile/use-profile.ts';
+import { formatDay } from '../progress/format-day.ts';
+import { useFinishedRounds } from '../rounds/use-finished-rounds.ts';
+import { HoleEntry, type EnteredScore, type EnteredScores } from './hole-entry.tsx';
+import { createTotalSchema } from './past-round-form.ts';
+import { listPlayedHoles, RoundDetailFields, type RoundDetails } from './round-details.tsx';
+
+const TITLE = 'Add a past round';
+
+/** Defaults to the tees last played on `card`, and to all of its holes. */
+function createDetails(card: CourseCard, date: Date, finishedRounds: readonly FinishedRound[]): RoundDetails {
+  const { teeSets } = card.course;
+  const lastTeeSetId = finishedRounds.findLast(({ round }) => round.courseCardId === card.id)?.teeSet.id;
+  const teeSet = teeSets.find(({ id }) => id === lastTeeSetId) ?? getItemAt(teeSets, 0);
+  return { card, teeSet, layout: getCourseHoleCount(card.course) === 9 ? 'front' : 'full', date };
+}
+
+function PastRoundForm(): ReactNode {
+  const { clock, createId } = useServices();
+  const { displayName } = useProfile();
+  const handicapIndex = useHandicapIndex();
+  const finishedRounds = useFinishedRounds();
+  const cards = useCourseCards();
+  const enqueueMutation = useEnqueueMutation();
+  const showToast = useToast();
+  const yesterday = subDays(clock.getNow(), 1);
+
+  const [details, setDetails] = useState(() => {
+    const lastCard = cards.find(({ id }) => id === finishedRounds.at(-1)?.round.courseCardId) ?? cards[0];
+    return lastCard && createDetails(lastCard, yesterday, finishedRounds);
+  });
+  const [scores, setScores] = useState<EnteredScores>({});
+  const [isEnteringHoles, setIsEnteringHoles] = useState(false);
+  const [hasSavedRound, setHasSavedRound] = useState(false);
+  const holes = details ? listPlayedHoles(details) : [];
+  const par = sumBy(holes, (hole) => hole.par);
+  const { control, handleSubmit, reset, formState } = useForm({
+    resolver: zodResolver(createTotalSchema(par, holes.length)),
+    defaultValues: { totalStrokes: '' },
+  });
+  const hasUnsavedInput = formState.isDirty || Object.keys(scores).length > 0;
+  const { discardSheet } = useDiscardGuard(hasUnsavedInput);
+
+  /** The screen stays open on the same course, because golfers add several rounds at once. */
+  function saveRound(
+    { card, teeSet, date }: RoundDetails,
+    totalStrokes: number | null,
+    holeScores: EnteredScore[],
+  ): void {
+    const roundId = createId();
+    const isSaved = enqueueMutation(addPastRound, {
+      id: roundId,
+      courseCardId: card.id,
+      course: card.course,
+      playedOn: toCalendarDate(date),
+      startedAt: date.toISOString(),
+      playOrder: holes.map((hole) => hole.holeNumber),
+      player: { id: createId(), name: displayName, teeSetId: teeSet.id, handicapIndex },
+      totalStrokes,
+      holeScores,
+    });
+    if (!isSaved) return;
+    showToast({
+      message: `Round of ${formatDay(date, clock.getNow())} saved. Add another?`,
+      action: { label: 'Undo', onPress: () => enqueueMutation(deleteRound, { roundId }) },
+    });
+    Keyboard.dismiss();
+    reset();
+    setScores({});
+    setIsEnteringHoles(false);
+    setHasSavedRound(true);
+  }
+
+  const coursePicker = (
+    <CoursePicker
+      selectedCardId={details?.card.id ?? null}
+      onSelect={(card) => setDetails(createDetails(card, details?.date ?? yesterday, finishedRounds))}
+    />
+  );
+  if (!details) {
+    return (
+      <Screen header={<ScreenHeader title={TITLE} />}>
+        <EmptyState
+          illustration="scorecard"
+          title="Where did you play?"
+          message="Add the course once. After that, each round takes seconds."
+        />
+        {coursePicker}
+      </Screen>
+    );
+  }
+  if (isEnteringHoles) {
+    return (
+      <>
+        <HoleEntry
+          courseName={details.card.course.name}
+          holes={holes}
+          scores={scores}
+          onChange={setScores}
+          onSave={(holeScores) => saveRound(details, null, holeScores)}
+          onBack={() => setIsEnteringHoles(false)}
+        />
+        {discardSheet}
+      </>
+    );
+  }
+
+  const submitTotal = handleSubmit(({ totalStrokes }) => saveRound(details, totalStrokes, []));
+  const footer =
+    hasSavedRound && !hasUnsavedInput ? (
+      <Button label="Done" onPress={navigateBack} />
+    ) : (
+      <Button label="Save round" onPress={submitTotal} />
+    );
+  return (
+    <Screen header={<ScreenHeader title={TITLE} />} footer={footer}>
+      {coursePicker}
+      <RoundDetailFields details={details} onChange={setDetails} />
+      <SectionHeader title="What did you shoot?" />
+      <FormTextField
+        control={control}
+        name="totalStrokes"
+        label="Total strokes"
+        placeholder={`Par is ${par}`}
+        inputMode="numeric"
+        onSubmitEditing={() => submitTotal()}
+      />
+      <Button
+        variant="secondary"
+        icon={Grid3x3}
+        label="Enter hole by hole"
+        onPress={() => setIsEnteringHoles(true)}
+      />
+      {discardSheet}
+    </Screen>
+  );
+}
+
+export function PastRoundScreen(): ReactNode {
+  return (
+    <MembersOnly title={TITLE}>
+      <PastRoundForm />
+    </MembersOnly>
+  );
+}

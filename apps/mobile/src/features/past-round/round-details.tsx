@@ -1,0 +1,98 @@
+import { getCourseHoleCount, type CourseCard, type TeeSet } from '@golf/domain/courses';
+import { findPlayedRating } from '@golf/domain/handicap';
+import { getItemAt } from '@golf/domain/primitives';
+import { createPlayOrder } from '@golf/domain/rounds';
+import type { ReactNode } from 'react';
+
+import { useServices } from '../../services/services.ts';
+import { Chip, Column, Notice, Row, SegmentedControl, Text } from '../../ui/index.ts';
+
+const LAYOUTS = {
+  full: { holeCount: 18, startHoleNumber: 1 },
+  front: { holeCount: 9, startHoleNumber: 1 },
+  back: { holeCount: 9, startHoleNumber: 10 },
+};
+type Layout = keyof typeof LAYOUTS;
+
+const FULL_COURSE_OPTIONS: { value: Layout; label: string }[] = [
+  { value: 'full', label: '18 holes' },
+  { value: 'front', label: 'Front nine' },
+  { value: 'back', label: 'Back nine' },
+];
+const NINE_HOLE_COURSE_OPTIONS: typeof FULL_COURSE_OPTIONS = [
+  { value: 'front', label: '9 holes' },
+  { value: 'full', label: '18 holes' },
+];
+
+export interface RoundDetails {
+  card: CourseCard;
+  teeSet: TeeSet;
+  layout: Layout;
+  date: Date;
+}
+
+export interface PlayedHole {
+  holeNumber: number;
+  par: number;
+}
+
+export function listPlayedHoles({ teeSet, layout }: RoundDetails): PlayedHole[] {
+  return createPlayOrder({ courseHoleCount: teeSet.holes.length, ...LAYOUTS[layout] }).map((holeNumber) => ({
+    holeNumber,
+    par: getItemAt(teeSet.holes, holeNumber - 1).par,
+  }));
+}
+
+/** The tees, holes and date of a past round. */
+export function RoundDetailFields({
+  details,
+  onChange,
+}: {
+  details: RoundDetails;
+  onChange(details: RoundDetails): void;
+}): ReactNode {
+  const { DateTimePicker, clock } = useServices();
+  const { course } = details.card;
+  return (
+    <>
+      <Column gap={6}>
+        <Text variant="captionStrong" color="textMuted">
+          Tees
+        </Text>
+        <Row role="radiogroup" aria-label="Tees" canWrap gap={8}>
+          {course.teeSets.map((teeSet) => (
+            <Chip
+              key={teeSet.id}
+              role="radio"
+              label={teeSet.name}
+              isSelected={teeSet.id === details.teeSet.id}
+              onPress={() => onChange({ ...details, teeSet })}
+            />
+          ))}
+        </Row>
+      </Column>
+      {findPlayedRating(details.teeSet, listPlayedHoles(details)) === null && (
+        <Notice
+          tone="warning"
+          message="These tees have no rating and slope, so this round won’t count toward your handicap."
+        />
+      )}
+      <SegmentedControl
+        label="Holes played"
+        options={getCourseHoleCount(course) === 9 ? NINE_HOLE_COURSE_OPTIONS : FULL_COURSE_OPTIONS}
+        value={details.layout}
+        onChange={(layout) => onChange({ ...details, layout })}
+      />
+      <Row justify="space-between">
+        <Text variant="bodyStrong">Date played</Text>
+        <DateTimePicker
+          mode="date"
+          label="Date played"
+          value={details.date}
+          maximumDate={clock.getNow()}
+          onChange={(date) => onChange({ ...details, date })}
+        />
+      </Row>
+    </>
+  );
+}

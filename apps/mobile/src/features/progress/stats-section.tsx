@@ -1,0 +1,85 @@
+import { formatCount, getItemAt } from '@golf/domain/primitives';
+import { METRICS } from '@golf/domain/progress';
+import { describeBaseline } from '@golf/domain/stats';
+import { router } from 'expo-router';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import { useMemo, useState, type ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { Button, Card, Row, SectionHeader, Sheet, Text } from '../../ui/index.ts';
+import { StrokesLostBars } from '../diagnosis/strokes-lost-bars.tsx';
+import { useDiagnosis } from '../diagnosis/use-diagnosis.ts';
+import { useFinishedRounds } from '../rounds/use-finished-rounds.ts';
+import { MetricChart, MetricTile } from './metric-views.tsx';
+import { NoRoundsState } from './no-rounds-state.tsx';
+import { computeMetricTrends } from './progress-data.ts';
+import { TitledCard } from './titled-card.tsx';
+
+export function StatsSection(): ReactNode {
+  const finishedRounds = useFinishedRounds();
+  const { baseline, strokesLost, sampleRounds } = useDiagnosis();
+  const [scoreTrend, ...statTrends] = useMemo(() => computeMetricTrends(finishedRounds), [finishedRounds]);
+  // The sheet keeps its stat while it closes.
+  const [sheet, setSheet] = useState({ isOpen: false, trendIndex: 0 });
+  if (!scoreTrend || scoreTrend.points.length === 0) {
+    return (
+      <NoRoundsState
+        illustration="scorecard"
+        title="See where your shots go"
+        message="Score a round with putts and fairways, and compare your game with the next handicap step."
+      />
+    );
+  }
+  const sheetTrend = getItemAt(statTrends, sheet.trendIndex);
+  const baselineName = describeBaseline(baseline);
+  return (
+    <>
+      <TitledCard
+        title="Where your shots go"
+        caption={
+          strokesLost
+            ? `Estimate per round against a ${baselineName} · last ${formatCount(sampleRounds.length, 'round')}`
+            : 'Add putts and fairways as you score, and this shows which part of your game costs the most.'
+        }
+      >
+        {strokesLost && <StrokesLostBars strokesLost={strokesLost} />}
+        <Button
+          variant="secondary"
+          size="small"
+          label="What to work on"
+          trailingIcon={ArrowRight}
+          onPress={() => router.push('/diagnosis')}
+        />
+      </TitledCard>
+      <TitledCard title="Score to par">
+        <MetricChart trend={scoreTrend} baseline={baseline} />
+      </TitledCard>
+      <SectionHeader title={`Against a ${baselineName}`} />
+      <Row canWrap gap={12} align="stretch">
+        {statTrends.map((trend, trendIndex) => (
+          <MetricTile
+            key={trend.metricKey}
+            trend={trend}
+            baseline={baseline}
+            onPress={() => setSheet({ isOpen: true, trendIndex })}
+          />
+        ))}
+      </Row>
+      <Text variant="caption" color="textMuted" align="center">
+        Counts are per 18 holes. Targets are Shot Scope’s published averages.
+      </Text>
+      <Sheet
+        isOpen={sheet.isOpen}
+        title={METRICS[sheetTrend.metricKey].label}
+        onClose={() => setSheet({ ...sheet, isOpen: false })}
+      >
+        {/* On Android a modal is outside the app's gesture root. */}
+        <GestureHandlerRootView style={{ flexGrow: 1 }}>
+          <Card>
+            <MetricChart trend={sheetTrend} baseline={baseline} />
+          </Card>
+        </GestureHandlerRootView>
+      </Sheet>
+    </>
+  );
+}

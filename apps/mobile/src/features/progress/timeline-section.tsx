@@ -1,0 +1,105 @@
+import type { HistoryEntry } from '@golf/domain/history';
+import { practicePlanType } from '@golf/domain/practice';
+import type { TimelineItem } from '@golf/domain/progress';
+import { FlashList } from '@shopify/flash-list';
+import { format } from 'date-fns/format';
+import { isSameMonth } from 'date-fns/isSameMonth';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { useDocuments } from '../../sync/hooks.ts';
+import { Chip, Column, SCREEN_CONTENT_STYLE, SCREEN_MARGIN, Text } from '../../ui/index.ts';
+import { useGolferRecord } from '../diagnosis/use-diagnosis.ts';
+import { SyncNotice } from '../sync-status/sync-notice.tsx';
+import { NoRoundsState } from './no-rounds-state.tsx';
+import { computeTimeline } from './progress-data.ts';
+import { EntrySheet, TimelineRow } from './timeline-row.tsx';
+
+const FILTERS: { type: TimelineItem['type']; label: string }[] = [
+  { type: 'round', label: 'Rounds' },
+  { type: 'practice', label: 'Practice' },
+  { type: 'breakthrough', label: 'Breakthroughs' },
+  { type: 'swing', label: 'Swings' },
+  { type: 'voice', label: 'Recaps' },
+  { type: 'painPoint', label: 'Pain points' },
+  { type: 'lessonNote', label: 'Lessons' },
+];
+
+export function TimelineSection(): ReactNode {
+  const record = useGolferRecord();
+  const plans = useDocuments(practicePlanType);
+  const [selectedType, setSelectedType] = useState<TimelineItem['type'] | null>(null);
+  const [openEntry, setOpenEntry] = useState<HistoryEntry | null>(null);
+  const allItems = useMemo(() => computeTimeline(record, plans), [record, plans]);
+  const filters = FILTERS.filter(({ type }) => allItems.some((item) => item.type === type));
+  const activeFilter = filters.find(({ type }) => type === selectedType);
+  const items = activeFilter ? allItems.filter((item) => item.type === activeFilter.type) : allItems;
+
+  function renderItem({ item, index }: { item: TimelineItem; index: number }): ReactElement {
+    const previousItem = items[index - 1];
+    return (
+      <>
+        {(!previousItem || !isSameMonth(previousItem.occurredAt, item.occurredAt)) && (
+          <Text role="heading" variant="subheading" style={styles.month}>
+            {format(item.occurredAt, 'MMMM yyyy')}
+          </Text>
+        )}
+        <TimelineRow item={item} onOpenEntry={setOpenEntry} />
+      </>
+    );
+  }
+
+  const header = (
+    <Column gap={12}>
+      <SyncNotice />
+      {filters.length > 1 && (
+        <ScrollView
+          horizontal
+          role="radiogroup"
+          aria-label="Show"
+          showsHorizontalScrollIndicator={false}
+          style={styles.filters}
+          contentContainerStyle={styles.filterContent}
+        >
+          <Chip role="radio" label="All" isSelected={!activeFilter} onPress={() => setSelectedType(null)} />
+          {filters.map(({ type, label }) => (
+            <Chip
+              key={type}
+              role="radio"
+              label={label}
+              isSelected={type === selectedType}
+              onPress={() => setSelectedType(type)}
+            />
+          ))}
+        </ScrollView>
+      )}
+    </Column>
+  );
+  return (
+    <>
+      <FlashList
+        data={items}
+        keyExtractor={(item) => item.id}
+        getItemType={(item) => item.type}
+        renderItem={renderItem}
+        contentContainerStyle={SCREEN_CONTENT_STYLE}
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          <NoRoundsState
+            illustration="green"
+            title="Your story starts here"
+            message="Rounds, practice, swings, recaps and lesson notes all line up on this timeline."
+          />
+        }
+      />
+      {openEntry && <EntrySheet entry={openEntry} onClose={() => setOpenEntry(null)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  month: { paddingTop: 14, paddingBottom: 10 },
+  filters: { marginHorizontal: -SCREEN_MARGIN },
+  filterContent: { gap: 8, paddingHorizontal: SCREEN_MARGIN },
+});

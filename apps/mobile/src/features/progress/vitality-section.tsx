@@ -1,0 +1,41 @@
+import { CATEGORIES } from '@golf/domain/skills';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useMemo, type ReactNode } from 'react';
+
+import { useNow } from '../../services/use-now.ts';
+import { useGolferRecord } from '../diagnosis/use-diagnosis.ts';
+import { BreakthroughsCard, RecurringFaultsCard } from './insight-cards.tsx';
+import { DrillEffectsCard } from './drill-effects-card.tsx';
+import { NoRoundsState } from './no-rounds-state.tsx';
+import { computeInsights } from './progress-data.ts';
+import { VitalityChartCard } from './vitality-chart-card.tsx';
+
+export function VitalitySection(): ReactNode {
+  const record = useGolferRecord();
+  const now = useNow();
+  const params = useLocalSearchParams<{ category?: string }>();
+  const { drillEffects, breakthroughs, recurringFaults } = useMemo(
+    () => computeInsights(record, now),
+    [record, now],
+  );
+  if (record.finishedRounds.length + record.drillLogs.length + record.historyEntries.length === 0) {
+    return (
+      <NoRoundsState
+        illustration="chart"
+        title="Watch your game grow"
+        message="Every round and drill builds Vitality in six parts of your game. Your first one starts the chart."
+      />
+    );
+  }
+  return (
+    <>
+      <VitalityChartCard
+        category={CATEGORIES.find((category) => category === params.category) ?? 'putting'}
+        onSelectCategory={(category) => router.setParams({ category })}
+      />
+      <DrillEffectsCard effects={drillEffects} finishedRounds={record.finishedRounds} />
+      <BreakthroughsCard breakthroughs={breakthroughs} now={now} />
+      <RecurringFaultsCard faults={recurringFaults} now={now} />
+    </>
+  );
+}

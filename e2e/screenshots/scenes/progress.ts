@@ -1,0 +1,94 @@
+import { DAY_MS, getItemAt, toCalendarDate } from '@golf/domain/primitives';
+import { addPastRound } from '@golf/domain/rounds';
+import { buildRoundArgs } from '@golf/domain/test/builders';
+import { createTestMember, expireMembership } from '@golf/server/test/test-account';
+import type { Page } from '@playwright/test';
+
+import { openApp, tapButton } from '../../support/device.ts';
+import type { SceneContext, Scenes } from '../scene.ts';
+
+const LONG_PRESS_MS = 600;
+
+async function openDemo({ page, getDemoGolfer }: SceneContext, path: string): Promise<Page> {
+  await openApp(page, await getDemoGolfer(), path);
+  return page;
+}
+
+async function openAsNewMember({ page, server }: SceneContext, path: string): Promise<void> {
+  await openApp(page, await createTestMember(server), path);
+}
+
+/** Opens `path` for a golfer whose only round was 10 days ago. */
+async function openAfterOneRound({ page, server }: SceneContext, path: string): Promise<void> {
+  const golfer = await createTestMember(server);
+  const startDate = new Date(Date.now() - 10 * DAY_MS);
+  const args = buildRoundArgs(golfer.userId, {
+    startedAt: startDate.toISOString(),
+    playedOn: toCalendarDate(startDate),
+  });
+  await golfer.applyMutation(addPastRound, {
+    ...args,
+    player: getItemAt(args.players, 0),
+    totalStrokes: null,
+    holeScores: getItemAt(args.course.teeSets, 0).holes.map(({ par }, index) => ({
+      strokes: par + 1,
+      putts: index % 3 === 0 ? 3 : 2,
+    })),
+  });
+  await openApp(page, golfer, path);
+}
+
+async function scrollToText(page: Page, text: string): Promise<void> {
+  await page
+    .getByText(text)
+    .first()
+    .evaluate((element) => element.scrollIntoView({ block: 'center' }));
+}
+
+export const scenes: Scenes = {
+  'home--populated': (context) => openDemo(context, '/'),
+  'home--scrolled': async (context) => scrollToText(await openDemo(context, '/'), 'See progress'),
+  'home--first-use': (context) => openAsNewMember(context, '/'),
+  'home--fading': (context) => openAfterOneRound(context, '/'),
+  'diagnosis--populated': (context) => openDemo(context, '/diagnosis'),
+  'diagnosis--first-use': (context) => openAsNewMember(context, '/diagnosis'),
+  'progress--vitality': (context) => openDemo(context, '/progress'),
+  async 'progress--scrubbing'(context) {
+    const page = await openDemo(context, '/progress');
+    await page.getByRole('img', { name: /Vitality chart/ }).hover();
+    await page.mouse.down();
+    await page.waitForTimeout(LONG_PRESS_MS);
+  },
+  'progress--insights': async (context) =>
+    scrollToText(await openDemo(context, '/progress'), 'Breakthroughs'),
+  'progress--first-use': (context) => openAsNewMember(context, '/progress'),
+  'progress--one-round': (context) => openAfterOneRound(context, '/progress'),
+  'stats--populated': (context) => openDemo(context, '/progress?section=stats'),
+  'stats--tiles': async (context) =>
+    scrollToText(await openDemo(context, '/progress?section=stats'), 'Three-putts'),
+  'stats--trend': async (context) => tapButton(await openDemo(context, '/progress?section=stats'), /^Greens/),
+  'stats--one-round': (context) => openAfterOneRound(context, '/progress?section=stats'),
+  'stats--empty': (context) => openAsNewMember(context, '/progress?section=stats'),
+  'timeline--populated': (context) => openDemo(context, '/progress?section=history'),
+  'timeline--empty': (context) => openAsNewMember(context, '/progress?section=history'),
+  'handicap--populated': (context) => openDemo(context, '/handicap'),
+  'handicap--working': async (context) => tapButton(await openDemo(context, '/handicap'), /Nines of/),
+  'handicap--need-rounds': (context) => openAfterOneRound(context, '/progress?section=handicap'),
+  'past-round--total': (context) => openDemo(context, '/past-round'),
+  async 'past-round--invalid-total'(context) {
+    const page = await openDemo(context, '/past-round');
+    await page.getByRole('textbox', { name: 'Total strokes' }).fill('45');
+    await tapButton(page, 'Save round');
+  },
+  async 'past-round--by-hole'(context) {
+    const page = await openDemo(context, '/past-round');
+    await tapButton(page, 'Enter hole by hole');
+    for (const strokes of [5, 4, 3, 6, 5, 4, 7, 3]) await tapButton(page, `Score ${strokes}`);
+  },
+  'past-round--no-course': (context) => openAsNewMember(context, '/past-round'),
+  async 'past-round--locked'({ page, server }) {
+    const golfer = await createTestMember(server);
+    await expireMembership(server, golfer);
+    await openApp(page, golfer, '/past-round');
+  },
+};

@@ -1,0 +1,88 @@
+import { findDrill } from '../drills/index.ts';
+import type { GolferRecord } from '../diagnosis/index.ts';
+import { listPersonalBests, type DrillLog } from '../practice/index.ts';
+import { compareStrings } from '../primitives/index.ts';
+import type { FinishedRound } from '../rounds/index.ts';
+import { FAULTS } from '../skills/index.ts';
+import { computeRoundScore } from '../stats/index.ts';
+import { CLEARING_ANALYSIS_COUNT, listClearedFaults } from './fault-history.ts';
+
+export interface Breakthrough {
+  id: string;
+  title: string;
+  detail: string;
+  occurredAt: string;
+}
+
+/** Scores are compared to par, so that a short course does not set a best by its total alone. */
+function listBestScores(rounds: readonly FinishedRound[], holeCount: number): Breakthrough[] {
+  const breakthroughs: Breakthrough[] = [];
+  let bestToPar: number | null = null;
+  for (const finishedRound of rounds.filter(({ holes }) => holes.length === holeCount)) {
+    const { strokes, toPar } = computeRoundScore(finishedRound);
+    if (bestToPar !== null && toPar < bestToPar) {
+      breakthroughs.push({
+        id: `score:${finishedRound.round.id}`,
+        title: `Best ${holeCount === 9 ? 'nine' : 'round'} yet: ${strokes}`,
+        detail: finishedRound.round.course.name,
+        occurredAt: finishedRound.finishedAt,
+      });
+    }
+    bestToPar = Math.min(bestToPar ?? toPar, toPar);
+  }
+  return breakthroughs;
+}
+
+function listFirstRoundWithoutThreePutt(rounds: readonly FinishedRound[]): Breakthrough[] {
+  const firstRound = rounds.find(
+    ({ holes }) => holes.length === 18 && holes.every(({ score }) => score.putts !== null && score.putts < 3),
+  );
+  if (!firstRound) return [];
+  const { round, finishedAt } = firstRound;
+  return [
+    {
+      id: `putts:${round.id}`,
+      title: 'First round with no three-putts',
+      detail: round.course.name,
+      occurredAt: finishedAt,
+    },
+  ];
+}
+
+function listDrillBests(logs: readonly DrillLog[]): Breakthrough[] {
+  return listPersonalBests(logs).flatMap((log) => {
+    const drill = findDrill(log.drillId);
+    if (!drill?.measure) return [];
+    return {
+      id: `drill:${log.id}`,
+      title: `Personal best: ${log.result} of ${drill.measure.maximum}`,
+      detail: drill.name,
+      occurredAt: log.completedAt,
+    };
+  });
+}
+
+/** Returns the golfer's personal bests and cleared faults, newest first. */
+export function listBreakthroughs({
+  finishedRounds,
+  drillLogs,
+  historyEntries,
+}: Omit<GolferRecord, 'profile'>): Breakthrough[] {
+  // A pickup's score is assumed, so it cannot set a record.
+  const holedRounds = finishedRounds.filter(
+    ({ isScramble, holes }) => !isScramble && !holes.some(({ score }) => score.isPickedUp),
+  );
+  const clearedFaults = listClearedFaults(historyEntries).map(({ faultCode, clearedAt }) => ({
+    id: `fault:${faultCode}:${clearedAt}`,
+    title: `${FAULTS[faultCode].label} cleared`,
+    detail: `Not seen in ${CLEARING_ANALYSIS_COUNT} swings in a row`,
+    occurredAt: clearedAt,
+  }));
+  return [
+    ...listBestScores(holedRounds, 18),
+    ...listBestScores(holedRounds, 9),
+    ...listFirstRoundWithoutThreePutt(holedRounds),
+    ...listDrillBests(drillLogs),
+    ...clearedFaults,
+  ].sort((first, second) => compareStrings(second.occurredAt, first.occurredAt));
+}
