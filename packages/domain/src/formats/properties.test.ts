@@ -43,8 +43,8 @@ function buildScenarioRound(format, { choices, ...options }) {
   return buildGroupRound({ ...options, game: { format, choices, pressRule: 'automatic' } });
 }
 
-it('conserves skins', () => {
-  fc.assert(
+it('conserves skins', async () => {
+  await fc.assert(
     fc.property(scenarioArbitrary, (scenario) => {
       const round = buildScenarioRound('skins', scenario);
 
@@ -55,16 +55,16 @@ it('conserves skins', () => {
   );
 });
 
-it('sums Wolf points to zero', () => {
-  fc.assert(
+it('sums Wolf points to zero', async () => {
+  await fc.assert(
     fc.property(scenarioArbitrary, (scenario) => {
       expect(sum(getSideValues(buildScenarioRound('wolf', scenario)))).toBe(0);
     }),
   );
 });
 
-it.each(GAME_FORMATS)('gives the same %s standings for any order of entry', (format) => {
-  fc.assert(
+it.each(GAME_FORMATS)('gives the same %s standings for any order of entry', async (format) => {
+  await fc.assert(
     fc.property(
       scenarioArbitrary,
       fc.shuffledSubarray(range(18), { minLength: 18 }),

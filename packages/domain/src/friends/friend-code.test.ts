@@ -18,14 +18,14 @@ it.each(['', 'K7M1', 'sam@example.com', 'K'.repeat(501)])('refuses text that is 
   expect(() => parseCode(text)).toThrow('A friend code has 8 letters and digits.');
 });
 
-it('reads every code as it is displayed', () => {
+it('reads every code as it is displayed', async () => {
   const codeArbitrary = fc.string({
     unit: fc.constantFrom(...FRIEND_CODE_ALPHABET),
     minLength: 8,
     maxLength: 8,
   });
 
-  fc.assert(
+  await fc.assert(
     fc.property(codeArbitrary, (code) => {
       expect(parseCode(formatFriendCode(code).toLowerCase())).toBe(code);
     }),

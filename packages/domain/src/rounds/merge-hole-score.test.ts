@@ -56,8 +56,8 @@ it.each([
   expect(findClearedStats(mergeEdits(firstEdit), mergeEdits(firstEdit, [changes]))).toEqual(expectedStats);
 });
 
-it('keeps putts plus penalties below strokes after any edits', () => {
-  fc.assert(
+it('keeps putts plus penalties below strokes after any edits', async () => {
+  await fc.assert(
     fc.property(fc.array(editArbitrary), (edits) => {
       const { strokes, putts, penalties } = mergeEdits(...edits);
 
@@ -66,8 +66,8 @@ it('keeps putts plus penalties below strokes after any edits', () => {
   );
 });
 
-it('never records both strokes and a pickup', () => {
-  fc.assert(
+it('never records both strokes and a pickup', async () => {
+  await fc.assert(
     fc.property(fc.array(editArbitrary), (edits) => {
       const { strokes, isPickedUp } = mergeEdits(...edits);
 
@@ -76,8 +76,8 @@ it('never records both strokes and a pickup', () => {
   );
 });
 
-it('is unchanged by a repeated edit', () => {
-  fc.assert(
+it('is unchanged by a repeated edit', async () => {
+  await fc.assert(
     fc.property(fc.array(editArbitrary), editArbitrary, (edits, edit) => {
       expect(mergeEdits(...edits, edit, edit)).toEqual(mergeEdits(...edits, edit));
     }),
