@@ -1,1 +1,2 @@
 export * from './coach-lines.ts';
+export * from './round-moment.ts';

@@ -82,6 +82,12 @@ export const SCREEN_LINES = {
       'One tough round doesn’t undo your progress.',
     ],
   },
+  teamRound: {
+    loose: ['Team golf. All of the glory, a fraction of the blame.'],
+    analytical: ['A team score, so I leave it out of your own averages.'],
+    edgy: ['Nice team score. Next time, play your own ball.'],
+    encouraging: ['Golf is better together. Well played, all of you.'],
+  },
   sessionDone: {
     loose: ['Nice one. Go put your feet up.', 'Done and dusted. That wasn’t so bad, was it?'],
     analytical: [

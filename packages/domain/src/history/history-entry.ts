@@ -18,7 +18,7 @@ const historyEntrySchema = z.object({
   faultCodes: z.array(z.enum(FAULT_CODES)).max(FAULT_CODES.length),
   /** Faults that a swing analysis measured and did not find. Empty for the other types. */
   absentFaultCodes: z.array(z.enum(FAULT_CODES)).max(FAULT_CODES.length),
-  mediaKey: z.string().max(200).nullable(),
+  mediaKey: idSchema.nullable(),
   createdAt: instantSchema,
 });
 export type HistoryEntry = z.infer<typeof historyEntrySchema>;
