@@ -1,0 +1,148 @@
+import { sum } from 'es-toolkit';
+import * as fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+
+import { buildCourse, buildTeeSet } from '../../test/builders.ts';
+import { buildScoredRound, toFinishedRounds } from '../../test/progress-builders.ts';
+import {
+  computeRoundScore,
+  computeRoundStats,
+  computeStatValue,
+  computeStrokesLost,
+  getBaseline,
+  getNextBaseline,
+  roundStrokesLost,
+} from './index.ts';
+
+const UNRATED_COURSE = buildCourse({ teeSets: [buildTeeSet({ rating: null })] });
+
+const holeEntries = fc
+  .array(
+    fc.record({
+      shotCount: fc.integer({ min: 1, max: 7 }),
+      putts: fc.integer({ min: 0, max: 4 }),
+      penalties: fc.option(fc.integer({ min: 0, max: 2 })),
+      fairway: fc.constantFrom('left', 'hit', 'right', null),
+      greenInRegulation: fc.option(fc.boolean()),
+    }),
+    { minLength: 18, maxLength: 18 },
+  )
+  .map((entries) =>
+    entries.map(({ shotCount, ...entry }) => ({
+      ...entry,
+      strokes: shotCount + entry.putts + (entry.penalties ?? 0),
+    })),
+  );
+
+function computeStats(getScore) {
+  return computeRoundStats(toFinishedRounds(buildScoredRound(getScore))[0].holes);
+}
+
+/** A 10 handicap averages 82.88 on these tees. */
+function compareWithTenHandicap(getScore, course = UNRATED_COURSE) {
+  return computeStrokesLost(toFinishedRounds(buildScoredRound(getScore, { course })), getBaseline(10));
+}
+
+describe('computeRoundStats', () => {
+  it('gives untracked fairways a null percentage', () => {
+    expect(computeStatValue('fairways', computeStats(() => ({ strokes: 5 })).fairways)).toBeNull();
+  });
+
+  it('leaves par 3s out of the fairways', () => {
+    expect(computeStats(() => ({ strokes: 5, fairway: 'hit' })).fairways).toEqual({
+      count: 14,
+      holeCount: 14,
+    });
+  });
+
+  it('averages putts over the tracked holes only', () => {
+    const stats = computeStats((_par, index) => ({ strokes: 5, putts: index < 6 ? 2 : null }));
+    expect(computeStatValue('putts', stats.putts)).toBe(36);
+  });
+
+  it('reads blank penalties as zero once one is entered', () => {
+    const stats = computeStats((_par, index) => ({ strokes: 5, penalties: index === 0 ? 1 : null }));
+    expect(computeStatValue('penalties', stats.penalties)).toBe(1);
+  });
+});
+
+describe('computeRoundScore', () => {
+  it('scores a pickup as the handicap maximum', () => {
+    const [round] = toFinishedRounds(
+      buildScoredRound((par, index) => (index === 0 ? { isPickedUp: true } : { strokes: par })),
+    );
+    expect(computeRoundScore(round)).toEqual({ strokes: 77, toPar: 5 });
+  });
+});
+
+describe('getNextBaseline', () => {
+  it.each([
+    [14.2, 10],
+    [15.4, 10],
+    [16, 15],
+    [41, 25],
+    [-2, 0],
+  ])('compares index %d with handicap %d', (handicapIndex, expected) => {
+    expect(getNextBaseline(handicapIndex).handicap).toBe(expected);
+  });
+});
+
+describe('computeStrokesLost', () => {
+  it('splits the whole scoring gap', async () => {
+    await fc.assert(
+      fc.property(holeEntries, (entries) => {
+        const { byCategory } = compareWithTenHandicap((_par, index) => entries[index]);
+        expect(sum(Object.values(byCategory))).toBeCloseTo(
+          sum(entries.map(({ strokes }) => strokes)) - 82.88,
+        );
+      }),
+    );
+  });
+
+  it('still adds up after rounding for display', async () => {
+    await fc.assert(
+      fc.property(holeEntries, (entries) => {
+        const { byCategory, scoringGap } = roundStrokesLost(
+          compareWithTenHandicap((_par, index) => entries[index]),
+        );
+        expect(sum(Object.values(byCategory))).toBeCloseTo(scoringGap);
+      }),
+    );
+  });
+
+  it('never credits putting for missed greens', async () => {
+    await fc.assert(
+      fc.property(holeEntries, (entries) => {
+        const { byCategory } = compareWithTenHandicap((_par, index) => ({
+          ...entries[index],
+          greenInRegulation: false,
+        }));
+        expect(byCategory.putting).toBeGreaterThanOrEqual(0);
+      }),
+    );
+  });
+
+  it('credits 18 one-putts after missed greens to the short game', () => {
+    const { byCategory } = compareWithTenHandicap((par) => ({ strokes: par, putts: 1 }));
+    expect(byCategory.shortGame).toBeLessThan(-10);
+  });
+
+  it('charges putting one stroke for each extra putt on a green hit', () => {
+    const twoPutting = compareWithTenHandicap((par) => ({ strokes: par, putts: 2 }));
+    const threePutting = compareWithTenHandicap((par) => ({ strokes: par + 1, putts: 3 }));
+    expect(threePutting.byCategory.putting - twoPutting.byCategory.putting).toBeCloseTo(18);
+  });
+
+  it('expects more strokes on a course with a higher rating', () => {
+    const course = buildCourse({
+      teeSets: [buildTeeSet({ rating: { courseRating: 74, slopeRating: 130 } })],
+    });
+    expect(compareWithTenHandicap((par) => ({ strokes: par + 1, putts: 2 }), course).scoringGap).toBeCloseTo(
+      3.12,
+    );
+  });
+
+  it('gives no estimate from strokes alone', () => {
+    expect(compareWithTenHandicap(() => ({ strokes: 5 }))).toBeNull();
+  });
+});
