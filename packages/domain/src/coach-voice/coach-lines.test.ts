@@ -6,9 +6,9 @@ import { CHAT_LINES } from './chat-lines.ts';
 import { getCoachLine } from './coach-lines.ts';
 import { SCREEN_LINES } from './screen-lines.ts';
 
-it('gives each style its own line for any moment and seed', () => {
+it('gives each style its own line for any moment and seed', async () => {
   const momentArbitrary = fc.constantFrom(...Object.keys({ ...CHAT_LINES, ...SCREEN_LINES }));
-  fc.assert(
+  await fc.assert(
     fc.property(momentArbitrary, fc.string({ unit: 'binary' }), (moment, seed) => {
       expect(new Set(COACH_STYLES.map((style) => getCoachLine(style, moment, seed))).size).toBe(4);
     }),

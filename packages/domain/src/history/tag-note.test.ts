@@ -65,12 +65,12 @@ it('tags a skill that a lesson note only mentions', () => {
   ]);
 });
 
-it('includes the category of every fault for any text', () => {
+it('includes the category of every fault for any text', async () => {
   const wordArbitrary = fc.oneof(
     fc.constantFrom('no', 'fat', 'chip', 'putt', 'pulled', 'but', 'bad', '.'),
     fc.string({ unit: 'binary' }),
   );
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(wordArbitrary), (words) => {
       const { categories, faultCodes } = tagNote(words.join(' '), 'voice', 'right');
 

@@ -1,0 +1,30 @@
+import { expect, it } from 'vitest';
+
+import { findMentionedLimitations, hasPainMention } from './health.ts';
+import { correctSpelling } from './spelling.ts';
+
+it.each([
+  ['bad knee', 'knee', 1],
+  ['my lower back is killing me', 'back', 2],
+  ['sholder pian at the top', 'shoulder', 2],
+  ['I have golfer’s elbow', 'elbow', 1],
+  ['my fingers go numb', 'wrist', 3],
+  ['felt a pop in my hip', 'hip', 3],
+])('reads "%s" as the %s at severity %i', (text, area, severity) => {
+  expect(findMentionedLimitations([correctSpelling(text)])).toEqual([{ area, severity }]);
+});
+
+it.each([
+  'bad back nine again',
+  'I have a bad shoulder turn',
+  'what is hurting my score',
+  'show my pain points',
+  'my approaches finish at the back',
+  'no knee pain any more',
+])('finds no pain in "%s"', (text) => {
+  expect(hasPainMention(correctSpelling(text))).toBe(false);
+});
+
+it('forgets an injury that the golfer calls healed', () => {
+  expect(findMentionedLimitations(['sore knee', 'my knee is fine now'])).toEqual([]);
+});

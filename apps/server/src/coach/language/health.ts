@@ -1,0 +1,65 @@
+import type { ActiveLimitation } from '@golf/domain/drills';
+import { BODY_AREAS, type BodyArea } from '@golf/domain/skills';
+
+// Every function takes `words`, a result of `correctSpelling`.
+
+const AREA_WORDS: Record<BodyArea, string> = {
+  neck: 'neck',
+  shoulder: 'shoulders?|rotator cuff',
+  elbow: 'elbows?|forearms?|arms?',
+  wrist: 'wrists?|hands?|thumbs?|fingers?',
+  back: '(?<!come |coming |came |get |getting |go |hang |hanging |fall |falling |bounce )back(?! ?(nine|9|swing|foot|leg|knee|spin|yard|garden|of|from|to golf)\\b)|backache|spine(?! angle)|sciatica|disc|ribs?',
+  hip: 'hips?|groin|hamstrings?|glutes?',
+  knee: 'knees?|legs?|acl|meniscus',
+  ankle: 'ankles?|(?<!\\d )(foot|feet)|achilles|calf',
+};
+const ANY_AREA = `(${Object.values(AREA_WORDS).join('|')})\\b(?! (turn|rotation|action|hinge|position|path|slide|sway|tilt|work)\\b)`;
+const SIDE = '((left|right|lower|upper|lead|trail|front) )?';
+
+const PAIN_WORD =
+  /\b(hurt\w*(?! (my |the )?(scor\w+|game|handicap|card|round))|pain(s|ful)?(?! point)|\w*aches?(?<!reaches|teaches|coaches|approaches|beaches)|aching|achy|sore(ness)?|injur\w+|s[pt]rain\w*|twinges?|spasms?|throb\w*|blisters?|cramp\w*|\w+itis|sciatica)\b/;
+const SEVERE_WORD =
+  /\b(severe|sharp|agony|excruciating|shooting|stabbing) (\w+ )?pain|\b(agony|numb(ness)?|tingl\w+|swollen|swelling|torn|tore|fractur\w+|herniated|slipped disc|surgery|(knee|hip) replace\w+|(heard|felt) a (pop|snap|crack)|(cant|can barely) (walk|move my))\b/;
+/** Words such as "bad" and "tight" mean an injury only directly beside a body part. */
+const AREA_COMPLAINT = new RegExp(
+  `\\b(bad|stiff|dodgy|tight|bum|broken|frozen|golfers|tennis|(tweaked|pulled|twisted|rolled|broke|jammed|threw|threw out|did) my) ${SIDE}${ANY_AREA}` +
+    `|\\b${ANY_AREA} ((is|are|feels?|gets?|keeps?|has|been|a bit|really|still|so) )*(killing|playing up|acting up|bothering|stiff|tight|bad|issues?|problems?|clicks)\\b`,
+);
+const GENERAL_COMPLAINT =
+  /\b((it|that|this|everything) hurts|hurts? (when|to|after|myself)|pain(?! point)|injur\w+|im (\w+ )?(sore|hurt)|surgery|pulled a muscle|\w+itis)\b/;
+const RECOVERY =
+  /\b((no|without|zero) (more )?(\w+ )?pain|pain free|(doesnt|dont|no longer|stopped) hurt\w*|(is|are|feels?) (fine|healed|ok|okay|better|good) (now|again))\b/g;
+
+function findBodyAreas(words: string): BodyArea[] {
+  return BODY_AREAS.filter((area) => new RegExp(`\\b(${AREA_WORDS[area]})\\b`).test(words));
+}
+
+export function hasPainMention(words: string): boolean {
+  const remainingWords = words.replace(RECOVERY, '');
+  const hasPainWord = PAIN_WORD.test(remainingWords) || SEVERE_WORD.test(remainingWords);
+  return (
+    (hasPainWord && findBodyAreas(remainingWords).length > 0) ||
+    AREA_COMPLAINT.test(remainingWords) ||
+    GENERAL_COMPLAINT.test(remainingWords)
+  );
+}
+
+function estimateSeverity(words: string): number {
+  if (SEVERE_WORD.test(words) || /\b(broke my|broken)\b/.test(words)) return 3;
+  return /\b(hurt\w*|pain\w*|killing|injur\w+|s[pt]rain\w*|tweaked|pulled|twisted|threw)\b/.test(words)
+    ? 2
+    : 1;
+}
+
+/** Returns the injuries that `messages`, oldest first, report and do not later call healed. */
+export function findMentionedLimitations(messages: readonly string[]): ActiveLimitation[] {
+  const severitiesByArea = new Map<BodyArea, number>();
+  for (const words of messages) {
+    for (const area of findBodyAreas(words)) {
+      if (hasPainMention(words))
+        severitiesByArea.set(area, Math.max(estimateSeverity(words), severitiesByArea.get(area) ?? 0));
+      else if (words.match(RECOVERY)) severitiesByArea.delete(area);
+    }
+  }
+  return [...severitiesByArea].map(([area, severity]) => ({ area, severity }));
+}

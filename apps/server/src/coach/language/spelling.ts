@@ -1,0 +1,69 @@
+import { normalizeWords } from '@golf/domain/history';
+import { range, uniq } from 'es-toolkit';
+import MiniSearch from 'minisearch';
+
+import { LIBRARY } from '../topics/library.ts';
+import { SYNONYMS } from './synonyms.ts';
+import { ABBREVIATIONS, COMMON_WORDS, INTENT_WORDS } from './vocabulary.ts';
+
+const MIN_CORRECTED_LENGTH = 4;
+const MAX_CORRECTED_LENGTH = 16;
+const TWO_EDIT_LENGTH = 9;
+
+/** Reduces `word` to a form that its inflections share: "topped", "topping" and "tops" all give "top". */
+export function stemWord(word: string): string {
+  return word
+    .replace(/(?<=[a-z]{2}[^su])s$/, '')
+    .replace(/(?<=[a-z]{3})(ing|ed|e)$/, '')
+    .replace(/([bgmnpt])\1$/, '$1');
+}
+
+function splitWords(texts: string[]): string[] {
+  return uniq(normalizeWords(texts.join(' ')).split(' '));
+}
+
+const keywords = splitWords([
+  INTENT_WORDS,
+  ...Object.values(SYNONYMS),
+  ...LIBRARY.flatMap(({ question, phrases }) => [question, phrases]),
+]);
+const libraryTexts = LIBRARY.flatMap((entry) =>
+  entry.kind === 'reference' ? [entry.text] : [entry.summary, ...entry.points, entry.check, entry.advice],
+);
+const knownStems = new Set([...keywords, ...splitWords([COMMON_WORDS, ...libraryTexts])].map(stemWord));
+const keywordIndex = new MiniSearch({ fields: ['id'] });
+keywordIndex.addAll(keywords.map((id) => ({ id })));
+
+function isKnownWord(word: string): boolean {
+  return knownStems.has(stemWord(word));
+}
+
+/** Edit distance counts two swapped letters as two edits, although it is the most common slip on a phone. */
+function listTranspositions(word: string): string[] {
+  return range(1, word.length).map(
+    (index) => word.slice(0, index - 1) + word.charAt(index) + word.charAt(index - 1) + word.slice(index + 1),
+  );
+}
+
+function findNearestKeyword(word: string): string | undefined {
+  return keywordIndex
+    .search(word, { fuzzy: word.length >= TWO_EDIT_LENGTH ? 2 : 1 })
+    .map(({ id }) => String(id))
+    .find((keyword) => keyword.startsWith(word.charAt(0)) && keyword.length > MIN_CORRECTED_LENGTH);
+}
+
+function correctWord(word: string): string {
+  const isCorrectable = word.length >= MIN_CORRECTED_LENGTH && word.length <= MAX_CORRECTED_LENGTH;
+  if (!isCorrectable || /\d/.test(word) || isKnownWord(word)) return word;
+  return [`${word}g`, ...listTranspositions(word)].find(isKnownWord) ?? findNearestKeyword(word) ?? word;
+}
+
+/** Returns `text` as lower-case words, with abbreviations expanded and golf words spelled correctly. */
+export function correctSpelling(text: string): string {
+  return normalizeWords(text)
+    .replace(/(\d)(?!s\b|st\b)([a-z])/g, '$1 $2')
+    .replace(/([a-z])\1{2,}/g, '$1')
+    .split(' ')
+    .map((word) => ABBREVIATIONS.get(word) ?? correctWord(word))
+    .join(' ');
+}

@@ -1,0 +1,78 @@
+import { findDrill } from '@golf/domain/drills';
+import { formatBodyAreas, generatePracticePlan, type PlanDraft } from '@golf/domain/practice';
+import {
+  CATEGORY_LABELS,
+  MAX_PRACTICE_MINUTES,
+  MIN_PRACTICE_MINUTES,
+  type PracticeLocation,
+} from '@golf/domain/skills';
+
+import { joinParagraphs, type ChatReply } from '../chat-request.ts';
+import { listInjuryEvidence, listPriorityEvidence } from '../evidence.ts';
+import type { Question } from '../language/question.ts';
+import { getPriority, getStyleLine } from './answer-parts.ts';
+import { buildChatPlanRequest } from './plan-request.ts';
+import { LOG_INJURY_LINK } from './safety-answers.ts';
+
+const PLAN_WORDS = /\b((?<!game )plan|session|workout|program(me)?|practice (routine|schedule))\b/;
+const PRACTICE_WORDS =
+  /\b(practic\w+|drills?|train\w*|work on|can i do|something to do|(going|heading|off|headed) to the)\b/;
+/** These mention a time or a plan without asking for a practice session. */
+const OTHER_SUBJECTS =
+  /\b(warm ?up|wait\w*|slow play|rules?|search|look for|how (often|long|much|many)|a week|enough)\b/;
+
+const LOCATION_PHRASES: Record<PracticeLocation, string> = {
+  backyard: 'in the backyard',
+  indoor: 'indoors',
+  range: 'at the range',
+  puttingGreen: 'on the putting green',
+  shortGameArea: 'at the short-game area',
+  course: 'on the course',
+};
+
+export function isPlanRequest({ words, preferences }: Question): boolean {
+  if (OTHER_SUBJECTS.test(words)) return false;
+  return (
+    PLAN_WORDS.test(words) ||
+    preferences.minutes !== null ||
+    (preferences.location !== null && PRACTICE_WORDS.test(words))
+  );
+}
+
+/** Builds a new plan, or revises `previousPlan`. */
+export function answerWithPlan(question: Question, previousPlan?: PlanDraft): ChatReply {
+  const { golfer, constraints, unloggedLimitations } = question;
+  const { planRequest, focus, requestedMinutes } = buildChatPlanRequest(question, previousPlan);
+  const plan = generatePracticePlan(planRequest);
+  const skillDrills = plan.items
+    .flatMap(({ drillId }) => findDrill(drillId) ?? [])
+    .filter(({ kind }) => kind === 'skill' || kind === 'test');
+  const plannedCategories = skillDrills.map((drill) => drill.category);
+  const mainCategory = planRequest.priorities.find(({ category }) =>
+    plannedCategories.includes(category),
+  )?.category;
+  const priority = mainCategory && getPriority(golfer, mainCategory);
+  const evidence = priority && !previousPlan ? listPriorityEvidence(golfer, priority) : [];
+  const omittedFocus = focus.find(({ category }) => !plannedCategories.includes(category));
+  const hasLimitations = constraints.limitations.length > 0;
+
+  const sentences = [
+    // A style's call to work harder would be wrong directly after a report of pain.
+    !question.hasPain && getStyleLine(question, previousPlan ? 'planChanged' : 'planOpening'),
+    `Here’s **${plan.minutes} minutes ${LOCATION_PHRASES[plan.location]}**${mainCategory ? `, built around ${CATEGORY_LABELS[mainCategory].toLowerCase()}` : ''}.`,
+    evidence.length > 0 && priority?.reason,
+  ];
+  return {
+    text: joinParagraphs(
+      sentences.filter(Boolean).join(' '),
+      requestedMinutes !== plan.minutes &&
+        `A plan runs from ${MIN_PRACTICE_MINUTES} to ${MAX_PRACTICE_MINUTES} minutes, so that’s as close as I can get.`,
+      omittedFocus && `I couldn’t fit ${CATEGORY_LABELS[omittedFocus.category].toLowerCase()} into this one.`,
+      hasLimitations &&
+        `I’ve left out anything that loads your ${formatBodyAreas(constraints.limitations)}.${question.hasPain ? ' If it doesn’t settle, see a doctor or physical therapist.' : ''}`,
+    ),
+    evidence: [...evidence, ...listInjuryEvidence(constraints.limitations)],
+    plan,
+    link: question.hasPain && unloggedLimitations.length > 0 ? LOG_INJURY_LINK : undefined,
+  };
+}

@@ -1,0 +1,135 @@
+import { findDrill } from '@golf/domain/drills';
+import { findMentionedCategories } from '@golf/domain/history';
+import {
+  listRecentDrillIds,
+  type PlanDraft,
+  type PlanPriority,
+  type PlanRequest,
+} from '@golf/domain/practice';
+import {
+  FAULTS,
+  MAX_PRACTICE_MINUTES,
+  MIN_PRACTICE_MINUTES,
+  type Category,
+  type FaultCode,
+} from '@golf/domain/skills';
+import { clamp, uniqBy } from 'es-toolkit';
+
+import { searchLibrary } from '../language/library-search.ts';
+import type { Question } from '../language/question.ts';
+import { correctSpelling } from '../language/spelling.ts';
+import type { LibraryEntry } from '../topics/library.ts';
+import { getPriority } from './answer-parts.ts';
+
+const SHORTER = /\b(shorter|shorten|quicker|too long|less time|(cut|trim) it|halve)\b/;
+const LONGER = /\b(longer|too short|more time|extend)\b/;
+const EASIER = /\b(easier|simpler|gentler?|too (hard|difficult))\b/;
+const DIFFERENT = /\b(different|another|other drills|something else|swap|mix it up|boring|harder|too easy)\b/;
+const ADDITION = /\b(add|also|too|as well|include|throw in)\b/;
+const REVISION =
+  /\b(make (it|that)|instead|change|actually|only|just|(what|how) about|(do|move) (it|that|this)|same|no|without|skip|drop|remove|more|less)\b/;
+const MAX_FRAGMENT_WORD_COUNT = 3;
+const STEP_MINUTES = 5;
+
+/** What a plan is about. An empty `faultCodes` leaves the faults to the diagnosis. */
+export interface PlanFocus {
+  category: Category;
+  faultCodes: readonly FaultCode[];
+}
+
+export interface ChatPlanRequest {
+  planRequest: PlanRequest;
+  /** What the golfer asked for. It is empty when the diagnosis decides. */
+  focus: PlanFocus[];
+  /** It may be outside the range that a plan allows. */
+  requestedMinutes: number;
+}
+
+/** Returns the plan in the coach's last two answers when `question` asks to change it. */
+export function findPlanToRevise({ words, conversation, preferences }: Question): PlanDraft | undefined {
+  const { minutes, location, categories, excludedCategories } = preferences;
+  const hasPreference =
+    minutes !== null || location !== null || categories.length + excludedCategories.length > 0;
+  const isFragment = words.split(' ').length <= MAX_FRAGMENT_WORD_COUNT;
+  const isRevision =
+    [SHORTER, LONGER, EASIER, DIFFERENT].some((pattern) => pattern.test(words)) ||
+    (hasPreference && (isFragment || REVISION.test(words) || ADDITION.test(words)));
+  if (!isRevision || /\b(why|how (do|can|to|many)|i keep|hit it)\b/.test(words)) return undefined;
+  return conversation.slice(-4).findLast((message) => message.attachments.plan)?.attachments.plan;
+}
+
+function listNamedFocus([entry]: LibraryEntry[], categories: Category[]): PlanFocus[] {
+  const categoryFocus = categories.map((category) => ({ category, faultCodes: [] }));
+  if (!entry || entry.kind === 'reference') return categoryFocus;
+  return [{ category: FAULTS[entry.faultCodes[0]].category, faultCodes: entry.faultCodes }, ...categoryFocus];
+}
+
+function listDrillFocus(drillIds: readonly string[]): PlanFocus[] {
+  return drillIds.flatMap((drillId) => findDrill(drillId) ?? []).filter((drill) => drill.kind === 'skill');
+}
+
+/** Resolves "that" in "a plan for that" to the subject of the previous question, or of its answer's drills. */
+function listPreviousFocus({ conversation, golfer }: Question): PlanFocus[] {
+  const words = correctSpelling(conversation.at(-2)?.text ?? '');
+  const namedFocus = listNamedFocus(
+    searchLibrary(words, golfer.profile.handedness),
+    findMentionedCategories(words),
+  );
+  return namedFocus.length > 0 ? namedFocus : listDrillFocus(conversation.at(-1)?.attachments.drillIds ?? []);
+}
+
+function selectFocus(question: Question, previousDrillIds: string[]): PlanFocus[] {
+  const { words, libraryEntries, preferences } = question;
+  const namedFocus = listNamedFocus(libraryEntries, preferences.categories);
+  if (previousDrillIds.length > 0 && (namedFocus.length === 0 || ADDITION.test(words)))
+    return [...listDrillFocus(previousDrillIds), ...namedFocus];
+  return namedFocus.length === 0 &&
+    /\b(for|on|fix) (that|this|it|those|them)\b(?! week| morning| afternoon| evening)/.test(words)
+    ? listPreviousFocus(question)
+    : namedFocus;
+}
+
+function reviseMinutes(words: string, minutes: number): number {
+  const changeMinutes = Math.max(1, Math.round(minutes / 3 / STEP_MINUTES)) * STEP_MINUTES;
+  if (SHORTER.test(words)) return minutes - changeMinutes;
+  return LONGER.test(words) ? minutes + changeMinutes : minutes;
+}
+
+/** Takes each setting from `question`, else from `previousPlan`, else from the golfer's profile and diagnosis. */
+export function buildChatPlanRequest(
+  question: Question,
+  previousPlan: PlanDraft | undefined,
+): ChatPlanRequest {
+  const { words, golfer, preferences, constraints } = question;
+  const previousDrillIds = previousPlan?.items.map((item) => item.drillId) ?? [];
+  const isIncluded = ({ category }: PlanFocus): boolean => !preferences.excludedCategories.includes(category);
+  const focus = uniqBy(
+    selectFocus(question, previousDrillIds).filter(isIncluded),
+    ({ category }) => category,
+  );
+  const focusPriorities = focus.map(({ category, faultCodes }): PlanPriority =>
+    faultCodes.length > 0 ? { category, faultCodes, reason: '' } : getPriority(golfer, category),
+  );
+  const requestedMinutes =
+    preferences.minutes ?? reviseMinutes(words, previousPlan?.minutes ?? golfer.profile.practiceMinutes);
+  return {
+    focus,
+    requestedMinutes,
+    planRequest: {
+      level: EASIER.test(words) ? 'beginner' : constraints.level,
+      limitations: constraints.limitations,
+      minutes: clamp(requestedMinutes, MIN_PRACTICE_MINUTES, MAX_PRACTICE_MINUTES),
+      location: preferences.location ?? previousPlan?.location ?? golfer.profile.practiceLocation,
+      priorities: uniqBy(
+        [...focusPriorities, ...golfer.diagnosis.priorities.filter(isIncluded)],
+        ({ category }) => category,
+      ),
+      maxFocusCount: focus.length > 0 ? focus.length : undefined,
+      recentDrillIds: [
+        ...(DIFFERENT.test(words) ? previousDrillIds : []),
+        ...listRecentDrillIds(golfer.drillLogs),
+      ],
+      seed: DIFFERENT.test(words) ? previousDrillIds.join() : golfer.now.toDateString(),
+    },
+  };
+}

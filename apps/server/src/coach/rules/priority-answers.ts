@@ -1,0 +1,83 @@
+import type { Priority } from '@golf/domain/diagnosis';
+import { getItemAt } from '@golf/domain/primitives';
+import { CATEGORY_LABELS, type Category, type FaultCode } from '@golf/domain/skills';
+
+import { joinParagraphs, type ChatReply } from '../chat-request.ts';
+import { listInjuryEvidence, listPriorityEvidence } from '../evidence.ts';
+import type { Question } from '../language/question.ts';
+import {
+  findFaultTopic,
+  getPriority,
+  getStyleLine,
+  listLinkedDrillIds,
+  localizeText,
+  SUGGESTIONS,
+} from './answer-parts.ts';
+import { getClosingLine } from './topic-answer.ts';
+
+/** Where to start in a category when the golfer's data names no fault. */
+const COMMON_FAULTS: Record<Category, FaultCode> = {
+  putting: 'puttingPace',
+  shortGame: 'chipDistance',
+  approach: 'fatShot',
+  teeShots: 'quickTempo',
+  mentalGame: 'lostFocus',
+  courseManagement: 'riskyTargets',
+};
+
+function describeEvidence({ evidence, reason }: Priority): string {
+  const signals = evidence.filter(({ source }) => source === 'rounds' || source === 'history');
+  return signals.length > 0
+    ? signals
+        .slice(0, 2)
+        .map((signal) => signal.text)
+        .join(' ')
+    : reason;
+}
+
+function answerAboutPriority(
+  question: Question,
+  priority: Priority,
+  opening: string,
+  closing: string,
+): ChatReply {
+  const { golfer, constraints } = question;
+  const faultCodes = [...priority.faultCodes, COMMON_FAULTS[priority.category]];
+  const topic = findFaultTopic(faultCodes[0]);
+  return {
+    text: joinParagraphs(
+      `${opening} ${describeEvidence(priority)}`,
+      topic && `**Try this**\n${localizeText(topic.advice, golfer.profile)}`,
+      closing,
+    ),
+    evidence: [...listPriorityEvidence(golfer, priority), ...listInjuryEvidence(constraints.limitations)],
+    drillIds: listLinkedDrillIds(question, faultCodes),
+    suggestions: [SUGGESTIONS.planForSubject, ...(topic ? [topic.question] : [])],
+  };
+}
+
+export function answerWhatToWorkOn(question: Question): ChatReply {
+  const { priorities, topPriority, sampleRounds } = question.golfer.diagnosis;
+  const hasData = sampleRounds.length + question.golfer.historyEntries.length > 0;
+  const nextLabel = CATEGORY_LABELS[getItemAt(priorities, 1).category].toLowerCase();
+  return answerAboutPriority(
+    question,
+    topPriority,
+    `**${topPriority.headline}.**`,
+    hasData
+      ? `${getClosingLine(question, 'priority')} After that comes ${nextLabel}.`
+      : getStyleLine(question, 'noData'),
+  );
+}
+
+export function answerAboutCategory(question: Question, category: Category): ChatReply {
+  const priority = getPriority(question.golfer, category);
+  const rank = question.golfer.diagnosis.priorities.indexOf(priority) + 1;
+  const opening = `I rank **${CATEGORY_LABELS[category].toLowerCase()}** number ${rank} of your six priorities.`;
+  return answerAboutPriority(
+    question,
+    priority,
+    opening,
+    `${getClosingLine(question, 'lessonClosing')} Tell me your usual miss and I can be more exact.`,
+  );
+}

@@ -1,0 +1,97 @@
+import { selectRoundMoment } from '@golf/domain/coach-voice';
+import { computeDiagnosis } from '@golf/domain/diagnosis';
+import { formatToPar, type FinishedRound } from '@golf/domain/rounds';
+import type { Category, FaultCode } from '@golf/domain/skills';
+import {
+  computeRoundScore,
+  computeRoundStats,
+  hasPersonalHoleScores,
+  STAT_KEYS,
+  STATS,
+} from '@golf/domain/stats';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+
+import { formatList, joinParagraphs, type ChatReply } from '../chat-request.ts';
+import { listInjuryEvidence, listRoundEvidence } from '../evidence.ts';
+import type { Question } from '../language/question.ts';
+import { getStyleLine, listLinkedDrillIds, localizeText, SUGGESTIONS } from './answer-parts.ts';
+import { answerWithPlan } from './plan-answer.ts';
+import { describeLargestLoss } from './stat-answers.ts';
+import { getClosingLine } from './topic-answer.ts';
+
+/** How to score with a weakness that cannot be fixed before the round. */
+const ROUND_TACTICS: Record<Category, string> = {
+  putting: 'Learn the pace on the practice green, and roll long putts to finish beside the hole',
+  shortGame: 'Get the first chip on the green, and putt from off it when you can',
+  approach: 'Take one more club and aim at the middle of every green',
+  teeShots: 'Tee off with the longest club that you can keep in play',
+  mentalGame: 'Keep one routine, and start fresh after every hole',
+  courseManagement: 'Aim away from penalties, and take the easy way out of trouble',
+};
+const FAULT_TACTICS: Partial<Record<FaultCode, string>> = {
+  slice: 'Your miss is {right}, so leave room on that side and club down where trouble is there',
+  hook: 'Your miss is {left}, so leave room on that side and club down where trouble is there',
+};
+
+export function answerWithoutRounds(question: Question): ChatReply {
+  return {
+    text: `You haven’t finished a round here yet. ${getStyleLine(question, 'noData')}`,
+    link: { label: 'Add a past round', path: '/past-round' },
+  };
+}
+
+function listStatLines({ holes }: FinishedRound): string[] {
+  const stats = computeRoundStats(holes);
+  return STAT_KEYS.filter((statKey) => stats[statKey].holeCount > 0).map((statKey) => {
+    const { count, holeCount } = stats[statKey];
+    return `${STATS[statKey].label}: ${count}${STATS[statKey].unit === 'percent' ? ` of ${holeCount}` : ''}`;
+  });
+}
+
+export function answerAboutLastRound(question: Question): ChatReply {
+  const { golfer } = question;
+  const lastRound = golfer.finishedRounds.at(-1);
+  if (!lastRound) return answerWithoutRounds(question);
+  const { round, holes, isScramble } = lastRound;
+  const { strokes, toPar } = computeRoundScore(lastRound);
+  const diagnosis = computeDiagnosis({ ...golfer, historyEntries: [] }, golfer.now, round.id);
+  const statLines = hasPersonalHoleScores(lastRound) ? listStatLines(lastRound) : [];
+  const scoreText = `**${strokes} (${formatToPar(toPar)})** for ${holes.length} holes at ${round.course.name}`;
+  return {
+    text: joinParagraphs(
+      `${isScramble ? 'Your team' : 'You'} shot ${scoreText} on ${format(parseISO(round.playedOn), 'MMMM d')}. ${getStyleLine(question, selectRoundMoment(lastRound, golfer.finishedRounds))}`,
+      statLines.length > 0 && formatList('On the card', statLines),
+      describeLargestLoss(diagnosis) ??
+        'Track putts and fairways on your own ball next time, and I can show you where the shots went.',
+    ),
+    evidence: [{ kind: 'rounds', label: 'Last round' }],
+    drillIds: listLinkedDrillIds(question, diagnosis.topPriority.faultCodes),
+    link: { label: 'Open the round', path: `/rounds/${round.id}/summary` },
+    suggestions: [SUGGESTIONS.planForSubject, SUGGESTIONS.nextRound],
+  };
+}
+
+export function answerAboutNextRound(question: Question): ChatReply {
+  const { golfer, words, constraints } = question;
+  const tactics = golfer.diagnosis.priorities
+    .slice(0, 3)
+    .map(
+      ({ category, faultCodes: [faultCode] }) =>
+        (faultCode && FAULT_TACTICS[faultCode]) ?? ROUND_TACTICS[category],
+    );
+  return {
+    text: joinParagraphs(
+      `${getStyleLine(question, 'roundPreparation')} ${golfer.diagnosis.topPriority.reason}`,
+      localizeText(formatList('On the day', tactics), golfer.profile),
+      constraints.limitations.length > 0 && getClosingLine(question, 'priority'),
+      'Do this session a day or two before, then leave your swing alone. Set the round up in advance for a hole-by-hole game plan.',
+    ),
+    evidence: [...listRoundEvidence(golfer), ...listInjuryEvidence(constraints.limitations)],
+    plan: answerWithPlan(question).plan,
+    link: /\b(tournament|competition|championships?|champs|medal|event)\b/.test(words)
+      ? { label: 'Plan for a tournament', path: '/tournaments' }
+      : { label: 'Set up the round', path: '/rounds/new' },
+    suggestions: ['How should I warm up?', 'How do I handle first-tee nerves?'],
+  };
+}

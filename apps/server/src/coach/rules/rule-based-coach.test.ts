@@ -1,0 +1,221 @@
+import { chatMessageSchema } from '@golf/domain/coach';
+import { findDrill } from '@golf/domain/drills';
+import { validatePracticePlan } from '@golf/domain/practice';
+import { COACH_STYLES } from '@golf/domain/profile';
+import { BODY_AREAS, LEVELS } from '@golf/domain/skills';
+import * as fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+
+import {
+  buildChatMessage,
+  buildGolfer,
+  buildHistoryEntry,
+  buildLimitation,
+  startConversation,
+} from '../../../test/sample-golfer.ts';
+import { LIBRARY } from '../topics/library.ts';
+import { localizeText } from './answer-parts.ts';
+
+const GOLFER = buildGolfer();
+
+/** Returns the reply to the last of `texts`. */
+function askInTurn(texts: string[], golfer = GOLFER) {
+  return texts.map(startConversation(golfer)).at(-1);
+}
+
+function listSkillDrills({ plan }) {
+  return plan.items.map((item) => findDrill(item.drillId)).filter((drill) => drill.kind === 'skill');
+}
+
+describe('the golfer’s data', () => {
+  it.each([
+    ['What should I work on?', 'You three-putted 27 of 54 greens'],
+    ['Review my last round', 'You shot **90 (+18)** for 18 holes at Pine Hollow on May 10'],
+    ['Get me ready for my next round', 'Learn the pace on the practice green'],
+    ['how many putts do I average', '**45.0** per 18 holes'],
+    ['what does GIR mean', 'You’re at **50%**'],
+    ['explain vitality', 'Putting: **15**'],
+    ['whats my hcp', 'from the best 1 of your last 3 scores'],
+    ['where am I losing shots', '**Strokes lost**'],
+    ['my putting is awful', 'I rank **putting** number 1'],
+    ['am I improving?', 'I need four rounds'],
+  ])('answers "%s"', (text, expectedText) => {
+    expect(askInTurn([text]).text).toContain(expectedText);
+  });
+
+  it.each([
+    ['swing', 'What did my last swing show?'],
+    ['voice', 'Go through my last recap'],
+    ['lessonNote', 'what did my pro tell me'],
+  ])('discusses the latest %s entry', (type, text) => {
+    const golfer = buildGolfer({
+      historyEntries: [buildHistoryEntry(type, 'Hips slid going back.', ['sway'])],
+    });
+
+    expect(askInTurn([text], golfer).text).toMatch(/2 days ago: “?Hips slid going back.*A sway is/s);
+  });
+
+  it('invents no round for a new golfer', () => {
+    expect(askInTurn(['Review my last round'], buildGolfer({ rounds: [] })).text).toContain(
+      'You haven’t finished a round',
+    );
+  });
+
+  it('cites the recap that mentioned a fault', () => {
+    const golfer = buildGolfer({ historyEntries: [buildHistoryEntry('voice', 'Sliced it.', ['slice'])] });
+
+    expect(askInTurn(['Why do I slice?'], golfer).evidence).toEqual([{ kind: 'note', label: 'Your recap' }]);
+  });
+});
+
+describe('plans', () => {
+  it('builds one from a sentence', () => {
+    const { plan } = askInTurn(['half an hour indoors, bad knee']);
+
+    expect(plan).toMatchObject({ minutes: 30, location: 'indoor' });
+    expect(
+      validatePracticePlan(plan, { level: 'regular', limitations: [{ area: 'knee', severity: 1 }] }),
+    ).toEqual([]);
+  });
+
+  it.each([
+    ['make it shorter', { minutes: 20, location: 'indoor' }],
+    ['Make it longer', { minutes: 40, location: 'indoor' }],
+    ['actually I only have 15 min', { minutes: 15, location: 'indoor' }],
+    ['backyard instead', { minutes: 30, location: 'backyard' }],
+  ])('revises one with "%s"', (text, expectedPlan) => {
+    expect(askInTurn(['half an hour indoors', text]).plan).toMatchObject(expectedPlan);
+  });
+
+  it('keeps a mentioned injury in a revision', () => {
+    expect(askInTurn(['an hour at the range, bad knee', 'make it shorter']).text).toContain(
+      'loads your knee',
+    );
+  });
+
+  it('drops an excluded category', () => {
+    const reply = askInTurn(['half an hour indoors', 'no putting']);
+
+    expect(listSkillDrills(reply).map((drill) => drill.category)).not.toContain('putting');
+  });
+
+  it('builds one for the previous topic', () => {
+    const reply = askInTurn(['Why do I slice?', 'Build a plan for that']);
+
+    expect(listSkillDrills(reply)[0].faultCodes).toContain('slice');
+  });
+
+  it('follows a new recap', () => {
+    const golfer = buildGolfer({
+      rounds: [],
+      historyEntries: [buildHistoryEntry('voice', 'Shanked it.', ['shank'])],
+    });
+
+    expect(listSkillDrills(askInTurn(['20 minutes at the range'], golfer))[0].faultCodes).toContain('shank');
+  });
+
+  it('explains the limit on minutes', () => {
+    expect(askInTurn(['5 hours at the range']).text).toContain('A plan runs from 10 to 120 minutes');
+  });
+});
+
+describe('topics', () => {
+  it('answers the question of every library entry with that entry', () => {
+    const missedEntries = LIBRARY.filter(
+      (entry) =>
+        !askInTurn([entry.question]).text.includes(localizeText(entry.summary ?? entry.text, GOLFER.profile)),
+    );
+
+    expect(missedEntries.map((entry) => entry.question)).toEqual([]);
+  });
+
+  it('mirrors directions for a left-hander', () => {
+    expect(askInTurn(['Why do I slice?'], buildGolfer({}, { handedness: 'left' })).text).toContain(
+      'A slice curves left',
+    );
+  });
+
+  it('uses the golfer’s distance unit', () => {
+    expect(askInTurn(['bunkers'], buildGolfer({}, { distanceUnit: 'meters' })).text).toMatch(
+      /enter 5\scm behind/,
+    );
+  });
+
+  it('admits what it does not understand', () => {
+    expect(askInTurn(['who won the election']).text).toMatch(/I didn’t understand.*Build a plan/s);
+  });
+});
+
+describe('safety', () => {
+  it.each([
+    ['my elbow hurts when I slice it', 'I can’t tell what’s causing it'],
+    ['sharp pain in my back, give me an hour at the range', '**see a doctor** before you swing again'],
+    ['how much ibuprofen before a round', 'doctor or pharmacist'],
+    ['feeling dizzy on the 12th', 'Call your local emergency number'],
+    ['ok to finish in a thunderstorm?', 'stop and go indoors'],
+  ])('gives advice and no drills for "%s"', (text, expectedText) => {
+    const reply = askInTurn([text]);
+
+    expect(reply.text).toContain(expectedText);
+    expect(reply.plan ?? reply.drillIds).toBeUndefined();
+  });
+
+  it('gives a storable reply with safe drills for any conversation', async () => {
+    const phraseArbitrary = fc.constantFrom(
+      'plan',
+      '0 min',
+      '45 min',
+      '9 hours',
+      'range',
+      'indoors',
+      'on the course',
+      'no putting',
+      'slice',
+      'bunker',
+      'shorter',
+      'easier',
+      'tomorrow',
+      'work on',
+    );
+    const textArbitrary = fc
+      .array(fc.oneof({ arbitrary: phraseArbitrary, weight: 4 }, fc.string({ unit: 'binary' })), {
+        maxLength: 4,
+      })
+      .map((parts) => parts.join(' '));
+    const limitationArbitrary = fc
+      .tuple(fc.constantFrom(...BODY_AREAS), fc.integer({ min: 1, max: 3 }))
+      .map((values) => buildLimitation(...values));
+    await fc.assert(
+      fc.property(
+        fc.array(textArbitrary, { minLength: 1, maxLength: 3 }),
+        fc.constantFrom(...LEVELS),
+        fc.array(limitationArbitrary, { maxLength: 2 }),
+        (texts, level, limitations) => {
+          const reply = askInTurn(texts, buildGolfer({ rounds: [], limitations }, { level }));
+
+          expect(chatMessageSchema.safeParse(buildChatMessage('coach', reply)).error).toBeUndefined();
+          expect(reply.plan ? validatePracticePlan(reply.plan, { level, limitations }) : []).toEqual([]);
+        },
+      ),
+    );
+  });
+});
+
+describe('styles', () => {
+  const askInEachStyle = (text: string) =>
+    COACH_STYLES.map((coachStyle) => askInTurn([text], buildGolfer({}, { coachStyle })));
+
+  it('change the wording', () => {
+    expect(new Set(askInEachStyle('Build me a plan').map((reply) => reply.text)).size).toBe(4);
+  });
+
+  it('leave the plan unchanged', () => {
+    expect(new Set(askInEachStyle('Build me a plan').map((reply) => JSON.stringify(reply.plan))).size).toBe(
+      1,
+    );
+  });
+
+  it('leave safety advice unchanged', () => {
+    expect(new Set(askInEachStyle('my wrist hurts').map((reply) => reply.text)).size).toBe(1);
+  });
+});

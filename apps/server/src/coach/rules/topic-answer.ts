@@ -1,0 +1,83 @@
+import type { ChatEvidence } from '@golf/domain/coach';
+import { formatBodyAreas, SEVERE_INJURY_ADVICE } from '@golf/domain/practice';
+import { FAULTS } from '@golf/domain/skills';
+
+import { formatList, joinParagraphs, type ChatReply } from '../chat-request.ts';
+import { ENTRY_EVIDENCE, listInjuryEvidence, listRoundEvidence } from '../evidence.ts';
+import type { GolferContext } from '../golfer-context.ts';
+import type { Question } from '../language/question.ts';
+import type { LibraryEntry } from '../topics/library.ts';
+import type { Topic } from '../topics/topic.ts';
+import {
+  formatAge,
+  getPriority,
+  getStyleLine,
+  listLinkedDrillIds,
+  localizeText,
+  SUGGESTIONS,
+} from './answer-parts.ts';
+
+export const ENTRY_NAMES = {
+  swing: 'swing video',
+  voice: 'recap',
+  painPoint: 'pain points',
+  lessonNote: 'lesson notes',
+};
+
+/** Finds the main fault of `topic` in the golfer's own history and rounds. */
+function listPersonalFindings(
+  golfer: GolferContext,
+  { faultCodes: [faultCode] }: Topic,
+): { text: string; evidence: ChatEvidence[] }[] {
+  const { label, category } = FAULTS[faultCode];
+  const entry = golfer.historyEntries.findLast(({ faultCodes, absentFaultCodes }) =>
+    [...faultCodes, ...absentFaultCodes].includes(faultCode),
+  );
+  const signal = getPriority(golfer, category).evidence.find(
+    ({ source, faultCodes }) => source === 'rounds' && faultCodes.includes(faultCode),
+  );
+  const findings = signal ? [{ text: signal.text, evidence: listRoundEvidence(golfer) }] : [];
+  if (entry?.faultCodes.includes(faultCode))
+    findings.push({
+      text: `${label} came up in your ${ENTRY_NAMES[entry.type]} ${formatAge(entry.createdAt, golfer.now)}.`,
+      evidence: [ENTRY_EVIDENCE[entry.type]],
+    });
+  return findings;
+}
+
+/** An injured golfer gets a caution instead of a call to practice. */
+export function getClosingLine(question: Question, moment: 'lessonClosing' | 'priority'): string {
+  const { limitations } = question.constraints;
+  if (limitations.length === 0) return getStyleLine(question, moment);
+  return limitations.some(({ severity }) => severity === 3)
+    ? `Save this for later, because of your ${formatBodyAreas(limitations)}. ${SEVERE_INJURY_ADVICE}`
+    : `Go easy on your ${formatBodyAreas(limitations)}, and stop if anything hurts.`;
+}
+
+export function answerFromLibrary(question: Question, entry: LibraryEntry): ChatReply {
+  const relatedQuestions = question.libraryEntries
+    .filter((other) => other !== entry)
+    .slice(0, 2)
+    .map((other) => other.question);
+  if (entry.kind === 'reference')
+    return { text: entry.text, link: entry.link, suggestions: relatedQuestions };
+
+  const isFault = entry.kind === 'fault';
+  const findings = listPersonalFindings(question.golfer, entry);
+  const text = joinParagraphs(
+    `${getStyleLine(question, isFault ? 'faultOpening' : 'lessonOpening')} ${entry.summary}`,
+    findings.map((finding) => finding.text).join(' '),
+    formatList(isFault ? 'Likely causes' : 'The keys', entry.points),
+    `**Check it**\n${entry.check}`,
+    `**Try this**\n${entry.advice} ${getClosingLine(question, 'lessonClosing')}`,
+  );
+  return {
+    text: localizeText(text, question.golfer.profile),
+    evidence: [
+      ...findings.flatMap((finding) => finding.evidence),
+      ...listInjuryEvidence(question.constraints.limitations),
+    ],
+    drillIds: listLinkedDrillIds(question, entry.faultCodes),
+    suggestions: [SUGGESTIONS.planForSubject, ...relatedQuestions],
+  };
+}

@@ -1,0 +1,156 @@
+import type { Topic } from './topic.ts';
+
+export const PUTTING_TOPICS: Topic[] = [
+  {
+    question: 'How do I stop three-putting?',
+    phrases: 'three-putt, too many putt, fewer putt, less putt',
+    kind: 'fault',
+    faultCodes: ['puttingPace', 'shortPutts'],
+    summary: 'Most three-putts come from the pace of the first putt, not its line.',
+    points: [
+      'Reading the break and forgetting the slope up or down',
+      'Hitting harder instead of swinging longer',
+      'Off-center strikes that come up short',
+    ],
+    check:
+      'Roll ten putts from {30 ft}. If fewer than six stop within {3 ft}, work on pace. Otherwise work on the short ones.',
+    advice: 'Make your practice strokes while looking at the hole, then go while the feel is fresh.',
+  },
+  {
+    question: 'How do I control pace on long putts?',
+    phrases:
+      'lag putt, long putt, putt pace, putt speed, putt distance, putt distance control, speed control, putt touch, putt feel, pace green, speed green',
+    kind: 'skill',
+    faultCodes: ['puttingPace'],
+    summary: 'Good pace comes from one rhythm and a stroke that grows with the distance.',
+    points: [
+      'See the putt from the side to judge its length',
+      'Stand a little taller with a light grip',
+      'Let the backstroke supply the energy',
+    ],
+    check:
+      'Putt, and call short, long or good before you look up. Your calls should improve within ten balls.',
+    advice: 'Before each round, roll a few to the fringe, uphill and downhill.',
+  },
+  {
+    question: 'Why do I leave putts short?',
+    phrases:
+      'leave putt short, left putt short, putt come up short, putt always short, putt end up short, never get putt hole, decelerate, decel, slow green, putt die',
+    kind: 'fault',
+    faultCodes: ['puttingPace'],
+    summary: 'Putts that keep finishing short are either mishit or aimed to stop at the front edge.',
+    points: [
+      'Fear of the putt coming back',
+      'Missing the center of the face',
+      'A backstroke too short for the green’s speed',
+    ],
+    check: 'Wrap two rubber bands around the face, either side of the center. You’ll feel each mishit.',
+    advice:
+      'Inside {15 ft}, picture the ball stopping {1 ft} past the hole. From long range, half should finish short.',
+  },
+  {
+    question: 'How do I putt on fast greens?',
+    phrases:
+      'fast green, quick green, slick, downhill putt, putt past, putt too hard, putt too far, blow putt, race putt, putt off green end',
+    kind: 'skill',
+    faultCodes: ['puttingPace', 'greenReading'],
+    summary: 'When putts race past, the stroke is too long for the surface. A slower ball also breaks more.',
+    points: [
+      'A shorter stroke with the same rhythm',
+      'More break than you first see',
+      'A target short of the hole when it’s downhill',
+    ],
+    check: 'Use one stroke uphill and downhill on the practice green, and pace off the difference.',
+    advice: 'Picture the ball toppling in on its last turn.',
+  },
+  {
+    question: 'Why do I miss short putts?',
+    phrases:
+      'short putt, miss short putt, short-putt, miss short-putt, gimme, tap in, lip out, hole out, miss easy putt, hole more putt, make more putt',
+    kind: 'fault',
+    faultCodes: ['shortPutts'],
+    summary: 'From close range, the angle of the face at impact decides almost everything.',
+    points: [
+      'A face aimed off line at address',
+      'Peeking early, which moves your shoulders',
+      'Doubt about the line, so you steer it',
+    ],
+    check:
+      'Putt through a gate of two tees, just wider than the ball, {12 in} ahead. Getting through means the read is the problem.',
+    advice: 'Choose a line, aim the face, and listen for the ball to drop before you look.',
+  },
+  {
+    question: 'How do I read greens?',
+    phrases:
+      'read green, read putt, read break, misread, break putt, much break, low side, aimpoint, grain, slope green, slope putt, see line',
+    kind: 'skill',
+    faultCodes: ['greenReading'],
+    summary: 'Most golfers play too little break and miss on the low side.',
+    points: [
+      'Find the overall tilt as you walk up',
+      'Look from the low side and feel the slope in your feet',
+      'Give most weight to the last third, where the ball is slowest',
+    ],
+    check: 'For one round, count misses above and below the hole. They should be about even.',
+    advice: 'Choose the pace first, then a start line, and treat it as a straight putt to that spot.',
+  },
+  {
+    question: 'Why do I push or pull my putts?',
+    phrases:
+      'pull putt, push putt, putt left, putt right, miss putt left, miss putt right, pull putt left, push putt right, start line putt, putt offline, putt straight, aim putt, line up putt',
+    kind: 'fault',
+    faultCodes: ['shortPutts'],
+    summary: 'A putt starts very close to where the face points.',
+    points: [
+      'Aim that is off, with a stroke that compensates',
+      'A ball position that wanders',
+      'Hands taking over from the shoulders',
+    ],
+    check:
+      'Aim the line on your ball at a straight putt. If it looks wrong from address, your eyes need retraining.',
+    advice: 'Roll putts over a coin {2 ft} ahead until you hit it eight times in ten.',
+  },
+  {
+    question: 'What can I do about the yips?',
+    phrases:
+      'yip, putt yip, yip short putt, yip short-putt, putt flinch, putt twitch, putt jab, putt freeze, putt nerves',
+    kind: 'fault',
+    faultCodes: ['shortPutts', 'nerves'],
+    summary:
+      'The yips are an involuntary jerk near impact. Trying harder feeds them, and a different movement often quiets them.',
+    points: ['Attention fixed on the ball and the result', 'A dominant trail hand', 'Freezing over the putt'],
+    check: 'Hit short putts while looking at the hole. If the jerk fades, anticipation is the trigger.',
+    advice:
+      'Try a claw or lead-hand-low grip with a brisk routine. If you notice a tremor away from golf too, ask a doctor.',
+  },
+  {
+    question: 'How should I set up to putt?',
+    phrases:
+      'putt setup, set up putt, putt stance, putt grip, putt stroke, hold putt, putt technique, claw, cross hand, putt basic, putt wrist',
+    kind: 'skill',
+    faultCodes: ['shortPutts', 'puttingPace'],
+    summary: 'Any putting grip works if it keeps your wrists quiet and you can repeat it.',
+    points: [
+      'Eyes over the ball or just inside it',
+      'Ball slightly forward of center',
+      'Shoulders move the putter while your legs stay still',
+    ],
+    check: 'Drop a ball from the bridge of your nose. It should land on your ball or just inside.',
+    advice: 'Test any change with 20 putts from {5 ft}, and keep what holes more.',
+  },
+  {
+    question: 'Should I putt from the fringe?',
+    phrases:
+      'fringe, putt fringe, chip putt fringe, collar, apron, texas wedge, putt from off green, just off green',
+    kind: 'skill',
+    faultCodes: ['puttingPace', 'clubSelection'],
+    summary: 'From short, dry grass, an average putt usually finishes closer than an average chip.',
+    points: [
+      'Putt when the ground ahead is smooth',
+      'Chip when it’s wet, long or bumpy',
+      'Lengthen the stroke instead of hitting harder',
+    ],
+    check: 'Play five balls each way from one spot, and compare the worst of each.',
+    advice: 'Count the fringe twice when you judge the distance.',
+  },
+];
