@@ -206,6 +206,7 @@ export type GolferPart =
   | 'backWall'
   | 'centerLine'
   | 'chair'
+  | 'chestClub'
   | 'chestTowel'
   | 'chestTurn'
   | 'cushion'

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { idSchema, instantSchema } from '../primitives/index.ts';
+import { getItemAt, idSchema, instantSchema } from '../primitives/index.ts';
 import { CATEGORIES, MAX_PRACTICE_MINUTES } from '../skills/index.ts';
 import { defineDeleteMutation, defineMutation, type DocumentType } from '../sync/index.ts';
 import type { VitalityEvent } from '../vitality/index.ts';
@@ -51,6 +51,12 @@ export const saveDrillLog = defineMutation({
 });
 
 export const deleteDrillLog = defineDeleteMutation('deleteDrillLog', drillLogType);
+
+const QUALITY_LABELS = ['Rough', 'Patchy', 'Okay', 'Solid', 'Dialed in'];
+
+export function getQualityLabel(quality: number): string {
+  return getItemAt(QUALITY_LABELS, quality - 1);
+}
 
 /** Returns one event, with the log's id, for each rated entry of `logs`. */
 export function listDrillVitalityEvents(logs: readonly DrillLog[]): VitalityEvent[] {

@@ -1,9 +1,12 @@
 export * from './choose-location.ts';
 export * from './drill-log.ts';
+export * from './drill-timer.ts';
 export * from './generate-plan.ts';
 export * from './mutations.ts';
+export { RECOVERY_PLAN_TITLE } from './plan-text.ts';
 export * from './practice-history.ts';
 export * from './practice-plan.ts';
+export * from './practice-week.ts';
 export type { PlanPriority } from './rank-drills.ts';
 export * from './revise-plan.ts';
 export * from './safety-note.ts';

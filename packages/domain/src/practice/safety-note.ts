@@ -1,6 +1,6 @@
 import { uniq } from 'es-toolkit';
 
-import { findDrill, type ActiveLimitation } from '../drills/index.ts';
+import { findConflictingLimitations, findDrill, type ActiveLimitation } from '../drills/index.ts';
 import type { PlanDraft } from './practice-plan.ts';
 
 export interface SafetyNote {
@@ -29,7 +29,14 @@ export function getSafetyNote(plan: PlanDraft, limitations: readonly ActiveLimit
     };
 
   const areas = formatBodyAreas(limitations);
-  if (plan.items.some((item) => findDrill(item.drillId)?.kind === 'recovery'))
+  const drills = plan.items.flatMap((item) => findDrill(item.drillId) ?? []);
+  const conflicts = drills.flatMap((drill) => findConflictingLimitations(drill, limitations));
+  if (conflicts.length > 0)
+    return {
+      message: `Some of these drills could aggravate your ${formatBodyAreas(conflicts)}. Stop if anything hurts.`,
+      isWarning: true,
+    };
+  if (drills.some((drill) => drill.kind === 'recovery'))
     return {
       message: `The usual drills would load your ${areas}, so take it easy. Stop if anything hurts, and see a clinician if it lasts.`,
       isWarning: true,

@@ -51,7 +51,7 @@ export const LONG_GAME_WARM_UPS: readonly Drill[] = [
     diagram: {
       scene: 'golfer',
       poses: ['crossedAddress', 'crossedBack', 'crossedThrough'],
-      parts: [],
+      parts: ['chestClub'],
       labels: ['Tip forward', 'Turn back', 'Turn through'],
       caption: 'Club across your chest',
     },
