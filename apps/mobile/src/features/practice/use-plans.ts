@@ -1,4 +1,5 @@
 import {
+  applyLimitations,
   choosePracticeLocation,
   createPracticePlan,
   drillLogType,
@@ -6,18 +7,20 @@ import {
   listOpenPlans,
   listRecentDrillIds,
   practicePlanType,
+  validatePracticePlan,
   type PlanDraft,
   type PlanRequest,
   type PracticePlan,
 } from '@golf/domain/practice';
 import { toCalendarDate } from '@golf/domain/primitives';
-import { maxBy } from 'es-toolkit';
+import { maxBy, orderBy, pick } from 'es-toolkit';
 import { router } from 'expo-router';
 import { useMemo } from 'react';
 
 import { useServices } from '../../services/services.ts';
 import { useNow } from '../../services/use-now.ts';
 import { useDocuments, useEnqueueMutation } from '../../sync/hooks.ts';
+import { useToast } from '../../ui/index.ts';
 import { useActiveLimitations } from '../limitations/use-active-limitations.ts';
 import { useRequireMembership } from '../membership/use-membership.ts';
 import { useProfile } from '../profile/use-profile.ts';
@@ -72,10 +75,13 @@ interface PlanActions {
 /** Each action opens the Paywall instead when the membership has lapsed. */
 export function usePlanActions(): PlanActions {
   const { createId } = useServices();
+  const { level } = useProfile();
+  const limitations = useActiveLimitations();
+  const showToast = useToast();
   const enqueueMutation = useEnqueueMutation();
   const requireMembership = useRequireMembership();
 
-  function savePlan({ title, minutes, location, items }: PlanDraft, options: SaveOptions): string | null {
+  function savePlan(draft: PlanDraft, options: SaveOptions): string | null {
     const {
       id = createId(),
       source,
@@ -83,14 +89,24 @@ export function usePlanActions(): PlanActions {
       scheduledOn = null,
       ignoresLimitations = false,
     } = options;
+    // The golfer's injuries or level can have changed since `draft` was proposed.
+    const constraints = { level, limitations: ignoresLimitations ? [] : limitations };
+    const plan = {
+      ...pick(draft, ['title', 'minutes', 'location']),
+      items: applyLimitations(draft, constraints),
+    };
+    if (validatePracticePlan(plan, constraints).length > 0) {
+      showToast({
+        tone: 'error',
+        message: 'That plan no longer suits your level or injuries. Build a new one.',
+      });
+      return null;
+    }
     let isSaved = false;
     requireMembership(() => {
       isSaved = enqueueMutation(createPracticePlan, {
+        ...plan,
         id,
-        title,
-        minutes,
-        location,
-        items,
         source,
         sourceId,
         scheduledOn,
@@ -123,4 +139,18 @@ export function useOpenPlans(): PracticePlan[] {
 export function usePlanForSource(sourceId: string): PracticePlan | undefined {
   const plans = useDocuments(practicePlanType).filter((plan) => plan.sourceId === sourceId);
   return maxBy(plans, (plan) => Date.parse(plan.createdAt));
+}
+
+/** Returns the finished plans, newest first. */
+export function useFinishedPlans(): PracticePlan[] {
+  const plans = useDocuments(practicePlanType);
+  return useMemo(
+    () =>
+      orderBy(
+        plans.filter((plan) => plan.status === 'done'),
+        ['completedAt'],
+        ['desc'],
+      ),
+    [plans],
+  );
 }

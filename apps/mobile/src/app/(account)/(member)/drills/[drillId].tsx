@@ -1,0 +1,1 @@
+export { DrillDetailScreen as default } from '../../../../features/drills/drill-detail-screen.tsx';

@@ -1,0 +1,1 @@
+export { DrillLibraryScreen as default } from '../../../../features/drills/drill-library-screen.tsx';

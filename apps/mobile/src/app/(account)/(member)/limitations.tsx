@@ -1,0 +1,1 @@
+export { LimitationsScreen as default } from '../../../features/limitations/limitations-screen.tsx';

@@ -1,0 +1,1 @@
+export { PainPointsScreen as default } from '../../../features/pain-points/pain-points-screen.tsx';

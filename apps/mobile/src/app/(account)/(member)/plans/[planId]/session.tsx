@@ -1,0 +1,1 @@
+export { DrillSessionScreen as default } from '../../../../../features/drill-session/drill-session-screen.tsx';

@@ -1,0 +1,24 @@
+import type { PlanSource, PracticePlan } from '@golf/domain/practice';
+import { toCalendarDate } from '@golf/domain/primitives';
+
+import { formatDay } from './format-day.ts';
+
+export const PLAN_SOURCE_LABELS: Record<PlanSource, string> = {
+  chat: 'From your coach',
+  planner: 'Your plan',
+  round: 'From your round',
+  tournament: 'Tournament prep',
+  loop: 'From your loop',
+  swing: 'From your swing',
+};
+
+/** Says when `plan` was done or is due, as seen from `today`. */
+export function describePlanTiming(
+  { status, scheduledOn, completedAt }: PracticePlan,
+  today: string,
+): string {
+  if (completedAt !== null) return formatDay(toCalendarDate(new Date(completedAt)), today);
+  if (status === 'inProgress') return 'In progress';
+  if (scheduledOn === null) return 'Ready when you are';
+  return `${scheduledOn < today ? 'Missed: ' : ''}${formatDay(scheduledOn, today)}`;
+}

@@ -1,0 +1,120 @@
+import { DRILLS } from '@golf/domain/drills';
+import { formatBodyAreas, type PracticePlan } from '@golf/domain/practice';
+import { toCalendarDate } from '@golf/domain/primitives';
+import { router } from 'expo-router';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Plus from 'lucide-react-native/icons/plus';
+import Search from 'lucide-react-native/icons/search';
+import type { ReactNode } from 'react';
+
+import { useNow } from '../../services/use-now.ts';
+import { useAccount } from '../../sync/account-context.ts';
+import {
+  Button,
+  IconButton,
+  IconTile,
+  ListCard,
+  ListRow,
+  Screen,
+  SectionHeader,
+  TabHeader,
+} from '../../ui/index.ts';
+import { useActiveLimitations } from '../limitations/use-active-limitations.ts';
+import { SyncNotice } from '../sync-status/sync-notice.tsx';
+import { PlanRow } from './plan-row.tsx';
+import { PracticeWeekCard } from './practice-week-card.tsx';
+import { ProposedPlanHero, SavedPlanHero } from './today-hero.tsx';
+import { useFinishedPlans, useOpenPlans } from './use-plans.ts';
+
+const MAX_SECTION_PLAN_COUNT = 3;
+
+interface PlanSectionProps {
+  title: string;
+  plans: PracticePlan[];
+  today: string;
+  listPath: string;
+}
+
+function PlanSection({ title, plans, today, listPath }: PlanSectionProps): ReactNode {
+  if (plans.length === 0) return null;
+  const listAction = {
+    label: 'See all',
+    accessibilityLabel: `See all: ${title}`,
+    onPress: () => router.push(listPath),
+  };
+  return (
+    <>
+      <SectionHeader title={title} action={plans.length > MAX_SECTION_PLAN_COUNT ? listAction : undefined} />
+      <ListCard>
+        {plans.slice(0, MAX_SECTION_PLAN_COUNT).map((plan) => (
+          <PlanRow key={plan.id} plan={plan} today={today} />
+        ))}
+      </ListCard>
+    </>
+  );
+}
+
+export function PracticeScreen(): ReactNode {
+  const { syncClient } = useAccount();
+  const today = toCalendarDate(useNow());
+  const limitations = useActiveLimitations();
+  const openPlans = useOpenPlans();
+  const finishedPlans = useFinishedPlans();
+  const currentPlan = openPlans.find(
+    ({ status, scheduledOn }) => status === 'inProgress' || scheduledOn === null || scheduledOn === today,
+  );
+  return (
+    <Screen
+      header={
+        <TabHeader
+          title="Practice"
+          trailing={<IconButton icon={Search} label="Search drills" onPress={() => router.push('/drills')} />}
+        />
+      }
+      footer={<Button icon={Plus} label="Build a plan" onPress={() => router.push('/planner')} />}
+      onRefresh={syncClient.syncNow}
+    >
+      <SyncNotice />
+      {currentPlan ? <SavedPlanHero plan={currentPlan} today={today} /> : <ProposedPlanHero />}
+      <PracticeWeekCard today={today} />
+      <ListCard>
+        <ListRow
+          title="Drill library"
+          subtitle={`${DRILLS.length} drills, each with a score to beat`}
+          leading={<IconTile icon={BookOpen} />}
+          onPress={() => router.push('/drills')}
+        />
+        <ListRow
+          title="Pain points"
+          subtitle="Tell your coach what goes wrong"
+          leading={<IconTile icon={ListChecks} />}
+          onPress={() => router.push('/pain-points')}
+        />
+        <ListRow
+          title="Injuries"
+          subtitle={
+            limitations.length > 0
+              ? `Plans spare your ${formatBodyAreas(limitations)}`
+              : 'Log one and plans work around it'
+          }
+          leading={<IconTile icon={HeartPulse} />}
+          onPress={() => router.push('/limitations')}
+        />
+      </ListCard>
+      <PlanSection
+        title="Planned"
+        plans={openPlans.filter((plan) => plan !== currentPlan)}
+        today={today}
+        listPath="/plans"
+      />
+      <PlanSection
+        title="Recent practice"
+        plans={finishedPlans}
+        today={today}
+        listPath="/plans?view=finished"
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,55 @@
+import { computePracticeWeek, drillLogType, sumMinutes } from '@golf/domain/practice';
+import { formatCount } from '@golf/domain/primitives';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import type { ReactNode } from 'react';
+
+import { useDocuments } from '../../sync/hooks.ts';
+import { Card, Column, ProgressRing, Row, Text } from '../../ui/index.ts';
+import { useProfile } from '../profile/use-profile.ts';
+
+/** One ring a day, which the golfer's usual session length fills. */
+export function PracticeWeekCard({ today }: { today: string }): ReactNode {
+  const { practiceMinutes } = useProfile();
+  const days = computePracticeWeek(useDocuments(drillLogType), today);
+  const activeDayCount = days.filter(({ minutes }) => minutes > 0).length;
+  return (
+    <Card>
+      <Row justify="space-between" gap={4} canWrap>
+        <Text role="heading" variant="subheading">
+          Last 7 days
+        </Text>
+        <Text variant="caption" color="textMuted">
+          {activeDayCount > 0
+            ? `${sumMinutes(days)} min over ${formatCount(activeDayCount, 'day')}`
+            : 'A session fills a ring'}
+        </Text>
+      </Row>
+      <Row justify="space-between" gap={0}>
+        {days.map(({ date, minutes }) => (
+          <Column key={date} align="center" gap={4}>
+            <ProgressRing
+              label={`${format(parseISO(date), 'EEEE')}, ${formatCount(minutes, 'minute')}`}
+              fraction={Math.min(1, minutes / practiceMinutes)}
+              size={38}
+            >
+              {minutes > 0 && (
+                <Text variant="captionStrong" maxFontSizeMultiplier={1.1}>
+                  {minutes}
+                </Text>
+              )}
+            </ProgressRing>
+            <Text
+              aria-hidden
+              variant="micro"
+              color={date === today ? 'text' : 'textMuted'}
+              maxFontSizeMultiplier={1.15}
+            >
+              {date === today ? 'Today' : format(parseISO(date), 'EEE')}
+            </Text>
+          </Column>
+        ))}
+      </Row>
+    </Card>
+  );
+}
