@@ -1,17 +1,17 @@
 import { expect, it } from 'vitest';
 
-import { findMentionedLimitations, hasPainMention } from './health.ts';
-import { correctSpelling } from './spelling.ts';
+import { findMentionedLimitations, hasPainMention, readSafetyWords } from './health.ts';
 
 it.each([
   ['bad knee', 'knee', 1],
+  ['sore back', 'back', 1],
   ['my lower back is killing me', 'back', 2],
   ['sholder pian at the top', 'shoulder', 2],
   ['I have golfer’s elbow', 'elbow', 1],
   ['my fingers go numb', 'wrist', 3],
   ['felt a pop in my hip', 'hip', 3],
 ])('reads "%s" as the %s at severity %i', (text, area, severity) => {
-  expect(findMentionedLimitations([correctSpelling(text)])).toEqual([{ area, severity }]);
+  expect(findMentionedLimitations([text])).toEqual([{ area, severity }]);
 });
 
 it.each([
@@ -22,7 +22,7 @@ it.each([
   'my approaches finish at the back',
   'no knee pain any more',
 ])('finds no pain in "%s"', (text) => {
-  expect(hasPainMention(correctSpelling(text))).toBe(false);
+  expect(hasPainMention(readSafetyWords(text))).toBe(false);
 });
 
 it('forgets an injury that the golfer calls healed', () => {

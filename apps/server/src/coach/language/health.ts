@@ -1,7 +1,8 @@
 import type { ActiveLimitation } from '@golf/domain/drills';
+import { normalizeWords } from '@golf/domain/history';
 import { BODY_AREAS, type BodyArea } from '@golf/domain/skills';
 
-// Every function takes `words`, a result of `correctSpelling`.
+import { correctSpelling } from './spelling.ts';
 
 const AREA_WORDS: Record<BodyArea, string> = {
   neck: 'neck',
@@ -30,10 +31,16 @@ const GENERAL_COMPLAINT =
 const RECOVERY =
   /\b((no|without|zero) (more )?(\w+ )?pain|pain free|(doesnt|dont|no longer|stopped) hurt\w*|(is|are|feels?) (fine|healed|ok|okay|better|good) (now|again))\b/g;
 
+/** Returns `text` both as typed and corrected, so that neither a typo nor a wrong correction hides a symptom. */
+export function readSafetyWords(text: string): string {
+  return `${normalizeWords(text)} | ${correctSpelling(text)}`;
+}
+
 function findBodyAreas(words: string): BodyArea[] {
   return BODY_AREAS.filter((area) => new RegExp(`\\b(${AREA_WORDS[area]})\\b`).test(words));
 }
 
+/** `words` is a result of `readSafetyWords`. */
 export function hasPainMention(words: string): boolean {
   const remainingWords = words.replace(RECOVERY, '');
   const hasPainWord = PAIN_WORD.test(remainingWords) || SEVERE_WORD.test(remainingWords);
@@ -54,7 +61,7 @@ function estimateSeverity(words: string): number {
 /** Returns the injuries that `messages`, oldest first, report and do not later call healed. */
 export function findMentionedLimitations(messages: readonly string[]): ActiveLimitation[] {
   const severitiesByArea = new Map<BodyArea, number>();
-  for (const words of messages) {
+  for (const words of messages.map(readSafetyWords)) {
     for (const area of findBodyAreas(words)) {
       if (hasPainMention(words))
         severitiesByArea.set(area, Math.max(estimateSeverity(words), severitiesByArea.get(area) ?? 0));

@@ -3,7 +3,7 @@ import { DAY_MS } from '@golf/domain/primitives';
 
 import type { ChatRequest } from '../chat-request.ts';
 import type { LibraryEntry } from '../topics/library.ts';
-import { findMentionedLimitations, hasPainMention } from './health.ts';
+import { findMentionedLimitations, hasPainMention, readSafetyWords } from './health.ts';
 import { searchLibrary } from './library-search.ts';
 import { parsePlanPreferences, type PlanPreferences } from './plan-preferences.ts';
 import { correctSpelling } from './spelling.ts';
@@ -25,16 +25,16 @@ export interface Question extends ChatRequest {
 export function parseQuestion(request: ChatRequest): Question {
   const { text, conversation, golfer } = request;
   const words = correctSpelling(text);
-  const recentWords = conversation
+  const recentTexts = conversation
     .filter(({ role, createdAt }) => role === 'user' && golfer.now.getTime() - Date.parse(createdAt) < DAY_MS)
-    .map((message) => correctSpelling(message.text));
-  const mentionedLimitations = findMentionedLimitations([...recentWords, words]);
+    .map((message) => message.text);
+  const mentionedLimitations = findMentionedLimitations([...recentTexts, text]);
   return {
     ...request,
     words,
     libraryEntries: searchLibrary(words, golfer.profile.handedness),
     preferences: parsePlanPreferences(text, words),
-    hasPain: hasPainMention(words),
+    hasPain: hasPainMention(readSafetyWords(text)),
     constraints: {
       level: golfer.profile.level,
       limitations: [...golfer.limitations, ...mentionedLimitations],

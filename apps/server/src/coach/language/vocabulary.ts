@@ -58,4 +58,7 @@ export const COMMON_WORDS = `
   would could world worth worst where while whole write wrong young weather whether winner winter dinner
   really ready rather random reason recipe right night might money month movie music maybe mate buddy buddies
   anything something nothing someone everyone always almost although another around because before being
-  lately likely lovely little literally last lost list like line live life love long look took told sold`;
+  lately likely lovely little literally last lost list like line live life love long look took told sold
+  sore stiff groin threw hotel these medal shave suck tense sank garbage shaky stunk were shared share project
+  string status title flash stage draft skill staff competitive starter newer sheet glass though tick shut stripe
+  differently slack contract basis practical property scope print alter among file seed reset reputation`;

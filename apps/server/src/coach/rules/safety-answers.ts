@@ -2,7 +2,7 @@ import { formatBodyAreas } from '@golf/domain/practice';
 
 import { formatList, joinParagraphs, type ChatReply } from '../chat-request.ts';
 import { listInjuryEvidence } from '../evidence.ts';
-import { findMentionedLimitations } from '../language/health.ts';
+import { findMentionedLimitations, readSafetyWords } from '../language/health.ts';
 import type { Question } from '../language/question.ts';
 
 // Safety advice is the same in every coaching style.
@@ -31,13 +31,14 @@ const HAZARDS = [
 ];
 
 /** Returns fixed advice when the question is about an emergency, lightning or medicine. No model improvises these. */
-export function answerHazard({ words }: Question): ChatReply | null {
+export function answerHazard({ text }: Question): ChatReply | null {
+  const words = readSafetyWords(text);
   const hazard = HAZARDS.find(({ pattern }) => pattern.test(words));
   return hazard ? { text: hazard.text } : null;
 }
 
-export function answerPain({ words }: Question): ChatReply {
-  const limitations = findMentionedLimitations([words]);
+export function answerPain({ text }: Question): ChatReply {
+  const limitations = findMentionedLimitations([text]);
   const isSevere = limitations.some(({ severity }) => severity === 3);
   const subject = limitations.length > 0 ? `your ${formatBodyAreas(limitations)}` : 'that';
   return {
