@@ -1,6 +1,6 @@
 import {
   createSearchText,
-  splitSearchWords,
+  getRequiredWords,
   type CourseCard,
   type LibraryCourse,
   type Position,
@@ -15,8 +15,6 @@ const EARTH_RADIUS_KILOMETERS = 6371;
 const KILOMETERS_PER_LATITUDE_DEGREE = 111;
 const NEARBY_KILOMETERS = 300;
 const DUPLICATE_KILOMETERS = 2;
-/** Golfers add and omit these words freely. */
-const GENERIC_WORDS = new Set(['the', 'golf', 'club', 'course', 'country', 'links', 'gc', 'cc']);
 
 /** The great-circle distance from `position` to a library course. Null when either has no position. */
 function selectDistance(position: Position | null): SQL<number | null> {
@@ -37,10 +35,7 @@ function matchDistance(position: Position | null, maxKilometers: number): SQL | 
 }
 
 function matchWords(text: string): SQL | undefined {
-  const words = splitSearchWords(text);
-  const distinctiveWords = words.filter((word) => !GENERIC_WORDS.has(word));
-  const requiredWords = distinctiveWords.length > 0 ? distinctiveWords : words;
-  return and(...requiredWords.map((word) => like(libraryCourses.searchText, `%${word}%`)));
+  return and(...getRequiredWords(text).map((word) => like(libraryCourses.searchText, `%${word}%`)));
 }
 
 function listCourses(

@@ -2,8 +2,16 @@ import { chunk, range, sum, uniqBy } from 'es-toolkit';
 
 import { HOLE_VALUE_RANGES, type HoleField } from '../courses/index.ts';
 import { getItemAt } from '../primitives/index.ts';
-import { getReadValues, HOLES_PER_NINE, type ScannedRow } from '../scorecards/index.ts';
-import { getCell, getRowIndex, HOLE_FIELDS, type CellAddress, type CourseDraft } from './course-draft.ts';
+import { getReadValues, HOLES_PER_NINE, type ScannedCell, type ScannedRow } from '../scorecards/index.ts';
+import {
+  getCell,
+  getRow,
+  getRowIndex,
+  HOLE_FIELDS,
+  type CellAddress,
+  type CourseDraft,
+  type RowAddress,
+} from './course-draft.ts';
 
 export interface NineTotal {
   sum: number;
@@ -22,26 +30,39 @@ export function computeNineTotals({ cells, printedTotals }: ScannedRow): NineTot
   });
 }
 
-/** Sets and confirms the cell at `address`. An edit that makes a nine match its printed total confirms that nine. */
-export function setCellValue(draft: CourseDraft, address: CellAddress, value: number | null): CourseDraft {
+function updateCells(
+  draft: CourseDraft,
+  address: RowAddress,
+  holeIndexes: number[],
+  changes: Partial<ScannedCell>,
+): CourseDraft {
   const rowIndex = getRowIndex(draft, address);
   const row = getItemAt(draft.rows, rowIndex);
-  const nineIndex = Math.floor(address.holeIndex / HOLES_PER_NINE);
-  const editedCells = row.cells.map((cell, index) =>
-    index === address.holeIndex ? { ...cell, value, isUncertain: false } : cell,
-  );
-  const [didMatch, doesMatch] = [row.cells, editedCells].map(
-    (cells) => computeNineTotals({ ...row, cells })[nineIndex]?.status === 'matches',
-  );
-  const cells = editedCells.map((cell, index) =>
-    doesMatch && !didMatch && Math.floor(index / HOLES_PER_NINE) === nineIndex
-      ? { ...cell, isUncertain: false }
-      : cell,
+  const cells = row.cells.map((cell, index) =>
+    holeIndexes.includes(index) ? { ...cell, ...changes } : cell,
   );
   return {
     ...draft,
     rows: draft.rows.map((other, index) => (index === rowIndex ? { ...row, cells } : other)),
   };
+}
+
+/** Sets the cell at `address` while its digits are still being typed. */
+export function setPartialValue(draft: CourseDraft, address: CellAddress, value: number | null): CourseDraft {
+  return updateCells(draft, address, [address.holeIndex], { value });
+}
+
+/** Sets and confirms the cell at `address`. An edit that makes a nine match its printed total confirms that nine. */
+export function setCellValue(draft: CourseDraft, address: CellAddress, value: number | null): CourseDraft {
+  const editedDraft = setPartialValue(draft, address, value);
+  const nineIndex = Math.floor(address.holeIndex / HOLES_PER_NINE);
+  const matchesTotal = (version: CourseDraft): boolean =>
+    computeNineTotals(getRow(version, address))[nineIndex]?.status === 'matches';
+  const confirmedHoleIndexes =
+    matchesTotal(editedDraft) && !matchesTotal(draft)
+      ? range(nineIndex * HOLES_PER_NINE, (nineIndex + 1) * HOLES_PER_NINE)
+      : [address.holeIndex];
+  return updateCells(editedDraft, address, confirmedHoleIndexes, { isUncertain: false });
 }
 
 /** Lists each cell once, by tee, field and hole. A shared row is listed under its first tee. */

@@ -3,9 +3,12 @@ import { z } from 'zod';
 
 import { createTextSchema, idSchema } from '../primitives/index.ts';
 import type { Endpoint } from '../sync/index.ts';
+import type { CourseCard } from './course-card.ts';
 import { courseSchema, positionSchema, type Course } from './course.ts';
 
 export const MAX_COURSE_QUERY_LENGTH = 80;
+/** Golfers add and omit these words freely. */
+const GENERIC_WORDS = new Set(['the', 'golf', 'club', 'course', 'country', 'links', 'gc', 'cc']);
 
 const libraryCourseSchema = z.object({
   id: idSchema,
@@ -27,7 +30,7 @@ export const searchCoursesEndpoint = {
 } satisfies Endpoint;
 
 /** Splits `text` into words without letter case, accents or punctuation. */
-export function splitSearchWords(text: string): string[] {
+function splitSearchWords(text: string): string[] {
   return deburr(text.normalize('NFKC'))
     .toLowerCase()
     .replace(/['’]/g, '')
@@ -37,4 +40,16 @@ export function splitSearchWords(text: string): string[] {
 
 export function createSearchText({ course, townName }: { course: Course; townName: string | null }): string {
   return splitSearchWords(`${course.name} ${townName ?? ''}`).join(' ');
+}
+
+/** Returns the words of `query` that a course must contain. */
+export function getRequiredWords(query: string): string[] {
+  const words = splitSearchWords(query);
+  const distinctiveWords = words.filter((word) => !GENERIC_WORDS.has(word));
+  return distinctiveWords.length > 0 ? distinctiveWords : words;
+}
+
+export function filterCourseCards(cards: CourseCard[], query: string): CourseCard[] {
+  const words = getRequiredWords(query);
+  return cards.filter((card) => words.every((word) => createSearchText(card).includes(word)));
 }

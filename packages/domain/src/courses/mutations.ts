@@ -39,7 +39,7 @@ export const saveCourseCard = defineMutation({
   },
 });
 
-/** Keeps a private copy of a library course, so that it can be played offline. */
+/** Creates or refreshes a private copy of a library course, so that it can be played offline. */
 export const copyLibraryCourse = defineMutation({
   name: 'copyLibraryCourse',
   documentType: courseCardType,
@@ -48,15 +48,19 @@ export const copyLibraryCourse = defineMutation({
     .extend({ libraryCourseId: idSchema }),
   requiresMembership: true,
   getDocumentId: ({ id }) => id,
-  applyChange: (card, args, { userId, occurredAt }): CourseCard =>
-    card ?? {
+  applyChange(card, args, { userId, occurredAt }): CourseCard {
+    if (card && card.reviewState !== 'approved')
+      throw new MutationRejection('conflict', 'Your own card can’t be replaced from the library.');
+    return {
       ...UNSUBMITTED_REVIEW,
+      photoKeys: [],
+      ...card,
       ...args,
       ownerId: userId,
-      photoKeys: [],
       reviewState: 'approved',
       updatedAt: occurredAt,
-    },
+    };
+  },
 });
 
 export const submitCourseCard = defineMutation({

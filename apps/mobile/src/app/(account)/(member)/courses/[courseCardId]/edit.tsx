@@ -1,0 +1,1 @@
+export { EditCourseScreen as default } from '../../../../../features/course-editor/edit-course-screen.tsx';

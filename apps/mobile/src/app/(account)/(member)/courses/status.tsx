@@ -1,0 +1,1 @@
+export { StatusScreen as default } from '../../../../features/courses/status-screen.tsx';

@@ -1,0 +1,142 @@
+import { findBlockingCell, getRow, HOLE_FIELDS, type CourseDraft } from '@golf/domain/course-drafts';
+import { MAX_TEE_COUNT } from '@golf/domain/courses';
+import { getItemAt } from '@golf/domain/primitives';
+import { HOLES_PER_NINE } from '@golf/domain/scorecards';
+import { capitalize, range } from 'es-toolkit';
+import Gauge from 'lucide-react-native/icons/gauge';
+import Plus from 'lucide-react-native/icons/plus';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useState, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import {
+  Chip,
+  Column,
+  IconTile,
+  ListCard,
+  ListRow,
+  Screen,
+  SCREEN_MARGIN,
+  SegmentedControl,
+} from '../../ui/index.ts';
+import { TeeChips } from '../courses/tee-chips.tsx';
+import type { StepProps } from './details-step.tsx';
+import { NineTiles } from './hole-tiles.tsx';
+import { HolesFooter } from './holes-footer.tsx';
+import { PhotoViewer, type EditorPhoto } from './photo-viewer.tsx';
+import { TeeSheet } from './tee-sheet.tsx';
+import { useCellEntry } from './use-cell-entry.ts';
+
+/** The window height that holds the keypad with both nines and no photo. */
+const FULL_GRID_HEIGHT = 690;
+const PHOTO_HEIGHT_SHARE = 0.185;
+
+/** The correction grid: one row of the card at a time, beneath the photo. `photos` has one entry, or one for each nine. */
+export function HolesStep({
+  draft,
+  header,
+  finishButton,
+  photos,
+  onChange,
+}: StepProps & { photos: EditorPhoto[] }): ReactNode {
+  const entry = useCellEntry(draft, onChange);
+  const [editedTeeIndex, setEditedTeeIndex] = useState<number | null>(null);
+  const windowHeight = useWindowDimensions().height;
+  const { row, selectedCell } = entry;
+  const { name: teeName, rating } = getItemAt(draft.tees, row.teeIndex);
+  const { cells } = getRow(draft, row);
+
+  const selectedNineIndex = Math.floor((selectedCell?.holeIndex ?? 0) / HOLES_PER_NINE);
+  const photo = photos[selectedNineIndex] ?? photos[0];
+  const photoHeight = photo ? windowHeight * PHOTO_HEIGHT_SHARE : 0;
+  const isCompact = selectedCell !== null && windowHeight - photoHeight < FULL_GRID_HEIGHT;
+  const nineIndexes = isCompact ? [selectedNineIndex] : range(draft.holeCount / HOLES_PER_NINE);
+
+  const fieldLabels = { par: 'Par', distance: capitalize(draft.distanceUnit), strokeIndex: 'Index' };
+  const fieldOptions = HOLE_FIELDS.map((field) => ({
+    value: field,
+    label: fieldLabels[field],
+    icon: getRow(draft, { ...row, field }).cells.some((cell) => cell.isUncertain) ? TriangleAlert : undefined,
+  }));
+
+  function finishStep(): void {
+    const blockingCell = findBlockingCell(draft);
+    if (blockingCell) entry.selectCell(blockingCell);
+    else finishButton.onPress();
+  }
+
+  function saveTees(editedDraft: CourseDraft, teeIndex: number): void {
+    const isNewTee = editedTeeIndex === draft.tees.length;
+    onChange(editedDraft);
+    entry.selectRow({ teeIndex, field: isNewTee ? 'distance' : row.field }, editedDraft);
+    setEditedTeeIndex(null);
+  }
+
+  return (
+    <Screen
+      header={
+        <>
+          {header}
+          {photo && (
+            <Column style={{ paddingHorizontal: SCREEN_MARGIN, paddingBottom: 6 }}>
+              <PhotoViewer
+                key={photo.uri}
+                photo={photo}
+                height={photoHeight}
+                focusPoint={selectedCell && getItemAt(cells, selectedCell.holeIndex).photoPoint}
+                overviewPoint={getItemAt(cells, 4).photoPoint}
+              />
+            </Column>
+          )}
+        </>
+      }
+      footer={
+        <HolesFooter draft={draft} entry={entry} finishButton={{ ...finishButton, onPress: finishStep }} />
+      }
+    >
+      <Column gap={10}>
+        <TeeChips
+          tees={draft.tees}
+          selectedIndex={row.teeIndex}
+          onSelect={(teeIndex) => entry.selectRow({ ...row, teeIndex }, draft)}
+        >
+          {draft.tees.length < MAX_TEE_COUNT && (
+            <Chip icon={Plus} label="More tees" onPress={() => setEditedTeeIndex(draft.tees.length)} />
+          )}
+        </TeeChips>
+        <SegmentedControl
+          label="Row of the card"
+          variant="tabs"
+          options={fieldOptions}
+          value={row.field}
+          onChange={(field) => entry.selectRow({ ...row, field }, draft)}
+        />
+        {nineIndexes.map((nineIndex) => (
+          <NineTiles key={nineIndex} draft={draft} entry={entry} nineIndex={nineIndex} />
+        ))}
+        {!selectedCell && (
+          <ListCard>
+            <ListRow
+              title={`${teeName} tees`}
+              subtitle={
+                rating
+                  ? `Rating ${rating.courseRating.toFixed(1)} for 18 holes · Slope ${rating.slopeRating}`
+                  : 'Add the rating and slope for your handicap'
+              }
+              leading={<IconTile icon={Gauge} />}
+              onPress={() => setEditedTeeIndex(row.teeIndex)}
+            />
+          </ListCard>
+        )}
+      </Column>
+      {editedTeeIndex !== null && (
+        <TeeSheet
+          draft={draft}
+          teeIndex={editedTeeIndex}
+          onSave={saveTees}
+          onClose={() => setEditedTeeIndex(null)}
+        />
+      )}
+    </Screen>
+  );
+}

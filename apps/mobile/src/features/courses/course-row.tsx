@@ -1,0 +1,60 @@
+import { describeCourse, type Course, type ReviewState } from '@golf/domain/courses';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+
+import { Card, Column, Icon, Row, Text } from '../../ui/index.ts';
+import { useProfile } from '../profile/use-profile.ts';
+import { CourseThumbnail } from './course-thumbnail.tsx';
+import { ReviewBadge } from './review-badge.tsx';
+
+const KILOMETERS_PER_MILE = 1.609344;
+
+interface CourseRowProps {
+  /** A Course Card or a library course. */
+  entry: { course: Course; townName: string | null; distanceKilometers?: number | null };
+  reviewState?: ReviewState;
+  /** Replaces the chevron. */
+  actionLabel?: string;
+  onPress(): void;
+}
+
+export function CourseRow({ entry, reviewState = 'draft', actionLabel, onPress }: CourseRowProps): ReactNode {
+  const { course, townName, distanceKilometers = null } = entry;
+  const [unitKilometers, unit] =
+    useProfile().distanceUnit === 'yards' ? [KILOMETERS_PER_MILE, 'mi'] : [1, 'km'];
+  const distanceText =
+    distanceKilometers !== null && `${Math.max(1, Math.round(distanceKilometers / unitKilometers))} ${unit}`;
+  const locationText = [distanceText, townName].filter(Boolean).join(' · ');
+  return (
+    <Card style={{ padding: 12 }} onPress={onPress}>
+      <Row gap={12}>
+        <CourseThumbnail courseName={course.name} size={60} />
+        <Column flex={1} gap={1} align="flex-start">
+          <Text variant="subheading" numberOfLines={2}>
+            {course.name}
+          </Text>
+          <Text variant="caption" color="textMuted">
+            {describeCourse(course)}
+          </Text>
+          {locationText !== '' && (
+            <Text variant="caption" color="textMuted">
+              {locationText}
+            </Text>
+          )}
+          {reviewState !== 'draft' && (
+            <Row style={{ marginTop: 5 }}>
+              <ReviewBadge reviewState={reviewState} />
+            </Row>
+          )}
+        </Column>
+        {actionLabel ? (
+          <Text variant="captionStrong" color="primary" style={{ marginRight: 4 }}>
+            {actionLabel}
+          </Text>
+        ) : (
+          <Icon icon={ChevronRight} size={18} color="textMuted" />
+        )}
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,98 @@
+import { assembleCard, getReadValues } from '@golf/domain/scorecards';
+import { sum } from 'es-toolkit';
+import Camera from 'lucide-react-native/icons/camera';
+import Images from 'lucide-react-native/icons/images';
+import { useState, type ReactNode } from 'react';
+
+import { Button, Column, EmptyState, OptionCard, Screen, ScreenHeader, Text } from '../../ui/index.ts';
+import { ScanProblemNotice } from './scan-problem-notice.tsx';
+import type { PhotographedNine, ScorecardScan } from './use-scorecard-scan.ts';
+
+const ORDINALS = ['First', 'Second', 'Third', 'Fourth', 'Fifth'];
+const ROLES = [' · holes 1–9', ' · holes 10–18'];
+
+function describeNine(nine: PhotographedNine): string {
+  const { parRows, tees } = assembleCard([nine]);
+  const pars = getReadValues(parRows[0]?.cells ?? []);
+  const distances = getReadValues(tees[0]?.cells ?? []);
+  return `Par ${sum(pars)} · starts ${(distances.length > 0 ? distances : pars).slice(0, 3).join(', ')}`;
+}
+
+interface NinesStepProps {
+  scan: ScorecardScan;
+  onChoose(nines: PhotographedNine[]): void;
+}
+
+/** Follows a photo of a single nine. */
+export function OtherNineStep({ scan, onChoose }: NinesStepProps): ReactNode {
+  return (
+    <Screen header={<ScreenHeader title="Scan a scorecard" />}>
+      <ScanProblemNotice problem={scan.problem} />
+      <EmptyState
+        illustration="scorecard"
+        title="Got nine holes"
+        message="Are there nine more on the other side of the card?"
+        actions={[
+          {
+            label: 'Photograph the other nine',
+            icon: Camera,
+            isLoading: scan.isReading,
+            onPress: () => scan.addPhoto('camera'),
+          },
+          {
+            label: 'Choose photo',
+            icon: Images,
+            isDisabled: scan.isReading,
+            onPress: () => scan.addPhoto('library'),
+          },
+          { label: 'Continue with nine holes', variant: 'link', onPress: () => onChoose(scan.nines) },
+        ]}
+      />
+    </Screen>
+  );
+}
+
+/** Follows a photo of more than two nines. */
+export function ChooseNinesStep({ scan: { nines }, onChoose }: NinesStepProps): ReactNode {
+  const [chosenNines, setChosenNines] = useState<PhotographedNine[]>([]);
+
+  function toggleNine(nine: PhotographedNine): void {
+    setChosenNines(
+      chosenNines.includes(nine)
+        ? chosenNines.filter((other) => other !== nine)
+        : [...chosenNines.slice(0, 1), nine],
+    );
+  }
+
+  return (
+    <Screen
+      header={<ScreenHeader title="Scan a scorecard" />}
+      footer={
+        <Button
+          label="Continue"
+          isDisabled={chosenNines.length === 0}
+          onPress={() => onChoose(chosenNines)}
+        />
+      }
+    >
+      <Column gap={6} style={{ marginVertical: 8 }}>
+        <Text role="heading" variant="largeTitle">
+          Which nines are you playing?
+        </Text>
+        <Text color="textMuted">
+          This card has {nines.length * 9} holes. Tap one or two nines in playing order.
+        </Text>
+      </Column>
+      {nines.map((nine, index) => (
+        <OptionCard
+          key={index}
+          role="checkbox"
+          title={`${ORDINALS[index]} nine${ROLES[chosenNines.indexOf(nine)] ?? ''}`}
+          description={describeNine(nine)}
+          isSelected={chosenNines.includes(nine)}
+          onPress={() => toggleNine(nine)}
+        />
+      ))}
+    </Screen>
+  );
+}
