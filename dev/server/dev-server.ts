@@ -4,6 +4,7 @@ import { disabledAnalytics } from '@golf/domain/analytics';
 import { createAuthenticator } from '@golf/server/src/auth/authenticator';
 import { createSession } from '@golf/server/src/auth/sessions';
 import { buildServer } from '@golf/server/src/build-server';
+import { createCoachModel } from '@golf/server/src/coach/coach-model';
 import type { RouteContext, ServerDependencies } from '@golf/server/src/context';
 import { openDatabase } from '@golf/server/src/database/database';
 import { closeDependencies } from '@golf/server/src/dependencies';
@@ -16,6 +17,7 @@ import { startWorker } from '@golf/server/src/start-worker';
 import { createDocumentStore } from '@golf/server/src/sync/document-store';
 import { climateWeatherSource } from '@golf/server/src/weather/weather-source';
 import { createFakePushSender } from '@golf/server/test/fake-push-sender';
+import { fakeTranscriber } from '@golf/server/test/fake-coach-model';
 import type { FastifyInstance } from 'fastify';
 
 import { registerDevPurchaseRoute } from './dev-purchase-route.ts';
@@ -46,6 +48,11 @@ async function openDevDependencies({
     clock: { getNow: () => new Date() },
     logger,
     analytics: disabledAnalytics,
+    coachModel: createCoachModel(
+      { languageCoach: null, transcriber: fakeTranscriber },
+      () => Promise.reject(new Error('no swing analyzer is registered')),
+      logger,
+    ),
     database: await openDatabase(databaseUrl, logger),
     jobQueue: await openJobQueue(databaseUrl, logger),
     mailer: { sendMail: async ({ to, subject }) => console.log(`Mail to ${to}: ${subject}`) },

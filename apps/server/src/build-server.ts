@@ -9,6 +9,7 @@ import { registerAccountRoutes } from './account/routes.ts';
 import { createAuthenticator } from './auth/authenticator.ts';
 import { registerAuthRoutes } from './auth/routes.ts';
 import { SESSION_REVOKED_CHANNEL } from './auth/sessions.ts';
+import { registerCoachRoutes } from './coach/routes.ts';
 import type { RouteContext, ServerDependencies } from './context.ts';
 import { startNotificationListener } from './database/notifications.ts';
 import { registerFriendRoutes } from './friends/routes.ts';
@@ -28,6 +29,7 @@ import { MAX_SOCKET_MESSAGE_BYTES, registerSocketRoute } from './sync/socket-rou
 function registerRoutes(app: FastifyInstance, context: RouteContext): void {
   registerAccountRoutes(app, context);
   registerAuthRoutes(app, context);
+  registerCoachRoutes(app, context);
   registerFriendRoutes(app, context);
   registerHealthRoute(app, context);
   registerMediaRoutes(app, context);

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { analyticsConfigSchema } from './analytics/analytics.ts';
+import { coachConfigSchema } from './coach/providers/provider-config.ts';
 import { storeConfigSchema } from './membership/store-config.ts';
 
 const configSchema = z.object({
@@ -26,6 +27,7 @@ const configSchema = z.object({
   SUPPORT_EMAIL: z.email().optional(),
 
   ...analyticsConfigSchema.shape,
+  ...coachConfigSchema.shape,
   ...storeConfigSchema.shape,
 
   /** Needed only when the Expo project has enhanced push security on. */

@@ -3,6 +3,7 @@ import type { Logger } from 'pino';
 
 import type { Analytics } from './analytics/analytics.ts';
 import type { Authenticator } from './auth/authenticator.ts';
+import type { CoachModel } from './coach/coach-model.ts';
 import type { Database } from './database/database.ts';
 import type { JobQueue } from './jobs/job-queue.ts';
 import type { Mailer } from './mail/mailer.ts';
@@ -27,6 +28,7 @@ export interface ServerDependencies {
   clock: Clock;
   logger: Logger;
   analytics: Analytics;
+  coachModel: CoachModel;
   database: Database;
   jobQueue: JobQueue;
   mailer: Mailer;

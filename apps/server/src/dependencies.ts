@@ -1,4 +1,6 @@
 import { createAnalytics } from './analytics/analytics.ts';
+import { createCoachModel } from './coach/coach-model.ts';
+import { createCoachProviders } from './coach/providers/provider-config.ts';
 import type { Config } from './config.ts';
 import type { ServerDependencies } from './context.ts';
 import { openDatabase } from './database/database.ts';
@@ -24,6 +26,11 @@ export async function openDependencies(config: Config): Promise<ServerDependenci
     clock: { getNow: () => new Date() },
     logger,
     analytics,
+    coachModel: createCoachModel(
+      createCoachProviders(config),
+      () => Promise.reject(new Error('no swing analyzer is registered')),
+      logger,
+    ),
     database: await openDatabase(config.DATABASE_URL, logger),
     jobQueue: await openJobQueue(config.DATABASE_URL, logger),
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),

@@ -1,7 +1,8 @@
+import { chatMessageRepository } from './coach/repositories.ts';
 import type { ServerDependencies } from './context.ts';
 import { courseCardRepository } from './courses/repositories.ts';
 import { friendshipRepository } from './friends/friendship-repository.ts';
-import { historyEntryRepository } from './history/repositories.ts';
+import { createHistoryEntryRepository } from './history/repositories.ts';
 import { membershipRepository } from './membership/repositories.ts';
 import { drillLogRepository, practicePlanRepository } from './practice/repositories.ts';
 import { limitationRepository, profileRepository } from './profile/repositories.ts';
@@ -16,12 +17,13 @@ export function createRepositories(dependencies: ServerDependencies): DocumentRe
   return [
     // In alphabetical order.
     bagRepository,
+    chatMessageRepository,
     courseCardRepository,
     courseLayoutRepository,
     drillLogRepository,
     gamePlanRepository,
     friendshipRepository,
-    historyEntryRepository,
+    createHistoryEntryRepository(dependencies),
     limitationRepository,
     membershipRepository,
     practicePlanRepository,

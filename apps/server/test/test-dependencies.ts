@@ -9,6 +9,7 @@ import { openDatabase } from '../src/database/database.ts';
 import { openJobQueue } from '../src/jobs/job-queue.ts';
 import { createLogger } from '../src/logger.ts';
 import { createDiskMediaStore } from '../src/media/media-store.ts';
+import { createFakeCoachModel } from './fake-coach-model.ts';
 import { createFakeMailer } from './fake-mailer.ts';
 import { createFakePushSender } from './fake-push-sender.ts';
 import { fakeWeatherSource } from './fake-weather-source.ts';
@@ -32,6 +33,7 @@ export async function openTestDependencies(databaseUrl: string) {
     clock: createFakeClock(),
     logger,
     analytics: disabledAnalytics,
+    coachModel: createFakeCoachModel(logger),
     database: await openDatabase(databaseUrl, logger),
     jobQueue: await openJobQueue(databaseUrl, logger),
     mailer: createFakeMailer(),

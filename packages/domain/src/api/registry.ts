@@ -1,3 +1,4 @@
+import { chatMessageType } from '../coach/index.ts';
 import { courseCardType, courseMutations } from '../courses/index.ts';
 import { ruleSetMutations, ruleSetType } from '../formats/index.ts';
 import { friendMutations, friendshipType, roundInviteType } from '../friends/index.ts';
@@ -13,6 +14,7 @@ import { tournamentMutations, tournamentType } from '../tournaments/index.ts';
 export const DOCUMENT_TYPES: DocumentType[] = [
   // Every synchronized document. The server has one repository for each.
   bagType,
+  chatMessageType,
   courseCardType,
   courseLayoutType,
   drillLogType,
