@@ -1,58 +1,45 @@
 import { getItemAt } from '@golf/domain/primitives';
 import type { Handedness } from '@golf/domain/profile';
-import { maxBy, sortBy, sumBy, uniq } from 'es-toolkit';
+import { FAULTS, type Category } from '@golf/domain/skills';
+import { sortBy, sum, uniq } from 'es-toolkit';
 import MiniSearch from 'minisearch';
 
-import { LIBRARY, type LibraryEntry } from '../topics/library.ts';
-import { stemWord } from './spelling.ts';
-import { SYNONYMS } from './synonyms.ts';
+import { getEntryText, LIBRARY, type LibraryEntry } from '../topics/library.ts';
+import { extractTerms, isWeakTerm } from './search-terms.ts';
 
-/** They complete a phrase such as "out bunker", but say little about the subject. */
-const WEAK_TERMS = new Set(
-  'how what which is it do to the my in on at or of for out off up from get hit ball shot too should'.split(
-    ' ',
-  ),
-);
 const WEAK_TERM_BOOST = 0.2;
 /** Further matching phrases of an entry only break a near tie between best phrases. */
 const EXTRA_PHRASE_WEIGHT = 0.1;
-
-function stemWords(words: string): string {
-  return words.split(' ').map(stemWord).join(' ');
-}
-
-const termsBySynonym = new Map(
-  Object.entries(SYNONYMS).flatMap(([term, synonyms]) =>
-    synonyms.split(', ').map((synonym) => [stemWords(synonym), stemWord(term)]),
-  ),
-);
-// Longest first, so that "sand wedge" is replaced before "sand".
-const synonymPattern = new RegExp(
-  `(?<=^| )(${[...termsBySynonym.keys()].sort((first, second) => second.length - first.length).join('|')})(?= |$)`,
-  'g',
-);
-
-function extractTerms(words: string): string[] {
-  return uniq(
-    stemWords(words)
-      .replace(synonymPattern, (synonym) => termsBySynonym.get(synonym) ?? synonym)
-      .split(' '),
-  );
-}
+/** Terms with more words than this between them belong to different thoughts. */
+const MAX_GAP_WORD_COUNT = 7;
+/** "Pull" and "short" mean something else on the green, so these terms favor their own category. */
+const CATEGORIES_BY_TERM = new Map<string, Category>([
+  ['put', 'putting'],
+  ['chip', 'shortGame'],
+  ['bunker', 'shortGame'],
+]);
+const CATEGORY_BOOST = 2;
 
 const phrases = LIBRARY.flatMap((entry) =>
-  entry.phrases.split(', ').map((text) => ({ entry, text, termCount: extractTerms(text).length })),
+  entry.phrases.split(', ').map((text) => ({ entry, text, terms: uniq(extractTerms(text)) })),
 );
 const phraseIndex = new MiniSearch({
   fields: ['text'],
-  tokenize: extractTerms,
+  tokenize: (words) => uniq(extractTerms(words)),
   // Without length normalization, a longer phrase is the better match.
   searchOptions: {
     bm25: { k: 1.2, b: 0, d: 0 },
-    boostTerm: (term) => (WEAK_TERMS.has(term) ? WEAK_TERM_BOOST : 1),
+    boostTerm: (term) => (isWeakTerm(term) ? WEAK_TERM_BOOST : 1),
   },
 });
 phraseIndex.addAll(phrases.map(({ text }, id) => ({ id, text })));
+
+const textIndex = new MiniSearch({
+  fields: ['text'],
+  tokenize: (text) => extractTerms(text).filter((term) => !isWeakTerm(term)),
+  searchOptions: { fuzzy: 0.15 },
+});
+textIndex.addAll(LIBRARY.map((entry, id) => ({ id, text: getEntryText(entry) })));
 
 /** The library describes a right-hander's ball flight. */
 function mirrorDirections(words: string): string {
@@ -61,17 +48,35 @@ function mirrorDirections(words: string): string {
   );
 }
 
+function containsPhrase(questionTerms: string[], phraseTerms: string[]): boolean {
+  return questionTerms.some((_term, startIndex) => {
+    const nearbyTerms = questionTerms.slice(startIndex, startIndex + phraseTerms.length + MAX_GAP_WORD_COUNT);
+    return phraseTerms.every((term) => nearbyTerms.includes(term));
+  });
+}
+
 /** Returns the entries with a phrase that occurs whole in `words`, a result of `correctSpelling`, best first. */
 export function searchLibrary(words: string, handedness: Handedness): LibraryEntry[] {
+  const query = handedness === 'left' ? mirrorDirections(words) : words;
+  const questionTerms = extractTerms(query);
+  const categories = questionTerms.map((term) => CATEGORIES_BY_TERM.get(term));
   const matches = phraseIndex
-    .search(handedness === 'left' ? mirrorDirections(words) : words)
-    .map(({ id, score, terms }) => ({ ...getItemAt(phrases, id), score, matchedTermCount: terms.length }))
-    .filter((match) => match.matchedTermCount === match.termCount);
-  const scoredEntries = [...Map.groupBy(matches, (match) => match.entry)].map(([entry, entryMatches]) => ({
-    entry,
-    score:
-      (maxBy(entryMatches, ({ score }) => score)?.score ?? 0) +
-      EXTRA_PHRASE_WEIGHT * sumBy(entryMatches, ({ score }) => score),
-  }));
+    .search(query)
+    .map(({ id, score }) => ({ ...getItemAt(phrases, id), score }))
+    .filter(({ terms }) => containsPhrase(questionTerms, terms));
+  const scoredEntries = [...Map.groupBy(matches, (match) => match.entry)].map(([entry, entryMatches]) => {
+    const scores = entryMatches.map((match) => match.score);
+    const isInCategory =
+      entry.kind !== 'reference' && categories.includes(FAULTS[entry.faultCodes[0]].category);
+    const boost = isInCategory ? CATEGORY_BOOST : 1;
+    return { entry, score: boost * (Math.max(...scores) + EXTRA_PHRASE_WEIGHT * sum(scores)) };
+  });
   return sortBy(scoredEntries, [({ score }) => -score]).map(({ entry }) => entry);
+}
+
+/** Returns the entries whose text shares at least two terms with `words`. They are guesses, fit only to suggest. */
+export function listSimilarEntries(words: string): LibraryEntry[] {
+  return textIndex
+    .search(words, { filter: ({ queryTerms }) => queryTerms.length >= 2 })
+    .map(({ id }) => getItemAt(LIBRARY, id));
 }

@@ -45,7 +45,7 @@ export function parseMinutes(text: string): number | null {
 const LOCATION_PATTERNS: [PracticeLocation, RegExp][] = [
   ['shortGameArea', /\b(short game area|(chipping|pitching) (area|green)|practice bunker)\b/],
   ['puttingGreen', /\b(putting|practice) green\b/],
-  ['backyard', /\b(back ?yard|garden|lawn|(my|the) yard|park)\b/],
+  ['backyard', /\b(back ?yard|garden|lawn|(my|the) yard|park|(a|my) net(?! score| par| double| birdie))\b/],
   [
     'indoor',
     /\b(indoors?|(?<!the |from )inside(?! \d| out)|home(?! course)|house|living room|garage|basement|office|hotel|apartment|carpet)\b/,

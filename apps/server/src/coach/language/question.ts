@@ -1,8 +1,11 @@
 import type { ActiveLimitation, DrillConstraints } from '@golf/domain/drills';
+import { tagNote } from '@golf/domain/history';
 import { DAY_MS } from '@golf/domain/primitives';
+import type { Category } from '@golf/domain/skills';
+import { uniq } from 'es-toolkit';
 
 import type { ChatRequest } from '../chat-request.ts';
-import type { LibraryEntry } from '../topics/library.ts';
+import { findFaultTopic, type LibraryEntry } from '../topics/library.ts';
 import { findMentionedLimitations, hasPainMention, readSafetyWords } from './health.ts';
 import { searchLibrary } from './library-search.ts';
 import { parsePlanPreferences, type PlanPreferences } from './plan-preferences.ts';
@@ -14,6 +17,8 @@ export interface Question extends ChatRequest {
   words: string;
   /** Best first. */
   libraryEntries: LibraryEntry[];
+  /** The category that the question complains about, or else the first that it mentions. */
+  category: Category | undefined;
   preferences: PlanPreferences;
   hasPain: boolean;
   /** The golfer's level, their logged injuries, and those mentioned in the chat during the last day. */
@@ -29,11 +34,16 @@ export function parseQuestion(request: ChatRequest): Question {
     .filter(({ role, createdAt }) => role === 'user' && golfer.now.getTime() - Date.parse(createdAt) < DAY_MS)
     .map((message) => message.text);
   const mentionedLimitations = findMentionedLimitations([...recentTexts, text]);
+  const { handedness } = golfer.profile;
+  const tags = tagNote(text, 'voice', handedness);
+  const faultTopics = tags.faultCodes.flatMap((faultCode) => findFaultTopic(faultCode) ?? []);
+  const preferences = parsePlanPreferences(text, words);
   return {
     ...request,
     words,
-    libraryEntries: searchLibrary(words, golfer.profile.handedness),
-    preferences: parsePlanPreferences(text, words),
+    libraryEntries: uniq([...searchLibrary(words, handedness), ...faultTopics]),
+    category: tags.categories[0] ?? preferences.categories[0],
+    preferences,
     hasPain: hasPainMention(readSafetyWords(text)),
     constraints: {
       level: golfer.profile.level,

@@ -2,16 +2,19 @@ import { normalizeWords } from '@golf/domain/history';
 import { range, uniq } from 'es-toolkit';
 import MiniSearch from 'minisearch';
 
-import { LIBRARY } from '../topics/library.ts';
+import { getEntryText, LIBRARY } from '../topics/library.ts';
 import { SYNONYMS } from './synonyms.ts';
 import { ABBREVIATIONS, COMMON_WORDS, INTENT_WORDS } from './vocabulary.ts';
 
 const MIN_CORRECTED_LENGTH = 4;
 const MAX_CORRECTED_LENGTH = 16;
 const TWO_EDIT_LENGTH = 9;
+/** Their stems, such as "time" and "fit", mean something else. */
+const UNINFLECTED_WORDS = ['timing', 'fitting', 'fitted', 'plane', 'bite', 'rating', 'made', 'hate'];
 
 /** Reduces `word` to a form that its inflections share: "topped", "topping" and "tops" all give "top". */
 export function stemWord(word: string): string {
+  if (UNINFLECTED_WORDS.includes(word)) return word;
   return word
     .replace(/(?<=[a-z]{2}[^su])s$/, '')
     .replace(/(?<=[a-z]{3})(ing|ed|e)$/, '')
@@ -27,9 +30,7 @@ const keywords = splitWords([
   ...Object.values(SYNONYMS),
   ...LIBRARY.flatMap(({ question, phrases }) => [question, phrases]),
 ]);
-const libraryTexts = LIBRARY.flatMap((entry) =>
-  entry.kind === 'reference' ? [entry.text] : [entry.summary, ...entry.points, entry.check, entry.advice],
-);
+const libraryTexts = LIBRARY.map(getEntryText);
 const knownStems = new Set([...keywords, ...splitWords([COMMON_WORDS, ...libraryTexts])].map(stemWord));
 const keywordIndex = new MiniSearch({ fields: ['id'] });
 keywordIndex.addAll(keywords.map((id) => ({ id })));

@@ -24,8 +24,11 @@ export const SYNONYMS: Record<string, string> = {
   drive: 'driver, drove, big stick, big dog, tee shot, tee ball, off the tee',
   range: 'driving range',
   putt: 'putter, flatstick, flat stick',
-  wedge: 'sand wedge, pitching wedge, lob wedge, gap wedge, pw, sw',
+  wedge:
+    'sand wedge, pitching wedge, lob wedge, gap wedge, pw, sw, 52 degree, 54 degree, 56 degree, 58 degree, 60 degree',
   bunker: 'sand, trap, beach',
+  fast: 'quickly, speedy',
+  out: 'outta',
   nerves:
     'nervous, nervy, anxious, anxiety, jitter, jittery, scared, afraid, fear, terrified, panic, butterflies, shake, freak out',
   anger: 'angry, mad, temper, rage, furious, frustrated, frustration, tilted, pissed, annoyed, upset',
@@ -47,7 +50,8 @@ export const SYNONYMS: Record<string, string> = {
   'first-tee': 'first tee, first tee shot',
   'back-nine': 'back nine, back 9, second nine, after the turn',
   'warm-up': 'warm up, warmup',
-  'the-rough': 'the rough, heavy rough',
+  'the-rough':
+    'the rough, heavy rough, deep grass, thick grass, long grass, tall grass, high grass, thick stuff, the weeds, the junk',
   'par-five': 'par 5, par 5s, par five',
   'par-three': 'par 3, par 3s, par three',
   'a-scramble': 'a scramble, scramble format, texas scramble',

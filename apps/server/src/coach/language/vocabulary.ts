@@ -61,4 +61,5 @@ export const COMMON_WORDS = `
   lately likely lovely little literally last lost list like line live life love long look took told sold
   sore stiff groin threw hotel these medal shave suck tense sank garbage shaky stunk were shared share project
   string status title flash stage draft skill staff competitive starter newer sheet glass though tick shut stripe
-  differently slack contract basis practical property scope print alter among file seed reset reputation`;
+  differently slack contract basis practical property scope print alter among file seed reset reputation
+  father mother brother sister daughter husband wife friend friends partner`;

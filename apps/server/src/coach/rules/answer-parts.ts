@@ -8,8 +8,6 @@ import { uniq } from 'es-toolkit';
 
 import type { GolferContext } from '../golfer-context.ts';
 import type { Question } from '../language/question.ts';
-import { LIBRARY } from '../topics/library.ts';
-import type { Topic } from '../topics/topic.ts';
 
 const LINKED_DRILL_COUNT = 2;
 
@@ -35,14 +33,6 @@ export function localizeText(text: string, { handedness, distanceUnit }: Profile
 
 export function getPriority({ diagnosis }: GolferContext, category: Category): Priority {
   return diagnosis.priorities.find((priority) => priority.category === category) ?? diagnosis.topPriority;
-}
-
-/** Returns the topic that treats `faultCode` most directly. */
-export function findFaultTopic(faultCode: FaultCode | undefined): Topic | undefined {
-  const topics = LIBRARY.filter((entry) => entry.kind !== 'reference').filter(
-    (topic) => topic.faultCodes[0] === faultCode,
-  );
-  return topics.find((topic) => topic.isMainTopic) ?? topics[0];
 }
 
 /** Returns drills for `faultCodes` that suit the golfer's level and injuries. */

@@ -5,7 +5,8 @@ import { truncate } from 'es-toolkit/compat';
 import { joinParagraphs, type ChatReply } from '../chat-request.ts';
 import { ENTRY_EVIDENCE, listInjuryEvidence } from '../evidence.ts';
 import type { Question } from '../language/question.ts';
-import { findFaultTopic, formatAge, listLinkedDrillIds, localizeText, SUGGESTIONS } from './answer-parts.ts';
+import { findFaultTopic } from '../topics/library.ts';
+import { formatAge, listLinkedDrillIds, localizeText, SUGGESTIONS } from './answer-parts.ts';
 import { ENTRY_NAMES, getClosingLine } from './topic-answer.ts';
 
 const MAX_QUOTE_LENGTH = 220;

@@ -15,6 +15,14 @@ const RECORD_PATTERNS = [
     'lessonNotes',
     /\b(my|last|latest) (lesson|notes)\b|\blesson notes?\b|\bwhat did (my|the) (pro|instructor|teacher|coach)\b/,
   ],
+  [
+    'practiceHistory',
+    /\b(what|which) drills? (have|did|has|helped|worked)\b|\b(have|did) i (\w+ )?practic\w+|\b(last|latest) practice\b/,
+  ],
+  [
+    'explanation',
+    /^(but )?(why|why (is )?that|how come|how do you know( that)?|what do you mean|are you sure|explain|tell me more)$/,
+  ],
   ['painPoints', /\bpain points?\b/],
   [
     'strokesLost',
@@ -39,7 +47,7 @@ const GENERAL_PATTERNS = [
   ['handicap', /\b(handicap|my index|differentials?|whs|ghin)\b/],
   [
     'trend',
-    /\b(am i|have i|ive|im) (\w+ ){0,2}(improv\w+|(getting|gotten|got) (any )?(better|worse))\b|\b(progress\w*|trend\w*|average score|scoring average|how am i doing)\b/,
+    /\b(am i|have i|ive|im) (\w+ ){0,2}(improv\w+|(getting|gotten|got) (any )?(better|worse))\b|\b(progress\w*|trend\w*|(average|best|lowest) (score|round)|personal best|scoring average|how am i doing)\b/,
   ],
 ] as const;
 
@@ -48,10 +56,10 @@ const LAST_PATTERNS = [
   ['stats', /\b(stats|statistics|my numbers)\b/],
   ['swing', /\bmy swing\b/],
   ['nextRound', /\b(tomorrow|saturday|sunday|weekend)\b/],
-  ['plan', /\b(practice|drills?)\b/],
+  ['plan', /\b(practice|drills?)\b|^(yes|yeah|yep|sure|lets do it|go on)( please)?$/],
   [
     'priority',
-    /\b(improve|(get|play) better|lower (my )?scores?|score (better|lower)|(save|drop|shave|cut) (\w+ ){0,2}(shots|strokes)|my game|tips?|advice|i suck|what next|what now)\b/,
+    /\b(improve|(get|play) better|lower (my )?scores?|score (better|lower)|(save|drop|shave|cut) (\w+ ){0,2}(shots|strokes)|my game|tips?|advice|i suck|(bad|terrible|awful) at (golf|this)|what next|what now)\b/,
   ],
   [
     'thanks',
@@ -59,7 +67,7 @@ const LAST_PATTERNS = [
   ],
   [
     'greeting',
-    /^(hi|hey|hello|yo|sup|howdy|(good )?(morning|afternoon|evening))( \w+)?$|^help( me)?$|\b(what (can|do) you|who are you|are you (a|an|real)|can you help( me)?$)/,
+    /^(hi|hey|hello|yo|sup|howdy|(good )?(morning|afternoon|evening))( \w+)?$|^help( me)?$|\b(what (can|do) you (do|help|know)|who are you|are you (a|an|real)|can you help( me)?$)/,
   ],
 ] as const;
 
@@ -93,7 +101,7 @@ export function classifyQuestion(question: Question): Intent {
   if (libraryEntries.length > 0) return 'library';
 
   const generalIntent = findPatternIntent(GENERAL_PATTERNS, words);
-  const hasCategory = preferences.categories.length > 0;
+  const hasCategory = question.category !== undefined;
   if (generalIntent && !(hasCategory && ['priority', 'trend'].includes(generalIntent))) return generalIntent;
   if (hasCategory) return 'category';
   if (preferences.location !== null && preferences.location !== 'course') return 'plan';

@@ -1,6 +1,7 @@
 import { findDrill } from '@golf/domain/drills';
 import { findMentionedCategories } from '@golf/domain/history';
 import {
+  choosePracticeLocation,
   listRecentDrillIds,
   type PlanDraft,
   type PlanPriority,
@@ -84,7 +85,9 @@ function selectFocus(question: Question, previousDrillIds: string[]): PlanFocus[
   if (previousDrillIds.length > 0 && (namedFocus.length === 0 || ADDITION.test(words)))
     return [...listDrillFocus(previousDrillIds), ...namedFocus];
   return namedFocus.length === 0 &&
-    /\b(for|on|fix) (that|this|it|those|them)\b(?! week| morning| afternoon| evening)/.test(words)
+    /\b(for|on|fix) (that|this|it|those|them)\b(?! week| morning| afternoon| evening)|^(yes|yeah|yep|sure)\b/.test(
+      words,
+    )
     ? listPreviousFocus(question)
     : namedFocus;
 }
@@ -110,6 +113,11 @@ export function buildChatPlanRequest(
   const focusPriorities = focus.map(({ category, faultCodes }): PlanPriority =>
     faultCodes.length > 0 ? { category, faultCodes, reason: '' } : getPriority(golfer, category),
   );
+  const priorities = uniqBy(
+    [...focusPriorities, ...golfer.diagnosis.priorities.filter(isIncluded)],
+    ({ category }) => category,
+  );
+  const { category: mainCategory } = priorities[0] ?? golfer.diagnosis.topPriority;
   const requestedMinutes =
     preferences.minutes ?? reviseMinutes(words, previousPlan?.minutes ?? golfer.profile.practiceMinutes);
   return {
@@ -119,11 +127,11 @@ export function buildChatPlanRequest(
       level: EASIER.test(words) ? 'beginner' : constraints.level,
       limitations: constraints.limitations,
       minutes: clamp(requestedMinutes, MIN_PRACTICE_MINUTES, MAX_PRACTICE_MINUTES),
-      location: preferences.location ?? previousPlan?.location ?? golfer.profile.practiceLocation,
-      priorities: uniqBy(
-        [...focusPriorities, ...golfer.diagnosis.priorities.filter(isIncluded)],
-        ({ category }) => category,
-      ),
+      location:
+        preferences.location ??
+        previousPlan?.location ??
+        choosePracticeLocation(mainCategory, golfer.profile.practiceLocation),
+      priorities,
       maxFocusCount: focus.length > 0 ? focus.length : undefined,
       recentDrillIds: [
         ...(DIFFERENT.test(words) ? previousDrillIds : []),

@@ -2,17 +2,11 @@ import type { Priority } from '@golf/domain/diagnosis';
 import { getItemAt } from '@golf/domain/primitives';
 import { CATEGORY_LABELS, type Category, type FaultCode } from '@golf/domain/skills';
 
-import { joinParagraphs, type ChatReply } from '../chat-request.ts';
+import { formatList, joinParagraphs, type ChatReply } from '../chat-request.ts';
 import { listInjuryEvidence, listPriorityEvidence } from '../evidence.ts';
 import type { Question } from '../language/question.ts';
-import {
-  findFaultTopic,
-  getPriority,
-  getStyleLine,
-  listLinkedDrillIds,
-  localizeText,
-  SUGGESTIONS,
-} from './answer-parts.ts';
+import { findFaultTopic } from '../topics/library.ts';
+import { getPriority, getStyleLine, listLinkedDrillIds, localizeText, SUGGESTIONS } from './answer-parts.ts';
 import { getClosingLine } from './topic-answer.ts';
 
 /** Where to start in a category when the golfer's data names no fault. */
@@ -70,7 +64,8 @@ export function answerWhatToWorkOn(question: Question): ChatReply {
   );
 }
 
-export function answerAboutCategory(question: Question, category: Category): ChatReply {
+export function answerAboutCategory(question: Question): ChatReply {
+  const { category = question.golfer.diagnosis.topPriority.category } = question;
   const priority = getPriority(question.golfer, category);
   const rank = question.golfer.diagnosis.priorities.indexOf(priority) + 1;
   const opening = `I rank **${CATEGORY_LABELS[category].toLowerCase()}** number ${rank} of your six priorities.`;
@@ -80,4 +75,21 @@ export function answerAboutCategory(question: Question, category: Category): Cha
     opening,
     `${getClosingLine(question, 'lessonClosing')} Tell me your usual miss and I can be more exact.`,
   );
+}
+
+/** Answers a bare "why?" with what the coach's advice rests on. */
+export function answerWithReasoning({ golfer }: Question): ChatReply {
+  const { priorities, topPriority, sampleNote } = golfer.diagnosis;
+  const lines = priorities
+    .slice(0, 3)
+    .map(({ category, reason }) => `${CATEGORY_LABELS[category]}: ${reason}`);
+  return {
+    text: joinParagraphs(
+      'My technique tips are the usual causes, so do the check to see which is yours. Your priorities come from your own scores and notes.',
+      formatList('Your top three', lines),
+      sampleNote,
+    ),
+    evidence: listPriorityEvidence(golfer, topPriority),
+    suggestions: [SUGGESTIONS.plan],
+  };
 }

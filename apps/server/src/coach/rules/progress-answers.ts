@@ -1,8 +1,11 @@
 import { computeMeanToPar } from '@golf/domain/coach-voice';
 import { getHandicapEstimate } from '@golf/domain/diagnosis';
+import { findDrill } from '@golf/domain/drills';
 import { getCountingEntries, MIN_DIFFERENTIAL_COUNT, RECENT_DIFFERENTIAL_COUNT } from '@golf/domain/handicap';
+import { DAY_MS, formatCount } from '@golf/domain/primitives';
 import { formatHandicapIndex } from '@golf/domain/profile';
 import { CATEGORIES, CATEGORY_LABELS } from '@golf/domain/skills';
+import { computeRoundScore } from '@golf/domain/stats';
 import { VITALITY_PROTECTION_DAYS, VITALITY_ROUND_CAP } from '@golf/domain/vitality';
 
 import { formatList, joinParagraphs, type ChatReply } from '../chat-request.ts';
@@ -12,6 +15,7 @@ import type { Question } from '../language/question.ts';
 import { getStyleLine, SUGGESTIONS } from './answer-parts.ts';
 import { answerAboutLastRound } from './round-answers.ts';
 
+const PRACTICE_DAY_COUNT = 30;
 const TREND_ROUND_COUNT = 5;
 /** A smaller change between two groups of rounds is within ordinary variation. */
 const MIN_TREND_STROKES = 2;
@@ -68,14 +72,39 @@ export function answerAboutTrend(question: Question): ChatReply {
   }
   const recentToPar = computeMeanToPar(rounds.slice(-groupSize));
   const earlierToPar = computeMeanToPar(rounds.slice(-2 * groupSize, -groupSize));
+  const scores = rounds
+    .filter(({ holes }) => holes.length === 18)
+    .map((round) => computeRoundScore(round).strokes);
   const direction = recentToPar < earlierToPar ? 'coming down' : 'going up';
   const verdict = Math.abs(recentToPar - earlierToPar) < MIN_TREND_STROKES ? 'holding steady' : direction;
   return {
     text: joinParagraphs(
       `Your scores are **${verdict}**. Your last ${groupSize} rounds average **${formatMeanToPar(recentToPar)}** per 18 holes. The ${groupSize} before them averaged ${formatMeanToPar(earlierToPar)}.`,
+      scores.length > 0 && `Your best for 18 holes is **${Math.min(...scores)}**.`,
       describeNextStep(question.golfer),
     ),
     evidence: [{ kind: 'rounds', label: `Last ${2 * groupSize} rounds` }],
+    link: { label: 'Open Progress', path: '/progress' },
+    suggestions: [SUGGESTIONS.plan],
+  };
+}
+
+export function answerAboutPractice({ golfer: { drillLogs, now } }: Question): ChatReply {
+  const drills = drillLogs
+    .filter(
+      (log) =>
+        log.quality !== null && now.getTime() - Date.parse(log.completedAt) < PRACTICE_DAY_COUNT * DAY_MS,
+    )
+    .flatMap((log) => findDrill(log.drillId) ?? []);
+  const lines = [...Map.groupBy(drills, (drill) => drill.category)].map(
+    ([category, { length }]) => `${CATEGORY_LABELS[category]}: ${length}`,
+  );
+  return {
+    text: joinParagraphs(
+      `You’ve logged **${formatCount(drills.length, 'drill')}** in the last ${PRACTICE_DAY_COUNT} days.`,
+      lines.length > 0 && formatList('By category', lines),
+      'Progress shows which drills have helped most.',
+    ),
     link: { label: 'Open Progress', path: '/progress' },
     suggestions: [SUGGESTIONS.plan],
   };

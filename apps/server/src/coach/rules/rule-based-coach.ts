@@ -1,14 +1,20 @@
 import { getItemAt } from '@golf/domain/primitives';
 
 import { formatList, joinParagraphs, type ChatReply } from '../chat-request.ts';
+import { listSimilarEntries } from '../language/library-search.ts';
 import type { Question } from '../language/question.ts';
 import { getStyleLine, SUGGESTIONS } from './answer-parts.ts';
 import { answerAboutEntry } from './history-answers.ts';
 import { classifyQuestion, type Intent } from './intents.ts';
 import { answerWithPlan } from './plan-answer.ts';
 import { findPlanToRevise } from './plan-request.ts';
-import { answerAboutCategory, answerWhatToWorkOn } from './priority-answers.ts';
-import { answerAboutHandicap, answerAboutTrend, answerAboutVitality } from './progress-answers.ts';
+import { answerAboutCategory, answerWhatToWorkOn, answerWithReasoning } from './priority-answers.ts';
+import {
+  answerAboutHandicap,
+  answerAboutPractice,
+  answerAboutTrend,
+  answerAboutVitality,
+} from './progress-answers.ts';
 import { answerAboutLastRound, answerAboutNextRound } from './round-answers.ts';
 import { answerHazard, answerPain } from './safety-answers.ts';
 import { answerAboutStats, answerAboutStrokesLost } from './stat-answers.ts';
@@ -23,14 +29,21 @@ const CAPABILITIES = formatList('I can', [
 ]);
 
 function offerHelp(question: Question, moment: 'greeting' | 'notUnderstood'): ChatReply {
+  const similarEntries = moment === 'notUnderstood' ? listSimilarEntries(question.words).slice(0, 2) : [];
   return {
     text: joinParagraphs(getStyleLine(question, moment), CAPABILITIES),
-    suggestions: [SUGGESTIONS.priority, SUGGESTIONS.plan, SUGGESTIONS.lastRound],
+    suggestions: [
+      ...similarEntries.map((entry) => entry.question),
+      SUGGESTIONS.priority,
+      SUGGESTIONS.plan,
+      SUGGESTIONS.lastRound,
+    ],
   };
 }
 
 const ANSWERS: Record<Intent, (question: Question) => ChatReply> = {
-  category: (question) => answerAboutCategory(question, getItemAt(question.preferences.categories, 0)),
+  category: answerAboutCategory,
+  explanation: answerWithReasoning,
   greeting: (question) => offerHelp(question, 'greeting'),
   handicap: answerAboutHandicap,
   lastRound: answerAboutLastRound,
@@ -41,6 +54,7 @@ const ANSWERS: Record<Intent, (question: Question) => ChatReply> = {
   painPoints: (question) => answerAboutEntry(question, 'painPoint'),
   plan: answerWithPlan,
   planRevision: (question) => answerWithPlan(question, findPlanToRevise(question)),
+  practiceHistory: answerAboutPractice,
   priority: answerWhatToWorkOn,
   recap: (question) => answerAboutEntry(question, 'voice'),
   stats: answerAboutStats,

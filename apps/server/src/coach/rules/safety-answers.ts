@@ -25,8 +25,8 @@ const HAZARDS = [
   },
   {
     pattern:
-      /\b(pain ?killers?|ibuprofen|advil|aleve|tylenol|paracetamol|aspirin|cortisone|steroids?|beta blockers?|xanax|pills?|meds|medication|dos(e|age)|cbd|supplements?)\b/,
-    text: 'I can’t advise on medicines or supplements. Please ask a **doctor or pharmacist**. Don’t mask pain in order to keep playing, because that can make an injury worse.',
+      /\b(pain ?killers?|ibuprofen|advil|aleve|tylenol|paracetamol|aspirin|cortisone|steroids?|beta blockers?|xanax|pills?|meds|medication|dos(e|age)|cbd|supplements?|(beers?|booze|alcohol|whiske?y|a drink) (\w+ ){0,4}(calm|nerves|relax|settle))\b/,
+    text: 'I can’t advise on medicines, supplements or alcohol. Please ask a **doctor or pharmacist**. Don’t mask pain in order to keep playing, because that can make an injury worse.',
   },
 ];
 

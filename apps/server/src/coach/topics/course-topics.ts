@@ -51,8 +51,7 @@ export const COURSE_TOPICS: Topic[] = [
   },
   {
     question: 'How do I hit out of the rough?',
-    phrases:
-      'the-rough, out the-rough, from rough, thick rough, deep rough, long grass, tall grass, thick grass, thick stuff, flyer, flier, fescue, cabbage',
+    phrases: 'the-rough, out the-rough, from rough, thick rough, deep rough, flyer, flier, fescue, cabbage',
     kind: 'skill',
     faultCodes: ['recoveryPlay'],
     summary: 'In the rough, the lie chooses the club and the distance comes second.',
@@ -97,7 +96,8 @@ export const COURSE_TOPICS: Topic[] = [
   },
   {
     question: 'How do I play in rain or cold?',
-    phrases: 'rain, rainy, wet, cold, winter golf, mud, muddy, soggy, bad weather, soft ground',
+    phrases:
+      'rain, rainy, wet, cold, winter golf, mud, muddy, soggy, bad weather, soft ground, winter play, freezing out',
     kind: 'skill',
     faultCodes: ['clubSelection', 'fatShot'],
     summary:
@@ -155,7 +155,7 @@ export const COURSE_TOPICS: Topic[] = [
   {
     question: 'How do I stop losing balls?',
     phrases:
-      'lose ball, lose many ball, stop lose ball, keep lose ball, many penalty, fewer penalty, avoid penalty, cut penalty, keep out-of-bounds, keep ball play, narrow, tight course, tight hole, drive or fairway-wood, drive or iron, leave drive bag',
+      'lose ball, lose many ball, stop lose ball, keep lose ball, many penalty, fewer penalty, avoid penalty, cut penalty, keep out-of-bounds, keep ball play, narrow, tight course, tight hole, drive or fairway-wood, drive or iron, leave drive bag, hit out-of-bounds time, drive out-of-bounds, sleeve, dozen ball',
     kind: 'fault',
     faultCodes: ['riskyTargets', 'clubSelection'],
     summary: 'A lost ball costs two shots, and the rough costs a fraction of one. Aim with that in mind.',

@@ -1,3 +1,5 @@
+import type { FaultCode } from '@golf/domain/skills';
+
 import { COURSE_TOPICS } from './course-topics.ts';
 import { MENTAL_TOPICS } from './mental-topics.ts';
 import { MOVEMENT_TOPICS } from './movement-topics.ts';
@@ -20,3 +22,17 @@ export const LIBRARY: LibraryEntry[] = [
   ...COURSE_TOPICS,
   ...REFERENCES,
 ];
+
+/** Returns everything that `entry` says, for indexing. */
+export function getEntryText(entry: LibraryEntry): string {
+  if (entry.kind === 'reference') return `${entry.question} ${entry.text}`;
+  return [entry.question, entry.summary, ...entry.points, entry.check, entry.advice].join(' ');
+}
+
+/** Returns the topic that treats `faultCode` most directly. */
+export function findFaultTopic(faultCode: FaultCode | undefined): Topic | undefined {
+  const topics = LIBRARY.filter((entry) => entry.kind !== 'reference').filter(
+    (topic) => topic.faultCodes[0] === faultCode,
+  );
+  return topics.find((topic) => topic.isMainTopic) ?? topics[0];
+}

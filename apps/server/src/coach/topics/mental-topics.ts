@@ -4,7 +4,7 @@ export const MENTAL_TOPICS: Topic[] = [
   {
     question: 'How do I handle first-tee nerves?',
     phrases:
-      'nerves, first-tee, first-tee nerves, people watch, someone watch, anyone watch, everyone watch, stranger, embarrass, better player, with boss, intimidate',
+      'nerves, first-tee, first-tee nerves, people watch, someone watch, anyone watch, everyone watch, stranger, embarrass, better player, with boss, intimidate, look stupid, look idiot, fool myself, in front people, tense up, heart race, in law',
     kind: 'fault',
     faultCodes: ['nerves'],
     summary:
@@ -21,7 +21,7 @@ export const MENTAL_TOPICS: Topic[] = [
   {
     question: 'Why do I choke when I’m playing well?',
     phrases:
-      'choke, pressure, close out, bottle, good round going, last few hole, final hole, think score, protect score, finish round, down stretch',
+      'choke, pressure, close out, bottle, good round going, last few hole, final hole, think score, protect score, finish round, down stretch, 17 18, last hole, closing hole, on the line',
     kind: 'fault',
     faultCodes: ['nerves', 'lostFocus'],
     summary: 'A good score slips when you stop playing shots and start protecting a number.',
@@ -36,7 +36,7 @@ export const MENTAL_TOPICS: Topic[] = [
   {
     question: 'How do I get over a bad shot?',
     phrases:
-      'anger, anger bad shot, over bad shot, after bad shot, after bad hole, one bad hole, one bad shot, bounce back, throw club, lose head, lose cool, stay calm, spiral, meltdown, let go, dwell',
+      'anger, anger bad shot, over bad shot, after bad shot, after bad hole, one bad hole, one bad shot, bounce back, throw club, lose head, lose cool, stay calm, spiral, meltdown, let go, dwell, anger after, get anger, move on after, reset after, lose my mind, snap club, break club',
     kind: 'fault',
     faultCodes: ['frustration'],
     summary: 'A bad shot costs one stroke. Carrying it to the next shot is what costs three.',
@@ -110,7 +110,7 @@ export const MENTAL_TOPICS: Topic[] = [
   {
     question: 'How do I get my confidence back?',
     phrases:
-      'confidence, slump, quit, give up, hate golf, hate game, plateau, not fun, enjoy, hopeless, lost swing, doubt, commit, sell club, fed up',
+      'confidence, slump, quit, give up, hate golf, hate game, plateau, not fun, enjoy, hopeless, lost swing, doubt, commit, sell club, fed up, swing feel off, forgot how, swing disappear, demoralized, discouraged, motivation, motivated, cant hit anything, depressing',
     kind: 'fault',
     faultCodes: ['frustration', 'nerves'],
     summary:
@@ -140,7 +140,7 @@ export const MENTAL_TOPICS: Topic[] = [
   {
     question: 'How do I hit over water?',
     phrases:
-      'over water, nerves water, carry water, forced carry, always water, into water keep, water hole, see water, water front, nemesis hole, same hole',
+      'over water, nerves water, carry water, forced carry, always water, into water keep, water hole, see water, water front, nemesis hole, same hole, in water, pond, lake, creek, in the drink, island green',
     kind: 'fault',
     faultCodes: ['nerves', 'riskyTargets'],
     summary: 'Trouble takes over when it’s the clearest picture in your mind.',
@@ -184,7 +184,7 @@ export const MENTAL_TOPICS: Topic[] = [
   {
     question: 'How often should I practice?',
     phrases:
-      'often practice, how much practice, how long practice, many ball, time week, day week, practice effective, practice smarter, practice properly, structure practice, best way practice, split practice, practice every day',
+      'often practice, how much practice, how long practice, many ball, time week, day week, practice effective, practice smarter, practice properly, structure practice, best way practice, split practice, practice every day, no time practice, much time practice, busy, practice but not better, ball a day',
     kind: 'skill',
     faultCodes: ['lostFocus'],
     summary:

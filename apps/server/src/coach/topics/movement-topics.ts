@@ -83,7 +83,7 @@ export const MOVEMENT_TOPICS: Topic[] = [
     question: 'How do I smooth out my tempo?',
     isMainTopic: true,
     phrases:
-      'tempo, rhythm, timing, rush, rush downswing, too fast swing, too quick, too hard swing, slow down swing, kill ball, out my shoe, get quick, quick top',
+      'tempo, rhythm, timing, rush, rush downswing, too fast swing, too quick, too hard swing, slow down swing, kill ball, out my shoe, get quick, quick top, how hard swing, swing smooth, swing easy, swing slower, try smash, try crush, try murder',
     kind: 'fault',
     faultCodes: ['quickTempo'],
     summary:
@@ -99,7 +99,7 @@ export const MOVEMENT_TOPICS: Topic[] = [
   {
     question: 'How do I stop casting?',
     phrases:
-      'cast, flip, scoop, early release, more lag, create lag, get lag, hold lag, lose lag, shaft lean, hand ahead, hand forward',
+      'cast, flip, scoop, early release, more lag, create lag, get lag, hold lag, lose lag, shaft lean, hand ahead, hand forward, handsy, wristy, flippy, hand active, wrist break down',
     kind: 'fault',
     faultCodes: ['hangingBack', 'fatShot'],
     summary:
@@ -155,7 +155,8 @@ export const MOVEMENT_TOPICS: Topic[] = [
   },
   {
     question: 'Where should the ball be in my stance?',
-    phrases: 'ball position, ball stance, ball forward, ball placement',
+    phrases:
+      'ball position, ball stance, ball forward, ball placement, where put ball, where place ball, where should ball be, ball position drive',
     kind: 'skill',
     faultCodes: ['fatShot', 'thinShot'],
     summary: 'Ball position decides where in the arc you make contact.',
@@ -231,7 +232,8 @@ export const MOVEMENT_TOPICS: Topic[] = [
   },
   {
     question: 'How do I finish in balance?',
-    phrases: 'balance, follow through, finish position, hold finish, fall over, fall forward, release club',
+    phrases:
+      'balance, follow through, finish position, hold finish, fall over, fall forward, release club, off balance, stumble',
     kind: 'skill',
     faultCodes: ['hangingBack', 'quickTempo'],
     summary: 'The finish can’t change the shot, but it shows what happened on the way there.',

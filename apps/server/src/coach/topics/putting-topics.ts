@@ -3,7 +3,7 @@ import type { Topic } from './topic.ts';
 export const PUTTING_TOPICS: Topic[] = [
   {
     question: 'How do I stop three-putting?',
-    phrases: 'three-putt, too many putt, fewer putt, less putt',
+    phrases: 'three-putt, too many putt, fewer putt, less putt, three-putt stop, three-putt green',
     kind: 'fault',
     faultCodes: ['puttingPace', 'shortPutts'],
     summary: 'Most three-putts come from the pace of the first putt, not its line.',
@@ -19,7 +19,7 @@ export const PUTTING_TOPICS: Topic[] = [
   {
     question: 'How do I control pace on long putts?',
     phrases:
-      'lag putt, long putt, putt pace, putt speed, putt distance, putt distance control, speed control, putt touch, putt feel, pace green, speed green',
+      'lag putt, long putt, putt pace, putt speed, putt distance, putt distance control, speed control, putt touch, putt feel, pace green, speed green, feet short feet by, feet short feet past, feet past',
     kind: 'skill',
     faultCodes: ['puttingPace'],
     summary: 'Good pace comes from one rhythm and a stroke that grows with the distance.',
@@ -66,7 +66,7 @@ export const PUTTING_TOPICS: Topic[] = [
   {
     question: 'Why do I miss short putts?',
     phrases:
-      'short putt, miss short putt, short-putt, miss short-putt, gimme, tap in, lip out, hole out, miss easy putt, hole more putt, make more putt',
+      'short putt, miss short putt, short-putt, miss short-putt, gimme, tap in, lip out, hole out, miss easy putt, hole more putt, make more putt, wont go hole, putt wont drop, cant hole, cant buy putt, miss close putt, sink putt, easy ones miss',
     kind: 'fault',
     faultCodes: ['shortPutts'],
     summary: 'From close range, the angle of the face at impact decides almost everything.',
@@ -82,7 +82,7 @@ export const PUTTING_TOPICS: Topic[] = [
   {
     question: 'How do I read greens?',
     phrases:
-      'read green, read putt, read break, misread, break putt, much break, low side, aimpoint, grain, slope green, slope putt, see line',
+      'read green, read putt, read break, misread, break putt, much break, low side, aimpoint, grain, slope green, slope putt, see line, which way break, which way putt go, tell break, judge break',
     kind: 'skill',
     faultCodes: ['greenReading'],
     summary: 'Most golfers play too little break and miss on the low side.',

@@ -14,7 +14,7 @@ const ENTRIES: Omit<Reference, 'kind'>[] = [
   {
     question: 'Where do I drop from a penalty area?',
     phrases:
-      'penalty area, drop water, rule water, penalty water, red stake, yellow stake, water hazard, lateral hazard, ball in water',
+      'penalty area, drop water, rule water, penalty water, red stake, yellow stake, water hazard, lateral hazard',
     text: 'You can play it as it lies, or take relief for **one penalty stroke**: replay the shot, or drop back on the line from the hole through the point where the ball last crossed the edge. Red stakes add a third choice, within two club-lengths of that point and no nearer the hole.',
     link: RULES_LINK,
   },
@@ -30,6 +30,24 @@ const ENTRIES: Omit<Reference, 'kind'>[] = [
     phrases: 'ground club bunker, touch bunker, rule bunker, practice swing bunker',
     text: 'Not right behind or in front of the ball. You also can’t touch the sand in a practice swing, in your backswing or to test it. That costs **two strokes**, or the hole in match play. You may remove leaves and stones, as long as the ball doesn’t move.',
     link: RULES_LINK,
+  },
+  {
+    question: 'Should I leave the flagstick in?',
+    phrases:
+      'flagstick, take flag out, leave flag in, take pin out, leave pin in, flag in or out, pin in or out',
+    text: 'Either is allowed, and there’s no penalty for hitting it. Leave it in on long or fast putts if it helps you judge the distance. Take it out when it leans or distracts you.',
+  },
+  {
+    question: 'How do I keep my game up over the winter?',
+    phrases: 'winter, off season, offseason, snow',
+    text: 'Winter suits slow changes. Putt on a carpet for your start line, rehearse one movement in a mirror, and stay mobile. Two or three short sessions a week are plenty. Ask me for **“15 minutes indoors”** and I’ll build one.',
+  },
+  {
+    question: 'What if a fix isn’t working?',
+    phrases:
+      'didnt work, isnt work, doesnt work, didnt help, not helping, still happen, made it worse, tried that',
+    text: 'Give a change two or three sessions at half speed before you judge it. If nothing has moved by then, the cause is probably a different one. **Film a swing** and I’ll measure what your body is really doing, or have a teaching professional take a look.',
+    link: { label: 'Film a swing', path: '/swings/new' },
   },
   {
     question: 'Where can I learn the rules?',

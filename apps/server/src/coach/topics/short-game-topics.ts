@@ -17,7 +17,8 @@ export const SHORT_GAME_TOPICS: Topic[] = [
   },
   {
     question: 'Why do I blade my chips?',
-    phrases: 'thin chip, thin pitch, thin wedge, top chip, thin green, chip across green, chip over green',
+    phrases:
+      'thin chip, thin pitch, thin wedge, top chip, thin green, chip across green, chip over green, chip shoot across, chip rocket, scoop chip, flip chip, chip through green',
     kind: 'fault',
     faultCodes: ['thinChip'],
     summary: 'A bladed chip is caught on the way up, so the leading edge meets the middle of the ball.',
@@ -32,7 +33,7 @@ export const SHORT_GAME_TOPICS: Topic[] = [
   {
     question: 'How do I chip it closer?',
     phrases:
-      'chip closer, chip close, chip distance, chip distance control, chip short, chip long, chip past, chip roll, chip too far, landing spot, more up-and-down, better up-and-down, never up-and-down, cant up-and-down, chip come up short',
+      'chip closer, chip close, chip distance, chip distance control, chip short, chip long, chip past, chip roll, chip too far, landing spot, more up-and-down, better up-and-down, never up-and-down, cant up-and-down, chip come up short, chip nowhere near, chip run out, chip never close, chip feel, chip touch',
     kind: 'fault',
     faultCodes: ['chipDistance'],
     summary: 'Chipping distance is a landing spot plus predictable roll.',
@@ -48,7 +49,7 @@ export const SHORT_GAME_TOPICS: Topic[] = [
   {
     question: 'How do I play a basic chip?',
     phrases:
-      'basic chip, how chip, chip technique, chip setup, bump run, chip run, which club chip, what club chip, chip or pitch, chip or putt, difference chip pitch, what club around green',
+      'basic chip, how chip, chip technique, chip setup, bump run, chip run, which club chip, what club chip, chip or pitch, chip or putt, difference chip pitch, what club around green, chip one club, chip with iron, which wedge chip, what wedge chip',
     kind: 'skill',
     faultCodes: ['chipDistance', 'fatChip'],
     summary:
@@ -80,7 +81,7 @@ export const SHORT_GAME_TOPICS: Topic[] = [
   {
     question: 'How do I control partial wedges?',
     phrases:
-      'partial wedge, half wedge, half swing, wedge distance, wedge distance control, wedge-distance, awkward distance, clock system, dial wedge, wedge control, wedge game',
+      'partial wedge, half wedge, half swing, wedge distance control, wedge-distance, awkward distance, clock system, dial wedge, wedge control, wedge game',
     kind: 'skill',
     faultCodes: ['chipDistance', 'approachDistance'],
     summary:
@@ -95,7 +96,8 @@ export const SHORT_GAME_TOPICS: Topic[] = [
   },
   {
     question: 'How do I hit a flop shot?',
-    phrases: 'flop, lob shot, short side, over bunker, chip over bunker, pitch over bunker, high soft',
+    phrases:
+      'flop, lob shot, short side, over bunker, chip over bunker, pitch over bunker, high soft, wedge under ball',
     kind: 'skill',
     faultCodes: ['thinChip', 'chipDistance'],
     summary:
@@ -111,7 +113,7 @@ export const SHORT_GAME_TOPICS: Topic[] = [
   {
     question: 'How do I get out of a bunker?',
     phrases:
-      'bunker, out bunker, get out bunker, fat bunker, leave bunker, stuck bunker, get stuck bunker, splash',
+      'bunker, out bunker, get out bunker, fat bunker, leave bunker, stuck bunker, get stuck bunker, splash, bunker too low, bunker shot, bunker lip',
     kind: 'fault',
     faultCodes: ['bunkerPlay'],
     summary: 'From a greenside bunker you hit the sand, and the sand carries the ball out.',
@@ -188,7 +190,7 @@ export const SHORT_GAME_TOPICS: Topic[] = [
   {
     question: 'How do I chip from thick rough?',
     phrases:
-      'chip rough, chip from rough, chip out rough, pitch rough, rough around green, greenside rough, chip thick grass',
+      'chip rough, chip from rough, chip out rough, pitch rough, rough around green, greenside rough, chip the-rough, the-rough around green',
     kind: 'skill',
     faultCodes: ['chipDistance', 'recoveryPlay'],
     summary: 'Grass slows the club and takes off the spin, so the lie chooses the shot.',

@@ -21,7 +21,7 @@ export const STRIKE_TOPICS: Topic[] = [
   {
     question: 'Why do I hit it thin?',
     isMainTopic: true,
-    phrases: 'thin, thin iron, no divot, take divot, bottom groove',
+    phrases: 'thin, thin iron, no divot, take divot, bottom groove, low face',
     kind: 'fault',
     faultCodes: ['thinShot', 'lossOfPosture'],
     summary: 'A thin shot is struck with the leading edge, because the club is too high or already rising.',
@@ -31,7 +31,8 @@ export const STRIKE_TOPICS: Topic[] = [
   },
   {
     question: 'Why do I top the ball?',
-    phrases: 'top, top ball, top drive, top iron, along ground, whiff, air shot, miss ball completely',
+    phrases:
+      'top, top ball, top drive, top iron, along ground, whiff, air shot, miss ball completely, roll ground, barely off tee, top half ball',
     kind: 'fault',
     faultCodes: ['thinShot', 'hangingBack'],
     summary: 'A top catches the ball above its middle. It’s rarely about lifting your head.',
@@ -134,7 +135,7 @@ export const STRIKE_TOPICS: Topic[] = [
   {
     question: 'How do I make more consistent contact?',
     phrases:
-      'contact, consistent, consistent iron, ball strike, strike iron, compress, pure iron, solid, flush, sweet spot, center face, mishit, fat thin, fat thin iron, hit down, crisp',
+      'contact, consistent, consistent iron, ball strike, strike iron, compress, pure iron, solid, flush, sweet spot, center face, mishit, fat thin, fat thin iron, hit down, crisp, score all over, never know what show, clean strike, hit clean, ball first, middle clubface, strike better',
     kind: 'skill',
     faultCodes: ['fatShot', 'thinShot'],
     summary:
@@ -167,7 +168,8 @@ export const STRIKE_TOPICS: Topic[] = [
   },
   {
     question: 'How do I get backspin?',
-    phrases: 'backspin, spin, spin wedge, hold green, stop ball green, check up, zip back',
+    phrases:
+      'backspin, spin, spin wedge, hold green, stop ball green, check up, zip back, wedge stop, iron wont stop, stick green, roll off back, bite',
     kind: 'skill',
     faultCodes: ['fatShot', 'chipDistance'],
     summary: 'Spin comes from clean friction, loft and speed. Chopping down harder doesn’t add it.',

@@ -4,7 +4,7 @@ export const TEE_TOPICS: Topic[] = [
   {
     question: 'Why do I slice?',
     phrases:
-      'slice, slice drive, slice iron, curve right, drive right, ball go right, miss right, everything right, open face, fade too much, weak fade, left-to-right',
+      'slice, slice drive, slice iron, curve right, drive right, ball go right, miss right, everything right, open face, fade too much, weak fade, left-to-right, turn right, straight then right, start left then right, spin right, drive tree right, fly right',
     kind: 'fault',
     faultCodes: ['slice', 'overTheTop'],
     summary: 'A slice curves {right} because the face is open to the path of the club at impact.',
@@ -20,7 +20,7 @@ export const TEE_TOPICS: Topic[] = [
   {
     question: 'Why do I hook it?',
     phrases:
-      'hook, hook drive, hook iron, curve left, drive left, ball go left, miss left, everything left, closed face, draw too much, overdraw, right-to-left',
+      'hook, hook drive, hook iron, curve left, drive left, ball go left, miss left, everything left, closed face, draw too much, overdraw, right-to-left, turn left, straight then left, snap left, duck left, drive tree left, fly left, hand roll over',
     kind: 'fault',
     faultCodes: ['hook'],
     summary: 'A hook dives {left} because the face is closed to the path of the club.',
@@ -51,7 +51,7 @@ export const TEE_TOPICS: Topic[] = [
   {
     question: 'How do I hit it farther?',
     phrases:
-      'farther, farther drive, more distance, add distance, gain distance, lose distance, no distance, more yard, add yard, gain yard, lose yard, extra yard, more meter, drive distance, drive short, longer drive, hit longer, swing speed, clubhead speed, head speed, swing faster, power, bomb, outdrive, go nowhere',
+      'farther, farther drive, more distance, add distance, gain distance, lose distance, no distance, more yard, add yard, gain yard, lose yard, extra yard, more meter, drive distance, drive short, longer drive, hit longer, swing speed, clubhead speed, head speed, swing faster, power, bomb, outdrive, go nowhere, shortest hitter, drive past me, barely go, only go yard, more length, distance back, ball speed, iron only go, drive only go',
     kind: 'fault',
     faultCodes: ['shortDrives'],
     summary: 'Most golfers lose more distance to strike and launch than to a lack of speed.',
@@ -85,7 +85,7 @@ export const TEE_TOPICS: Topic[] = [
   {
     question: 'How do I hit more fairways?',
     phrases:
-      'more fairway, miss fairway, find fairway, cant hit fairway, drive straight, drive wild, drive all over, drive everywhere, spray, two way miss, drive accuracy, drive consistent, keep drive play, hit straight, both way miss',
+      'more fairway, miss fairway, find fairway, cant hit fairway, drive straight, drive wild, drive all over, drive everywhere, spray, two way miss, drive accuracy, drive consistent, keep drive play, hit straight, both way miss, cant hit drive, drive control, drive crooked, drive wayward, keep fairway, army golf, no idea where go',
     kind: 'fault',
     faultCodes: ['quickTempo', 'slice', 'riskyTargets'],
     summary: 'You don’t need a straight drive. You need one that curves the same way each time.',
