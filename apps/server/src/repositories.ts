@@ -6,7 +6,6 @@ import { createHistoryEntryRepository } from './history/repositories.ts';
 import { membershipRepository } from './membership/repositories.ts';
 import { drillLogRepository, practicePlanRepository } from './practice/repositories.ts';
 import { limitationRepository, profileRepository } from './profile/repositories.ts';
-import { roundRepository } from './rounds/round-repository.ts';
 import { bagRepository, courseLayoutRepository, gamePlanRepository } from './strategy/repositories.ts';
 import { createRoundRepositories } from './rounds/repositories.ts';
 import type { DocumentRepository } from './sync/repository.ts';
@@ -28,7 +27,6 @@ export function createRepositories(dependencies: ServerDependencies): DocumentRe
     membershipRepository,
     practicePlanRepository,
     profileRepository,
-    roundRepository,
     tournamentRepository,
     ...createRoundRepositories(dependencies),
   ];
