@@ -18,6 +18,7 @@ import { createDocumentStore } from '@golf/server/src/sync/document-store';
 import { climateWeatherSource } from '@golf/server/src/weather/weather-source';
 import { createFakePushSender } from '@golf/server/test/fake-push-sender';
 import { fakeTranscriber } from '@golf/server/test/fake-coach-model';
+import { REVIEWER_EMAIL } from '@golf/server/test/course-submissions';
 import type { FastifyInstance } from 'fastify';
 
 import { registerDevPurchaseRoute } from './dev-purchase-route.ts';
@@ -44,6 +45,7 @@ async function openDevDependencies({
       supportEmail: 'help@example.com',
       trustedProxies: 'loopback',
       requestsPerMinute: 1_000_000,
+      staffEmails: [REVIEWER_EMAIL],
     },
     clock: { getNow: () => new Date() },
     logger,

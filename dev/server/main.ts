@@ -63,6 +63,7 @@ Sign in   ${DEMO_EMAIL} for a full season, or any other address for a new accoun
 Code      ${DEV_SIGN_IN_CODE}
 Phone     http://${hostName}:${PHONE_PORT} in a development build${isLan ? '' : ' (add "-- --lan" for a real phone)'}
 Server    ${environment.EXPO_PUBLIC_SERVER_URL}
+Review    http://localhost:${SERVER_PORT}/admin as reviewer@example.com (its code is printed here)
 `);
 
   const bundlerExits = bundlers.map(async (bundler) => {

@@ -6,11 +6,13 @@ import { MINUTE_MS } from '@golf/domain/primitives';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 
 import { registerAccountRoutes } from './account/routes.ts';
+import { registerAdminRoutes } from './admin/routes.ts';
 import { createAuthenticator } from './auth/authenticator.ts';
 import { registerAuthRoutes } from './auth/routes.ts';
 import { SESSION_REVOKED_CHANNEL } from './auth/sessions.ts';
 import { registerCoachRoutes } from './coach/routes.ts';
 import type { RouteContext, ServerDependencies } from './context.ts';
+import { registerCourseRoutes } from './courses/routes.ts';
 import { startNotificationListener } from './database/notifications.ts';
 import { registerFriendRoutes } from './friends/routes.ts';
 import { handleError } from './http/errors.ts';
@@ -28,8 +30,10 @@ import { MAX_SOCKET_MESSAGE_BYTES, registerSocketRoute } from './sync/socket-rou
 
 function registerRoutes(app: FastifyInstance, context: RouteContext): void {
   registerAccountRoutes(app, context);
+  registerAdminRoutes(app, context);
   registerAuthRoutes(app, context);
   registerCoachRoutes(app, context);
+  registerCourseRoutes(app, context);
   registerFriendRoutes(app, context);
   registerHealthRoute(app, context);
   registerMediaRoutes(app, context);

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { staffEmailsSchema } from './admin/staff-config.ts';
 import { analyticsConfigSchema } from './analytics/analytics.ts';
 import { coachConfigSchema } from './coach/providers/provider-config.ts';
 import { storeConfigSchema } from './membership/store-config.ts';
@@ -18,6 +19,7 @@ const configSchema = z.object({
   /** Comma-separated addresses or CIDR ranges whose X-Forwarded-For header is believed. */
   TRUSTED_PROXIES: z.string().default('loopback'),
   REQUESTS_PER_MINUTE: z.coerce.number().int().positive().default(1200),
+  STAFF_EMAILS: staffEmailsSchema,
   /** Shared by every API instance and worker. */
   MEDIA_DIRECTORY: z.string().min(1).default('.data/media'),
 

@@ -20,6 +20,8 @@ export interface ServerSettings {
   trustedProxies: string;
   /** Per client address and server instance. */
   requestsPerMinute: number;
+  /** The accounts that can review Course Cards. */
+  staffEmails: string[];
 }
 
 /** Everything that the API and the worker receive from their entry point. */

@@ -22,6 +22,7 @@ export async function openDependencies(config: Config): Promise<ServerDependenci
       supportEmail: config.SUPPORT_EMAIL ?? config.MAIL_FROM,
       trustedProxies: config.TRUSTED_PROXIES,
       requestsPerMinute: config.REQUESTS_PER_MINUTE,
+      staffEmails: config.STAFF_EMAILS,
     },
     clock: { getNow: () => new Date() },
     logger,

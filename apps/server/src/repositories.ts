@@ -1,6 +1,6 @@
 import { chatMessageRepository } from './coach/repositories.ts';
 import type { ServerDependencies } from './context.ts';
-import { courseCardRepository } from './courses/repositories.ts';
+import { createCourseCardRepository } from './courses/repositories.ts';
 import { friendshipRepository } from './friends/friendship-repository.ts';
 import { createHistoryEntryRepository } from './history/repositories.ts';
 import { membershipRepository } from './membership/repositories.ts';
@@ -18,6 +18,7 @@ export function createRepositories(dependencies: ServerDependencies): DocumentRe
     bagRepository,
     chatMessageRepository,
     courseCardRepository,
+    createCourseCardRepository(dependencies),
     courseLayoutRepository,
     drillLogRepository,
     gamePlanRepository,

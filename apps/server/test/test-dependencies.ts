@@ -10,6 +10,7 @@ import { openJobQueue } from '../src/jobs/job-queue.ts';
 import { createLogger } from '../src/logger.ts';
 import { createDiskMediaStore } from '../src/media/media-store.ts';
 import { createFakeCoachModel } from './fake-coach-model.ts';
+import { REVIEWER_EMAIL } from './course-submissions.ts';
 import { createFakeMailer } from './fake-mailer.ts';
 import { createFakePushSender } from './fake-push-sender.ts';
 import { fakeWeatherSource } from './fake-weather-source.ts';
@@ -29,6 +30,7 @@ export async function openTestDependencies(databaseUrl: string) {
       supportEmail: 'help@example.com',
       trustedProxies: 'loopback',
       requestsPerMinute: 1_000_000,
+      staffEmails: [REVIEWER_EMAIL],
     },
     clock: createFakeClock(),
     logger,
