@@ -14,10 +14,8 @@ import { tournamentRepository } from './tournaments/repositories.ts';
 /** Returns one repository for each entry of the domain's `DOCUMENT_TYPES`. */
 export function createRepositories(dependencies: ServerDependencies): DocumentRepository[] {
   return [
-    // In alphabetical order.
     bagRepository,
     chatMessageRepository,
-    courseCardRepository,
     createCourseCardRepository(dependencies),
     courseLayoutRepository,
     drillLogRepository,
