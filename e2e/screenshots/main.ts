@@ -65,7 +65,7 @@ async function scanAccessibility(page: Page, imageName: string): Promise<void> {
 }
 
 async function captureThemes(page: Page, sceneName: string): Promise<void> {
-  await page.locator('#root [role]').first().waitFor({ state: 'attached' });
+  await page.locator('#root [role], main').first().waitFor({ state: 'attached' });
   if (!sceneName.startsWith('first-sync'))
     await page.getByText('Fetching your game').waitFor({ state: 'hidden' });
   const devTools = await page.context().newCDPSession(page);
