@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useAccount } from '../../sync/account-context.ts';
 import { Screen } from '../../ui/index.ts';
+import { MembershipNotice } from '../membership/membership-notice.tsx';
 import { SyncNotice } from '../sync-status/sync-notice.tsx';
 import { VitalityCard } from '../vitality/vitality-card.tsx';
 import { HomeHeader } from './home-header.tsx';
@@ -14,6 +15,7 @@ export function HomeScreen(): ReactNode {
   return (
     <Screen header={<HomeHeader />} onRefresh={syncClient.syncNow}>
       <SyncNotice />
+      <MembershipNotice />
       <PriorityHero />
       <VitalityCard />
       <NextSessionCard />
