@@ -3,7 +3,7 @@ import { upperFirst } from 'es-toolkit';
 import { formatCount, formatDistance, getItemAt, type DistanceUnit } from '../primitives/index.ts';
 import type { ProfileSettings } from '../profile/index.ts';
 import { CLUBS, type ClubId } from './bag.ts';
-import type { AimLine, HoleAdvice, HolePlan, PlannedShot, RiskLevel, Side, Threat } from './game-plan.ts';
+import type { AimLine, HoleAdvice, HoleStrategy, PlannedShot, RiskLevel, Side, Threat } from './game-plan.ts';
 import type { HazardKind } from './hole-layout.ts';
 
 export const RISK_LEVEL_LABELS: Record<RiskLevel, string> = {
@@ -35,8 +35,8 @@ const THREAT_SUBJECTS: Record<HazardKind, string> = {
   outOfBounds: 'Out of bounds is',
 };
 
-/** A smaller difference is within the model's error. */
-const MIN_NOTABLE_STROKES = 0.05;
+/** A smaller difference is within the integration error. */
+const MIN_NOTABLE_STROKES = 0.03;
 const MAX_HARD_STROKE_INDEX = 4;
 
 type Reader = Pick<ProfileSettings, 'handedness' | 'distanceUnit'>;
@@ -74,7 +74,7 @@ export function getStrategyLine({ shots }: HoleAdvice): string {
   return `${shotText} ${describeThreat({ ...threat, isGreenside: threat.isGreenside && teeShot.target !== 'green' })}.`;
 }
 
-function explainThreat(hole: HolePlan, shot: PlannedShot, threat: Threat, unit: DistanceUnit): string {
+function explainThreat(hole: HoleStrategy, shot: PlannedShot, threat: Threat, unit: DistanceUnit): string {
   const fact = describeThreat(threat);
   if (shot !== hole.shots[0]) {
     if (shot.target === 'layUp') return `${fact}, so lay up after the tee shot.`;
@@ -91,10 +91,10 @@ function explainThreat(hole: HolePlan, shot: PlannedShot, threat: Threat, unit: 
       : `${fact}. The carry is ${end}.`;
   const range = threat.isGreenside || threat.startYards === 0 ? '' : ` from ${start}`;
   if (threat.side === hole.usualMiss) return `${fact}${range}, and your misses go that way.`;
-  return shot.missSide ? `${fact}${range}, so the safe miss is ${shot.missSide}.` : `${fact}${range}.`;
+  return shot.missSide ? `${fact}${range}, so the better miss is ${shot.missSide}.` : `${fact}${range}.`;
 }
 
-function explainOpenHole(hole: HolePlan, { handedness, distanceUnit }: Reader): string {
+function explainOpenHole(hole: HoleStrategy, { handedness, distanceUnit }: Reader): string {
   const teeShot = getItemAt(hole.shots, 0);
   const lastShot = getItemAt(hole.shots, hole.shots.length - 1);
   const aimSide = AIM_SIDES[teeShot.aim];
@@ -116,7 +116,7 @@ function explainOpenHole(hole: HolePlan, { handedness, distanceUnit }: Reader): 
 }
 
 /** Gives the reason for the tee shot of `hole`, in the terms and units of `reader`. */
-export function explainHolePlan(hole: HolePlan, reader: Reader): string {
+export function explainHolePlan(hole: HoleStrategy, reader: Reader): string {
   if (hole.hasImpossibleCarry)
     return 'No club in your bag carries the water here. Play around it, or look for a drop zone.';
   const shot = hole.shots.find(({ threat }) => threat);
@@ -135,7 +135,9 @@ export function describeAlternative({ alternative }: HoleAdvice): string | null 
   const { label } = CLUBS[alternative.clubId];
   const strokes = Math.abs(alternative.extraStrokes);
   if (strokes < MIN_NOTABLE_STROKES) return `${label} scores about the same.`;
-  return `${label} ${alternative.extraStrokes > 0 ? 'costs' : 'saves'} about ${strokes.toFixed(1)} shots.`;
+  return alternative.extraStrokes > 0
+    ? `${label} costs ${strokes.toFixed(2)} shots more.`
+    : `${label} would save ${strokes.toFixed(2)} shots on average.`;
 }
 
 /** Compares how often the two tee shots find a recorded hazard. Null when neither does. */
@@ -144,10 +146,10 @@ export function describeHazardChance({ alternative, hazardChance }: HoleAdvice):
   const comparison = alternative
     ? `, against ${formatChance(alternative.hazardChance)} with ${getClubName(alternative.clubId)}`
     : '';
-  return `About ${formatChance(hazardChance)} of your tee shots find trouble${comparison}.`;
+  return `${formatChance(hazardChance)} find trouble${comparison}.`;
 }
 
-export function describePastScores({ pastScores }: HolePlan): string | null {
+export function describePastScores({ pastScores }: HoleStrategy): string | null {
   return (
     pastScores &&
     `You average ${pastScores.averageStrokes.toFixed(1)} here over ${formatCount(pastScores.playCount, 'visit')}.`

@@ -1,7 +1,7 @@
 import { clamp, sortBy, uniqBy } from 'es-toolkit';
 import { z } from 'zod';
 
-import { idSchema } from '../primitives/index.ts';
+import { convertDistance, idSchema, parseDecimal, type DistanceUnit } from '../primitives/index.ts';
 import { defineMutation, type DocumentType } from '../sync/index.ts';
 
 export const CLUB_IDS = [
@@ -30,11 +30,19 @@ export type ClubId = (typeof CLUB_IDS)[number];
 
 export type ClubKind = 'driver' | 'wood' | 'hybrid' | 'iron' | 'wedge';
 
+interface ClubFacts {
+  label: string;
+  /** For tight spaces, where `label` is long. */
+  shortLabel?: string;
+  kind: ClubKind;
+  sevenIronRatio: number;
+}
+
 /**
  * `sevenIronRatio` follows HackMotion's distance chart for a 15 handicap. Clubs that the chart omits are
  * interpolated between their neighbors.
  */
-export const CLUBS: Record<ClubId, { label: string; kind: ClubKind; sevenIronRatio: number }> = {
+export const CLUBS: Record<ClubId, ClubFacts> = {
   driver: { label: 'Driver', kind: 'driver', sevenIronRatio: 1.567 },
   wood3: { label: '3 wood', kind: 'wood', sevenIronRatio: 1.433 },
   wood5: { label: '5 wood', kind: 'wood', sevenIronRatio: 1.367 },
@@ -51,10 +59,10 @@ export const CLUBS: Record<ClubId, { label: string; kind: ClubKind; sevenIronRat
   iron7: { label: '7 iron', kind: 'iron', sevenIronRatio: 1 },
   iron8: { label: '8 iron', kind: 'iron', sevenIronRatio: 0.933 },
   iron9: { label: '9 iron', kind: 'iron', sevenIronRatio: 0.867 },
-  pitchingWedge: { label: 'Pitching wedge', kind: 'wedge', sevenIronRatio: 0.8 },
-  gapWedge: { label: 'Gap wedge', kind: 'wedge', sevenIronRatio: 0.7 },
-  sandWedge: { label: 'Sand wedge', kind: 'wedge', sevenIronRatio: 0.567 },
-  lobWedge: { label: 'Lob wedge', kind: 'wedge', sevenIronRatio: 0.433 },
+  pitchingWedge: { label: 'Pitching wedge', shortLabel: 'PW', kind: 'wedge', sevenIronRatio: 0.8 },
+  gapWedge: { label: 'Gap wedge', shortLabel: 'GW', kind: 'wedge', sevenIronRatio: 0.7 },
+  sandWedge: { label: 'Sand wedge', shortLabel: 'SW', kind: 'wedge', sevenIronRatio: 0.567 },
+  lobWedge: { label: 'Lob wedge', shortLabel: 'LW', kind: 'wedge', sevenIronRatio: 0.433 },
 };
 
 const STANDARD_CLUB_IDS: ClubId[] = [
@@ -64,8 +72,8 @@ const STANDARD_CLUB_IDS: ClubId[] = [
   ...CLUB_IDS.slice(CLUB_IDS.indexOf('iron4')),
 ];
 
-export const MIN_CLUB_YARDS = 20;
-export const MAX_CLUB_YARDS = 400;
+const MIN_CLUB_YARDS = 20;
+const MAX_CLUB_YARDS = 400;
 const MIN_USEFUL_GAP_YARDS = 5;
 const MAX_USEFUL_GAP_YARDS = 25;
 /** The driver is not played to a green, so the gap below it matters less. */
@@ -77,6 +85,22 @@ export const clubSchema = z.object({
   distanceYards: z.number().min(MIN_CLUB_YARDS).max(MAX_CLUB_YARDS),
 });
 export type Club = z.infer<typeof clubSchema>;
+
+/** Creates a schema that turns a typed distance into yards. It is in `unit`, unless the text names another. */
+export function createClubDistanceSchema(unit: DistanceUnit): z.ZodType<number, string> {
+  const minimum = Math.ceil(convertDistance(MIN_CLUB_YARDS, 'yards', unit));
+  const maximum = Math.floor(convertDistance(MAX_CLUB_YARDS, 'yards', unit));
+  const message = `Enter a distance from ${minimum} to ${maximum} ${unit}.`;
+  return z
+    .string()
+    .transform((text) => {
+      const [, numberText = '', yardSuffix, meterSuffix] =
+        /^([^a-z]*)(?:(y|yds?|yards?)|(m|met(?:er|re)s?))?$/i.exec(text.trim()) ?? [];
+      const distance = parseDecimal(numberText) ?? 0;
+      return yardSuffix ? distance : convertDistance(distance, meterSuffix ? 'meters' : unit, 'yards');
+    })
+    .pipe(z.number().min(MIN_CLUB_YARDS, message).max(MAX_CLUB_YARDS, message));
+}
 
 /** `id` is the account's userId. The putter is implied. */
 const bagSchema = z.object({

@@ -91,6 +91,8 @@ const holePlanSchema = holeAdviceSchema.extend({
   weather: holeWeatherSchema.nullable(),
 });
 export type HolePlan = z.infer<typeof holePlanSchema>;
+/** A hole planned on its own. Target scores are set over a whole round. */
+export type HoleStrategy = Omit<HolePlan, 'targetScore'>;
 
 const roundKeySchema = z.object({
   kind: z.enum([

@@ -6,9 +6,10 @@ import { AVERAGE_STROKES_OVER_INDEX } from '../diagnosis/index.ts';
 import { STANDARD_SLOPE_RATING } from '../handicap/index.ts';
 import { getItemAt, MINUTE_MS } from '../primitives/index.ts';
 import { MAX_STROKES } from '../rounds/index.ts';
+import type { CardHole } from './card-hole.ts';
 import type { GamePlan, HolePlan } from './game-plan.ts';
 import { findWeatherHour } from './hole-weather.ts';
-import { planHole, selectRecentRounds, type CardHole, type StrategyContext } from './plan-hole.ts';
+import { planHole, selectRecentRounds, type StrategyContext } from './plan-hole.ts';
 import { selectRoundKeys } from './round-keys.ts';
 
 /** A par 72 takes 4 hours 12 minutes. */

@@ -6,15 +6,14 @@ import type { FinishedRound, PlayerHole } from '../rounds/index.ts';
 import { hasPersonalHoleScores } from '../stats/index.ts';
 import { adviseHole } from './advise-hole.ts';
 import type { Club } from './bag.ts';
-import type { HolePlan, RiskLevel } from './game-plan.ts';
-import { getHoleLayout, type CourseLayout } from './hole-layout.ts';
+import { describeCardHole, type CardHole } from './card-hole.ts';
+import type { HoleStrategy, RiskLevel } from './game-plan.ts';
+import type { CourseLayout } from './hole-layout.ts';
 import { createHoleWeather } from './hole-weather.ts';
 import { estimateMissBias, findUsualMiss } from './miss-pattern.ts';
 
 const RECENT_ROUND_COUNT = 8;
 const MAX_PAST_PLAY_COUNT = 10;
-const TYPICAL_LENGTHS_BY_PAR: Record<number, number> = { 3: 155, 4: 360, 5: 490 };
-const TYPICAL_PAR_SIX_YARDS = 660;
 const MEAN_STROKE_INDEX = 9.5;
 const SEVERITY_PER_STROKE_INDEX = 0.025;
 /** Imaginary plays without a penalty, which keep one bad visit from defining a hole. */
@@ -30,13 +29,6 @@ export interface StrategyContext {
   courseCardId: string | null;
   courseLayout: CourseLayout | null;
   slopeRating: number | null;
-}
-
-export type CardHole = Pick<PlayerHole, 'holeNumber' | 'par' | 'strokeIndex' | 'distanceYards'>;
-
-/** Returns the distance on the card, or a typical one for the par when the card has none. */
-export function getHoleLength({ par, distanceYards }: Pick<CardHole, 'par' | 'distanceYards'>): number {
-  return round(distanceYards ?? TYPICAL_LENGTHS_BY_PAR[par] ?? TYPICAL_PAR_SIX_YARDS, 1);
 }
 
 /** Returns the latest of `finishedRounds` (oldest first) that hold the golfer's own hole scores. */
@@ -76,14 +68,9 @@ export function planHole(
   context: StrategyContext,
   hole: CardHole,
   weatherHour: WeatherHour | null,
-): Omit<HolePlan, 'targetScore'> {
+): HoleStrategy {
   const { clubs, handicapIndex, riskLevel } = context;
-  const { holeNumber, par, strokeIndex } = hole;
-  const description = {
-    par,
-    lengthYards: getHoleLength(hole),
-    layout: getHoleLayout(context.courseLayout, holeNumber),
-  };
+  const description = describeCardHole(hole, context.courseLayout);
   const pastPlays = listPastPlays(context, hole);
   const pastStrokes = pastPlays.flatMap(({ score }) => score.strokes ?? []);
   // A recent drive on this hole is in both lists, so it counts twice.
@@ -91,13 +78,10 @@ export function planHole(
     ...selectRecentRounds(context.finishedRounds).flatMap(({ holes }) => holes),
     ...pastPlays,
   ]);
-  const severity = estimateSeverity(context.slopeRating, strokeIndex, pastPlays);
+  const severity = estimateSeverity(context.slopeRating, hole.strokeIndex, pastPlays);
   return {
     ...description,
     ...adviseHole({ ...description, clubs, handicapIndex, riskLevel, missBias, severity, weatherHour }),
-    holeNumber,
-    strokeIndex,
-    isLengthAssumed: hole.distanceYards === null,
     usualMiss: findUsualMiss(missBias),
     pastScores:
       pastStrokes.length > 0

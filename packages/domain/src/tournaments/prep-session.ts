@@ -4,6 +4,7 @@ import { findDrill, isDrillEligible } from '../drills/index.ts';
 import {
   generatePracticePlan,
   MAX_REASON_LENGTH,
+  RECOVERY_PLAN_TITLE,
   sumMinutes,
   type PlanDraft,
   type PlanItem,
@@ -132,7 +133,7 @@ function generatePlanWithRehearsal(request: PlanRequest, rehearsalItem: PlanItem
 }
 
 function createTitle(plan: PlanDraft, phase: PrepPhase, rehearsals: Rehearsal[]): string {
-  if (plan.items.some(({ drillId }) => findDrill(drillId)?.kind === 'recovery')) return plan.title;
+  if (plan.title === RECOVERY_PLAN_TITLE) return plan.title;
   if (phase === 'event') return 'Event-day warm-up';
   if (phase === 'taper') return 'Light tune-up';
   if (phase !== 'rehearse' || rehearsals.length === 0) return plan.title;
