@@ -1,0 +1,1 @@
+export { HoleLayoutScreen as default } from '../../../features/hole-layout/hole-layout-screen.tsx';

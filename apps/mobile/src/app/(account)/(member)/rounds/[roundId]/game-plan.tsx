@@ -1,0 +1,1 @@
+export { GamePlanScreen as default } from '../../../../../features/game-plan/game-plan-screen.tsx';

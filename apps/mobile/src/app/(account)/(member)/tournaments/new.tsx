@@ -1,0 +1,1 @@
+export { TournamentFormScreen as default } from '../../../../features/tournaments/tournament-form-screen.tsx';

@@ -1,0 +1,77 @@
+import { summarizeWeather, type HolePlan } from '@golf/domain/strategy';
+import Wind from 'lucide-react-native/icons/wind';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { AiNotice, createThemedStyles, Icon, RADIUS, Row, SCREEN_MARGIN, Text } from '../../ui/index.ts';
+import { HoleMap } from '../hole-map/hole-map.tsx';
+import { useMapColors } from '../hole-map/map-colors.ts';
+import { useProfile } from '../profile/use-profile.ts';
+import { HoleDetails, HoleSummary } from './hole-advice.tsx';
+
+/** The summary, and the top of the next card as a hint to scroll. */
+const VISIBLE_PANEL_HEIGHT = 226;
+const MIN_MAP_HEIGHT = 330;
+const PANEL_OVERLAP = RADIUS.hero;
+const MAP_INSET_TOP = 44;
+
+interface HolePageProps {
+  hole: HolePlan;
+  width: number;
+  height: number;
+  /** Shown above the advice, such as a prompt to update the plan. */
+  notice: ReactNode;
+  onEditLayout?(): void;
+}
+
+export function HolePage({ hole, width, height, notice, onEditLayout }: HolePageProps): ReactNode {
+  const styles = useStyles();
+  const mapColors = useMapColors();
+  const { distanceUnit } = useProfile();
+  return (
+    <ScrollView style={{ width, height }} bounces={false} showsVerticalScrollIndicator={false}>
+      <HoleMap
+        hole={hole}
+        width={width}
+        height={Math.max(MIN_MAP_HEIGHT, height - VISIBLE_PANEL_HEIGHT) + PANEL_OVERLAP}
+        insetTop={MAP_INSET_TOP}
+        insetBottom={PANEL_OVERLAP + 6}
+        labelUnit={distanceUnit}
+      />
+      {hole.weather && (
+        <Row gap={6} style={[styles.weather, { backgroundColor: mapColors.label }]}>
+          <Icon icon={Wind} size={15} color="onHero" />
+          <Text variant="captionStrong" color="onHero" maxFontSizeMultiplier={1.1}>
+            {summarizeWeather(hole.weather, distanceUnit)}
+          </Text>
+        </Row>
+      )}
+      <View style={styles.panel}>
+        {notice}
+        <HoleSummary hole={hole} />
+        <HoleDetails hole={hole} onEditLayout={onEditLayout} />
+        <AiNotice />
+      </View>
+    </ScrollView>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  weather: {
+    position: 'absolute',
+    top: 13,
+    right: SCREEN_MARGIN,
+    height: 34,
+    paddingHorizontal: 12,
+    borderRadius: RADIUS.pill,
+  },
+  panel: {
+    gap: 12,
+    marginTop: -PANEL_OVERLAP,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingVertical: 18,
+    borderTopLeftRadius: PANEL_OVERLAP,
+    borderTopRightRadius: PANEL_OVERLAP,
+    backgroundColor: colors.background,
+  },
+}));

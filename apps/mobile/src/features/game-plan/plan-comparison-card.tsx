@@ -1,0 +1,105 @@
+import { formatCount } from '@golf/domain/primitives';
+import { findAccountPlayer, getPlayerHoles, roundType } from '@golf/domain/rounds';
+import { compareWithPlan, formatHoleNumbers, type PlanComparison } from '@golf/domain/strategy';
+import { sortBy, sumBy, uniq } from 'es-toolkit';
+import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useAccount } from '../../sync/account-context.ts';
+import { useDocument } from '../../sync/hooks.ts';
+import { Card, Column, createThemedStyles, Icon, Row, Text } from '../../ui/index.ts';
+import { useGamePlan } from './use-game-plan.ts';
+
+const BAR_HEIGHT_PER_STROKE = 10;
+const MAX_DRAWN_STROKES = 4;
+const MIN_COSTLY_STROKES = 2;
+const MAX_NAMED_HOLE_COUNT = 3;
+
+function describeResult({ strokeTotal, targetTotal }: PlanComparison): string {
+  if (strokeTotal === targetTotal) return 'Right on your target';
+  const shots = formatCount(Math.abs(strokeTotal - targetTotal), 'shot');
+  return strokeTotal < targetTotal ? `${shots} better than the plan` : `${shots} over the plan`;
+}
+
+function describeHoles({ holes }: PlanComparison): string {
+  const metCount = holes.filter((hole) => hole.strokesOverTarget <= 0).length;
+  const metText = `You made your target on ${metCount} of ${formatCount(holes.length, 'hole')}.`;
+  const costlyHoles = sortBy(holes, [(hole) => -hole.strokesOverTarget])
+    .filter((hole) => hole.strokesOverTarget >= MIN_COSTLY_STROKES)
+    .slice(0, MAX_NAMED_HOLE_COUNT);
+  if (costlyHoles.length === 0) return metText;
+  const holeNumbers = uniq(sortBy(costlyHoles, ['holeNumber']).map((hole) => hole.holeNumber));
+  return `${metText} You gave up ${sumBy(costlyHoles, (hole) => hole.strokesOverTarget)} shots on ${formatHoleNumbers(holeNumbers)}.`;
+}
+
+/** A bar for each hole: above the line when the golfer beat the target, and below it when they did not. */
+function ComparisonBars({ holes }: PlanComparison): ReactNode {
+  const styles = useStyles();
+  const getHeight = (strokes: number): number =>
+    Math.min(MAX_DRAWN_STROKES, Math.max(0, strokes)) * BAR_HEIGHT_PER_STROKE;
+  const differences = holes.map((hole) => hole.strokesOverTarget);
+  return (
+    <Row aria-hidden gap={3}>
+      {holes.map(({ playOrderIndex, holeNumber, strokesOverTarget }) => (
+        <Column key={playOrderIndex} flex={1} gap={2} style={styles.holeColumn}>
+          <Column justify="flex-end" style={{ height: getHeight(-Math.min(...differences)) }}>
+            <View style={[styles.gain, { height: getHeight(-strokesOverTarget) }]} />
+          </Column>
+          <View style={styles.baseline} />
+          <Column style={{ height: getHeight(Math.max(...differences)) }}>
+            <View style={[styles.loss, { height: getHeight(strokesOverTarget) }]} />
+          </Column>
+          <Text
+            variant="micro"
+            color="textMuted"
+            align="center"
+            maxFontSizeMultiplier={1}
+            style={styles.holeNumber}
+          >
+            {holeNumber}
+          </Text>
+        </Column>
+      ))}
+    </Row>
+  );
+}
+
+/** Compares a round with its game plan. It renders nothing without a plan. */
+export function PlanComparisonCard({ roundId }: { roundId: string }): ReactNode {
+  const { userId } = useAccount();
+  const gamePlan = useGamePlan(roundId);
+  const round = useDocument(roundType, roundId);
+  const player = round && findAccountPlayer(round, userId);
+  const comparison = gamePlan && round && player && compareWithPlan(gamePlan, getPlayerHoles(round, player));
+  if (!comparison) return null;
+  const scope =
+    comparison.holes.length < gamePlan.holes.length
+      ? ` on the ${formatCount(comparison.holes.length, 'hole')} you finished`
+      : '';
+  return (
+    <Card onPress={() => router.push(`/rounds/${roundId}/game-plan`)}>
+      <Row>
+        <Column flex={1}>
+          <Text variant="subheading">{describeResult(comparison)}</Text>
+          <Text variant="caption" color="textMuted">
+            Game plan {comparison.targetTotal} · You {comparison.strokeTotal}
+            {scope}
+          </Text>
+        </Column>
+        <Icon icon={ChevronRight} size={18} color="textMuted" />
+      </Row>
+      <ComparisonBars {...comparison} />
+      <Text variant="caption">{describeHoles(comparison)}</Text>
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  holeColumn: { maxWidth: 34 },
+  gain: { borderRadius: 3, backgroundColor: colors.positive },
+  loss: { borderRadius: 3, backgroundColor: colors.danger },
+  baseline: { height: 2, borderRadius: 1, backgroundColor: colors.borderStrong },
+  holeNumber: { fontSize: 9, marginHorizontal: -2 },
+}));

@@ -1,0 +1,149 @@
+import { formatCount, getItemAt } from '@golf/domain/primitives';
+import { formatToPar } from '@golf/domain/rounds';
+import {
+  describeHoleFacts,
+  describeRoundKey,
+  describeShot,
+  isNeutralLayout,
+  RISK_LEVEL_LABELS,
+  type GamePlan,
+} from '@golf/domain/strategy';
+import { sumBy, upperFirst } from 'es-toolkit';
+import { router } from 'expo-router';
+import Backpack from 'lucide-react-native/icons/backpack';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import type { ReactNode } from 'react';
+
+import {
+  AiNotice,
+  Button,
+  Card,
+  CoachAvatar,
+  Column,
+  IconTile,
+  ListCard,
+  ListRow,
+  Row,
+  SectionHeader,
+  Text,
+} from '../../ui/index.ts';
+import { useProfile } from '../profile/use-profile.ts';
+import { HoleCarousel } from './hole-carousel.tsx';
+import { NumberTile } from './number-tile.tsx';
+
+interface PlanOverviewProps {
+  gamePlan: GamePlan;
+  onSelectHole(playOrderIndex: number): void;
+  /** Absent once the round has ended. */
+  onRegenerate?(): void;
+  /** Absent when the round has no Course Card. */
+  onEditLayout?(holeNumber: number): void;
+}
+
+function TargetCard({ gamePlan: { holes, riskLevel }, onRegenerate }: PlanOverviewProps): ReactNode {
+  const targetTotal = sumBy(holes, (hole) => hole.targetScore);
+  return (
+    <Card variant="hero" gap={0}>
+      <Text variant="overline" color="accent">
+        Your target · {RISK_LEVEL_LABELS[riskLevel]} plan
+      </Text>
+      <Row justify="space-between" gap={4} canWrap>
+        <Row align="baseline" gap={8}>
+          <Text variant="numeral" color="onHero" maxFontSizeMultiplier={1}>
+            {targetTotal}
+          </Text>
+          <Text variant="heading" color="onHeroMuted">
+            {formatToPar(targetTotal - sumBy(holes, (hole) => hole.par))}
+          </Text>
+        </Row>
+        {onRegenerate && (
+          <Button variant="onHero" size="small" icon={RefreshCw} label="Regenerate" onPress={onRegenerate} />
+        )}
+      </Row>
+      <Text variant="caption" color="onHeroMuted">
+        A typical day for your game over these {holes.length} holes.
+      </Text>
+    </Card>
+  );
+}
+
+function KeysCard({ gamePlan: { keys, recentRoundCount } }: { gamePlan: GamePlan }): ReactNode {
+  const { coachStyle } = useProfile();
+  return (
+    <ListCard>
+      <ListRow
+        title="Three keys for the round"
+        subtitle={
+          recentRoundCount > 0
+            ? `From ${formatCount(recentRoundCount, 'recent round')}. AI may be wrong.`
+            : 'Score a round to make these personal. AI may be wrong.'
+        }
+        leading={<CoachAvatar coachStyle={coachStyle} size={36} />}
+      />
+      {keys.map((key, index) => {
+        const { title, text } = describeRoundKey(key, coachStyle);
+        return (
+          <ListRow key={key.kind} title={title} subtitle={text} leading={<NumberTile value={index + 1} />} />
+        );
+      })}
+    </ListCard>
+  );
+}
+
+export function PlanOverview(props: PlanOverviewProps): ReactNode {
+  const { gamePlan, onSelectHole, onEditLayout } = props;
+  const { holes, clubs, weatherTownName } = gamePlan;
+  const { distanceUnit } = useProfile();
+  const plainHoles = holes.filter((hole) => isNeutralLayout(hole.layout));
+  return (
+    <>
+      <TargetCard {...props} />
+      <HoleCarousel holes={holes} onSelect={onSelectHole} />
+      <KeysCard gamePlan={gamePlan} />
+      <SectionHeader title="Off the tee" />
+      <ListCard>
+        {holes.map((hole, index) => (
+          <ListRow
+            key={index}
+            title={upperFirst(describeShot(getItemAt(hole.shots, 0)))}
+            subtitle={describeHoleFacts(hole, distanceUnit)}
+            leading={<NumberTile value={hole.holeNumber} />}
+            trailing={
+              <Column align="center">
+                <Text variant="micro" color="textMuted" maxFontSizeMultiplier={1.2}>
+                  Target
+                </Text>
+                <Text variant="subheading">{hole.targetScore}</Text>
+              </Column>
+            }
+            onPress={() => onSelectHole(index)}
+          />
+        ))}
+      </ListCard>
+      <SectionHeader title="Sharpen this plan" />
+      <ListCard>
+        {onEditLayout && (
+          <ListRow
+            title="Hole layouts"
+            subtitle={`${holes.length - plainHoles.length} of ${holes.length} holes described`}
+            leading={<IconTile icon={PencilLine} />}
+            onPress={() => onEditLayout((plainHoles[0] ?? getItemAt(holes, 0)).holeNumber)}
+          />
+        )}
+        <ListRow
+          title="My bag"
+          subtitle={formatCount(clubs.length, 'club')}
+          leading={<IconTile icon={Backpack} />}
+          onPress={() => router.push('/bag')}
+        />
+      </ListCard>
+      {holes.some((hole) => hole.weather) && (
+        <Text variant="caption" color="textMuted" align="center">
+          Weather is typical for {weatherTownName} at that month and hour. It is not a forecast.
+        </Text>
+      )}
+      <AiNotice />
+    </>
+  );
+}

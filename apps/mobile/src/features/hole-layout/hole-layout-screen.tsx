@@ -1,0 +1,155 @@
+import { courseCardType, type Course } from '@golf/domain/courses';
+import { getItemAt } from '@golf/domain/primitives';
+import { roundType } from '@golf/domain/rounds';
+import { describeCardHole, describeHoleFacts, listCardHoles, saveHoleLayout } from '@golf/domain/strategy';
+import { useLocalSearchParams } from 'expo-router';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import { useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { useDocument, useEnqueueMutation } from '../../sync/hooks.ts';
+import {
+  Button,
+  Column,
+  IconButton,
+  navigateBack,
+  NotFoundScreen,
+  RADIUS,
+  Row,
+  Screen,
+  SCREEN_MARGIN,
+  ScreenHeader,
+  SegmentedControl,
+  Sheet,
+  Text,
+} from '../../ui/index.ts';
+import { HoleMap } from '../hole-map/hole-map.tsx';
+import { useRequireMembership } from '../membership/use-membership.ts';
+import { useProfile } from '../profile/use-profile.ts';
+import { GreenControls } from './green-controls.tsx';
+import { HazardControls } from './hazard-controls.tsx';
+import { HoleGrid } from './hole-grid.tsx';
+import { ShapeControls } from './shape-controls.tsx';
+import { useCourseLayout } from './use-course-layout.ts';
+
+const TAB_OPTIONS = [
+  { value: 'shape', label: 'Shape' },
+  { value: 'hazards', label: 'Trouble' },
+  { value: 'green', label: 'Green' },
+] as const;
+const TAB_CONTROLS = { shape: ShapeControls, hazards: HazardControls, green: GreenControls };
+const MAP_HEIGHT_SHARE = 0.29;
+
+type EditorParams = { courseCardId: string; holeNumber?: string; teeSetId?: string; roundId?: string };
+
+function LayoutEditor({ course, params }: { course: Course; params: EditorParams }): ReactNode {
+  const { courseCardId } = params;
+  const { distanceUnit } = useProfile();
+  const { width, height } = useWindowDimensions();
+  const enqueueMutation = useEnqueueMutation();
+  const requireMembership = useRequireMembership();
+  const courseLayout = useCourseLayout(courseCardId);
+  const cardHoles = listCardHoles(course, params.teeSetId ?? null);
+  const [holeNumber, setHoleNumber] = useState(cardHoles[Number(params.holeNumber) - 1]?.holeNumber ?? 1);
+  const [tab, setTab] = useState<keyof typeof TAB_CONTROLS>('shape');
+  const [isChoosingHole, setIsChoosingHole] = useState(false);
+  const hole = describeCardHole(getItemAt(cardHoles, holeNumber - 1), courseLayout);
+  const Controls = TAB_CONTROLS[tab];
+
+  const header = (
+    <ScreenHeader
+      title={`Hole ${holeNumber}`}
+      subtitle={describeHoleFacts(hole, distanceUnit)}
+      trailing={
+        <IconButton icon={LayoutGrid} label="Choose a hole" onPress={() => setIsChoosingHole(true)} />
+      }
+    />
+  );
+  const footer = (
+    <Row gap={8}>
+      <IconButton
+        icon={ChevronLeft}
+        label="Previous hole"
+        variant="secondary"
+        size={56}
+        isDisabled={holeNumber === 1}
+        onPress={() => setHoleNumber(holeNumber - 1)}
+      />
+      <Button label="Done" style={styles.doneButton} onPress={navigateBack} />
+      <IconButton
+        icon={ChevronRight}
+        label="Next hole"
+        variant="secondary"
+        size={56}
+        isDisabled={holeNumber === cardHoles.length}
+        onPress={() => setHoleNumber(holeNumber + 1)}
+      />
+    </Row>
+  );
+  return (
+    <Screen header={header} footer={footer} isScrollable={false}>
+      <Column gap={10} style={styles.preview}>
+        <View style={styles.map}>
+          <HoleMap
+            hole={hole}
+            width={width - 2 * SCREEN_MARGIN}
+            height={height * MAP_HEIGHT_SHARE}
+            insetTop={12}
+          />
+        </View>
+        <SegmentedControl
+          label="Part of the hole"
+          variant="tabs"
+          options={TAB_OPTIONS}
+          value={tab}
+          onChange={(selectedTab) => setTab(selectedTab)}
+        />
+      </Column>
+      <ScrollView key={`${holeNumber}-${tab}`} contentContainerStyle={styles.controls}>
+        <Controls
+          hole={hole}
+          onChange={(changes) =>
+            requireMembership(() =>
+              enqueueMutation(saveHoleLayout, {
+                courseCardId,
+                holeNumber,
+                layout: { ...hole.layout, ...changes },
+              }),
+            )
+          }
+        />
+        <Text variant="caption" color="textMuted" align="center">
+          Saved as you go. Only you see these notes.
+        </Text>
+      </ScrollView>
+      <Sheet isOpen={isChoosingHole} title="Choose a hole" onClose={() => setIsChoosingHole(false)}>
+        <HoleGrid
+          role="radio"
+          captions={cardHoles.map(({ par }) => `Par ${par}`)}
+          selectedHoleNumbers={[holeNumber]}
+          onSelect={(selectedNumber) => {
+            setHoleNumber(selectedNumber);
+            setIsChoosingHole(false);
+          }}
+        />
+      </Sheet>
+    </Screen>
+  );
+}
+
+export function HoleLayoutScreen(): ReactNode {
+  const params = useLocalSearchParams<EditorParams>();
+  const round = useDocument(roundType, params.roundId ?? '');
+  const courseCard = useDocument(courseCardType, params.courseCardId);
+  const course = (round ?? courseCard)?.course;
+  return course ? <LayoutEditor course={course} params={params} /> : <NotFoundScreen />;
+}
+
+const styles = StyleSheet.create({
+  preview: { paddingHorizontal: SCREEN_MARGIN },
+  map: { borderRadius: RADIUS.hero, overflow: 'hidden' },
+  controls: { gap: 12, paddingHorizontal: SCREEN_MARGIN, paddingVertical: 12 },
+  doneButton: { flex: 1 },
+});

@@ -1,0 +1,20 @@
+import { courseLayoutType, type CourseLayout } from '@golf/domain/strategy';
+import { router } from 'expo-router';
+
+import { useDocuments } from '../../sync/hooks.ts';
+
+export function useCourseLayout(courseCardId: string | null): CourseLayout | null {
+  return (
+    useDocuments(courseLayoutType).find((courseLayout) => courseLayout.courseCardId === courseCardId) ?? null
+  );
+}
+
+/** With `roundId` the editor reads that round's copy of the card, which also works for a friend's course. */
+export function openLayoutEditor(params: {
+  courseCardId: string;
+  holeNumber?: number;
+  teeSetId?: string;
+  roundId?: string;
+}): void {
+  router.push({ pathname: '/hole-layouts', params });
+}

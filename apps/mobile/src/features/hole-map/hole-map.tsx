@@ -1,0 +1,53 @@
+import type { DistanceUnit } from '@golf/domain/primitives';
+import { createHoleTerrain, type HoleDescription, type PlannedShot } from '@golf/domain/strategy';
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import Svg from 'react-native-svg';
+
+import { HazardLayer } from './hazard-layer.tsx';
+import { useMapColors } from './map-colors.ts';
+import { createMapProjection } from './map-projection.ts';
+import { ShotLabels, ShotLayer } from './shot-layer.tsx';
+import { FairwayLayer, FlagLayer, GreenLayer, GroundLayer } from './turf-layers.tsx';
+
+interface HoleMapProps {
+  hole: HoleDescription & { holeNumber: number; shots?: readonly PlannedShot[] };
+  width: number;
+  height: number;
+  insetTop?: number;
+  insetBottom?: number;
+  /** Labels each shot in this unit. Omit it for a thumbnail. */
+  labelUnit?: DistanceUnit;
+}
+
+/** Draws a hole from its recorded layout. It is decorative: the text beside it carries the same advice. */
+export const HoleMap = memo(function HoleMap({
+  hole,
+  width,
+  height,
+  insetTop = 6,
+  insetBottom = 6,
+  labelUnit,
+}: HoleMapProps): ReactNode {
+  const colors = useMapColors();
+  const terrain = createHoleTerrain(hole);
+  const frame = { width, height, insetTop, insetBottom };
+  const projection = createMapProjection(terrain, frame);
+  const layerProps = { terrain, projection, frame, seed: hole.holeNumber * 1.7 };
+  return (
+    <View
+      aria-hidden
+      style={{ width, height, overflow: 'hidden', pointerEvents: 'none', backgroundColor: colors.ground }}
+    >
+      <Svg width={width} height={height}>
+        <GroundLayer {...layerProps} />
+        <FairwayLayer {...layerProps} />
+        <HazardLayer {...layerProps} />
+        <GreenLayer {...layerProps} />
+        {hole.shots && <ShotLayer shots={hole.shots} projection={projection} />}
+        <FlagLayer {...layerProps} />
+      </Svg>
+      {hole.shots && labelUnit && <ShotLabels shots={hole.shots} projection={projection} unit={labelUnit} />}
+    </View>
+  );
+});

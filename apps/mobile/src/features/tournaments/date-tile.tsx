@@ -1,0 +1,34 @@
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import type { ReactNode } from 'react';
+
+import { Column, Text, TONE_COLORS, useTheme, type Tone } from '../../ui/index.ts';
+
+const TILE_SIZE = 46;
+
+interface DateTileProps {
+  date: string;
+  caption: 'weekday' | 'month';
+  tone?: Tone;
+}
+
+/** A calendar leaf for the `YYYY-MM-DD` day `date`. */
+export function DateTile({ date, caption, tone = 'positive' }: DateTileProps): ReactNode {
+  const { colors } = useTheme();
+  const { background, content } = TONE_COLORS[tone];
+  const day = parseISO(date);
+  return (
+    <Column
+      align="center"
+      justify="center"
+      style={{ width: TILE_SIZE, height: TILE_SIZE, borderRadius: 14, backgroundColor: colors[background] }}
+    >
+      <Text variant="micro" color={content} maxFontSizeMultiplier={1}>
+        {format(day, caption === 'weekday' ? 'EEE' : 'MMM')}
+      </Text>
+      <Text variant="subheading" color={content} maxFontSizeMultiplier={1} style={{ marginTop: -2 }}>
+        {day.getDate()}
+      </Text>
+    </Column>
+  );
+}

@@ -1,0 +1,79 @@
+import { createTestMember, expireMembership } from '@golf/server/test/test-account';
+
+import { seedBagAndLayouts, seedTournament } from '../../../dev/server/seed/strategy.ts';
+import { openApp, tapButton } from '../../support/device.ts';
+import { createCourseGolfer } from '../../support/strategy.ts';
+import type { SceneContext, Scenes } from '../scene.ts';
+
+async function openTournament(
+  { page, server }: SceneContext,
+  daysToGo: number,
+  ageInDays = 0,
+): Promise<void> {
+  const { golfer, homeCard } = await createCourseGolfer(server);
+  await seedBagAndLayouts(golfer, homeCard);
+  await openApp(
+    page,
+    golfer,
+    `/tournaments/${await seedTournament(server, golfer, homeCard, { daysToGo, ageInDays })}`,
+  );
+}
+
+async function openSection(context: SceneContext, name: string): Promise<void> {
+  await openTournament(context, 8);
+  await context.page.getByRole('heading', { name }).evaluate((element) => element.scrollIntoView());
+}
+
+async function openFormStep(
+  { page, server }: SceneContext,
+  stepNumber: number,
+  checkboxNames: RegExp[] = [],
+): Promise<void> {
+  await openApp(page, (await createCourseGolfer(server)).golfer, '/tournaments/new');
+  await page.getByLabel('Event name').fill('Spring Medal');
+  for (let step = 2; step <= stepNumber; step += 1) {
+    await tapButton(page, 'Continue');
+    await page.getByText(`${step} of 5`).waitFor();
+    if (step === 2) await tapButton(page, /^Pine Hollow/);
+  }
+  for (const name of checkboxNames) await page.getByRole('checkbox', { name }).click();
+}
+
+export const scenes: Scenes = {
+  'tournaments--empty': async ({ page, server }) =>
+    openApp(page, await createTestMember(server), '/tournaments'),
+  async 'tournaments--populated'({ page, server }) {
+    const { golfer, homeCard } = await createCourseGolfer(server);
+    await seedTournament(server, golfer, homeCard);
+    await seedTournament(server, golfer, homeCard, { daysToGo: -349, ageInDays: 360 });
+    await openApp(page, golfer, '/tournaments');
+  },
+  'tournament-form--event': (context) => openFormStep(context, 1),
+  'tournament-form--course': (context) => openFormStep(context, 2),
+  'tournament-form--features': (context) => openFormStep(context, 3, [/Fast greens/, /Narrow fairways/]),
+  'tournament-form--dreaded-holes': (context) => openFormStep(context, 4, [/^Hole 3,/, /^Hole 11,/]),
+  'tournament-form--practice': (context) => openFormStep(context, 5, [/Range/]),
+  async 'tournament-form--past-date'(context) {
+    await openFormStep(context, 1);
+    await context.page.getByLabel('Event date').fill('2020-05-01');
+  },
+  async 'tournament-form--locked'({ page, server }) {
+    const golfer = await createTestMember(server);
+    await expireMembership(server, golfer);
+    await openApp(page, golfer, '/tournaments/new');
+  },
+  'tournament-prep--countdown': (context) => openTournament(context, 16),
+  'tournament-prep--dreaded-holes': (context) => openSection(context, 'Holes to rehearse'),
+  'tournament-prep--schedule': (context) => openSection(context, 'Day by day'),
+  async 'tournament-prep--session'(context) {
+    await openSection(context, 'Day by day');
+    await context.page
+      .getByRole('button', { name: /Rehearse holes/ })
+      .first()
+      .click();
+  },
+  'tournament-prep--missed-day': (context) => openTournament(context, 12, 3),
+  'tournament-prep--event-day': (context) => openTournament(context, 0),
+  'tournament-prep--year-away': (context) => openTournament(context, 365),
+  'tournament-prep--finished': (context) => openTournament(context, -2, 20),
+};
