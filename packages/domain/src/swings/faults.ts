@@ -5,7 +5,7 @@ import type { Measurement, SwingEvent, SwingFault, SwingFaultCode } from './swin
 interface ReferenceRange {
   unit: 'torsoPercent' | 'degrees' | 'stancePercent' | 'ratio';
   /** The event at which the fault is visible. */
-  event: SwingEvent;
+  event: 'top' | 'impact';
   /** The 10th and 90th percentiles of professionals' swings. */
   low: number;
   high: number;
@@ -22,14 +22,14 @@ export const REFERENCE_RANGES: Record<SwingFaultCode, ReferenceRange> = {
     event: 'impact',
     low: -5,
     high: 14,
-    threshold: 15,
+    threshold: 16,
     standardError: 3,
   },
-  lossOfPosture: { unit: 'degrees', event: 'impact', low: -1, high: 13, threshold: 15, standardError: 3 },
+  lossOfPosture: { unit: 'degrees', event: 'impact', low: -1, high: 13, threshold: 16, standardError: 3 },
   sway: { unit: 'torsoPercent', event: 'top', low: -9, high: 8, threshold: 12, standardError: 3 },
   reverseSpineAngle: { unit: 'degrees', event: 'top', low: -13, high: 0, threshold: 3, standardError: 3 },
   hangingBack: { unit: 'stancePercent', event: 'impact', low: 57, high: 78, threshold: 50, standardError: 4 },
-  quickTempo: { unit: 'ratio', event: 'top', low: 2.6, high: 4.4, threshold: 2, standardError: 0.4 },
+  quickTempo: { unit: 'ratio', event: 'top', low: 2.7, high: 4.5, threshold: 2, standardError: 0.4 },
 };
 
 /** Returns the distance of `value` beyond its threshold, in standard errors. It is positive for a fault. */

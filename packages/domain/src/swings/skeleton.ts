@@ -92,3 +92,7 @@ export function getSkeletonAt(track: TrackFrame[], timeMs: number): Skeleton {
     fraction,
   );
 }
+
+export function getTrackBounds(track: TrackFrame[]): { startMs: number; endMs: number } {
+  return { startMs: getItemAt(track, 0).timeMs, endMs: getItemAt(track, track.length - 1).timeMs };
+}

@@ -57,9 +57,10 @@ export const swingResultSchema = z.object({
   faults: z.array(swingFaultSchema),
   /** The playback video starts at the first frame. */
   track: z.array(trackFrameSchema).min(2),
-  /** The outer edge of the hips at address, and at the top (face on) or impact (down the line). */
-  hipEdge: z.object({ addressX: z.number(), measuredX: z.number() }).nullable(),
-  /** How far the background moved between address and the event at which `hipEdge` was measured. */
-  cameraShiftX: z.number(),
+  /**
+   * The outline of the hips at address (`addressX`), and at the top face on or at impact down the line
+   * (`measuredX`). `referenceX` is where the camera's motion has moved `addressX` by then.
+   */
+  hipEdge: z.object({ addressX: z.int(), referenceX: z.int(), measuredX: z.int() }).nullable(),
 });
 export type SwingResult = z.infer<typeof swingResultSchema>;

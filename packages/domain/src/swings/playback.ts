@@ -1,0 +1,19 @@
+import { clamp } from 'es-toolkit';
+
+import { getItemAt } from '../primitives/index.ts';
+import { getTrackBounds } from './skeleton.ts';
+import { SWING_EVENTS, type SwingResult } from './swing-result.ts';
+
+/** Returns the time at which the swing `target` is in the phase that `source` is in at `timeMs`. */
+export function alignSwingTime(source: SwingResult, target: SwingResult, timeMs: number): number {
+  const passedEventIndex = SWING_EVENTS.findLastIndex((event) => source.eventTimesMs[event] <= timeMs);
+  const phaseIndex = clamp(passedEventIndex, 0, SWING_EVENTS.length - 2);
+  const startEvent = getItemAt(SWING_EVENTS, phaseIndex);
+  const endEvent = getItemAt(SWING_EVENTS, phaseIndex + 1);
+  const getPhaseMs = ({ eventTimesMs }: SwingResult): number =>
+    Math.max(1, eventTimesMs[endEvent] - eventTimesMs[startEvent]);
+
+  const fraction = (timeMs - source.eventTimesMs[startEvent]) / getPhaseMs(source);
+  const { startMs, endMs } = getTrackBounds(target.track);
+  return clamp(Math.round(target.eventTimesMs[startEvent] + fraction * getPhaseMs(target)), startMs, endMs);
+}
