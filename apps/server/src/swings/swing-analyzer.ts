@@ -1,12 +1,18 @@
 import type { Handedness } from '@golf/domain/profile';
-import type { SwingEvent, SwingFailureCode, SwingResult, SwingView } from '@golf/domain/swings';
+import type {
+  AnalysisStage,
+  SwingEvent,
+  SwingFailureCode,
+  SwingResult,
+  SwingView,
+} from '@golf/domain/swings';
 
 export interface SwingRequest {
   videoPath: string;
   view: SwingView;
   handedness: Handedness;
   /** Called at the start of each stage. */
-  onStage(stage: 'finding' | 'measuring' | 'rendering'): void;
+  onStage(stage: AnalysisStage): void;
 }
 
 export interface KeyFrame {
@@ -14,8 +20,13 @@ export interface KeyFrame {
   jpeg: Uint8Array;
 }
 
+export interface RenderedPlayback {
+  playbackVideo: Uint8Array;
+  keyFrames: KeyFrame[];
+}
+
 export type SwingOutcome =
-  | { status: 'done'; result: SwingResult; keyFrames: KeyFrame[]; playbackVideo: Uint8Array }
+  | ({ status: 'done'; result: SwingResult } & RenderedPlayback)
   | { status: 'failed'; failureCode: SwingFailureCode };
 
 /** Resolves with `failed` for a clip that cannot be analyzed, and rejects only on a fault of the server. */
