@@ -1,0 +1,57 @@
+import { useEventListener } from 'expo';
+import { useVideoPlayer, type VideoPlayer, VideoView } from 'expo-video';
+import { type ReactNode, useEffect, useImperativeHandle } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { VideoPlayerProps } from '../services/video-player.ts';
+
+function configurePlayer(player: VideoPlayer): void {
+  player.loop = true;
+  player.muted = true;
+  player.audioMixingMode = 'mixWithOthers';
+}
+
+function applyPlayback(player: VideoPlayer, pausedPositionMs: number | null, playbackRate: number): void {
+  if (pausedPositionMs === null) {
+    player.scrubbingModeOptions = { scrubbingModeEnabled: false };
+    // On iOS, setting the rate also starts playback, so it is not set while paused.
+    player.playbackRate = playbackRate;
+    player.play();
+  } else {
+    player.pause();
+    // Without scrubbing mode, each seek of a drag cancels the previous one before a frame is shown.
+    player.scrubbingModeOptions = { scrubbingModeEnabled: true };
+    player.currentTime = pausedPositionMs / 1000;
+  }
+}
+
+export function NativeVideoPlayer({
+  ref,
+  uri,
+  pausedPositionMs,
+  playbackRate,
+  onReady,
+  onError,
+}: VideoPlayerProps): ReactNode {
+  const player = useVideoPlayer({ uri, contentType: 'progressive' }, configurePlayer);
+  useImperativeHandle(ref, () => ({ getPositionMs: () => player.currentTime * 1000 }), [player]);
+  useEffect(
+    () => applyPlayback(player, pausedPositionMs, playbackRate),
+    [player, pausedPositionMs, playbackRate],
+  );
+  useEventListener(player, 'statusChange', ({ status }) => {
+    if (status === 'readyToPlay') onReady();
+    if (status === 'error') onError();
+  });
+
+  return (
+    <VideoView
+      player={player}
+      nativeControls={false}
+      allowsVideoFrameAnalysis={false}
+      // A SurfaceView ignores the rounded corners of its parent.
+      surfaceType="textureView"
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
