@@ -9,6 +9,8 @@ import { ROOT_DIRECTORY, runExpo } from '../../dev/server/expo-process.ts';
 
 const EXPECTED_IOS_PERMISSIONS = [
   'NSCameraUsageDescription',
+  // Expo applies expo-dev-client's plugin to every workspace. Its build phase strips this from a release.
+  'NSLocalNetworkUsageDescription',
   'NSLocationWhenInUseUsageDescription',
   'NSMicrophoneUsageDescription',
   'NSPhotoLibraryUsageDescription',
@@ -67,6 +69,8 @@ export async function checkPermissions(): Promise<void> {
 
     const infoPlists = [`${projectDirectory}/ios/*/Info.plist`];
     assert.deepEqual(findMatches(infoPlists, /NS\w+UsageDescription\w*/g).sort(), EXPECTED_IOS_PERMISSIONS);
+    const xcodeProjects = [`${projectDirectory}/ios/*/project.pbxproj`];
+    assert.notDeepEqual(findMatches(xcodeProjects, /Delete :NSLocalNetworkUsageDescription/g), []);
     // A library's default permission text starts this way.
     assert.deepEqual(findMatches(infoPlists, /Allow \$\(PRODUCT_NAME\)[^<]*/g), []);
     assert.deepEqual(findMatches(infoPlists, /UIBackgroundModes<\/key>\s*<array>\s*<string>[^<]*/g), []);

@@ -1,4 +1,5 @@
 import { membershipType, type Membership } from '@golf/domain/membership';
+import { DAY_MS } from '@golf/domain/primitives';
 import { createTestMember, expireMembership } from '@golf/server/test/test-account';
 
 import { openApp, tapButton } from '../../support/device.ts';
@@ -46,6 +47,23 @@ export const scenes: Scenes = {
     await openAsNonMember(context, '/paywall');
     await tapButton(context.page, /^Join for/);
   },
+  async 'paywall--unverified'(context) {
+    const { page } = context;
+    await openAsMember(context, '/');
+    await page.getByRole('tab', { name: 'Home' }).waitFor();
+    await page.route('**/v1/**', (route) => route.abort());
+    await page.reload();
+    await page.getByText(/^No signal/).waitFor();
+    await page.clock.setSystemTime(Date.now() + 4 * DAY_MS);
+    await page.goto('/paywall');
+  },
+  async 'error-boundary--screen'(context) {
+    // The Paywall formats a price with this method.
+    await context.page.addInitScript('Number.prototype.toLocaleString = undefined');
+    await openAsNonMember(context, '/');
+    await tapButton(context.page, 'See membership');
+  },
+  'membership--lapse-notice': (context) => openAsLapsedMember(context, '/'),
   'limited-home--default': (context) => openAsNonMember(context, '/'),
   'membership--active': (context) => openAsMember(context, '/settings/membership'),
   'membership--lapsed': (context) => openAsLapsedMember(context, '/settings/membership'),

@@ -48,7 +48,6 @@ export function createGooglePlayVerifier(options: GooglePlayOptions): PurchaseVe
     auth: authClient,
     rootUrl: options.apiUrl,
     timeout: STORE_TIMEOUT_MS,
-    retry: false,
   });
 
   async function fetchPurchase(token: string): Promise<androidpublisher_v3.Schema$SubscriptionPurchaseV2> {

@@ -27,8 +27,8 @@ export interface PurchaseVerifier {
   verifyNotification(body: unknown, authorizationHeader?: string): Promise<StoreNotification | null>;
 }
 
-/** A store without credentials is absent. */
-export type PurchaseVerifiers = Partial<Record<StoreName, PurchaseVerifier>>;
+/** A store without credentials has none. */
+export type PurchaseVerifiers = Partial<Record<StoreName, PurchaseVerifier | null>>;
 
 export const STORE_TIMEOUT_MS = 15_000;
 

@@ -4,6 +4,7 @@ import { readFileSync } from 'node:fs';
 import { JWT } from 'google-auth-library';
 import { z } from 'zod';
 
+import { parseConfigGroup } from '../config-group.ts';
 import { createAppStoreVerifier } from './app-store-verifier.ts';
 import { createGooglePlayVerifier } from './google-play-verifier.ts';
 import type { PurchaseVerifier, PurchaseVerifiers } from './purchase-verifier.ts';
@@ -36,17 +37,6 @@ const serviceAccountSchema = z.object({ client_email: z.email(), private_key: z.
 
 export const storeConfigSchema = appStoreConfigSchema.extend(googlePlayConfigSchema.shape).partial();
 type StoreConfig = z.infer<typeof storeConfigSchema>;
-
-/** Returns the variables of one store, or undefined when none is set. Throws when only some are. */
-function parseStoreVariables<Schema extends z.ZodObject>(
-  schema: Schema,
-  config: StoreConfig,
-): z.infer<Schema> | undefined {
-  if (!Object.keys(schema.shape).some((name) => name in config)) return undefined;
-  const result = schema.safeParse(config);
-  if (!result.success) throw new Error(`Invalid configuration:\n${z.prettifyError(result.error)}`);
-  return result.data;
-}
 
 function configureAppStore(config: z.infer<typeof appStoreConfigSchema>): PurchaseVerifier {
   // Parsing the key makes a wrong file fail at start-up instead of at the first purchase.
@@ -84,8 +74,8 @@ function configureGooglePlay(config: z.infer<typeof googlePlayConfigSchema>): Pu
 
 /** Creates a verifier for each store that `config` has credentials for. */
 export function createPurchaseVerifiers(config: StoreConfig): PurchaseVerifiers {
-  const appStoreConfig = parseStoreVariables(appStoreConfigSchema, config);
-  const googlePlayConfig = parseStoreVariables(googlePlayConfigSchema, config);
+  const appStoreConfig = parseConfigGroup(appStoreConfigSchema, config);
+  const googlePlayConfig = parseConfigGroup(googlePlayConfigSchema, config);
   return {
     appStore: appStoreConfig && configureAppStore(appStoreConfig),
     googlePlay: googlePlayConfig && configureGooglePlay(googlePlayConfig),

@@ -32,10 +32,15 @@ export const screenNameSchema = z.enum([
 
 /** The mutations that are counted. Their arguments are never sent. */
 export const countedMutationNameSchema = z.enum([
+  'acceptInvite',
   'addPastRound',
+  'createPracticePlan',
   'createProfile',
   'createRound',
+  'finishPracticePlan',
   'finishRound',
+  'saveTournament',
+  'submitCourseCard',
 ]);
 
 /** Every event that may be sent. A property is an enum, so none can carry free text. */

@@ -1,4 +1,4 @@
-import { router, type ErrorBoundaryProps } from 'expo-router';
+import { router, useCanGoBack, type ErrorBoundaryProps } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
 
@@ -13,7 +13,7 @@ export function ErrorScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
     hideSplashScreen();
   }, [analytics, error]);
 
-  const backActions = router.canGoBack() ? [{ label: 'Go back', onPress: () => router.back() }] : [];
+  const backActions = useCanGoBack() ? [{ label: 'Go back', onPress: () => router.back() }] : [];
   return (
     <Screen>
       <Column flex={1} justify="center">

@@ -1,14 +1,12 @@
 import {
   formatHandicapIndex,
-  handicapIndexSchema,
-  parseHandicapIndex,
+  handicapTextSchema,
   profileSettingsSchema,
   updateProfile,
 } from '@golf/domain/profile';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
-import { z } from 'zod';
 
 import { useEnqueueMutation } from '../../sync/hooks.ts';
 import {
@@ -26,15 +24,7 @@ import { useProfile } from '../profile/use-profile.ts';
 const profileFormSchema = profileSettingsSchema
   .pick({ displayName: true, level: true, handedness: true })
   .extend({
-    declaredHandicapIndex: z
-      .string()
-      .trim()
-      .refine(
-        (text) => text === '' || parseHandicapIndex(text) !== null,
-        'Enter a number, like 14.2 or +2.1.',
-      )
-      .transform(parseHandicapIndex)
-      .pipe(handicapIndexSchema.nullable()),
+    declaredHandicapIndex: handicapTextSchema,
   });
 
 export function ProfileScreen(): ReactNode {

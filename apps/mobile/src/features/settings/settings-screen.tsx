@@ -27,12 +27,12 @@ import {
   ScreenHeader,
   SectionHeader,
   SegmentedControl,
-  SwitchRow,
 } from '../../ui/index.ts';
 import { useMembership } from '../membership/use-membership.ts';
 import { DistanceUnitPicker, HANDEDNESS_LABELS } from '../profile/profile-pickers.tsx';
 import { useProfile } from '../profile/use-profile.ts';
 import { AccountCard } from './account-card.tsx';
+import { AiConsentRow } from './ai-consent-row.tsx';
 import { useAppearance } from './appearance.tsx';
 import { SignOutButton } from './sign-out-button.tsx';
 import { useOpenWebPage } from './use-open-web-page.ts';
@@ -112,13 +112,7 @@ export function SettingsScreen(): ReactNode {
 
       <SectionHeader title="Your data" />
       <ListCard>
-        <SwitchRow
-          leading={<IconTile icon={Sparkles} size={TILE_SIZE} />}
-          title="Use outside AI"
-          subtitle="Shares your questions, stats, injuries, recaps and swing frames with our AI provider for fuller answers."
-          value={profile.hasAiConsent === true}
-          onChange={(hasAiConsent) => enqueueMutation(updateProfile, { hasAiConsent })}
-        />
+        <AiConsentRow leading={<IconTile icon={Sparkles} size={TILE_SIZE} />} />
         <LinkRow icon={Download} title="Export your data" href="/settings/export" />
         <ListRow
           leading={<IconTile icon={Trash} size={TILE_SIZE} color="danger" backgroundColor="dangerSurface" />}
