@@ -87,11 +87,8 @@ function SavedPlan({ gamePlan, ...props }: RoundProps & { gamePlan: GamePlan }):
   const isLive = player.status === 'live';
 
   const openRegeneration = (): void => requireMembership(() => setIsRegenerating(true));
-  const editLayout =
-    courseCardId === null
-      ? undefined
-      : (holeNumber: number) =>
-          openLayoutEditor({ courseCardId, holeNumber, teeSetId: player.teeSetId, roundId: round.id });
+  const layoutLink =
+    courseCardId === null ? undefined : { courseCardId, teeSetId: player.teeSetId, roundId: round.id };
   const outdatedNotice = isLive && bag && isPlanOutdated(gamePlan, bag.clubs, courseLayout) && (
     <Notice
       tone="positive"
@@ -110,7 +107,7 @@ function SavedPlan({ gamePlan, ...props }: RoundProps & { gamePlan: GamePlan }):
             gamePlan={gamePlan}
             onSelectHole={setOpenIndex}
             onRegenerate={isLive ? openRegeneration : undefined}
-            onEditLayout={editLayout}
+            layoutLink={layoutLink}
           />
         </PlanFrame>
       ) : (
@@ -119,7 +116,7 @@ function SavedPlan({ gamePlan, ...props }: RoundProps & { gamePlan: GamePlan }):
           initialIndex={openIndex}
           primaryAction={getPrimaryAction(props)}
           notice={outdatedNotice}
-          onEditLayout={editLayout}
+          onEditLayout={layoutLink && ((holeNumber) => openLayoutEditor({ ...layoutLink, holeNumber }))}
           onShowOverview={() => setOpenIndex(null)}
         />
       )}

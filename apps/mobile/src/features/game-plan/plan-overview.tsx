@@ -4,14 +4,12 @@ import {
   describeHoleFacts,
   describeRoundKey,
   describeShot,
-  isNeutralLayout,
   RISK_LEVEL_LABELS,
   type GamePlan,
 } from '@golf/domain/strategy';
 import { sumBy, upperFirst } from 'es-toolkit';
 import { router } from 'expo-router';
 import Backpack from 'lucide-react-native/icons/backpack';
-import PencilLine from 'lucide-react-native/icons/pencil-line';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
 
@@ -28,6 +26,8 @@ import {
   SectionHeader,
   Text,
 } from '../../ui/index.ts';
+import { HoleLayoutsRow } from '../hole-layout/hole-layouts-row.tsx';
+import type { LayoutEditorLink } from '../hole-layout/use-course-layout.ts';
 import { useProfile } from '../profile/use-profile.ts';
 import { HoleCarousel } from './hole-carousel.tsx';
 import { NumberTile } from './number-tile.tsx';
@@ -38,7 +38,7 @@ interface PlanOverviewProps {
   /** Absent once the round has ended. */
   onRegenerate?(): void;
   /** Absent when the round has no Course Card. */
-  onEditLayout?(holeNumber: number): void;
+  layoutLink?: LayoutEditorLink;
 }
 
 function TargetCard({ gamePlan: { holes, riskLevel }, onRegenerate }: PlanOverviewProps): ReactNode {
@@ -92,10 +92,9 @@ function KeysCard({ gamePlan: { keys, recentRoundCount } }: { gamePlan: GamePlan
 }
 
 export function PlanOverview(props: PlanOverviewProps): ReactNode {
-  const { gamePlan, onSelectHole, onEditLayout } = props;
+  const { gamePlan, onSelectHole, layoutLink } = props;
   const { holes, clubs, weatherTownName } = gamePlan;
   const { distanceUnit } = useProfile();
-  const plainHoles = holes.filter((hole) => isNeutralLayout(hole.layout));
   return (
     <>
       <TargetCard {...props} />
@@ -123,14 +122,7 @@ export function PlanOverview(props: PlanOverviewProps): ReactNode {
       </ListCard>
       <SectionHeader title="Sharpen this plan" />
       <ListCard>
-        {onEditLayout && (
-          <ListRow
-            title="Hole layouts"
-            subtitle={`${holes.length - plainHoles.length} of ${holes.length} holes described`}
-            leading={<IconTile icon={PencilLine} />}
-            onPress={() => onEditLayout((plainHoles[0] ?? getItemAt(holes, 0)).holeNumber)}
-          />
-        )}
+        {layoutLink && <HoleLayoutsRow {...layoutLink} />}
         <ListRow
           title="My bag"
           subtitle={formatCount(clubs.length, 'club')}

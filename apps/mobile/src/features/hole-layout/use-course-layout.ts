@@ -9,12 +9,14 @@ export function useCourseLayout(courseCardId: string | null): CourseLayout | nul
   );
 }
 
-/** With `roundId` the editor reads that round's copy of the card, which also works for a friend's course. */
-export function openLayoutEditor(params: {
+export type LayoutEditorLink = {
   courseCardId: string;
   holeNumber?: number;
   teeSetId?: string;
+  /** Selects that round's copy of the card, which also works for a friend's course. */
   roundId?: string;
-}): void {
+};
+
+export function openLayoutEditor(params: LayoutEditorLink): void {
   router.push({ pathname: '/hole-layouts', params });
 }
