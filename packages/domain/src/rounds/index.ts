@@ -1,5 +1,6 @@
 export * from './add-past-round.ts';
 export * from './card-totals.ts';
+export * from './course-best.ts';
 export * from './game-mutations.ts';
 export * from './game-sides.ts';
 export * from './game.ts';

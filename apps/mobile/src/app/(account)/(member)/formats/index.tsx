@@ -1,0 +1,1 @@
+export { RuleSetsScreen as default } from '../../../../features/games/rule-sets-screen.tsx';

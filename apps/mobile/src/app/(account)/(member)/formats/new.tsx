@@ -1,0 +1,1 @@
+export { NewRuleSetScreen as default } from '../../../../features/games/rule-set-editor-screen.tsx';

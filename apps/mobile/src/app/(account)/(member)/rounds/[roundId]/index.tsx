@@ -1,0 +1,1 @@
+export { LiveRoundScreen as default } from '../../../../../features/live-round/live-round-screen.tsx';

@@ -1,0 +1,1 @@
+export { ScorecardScreen as default } from '../../../../../features/rounds/scorecard-screen.tsx';

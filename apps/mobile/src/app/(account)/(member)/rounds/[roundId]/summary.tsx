@@ -1,0 +1,1 @@
+export { RoundSummaryScreen as default } from '../../../../../features/round-summary/round-summary-screen.tsx';

@@ -1,0 +1,1 @@
+export { RoundHistoryScreen as default } from '../../../../features/rounds/round-history-screen.tsx';

@@ -1,0 +1,1 @@
+export { RoundSetupScreen as default } from '../../../../features/round-setup/round-setup-screen.tsx';

@@ -1,0 +1,89 @@
+import { formatStandingValue } from '@golf/domain/formats';
+import { getSideName, setCustomEvent, type GameOfFormat } from '@golf/domain/rounds';
+import { isEqual } from 'es-toolkit';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactNode } from 'react';
+
+import { useEnqueueMutation } from '../../sync/hooks.ts';
+import { Badge, Button, Chip, Column, Row, Sheet, Text } from '../../ui/index.ts';
+import type { GameControlsProps } from './game-controls-props.ts';
+
+export function CustomControls({
+  blankRound,
+  game,
+  playOrderIndex,
+}: GameControlsProps<GameOfFormat<'custom'>>): ReactNode {
+  const enqueueMutation = useEnqueueMutation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const playerIds = game.sides.flat();
+  const holeEvents = game.events.filter(
+    (event) => event.playOrderIndex === playOrderIndex && playerIds.includes(event.playerId),
+  );
+
+  function renderPlayerChip(ruleItemLabel: string, playerId: string): ReactNode {
+    const event = { playerId, playOrderIndex, ruleItemLabel };
+    const isRecorded = holeEvents.some((other) => isEqual(other, event));
+    return (
+      <Chip
+        key={playerId}
+        role="checkbox"
+        label={getSideName(blankRound, [playerId])}
+        isSelected={isRecorded}
+        onPress={() =>
+          enqueueMutation(setCustomEvent, {
+            roundId: blankRound.id,
+            gameId: game.id,
+            event,
+            isRecorded: !isRecorded,
+          })
+        }
+      />
+    );
+  }
+
+  return (
+    <>
+      {holeEvents.length > 0 && (
+        <Row canWrap gap={6}>
+          {holeEvents.map(({ playerId, ruleItemLabel }) => (
+            <Badge
+              key={playerId + ruleItemLabel}
+              label={`${getSideName(blankRound, [playerId])}: ${ruleItemLabel}`}
+            />
+          ))}
+        </Row>
+      )}
+      <Button
+        variant="secondary"
+        size="small"
+        icon={Plus}
+        label="Awards and penalties"
+        style={{ marginBottom: 4 }}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && (
+        <Sheet
+          isOpen
+          title={`On hole ${blankRound.playOrder[playOrderIndex]}`}
+          footer={<Button label="Done" onPress={() => setIsSheetOpen(false)} />}
+          onClose={() => setIsSheetOpen(false)}
+        >
+          {game.rules.items.map(({ label, points }) => (
+            <Column key={label} role="group" aria-label={label} gap={8} style={{ paddingBottom: 6 }}>
+              <Row>
+                <Text variant="subheading">{label}</Text>
+                <Badge
+                  tone={points > 0 ? 'positive' : 'error'}
+                  label={formatStandingValue(points, 'signedPoints')}
+                />
+              </Row>
+              <Row canWrap gap={6}>
+                {playerIds.map((playerId) => renderPlayerChip(label, playerId))}
+              </Row>
+            </Column>
+          ))}
+        </Sheet>
+      )}
+    </>
+  );
+}

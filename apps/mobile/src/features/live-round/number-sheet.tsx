@@ -1,0 +1,66 @@
+import { chunk, range } from 'es-toolkit';
+import type { ReactNode } from 'react';
+
+import { Button, Column, Row, Sheet } from '../../ui/index.ts';
+import { ScoreKey } from './score-key.tsx';
+
+interface NumberSheetProps {
+  title: string;
+  options: number[];
+  columnCount?: number;
+  value: number | null;
+  /** Other answers, such as Clear. */
+  actions?: { label: string; onPress(): void }[];
+  onSelect(value: number): void;
+  onClose(): void;
+}
+
+/** Picks one of `options` in a single tap. */
+export function NumberSheet({
+  title,
+  options,
+  columnCount = 5,
+  value,
+  actions = [],
+  onSelect,
+  onClose,
+}: NumberSheetProps): ReactNode {
+  function closeAndRun(runAction: () => void): void {
+    onClose();
+    runAction();
+  }
+
+  return (
+    <Sheet isOpen title={title} onClose={onClose}>
+      <Column role="radiogroup" aria-label={title} gap={8}>
+        {chunk(options, columnCount).map((rowOptions) => (
+          <Row key={rowOptions[0]} gap={8}>
+            {rowOptions.map((option) => (
+              <ScoreKey
+                key={option}
+                text={String(option)}
+                label={String(option)}
+                isSelected={option === value}
+                onPress={() => closeAndRun(() => onSelect(option))}
+              />
+            ))}
+            {range(columnCount - rowOptions.length).map((index) => (
+              <Column key={index} flex={1} />
+            ))}
+          </Row>
+        ))}
+      </Column>
+      <Row gap={8}>
+        {actions.map(({ label, onPress }) => (
+          <Button
+            key={label}
+            variant="secondary"
+            label={label}
+            style={{ flex: 1 }}
+            onPress={() => closeAndRun(onPress)}
+          />
+        ))}
+      </Row>
+    </Sheet>
+  );
+}

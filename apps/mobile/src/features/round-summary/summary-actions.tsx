@@ -1,0 +1,50 @@
+import { router } from 'expo-router';
+import Mic from 'lucide-react-native/icons/mic';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactNode } from 'react';
+
+import { ConfirmSheet, IconTile, ListCard, ListRow } from '../../ui/index.ts';
+import { useOpenHole } from '../rounds/current-hole.ts';
+import { describeDeletion, useDeleteRound } from '../rounds/delete-round.ts';
+import type { OwnRound } from '../rounds/use-round.ts';
+import { TotalSheet } from './total-sheet.tsx';
+
+export function SummaryActions({ round, player }: OwnRound): ReactNode {
+  const openHole = useOpenHole(round.id);
+  const deleteRound = useDeleteRound(round.id);
+  const [openSheet, setOpenSheet] = useState<'total' | 'delete' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
+  return (
+    <>
+      <ListCard>
+        <ListRow
+          title="Tell your coach how it went"
+          leading={<IconTile icon={Mic} size={40} />}
+          onPress={() => router.push('/coaching-inputs')}
+        />
+        <ListRow
+          title="Correct the score"
+          leading={<IconTile icon={Pencil} size={40} />}
+          onPress={() => (player.totalStrokes === null ? openHole(0) : setOpenSheet('total'))}
+        />
+        <ListRow
+          title="Delete round"
+          leading={<IconTile icon={Trash} size={40} color="danger" backgroundColor="dangerSurface" />}
+          onPress={() => setOpenSheet('delete')}
+        />
+      </ListCard>
+      {openSheet === 'total' && player.totalStrokes !== null && (
+        <TotalSheet round={round} savedTotal={player.totalStrokes} onClose={closeSheet} />
+      )}
+      <ConfirmSheet
+        isOpen={openSheet === 'delete'}
+        title="Delete this round?"
+        message={describeDeletion(round)}
+        confirmLabel="Delete for good"
+        onConfirm={deleteRound}
+        onClose={closeSheet}
+      />
+    </>
+  );
+}

@@ -1,0 +1,183 @@
+import { getGameName } from '@golf/domain/formats';
+import { getSideName } from '@golf/domain/rounds';
+import { router } from 'expo-router';
+import Backpack from 'lucide-react-native/icons/backpack';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Flag from 'lucide-react-native/icons/flag';
+import Mail from 'lucide-react-native/icons/mail';
+import MapIcon from 'lucide-react-native/icons/map';
+import Repeat from 'lucide-react-native/icons/repeat';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useNow } from '../../services/use-now.ts';
+import { useAccount } from '../../sync/account-context.ts';
+import {
+  Button,
+  Card,
+  Column,
+  EmptyState,
+  Icon,
+  IconButton,
+  IconTile,
+  ListCard,
+  ListRow,
+  Notice,
+  RADIUS,
+  Row,
+  Screen,
+  SectionHeader,
+  TabHeader,
+  Text,
+} from '../../ui/index.ts';
+import { useInvites } from '../friends/use-friends.ts';
+import { SyncNotice } from '../sync-status/sync-notice.tsx';
+import { LiveRoundCards } from './live-round-cards.tsx';
+import { RoundRow } from './round-row.tsx';
+import { useOwnRounds } from './use-own-rounds.ts';
+import type { OwnRound } from './use-round.ts';
+
+const RECENT_ROUND_COUNT = 3;
+const START_ACTION = { label: 'Start a round', icon: Flag, onPress: () => router.push('/rounds/new') };
+
+const SHORTCUTS = [
+  { title: 'Courses', icon: MapIcon, path: '/courses' },
+  { title: 'Scan a card', icon: ScanLine, path: '/courses/scan' },
+  { title: 'Your bag', icon: Backpack, path: '/bag' },
+  { title: 'Friends', icon: Users, path: '/friends' },
+  { title: 'Formats', icon: Sparkles, path: '/formats' },
+  { title: 'Event prep', icon: CalendarDays, path: '/tournaments' },
+];
+
+function InviteNotice(): ReactNode {
+  const [invite, ...otherInvites] = useInvites().filter(({ status }) => status === 'invited');
+  if (!invite) return null;
+  const { organizerName, courseName } = invite.summary;
+  const message =
+    otherInvites.length === 0
+      ? `${organizerName} invited you to ${courseName}.`
+      : `You have ${otherInvites.length + 1} invites.`;
+  return (
+    <Notice
+      tone="accent"
+      icon={Mail}
+      message={message}
+      action={{ label: 'View', onPress: () => router.push('/invites') }}
+    />
+  );
+}
+
+function RepeatGroupCard({ round, player }: OwnRound): ReactNode {
+  const partnerIds = round.players.filter(({ id }) => id !== player.id).map(({ id }) => id);
+  return (
+    <ListCard>
+      <ListRow
+        title="Same as last time"
+        subtitle={[getSideName(round, partnerIds), ...round.games.map(getGameName)].join(' · ')}
+        leading={<IconTile icon={Repeat} />}
+        onPress={() => router.push(`/rounds/new?repeatRoundId=${round.id}`)}
+      />
+    </ListCard>
+  );
+}
+
+function StartSection({ hasHistory }: { hasHistory: boolean }): ReactNode {
+  if (useOwnRounds('live').length > 0) {
+    return (
+      <>
+        <LiveRoundCards variant="hero" />
+        <Button variant="secondary" {...START_ACTION} />
+      </>
+    );
+  }
+  if (!hasHistory) {
+    return (
+      <EmptyState
+        illustration="green"
+        title={'Your first round\nstarts the loop'}
+        message="Score 9 or 18 holes and your coach turns the card into your next practice plan."
+        actions={[
+          START_ACTION,
+          { label: 'Scan a scorecard', icon: ScanLine, onPress: () => router.push('/courses/scan') },
+          {
+            label: 'Add past rounds',
+            variant: 'link',
+            size: 'small',
+            onPress: () => router.push('/past-round'),
+          },
+        ]}
+      />
+    );
+  }
+  return (
+    <Card variant="hero" gap={16}>
+      <Column gap={4}>
+        <Text role="heading" variant="title" color="onHero">
+          Where are you playing?
+        </Text>
+        <Text color="onHeroMuted">Solo or with a group. Scoring needs no signal.</Text>
+      </Column>
+      <Button variant="accent" {...START_ACTION} />
+    </Card>
+  );
+}
+
+export function PlayScreen(): ReactNode {
+  const { syncClient } = useAccount();
+  const now = useNow();
+  const endedRounds = useOwnRounds('ended');
+  const lastGroupRound = endedRounds.find(({ round }) => round.players.length > 1);
+  return (
+    <Screen
+      header={
+        <TabHeader
+          title="Play"
+          trailing={<IconButton icon={Mail} label="Invites" onPress={() => router.push('/invites')} />}
+        />
+      }
+      onRefresh={syncClient.syncNow}
+    >
+      <SyncNotice />
+      <InviteNotice />
+      <StartSection hasHistory={endedRounds.length > 0} />
+      {lastGroupRound && <RepeatGroupCard {...lastGroupRound} />}
+      <Row canWrap gap={8} align="stretch">
+        {SHORTCUTS.map(({ title, icon, path }) => (
+          <Card key={path} gap={6} style={styles.shortcut} onPress={() => router.push(path)}>
+            <Icon icon={icon} size={22} color="primary" />
+            <Text variant="captionStrong" align="center" maxFontSizeMultiplier={1.4}>
+              {title}
+            </Text>
+          </Card>
+        ))}
+      </Row>
+      {endedRounds.length > 0 && (
+        <>
+          <SectionHeader
+            title="Recent rounds"
+            action={{ label: 'See all', onPress: () => router.push('/rounds') }}
+          />
+          <ListCard>
+            {endedRounds.slice(0, RECENT_ROUND_COUNT).map((ownRound) => (
+              <RoundRow key={ownRound.round.id} {...ownRound} now={now} />
+            ))}
+          </ListCard>
+        </>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  shortcut: {
+    flexGrow: 1,
+    flexBasis: '30%',
+    alignItems: 'center',
+    paddingVertical: 12,
+    paddingHorizontal: 4,
+    borderRadius: RADIUS.control,
+  },
+});

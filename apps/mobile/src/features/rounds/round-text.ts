@@ -1,0 +1,28 @@
+import { countCalendarDays, toCalendarDate } from '@golf/domain/primitives';
+import { getPlayerTeeSet, getSideName, type Player, type Round } from '@golf/domain/rounds';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+
+const RELATIVE_DAY_NAMES = new Map([
+  [-1, 'Yesterday'],
+  [0, 'Today'],
+  [1, 'Tomorrow'],
+]);
+
+export function formatRoundDate(playedOn: string, now: Date): string {
+  const date = parseISO(playedOn);
+  return (
+    RELATIVE_DAY_NAMES.get(countCalendarDays(toCalendarDate(now), playedOn)) ??
+    format(date, date.getFullYear() === now.getFullYear() ? 'EEE d MMM' : 'd MMM yyyy')
+  );
+}
+
+export function describeTees(round: Round, player: Player): string {
+  const { name } = getPlayerTeeSet(round, player);
+  return /\btees?\b/i.test(name) ? name : `${name} tees`;
+}
+
+/** Names the side `playerIds` for `viewer`, who is "You" when alone on it. */
+export function getSideLabel(round: Round, playerIds: readonly string[], viewer: Player): string {
+  return playerIds.length === 1 && playerIds[0] === viewer.id ? 'You' : getSideName(round, playerIds);
+}
