@@ -1,10 +1,10 @@
-import { DAY_MS, getItemAt, toCalendarDate } from '@golf/domain/primitives';
-import { addPastRound } from '@golf/domain/rounds';
-import { buildRoundArgs } from '@golf/domain/test/builders';
+import { saveHistoryEntry } from '@golf/domain/history';
+import { DAY_MS } from '@golf/domain/primitives';
 import { createTestMember, expireMembership } from '@golf/server/test/test-account';
 import type { Page } from '@playwright/test';
 
 import { openApp, tapButton } from '../../support/device.ts';
+import { addBogeyRound } from '../../support/past-rounds.ts';
 import type { SceneContext, Scenes } from '../scene.ts';
 
 const LONG_PRESS_MS = 600;
@@ -21,21 +21,28 @@ async function openAsNewMember({ page, server }: SceneContext, path: string): Pr
 /** Opens `path` for a golfer whose only round was 10 days ago. */
 async function openAfterOneRound({ page, server }: SceneContext, path: string): Promise<void> {
   const golfer = await createTestMember(server);
-  const startDate = new Date(Date.now() - 10 * DAY_MS);
-  const args = buildRoundArgs(golfer.userId, {
-    startedAt: startDate.toISOString(),
-    playedOn: toCalendarDate(startDate),
-  });
-  await golfer.applyMutation(addPastRound, {
-    ...args,
-    player: getItemAt(args.players, 0),
-    totalStrokes: null,
-    holeScores: getItemAt(args.course.teeSets, 0).holes.map(({ par }, index) => ({
-      strokes: par + 1,
-      putts: index % 3 === 0 ? 3 : 2,
-    })),
-  });
+  await addBogeyRound(golfer, 10);
   await openApp(page, golfer, path);
+}
+
+async function openWithRecurringFault({ page, server }: SceneContext, path: string): Promise<Page> {
+  const golfer = await createTestMember(server);
+  for (const [index, type] of (['voice', 'painPoint', 'lessonNote', 'voice'] as const).entries()) {
+    await golfer.applyMutation(
+      saveHistoryEntry,
+      {
+        id: crypto.randomUUID(),
+        type,
+        text: 'Sliced three drives into the trees on the back nine, and got quick whenever I tried to hit it hard.',
+        categories: ['teeShots'],
+        faultCodes: ['slice', 'quickTempo'],
+        mediaKey: null,
+      },
+      new Date(Date.now() - (2 + index * 13) * DAY_MS),
+    );
+  }
+  await openApp(page, golfer, path);
+  return page;
 }
 
 async function scrollToText(page: Page, text: string): Promise<void> {
@@ -61,6 +68,7 @@ export const scenes: Scenes = {
   },
   'progress--insights': async (context) =>
     scrollToText(await openDemo(context, '/progress'), 'Breakthroughs'),
+  'progress--recurring-faults': async (context) => scrollToText(await openWithRecurringFault(context, '/progress'), 'Keeps returning'),
   'progress--first-use': (context) => openAsNewMember(context, '/progress'),
   'progress--one-round': (context) => openAfterOneRound(context, '/progress'),
   'stats--populated': (context) => openDemo(context, '/progress?section=stats'),
@@ -70,6 +78,9 @@ export const scenes: Scenes = {
   'stats--one-round': (context) => openAfterOneRound(context, '/progress?section=stats'),
   'stats--empty': (context) => openAsNewMember(context, '/progress?section=stats'),
   'timeline--populated': (context) => openDemo(context, '/progress?section=history'),
+  async 'timeline--entry'(context) {
+ await tapButton(await openWithRecurringFault(context, '/progress?section=history'), /^Lesson notes/);
+},
   'timeline--empty': (context) => openAsNewMember(context, '/progress?section=history'),
   'handicap--populated': (context) => openDemo(context, '/handicap'),
   'handicap--working': async (context) => tapButton(await openDemo(context, '/handicap'), /Nines of/),

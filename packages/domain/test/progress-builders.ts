@@ -18,6 +18,7 @@ import {
   USER_ID,
 } from './builders.ts';
 import { createFakeClock } from './fake-clock.ts';
+import { buildDrillLog } from './practice-builders.ts';
 
 type RoundOverrides = Parameters<typeof buildRoundArgs>[1];
 
@@ -72,19 +73,7 @@ export function buildDatedEntry(ageInDays: number, overrides: Partial<HistoryEnt
 
 /** Builds a Putting drill log rated 5, which adds 3 Vitality. */
 export function buildDatedLog(ageInDays: number, overrides: Partial<DrillLog> = {}): DrillLog {
-  return {
-    id: crypto.randomUUID(),
-    userId: USER_ID,
-    planId: crypto.randomUUID(),
-    drillId: 'putter-gate',
-    category: 'putting',
-    isSkipped: false,
-    quality: 5,
-    result: null,
-    minutes: 5,
-    completedAt: getInstantDaysAgo(ageInDays),
-    ...overrides,
-  };
+  return buildDrillLog({ quality: 5, completedAt: getInstantDaysAgo(ageInDays), ...overrides });
 }
 
 export function buildGolferRecord(overrides: Partial<GolferRecord> = {}): GolferRecord {

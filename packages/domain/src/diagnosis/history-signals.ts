@@ -5,10 +5,11 @@ import { DAY_MS } from '../primitives/index.ts';
 import { CATEGORY_LABELS, FAULTS, mapCategories, type Category, type FaultCode } from '../skills/index.ts';
 import type { Signal } from './signal.ts';
 
-/** What the golfer told the coach last counts for more, so the advice answers it. */
-const LATEST_ENTRY_WEIGHT = 2.6;
 const ENTRY_WEIGHT = 1.8;
 const HALF_LIFE_DAYS = 21;
+/** What the golfer shared last leads the advice for a day or two, unless a measured loss is very large. */
+const LATEST_ENTRY_BONUS = 3;
+const BONUS_HALF_LIFE_DAYS = 1;
 const MAX_AGE_DAYS = 90;
 /** Each older mention of a category counts this fraction of the one after it, so notes cannot pile up without limit. */
 const REPEAT_FACTOR = 0.4;
@@ -20,6 +21,12 @@ const INTRODUCTIONS: Record<HistoryEntry['type'], string> = {
   painPoint: 'Your pain points include',
   lessonNote: 'Your lesson notes mention',
 };
+
+function computeEntryWeight({ createdAt }: HistoryEntry, now: Date, isLatest: boolean): number {
+  const ageDays = Math.max(0, Math.floor((now.getTime() - Date.parse(createdAt)) / DAY_MS));
+  const bonus = isLatest ? LATEST_ENTRY_BONUS * 0.5 ** (ageDays / BONUS_HALF_LIFE_DAYS) : 0;
+  return ENTRY_WEIGHT * 0.5 ** (ageDays / HALF_LIFE_DAYS) + bonus;
+}
 
 function describeMention(
   entryType: HistoryEntry['type'],
@@ -46,9 +53,7 @@ export function getHistorySignals(entries: readonly HistoryEntry[], now: Date): 
   const signals: Signal[] = [];
 
   for (const entry of sortBy(recentEntries, ['createdAt', 'id']).reverse()) {
-    const ageDays = Math.max(0, Math.floor((now.getTime() - Date.parse(entry.createdAt)) / DAY_MS));
-    const weight =
-      (signals.length === 0 ? LATEST_ENTRY_WEIGHT : ENTRY_WEIGHT) * 0.5 ** (ageDays / HALF_LIFE_DAYS);
+    const weight = computeEntryWeight(entry, now, signals.length === 0);
     const faultCategories = entry.faultCodes.map((faultCode) => FAULTS[faultCode].category);
     // A swing without a fault is no evidence of a weakness, whichever categories it is filed under.
     for (const category of uniq([...faultCategories, ...(entry.type === 'swing' ? [] : entry.categories)])) {

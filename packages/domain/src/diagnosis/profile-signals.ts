@@ -52,7 +52,7 @@ export function getVitalitySignals(vitality: Vitality): Signal[] {
       category,
       source: 'vitality',
       weight: (100 - value) * WEIGHT_PER_VITALITY_POINT,
-      headline: `Give your ${label.toLowerCase()} some time`,
+      headline: isFading || value === 0 ? `Give your ${label.toLowerCase()} some time` : `Keep up your ${label.toLowerCase()}`,
       text: `Your ${label} Vitality is ${value}${isFading ? ' and fading' : ''}.`,
       faultCodes: [],
     };

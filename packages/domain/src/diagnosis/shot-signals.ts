@@ -77,7 +77,7 @@ function describeTeeShots({ holes, stats, handedness }: ShotSample): Finding {
 function describeApproach(sample: ShotSample): Finding {
   const { count, holeCount } = sample.stats.greens;
   return {
-    text: `You hit ${count} of ${holeCount} greens in regulation. A ${describeBaseline(sample.baseline)} hits ${computeExpectedCount('greens', sample)}.`,
+    text: `You hit ${count} of ${holeCount} greens in regulation, where a ${describeBaseline(sample.baseline)} hits ${computeExpectedCount('greens', sample)}.`,
     faultCodes: ['approachDistance'],
   };
 }
@@ -88,24 +88,25 @@ function describeShortGame(sample: ShotSample): Finding {
   const hasBunkerTrouble =
     sample.stats.sandSaves.holeCount >= MIN_BUNKER_COUNT && isBelowBaseline('sandSaves', sample);
   return {
-    text: `You got up and down ${formatCount(count, 'time')} in ${holeCount}. A ${describeBaseline(sample.baseline)} manages ${computeExpectedCount('upAndDowns', sample)}.`,
+    text: `You got up and down ${formatCount(count, 'time')} in ${holeCount}, where a ${describeBaseline(sample.baseline)} manages ${computeExpectedCount('upAndDowns', sample)}.`,
     faultCodes: hasBunkerTrouble ? ['chipDistance', 'bunkerPlay'] : ['chipDistance'],
   };
 }
 
 function describePutting(sample: ShotSample): Finding {
   const { putts, threePutts } = sample.stats;
-  const baselineName = describeBaseline(sample.baseline);
   if (putts.holeCount === 0)
     return { text: 'Count your putts as you play to see what they cost.', faultCodes: [] };
   if (isBelowBaseline('threePutts', sample)) {
     return {
-      text: `You three-putted ${threePutts.count} of ${threePutts.holeCount} greens. A ${baselineName} three-putts ${computeExpectedCount('threePutts', sample)}.`,
+      text: `You three-putted ${threePutts.count} of ${threePutts.holeCount} greens, where a ${describeBaseline(sample.baseline)} three-putts ${computeExpectedCount('threePutts', sample)}.`,
       faultCodes: ['puttingPace'],
     };
   }
+  // Total putts would mislead here: they fall whenever a green is missed.
+  const onePuttCount = sample.holes.filter(({ score }) => score.putts === 1).length;
   return {
-    text: `You took ${putts.count} putts in ${putts.holeCount} holes. A ${baselineName} takes ${computeExpectedCount('putts', sample)}.`,
+    text: `You one-putted ${onePuttCount} of ${putts.holeCount} greens and three-putted ${threePutts.count}.`,
     faultCodes: ['shortPutts'],
   };
 }

@@ -1,10 +1,11 @@
-import { findDrill } from '../drills/index.ts';
+import { sumBy } from 'es-toolkit';
+
 import type { GolferRecord } from '../diagnosis/index.ts';
+import { findDrill } from '../drills/index.ts';
 import { listPersonalBests, type DrillLog } from '../practice/index.ts';
 import { compareStrings } from '../primitives/index.ts';
 import type { FinishedRound } from '../rounds/index.ts';
 import { FAULTS } from '../skills/index.ts';
-import { computeRoundScore } from '../stats/index.ts';
 import { CLEARING_ANALYSIS_COUNT, listClearedFaults } from './fault-history.ts';
 
 export interface Breakthrough {
@@ -18,14 +19,16 @@ export interface Breakthrough {
 function listBestScores(rounds: readonly FinishedRound[], holeCount: number): Breakthrough[] {
   const breakthroughs: Breakthrough[] = [];
   let bestToPar: number | null = null;
-  for (const finishedRound of rounds.filter(({ holes }) => holes.length === holeCount)) {
-    const { strokes, toPar } = computeRoundScore(finishedRound);
+  for (const { round, player, holes, finishedAt } of rounds) {
+ if (holes.length !== holeCount) continue;
+    const strokes = player.totalStrokes ?? sumBy(holes, ({ score }) => score.strokes ?? 0);
+    const toPar = strokes - sumBy(holes, ({ par }) => par);
     if (bestToPar !== null && toPar < bestToPar) {
       breakthroughs.push({
-        id: `score:${finishedRound.round.id}`,
+        id: `score:${round.id}`,
         title: `Best ${holeCount === 9 ? 'nine' : 'round'} yet: ${strokes}`,
-        detail: finishedRound.round.course.name,
-        occurredAt: finishedRound.finishedAt,
+        detail: round.course.name,
+        occurredAt: finishedAt,
       });
     }
     bestToPar = Math.min(bestToPar ?? toPar, toPar);

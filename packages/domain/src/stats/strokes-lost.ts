@@ -24,7 +24,7 @@ const MIN_HOLE_COUNT = 6;
 /** The rest come from the shots after the drive. */
 const TEE_SHARE_OF_PENALTIES = 0.65;
 /** Greens are also missed because the drive was short or badly placed. */
-const TEE_SHARE_OF_MISSED_GREENS = 0.3;
+const TEE_SHARE_OF_MISSED_GREENS = 0.35;
 const TEE_SHARE_OF_EXTRA_STROKES = 0.3;
 const SHORT_GAME_SHARE_OF_EXTRA_STROKES = 0.4;
 /** A failed up-and-down is mostly the chip. */

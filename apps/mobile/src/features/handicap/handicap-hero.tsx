@@ -17,7 +17,7 @@ import {
   Text,
   useTheme,
 } from '../../ui/index.ts';
-import { formatDay } from '../progress/format-day.ts';
+import { formatPastDate } from '../progress/format-past-date.ts';
 import type { HandicapData } from '../progress/progress-data.ts';
 import { TrendChart } from '../progress/trend-chart.tsx';
 
@@ -26,9 +26,9 @@ const REQUIRED_NINE_COUNT = MIN_DIFFERENTIAL_COUNT * 2;
 function describeSelection({ countingEntries, recentEntries }: HandicapData): string {
   const adjustment = findDifferentialSelection(recentEntries.length)?.adjustment ?? 0;
   const selection =
-    countingEntries.length === 1 ? 'The lowest' : `The average of the lowest ${countingEntries.length}`;
+    countingEntries.length === 1 ? 'Lowest' : `Average of the lowest ${countingEntries.length}`;
   const adjustmentClause = adjustment === 0 ? '' : `, less ${(-adjustment).toFixed(1)} for a short record`;
-  return `${selection} of your last ${recentEntries.length} differentials${adjustmentClause}.`;
+  return `${selection} of ${recentEntries.length} differentials${adjustmentClause}.`;
 }
 
 function PendingEstimate({ entries, unpairedNine }: HandicapData): ReactNode {
@@ -49,7 +49,7 @@ function PendingEstimate({ entries, unpairedNine }: HandicapData): ReactNode {
           {`${nineCount * 9} of ${REQUIRED_NINE_COUNT * 9} holes played`}
         </Text>
         <Text variant="caption" color="onHeroMuted">
-          Two nines make one round, and past rounds count too.
+          Two nines make a round. Past rounds count.
         </Text>
       </Column>
     </>
@@ -70,7 +70,7 @@ function CurrentEstimate({ data, handicapIndex }: { data: HandicapData; handicap
         <Text variant="numeral" color="onHero" maxFontSizeMultiplier={1}>
           {formatHandicapIndex(scrubbedPoint?.value ?? handicapIndex)}
         </Text>
-        {scrubbedPoint && <Badge tone="onHero" label={formatDay(new Date(scrubbedPoint.timeMs), now)} />}
+        {scrubbedPoint && <Badge tone="onHero" label={formatPastDate(new Date(scrubbedPoint.timeMs), now)} />}
         {!scrubbedPoint && handicapIndex !== firstIndex && (
           <Badge
             tone={isLower ? 'accent' : 'onHero'}
@@ -100,7 +100,7 @@ function CurrentEstimate({ data, handicapIndex }: { data: HandicapData; handicap
 export function HandicapHero({ data }: { data: HandicapData }): ReactNode {
   const { handicapIndex } = data;
   return (
-    <Card variant="hero" gap={handicapIndex === null ? 12 : 2}>
+    <Card variant="hero"><Column role="group" aria-label="Handicap estimate" gap={handicapIndex === null ? 12 : 2}>
       <Text variant="overline" color="accent">
         Unofficial estimate
       </Text>
@@ -109,7 +109,7 @@ export function HandicapHero({ data }: { data: HandicapData }): ReactNode {
       ) : (
         <CurrentEstimate data={data} handicapIndex={handicapIndex} />
       )}
-    </Card>
+</Column></Card>
   );
 }
 

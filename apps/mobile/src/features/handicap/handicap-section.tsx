@@ -10,7 +10,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 
 import { useNow } from '../../services/use-now.ts';
 import { Button, Column, Icon, ListCard, ListRow, Notice, Row, SectionHeader, Text } from '../../ui/index.ts';
-import { formatDay } from '../progress/format-day.ts';
+import { formatPastDate } from '../progress/format-past-date.ts';
 import { computeHandicapData } from '../progress/progress-data.ts';
 import { TitledCard } from '../progress/titled-card.tsx';
 import { useFinishedRounds } from '../rounds/use-finished-rounds.ts';
@@ -30,7 +30,7 @@ function DifferentialRow({ entry, isCounting, now, onPress }: DifferentialRowPro
   return (
     <ListRow
       title={uniq(rounds.map(({ round }) => round.course.name)).join(' and ')}
-      subtitle={`${formatDay(parseISO(entry.playedOn), now)} · ${rounds.length === 1 ? 'Score' : 'Nines of'} ${scores}`}
+      subtitle={`${formatPastDate(parseISO(entry.playedOn), now)} · ${rounds.length === 1 ? 'Score' : 'Nines of'} ${scores}`}
       trailing={
         <Column align="flex-end">
           <Text variant="subheading" color={isCounting ? 'text' : 'textMuted'}>

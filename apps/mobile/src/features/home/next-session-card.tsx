@@ -36,7 +36,7 @@ export function NextSessionCard(): ReactNode {
           <Text variant="caption" color="textMuted">
             {plan
               ? `${describeSchedule(plan, today)} · ${sumMinutes(plan.items)} min · ${PRACTICE_LOCATION_LABELS[plan.location]}`
-              : 'Pick a time and place for your next one.'}
+              : 'Build one for this week.'}
           </Text>
         </Column>
         <Icon icon={ChevronRight} size={18} color="textMuted" />

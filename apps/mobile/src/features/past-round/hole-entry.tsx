@@ -1,3 +1,4 @@
+import { getItemAt } from '@golf/domain/primitives';
 import { formatToPar, MAX_STROKES, type HoleScoreValues } from '@golf/domain/rounds';
 import { chunk, range, sumBy } from 'es-toolkit';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
@@ -25,7 +26,8 @@ export type EnteredScore = Pick<HoleScoreValues, 'strokes' | 'isPickedUp'>;
 export type EnteredScores = Partial<Record<number, EnteredScore>>;
 
 const UNPLAYED_SCORE: EnteredScore = { strokes: null, isPickedUp: false };
-const FIRST_HIGH_SCORE = 11;
+const LOW_SCORES = range(1, 11);
+const HIGH_SCORES = range(6, MAX_STROKES + 1);
 const KEYS_PER_ROW = 6;
 
 function Keypad({ onEnter }: { onEnter(score: EnteredScore): void }): ReactNode {
@@ -37,15 +39,14 @@ function Keypad({ onEnter }: { onEnter(score: EnteredScore): void }): ReactNode 
     onEnter(score);
   }
 
-  const firstStrokes = isShowingHighScores ? MAX_STROKES + 2 - FIRST_HIGH_SCORE : 1;
   const keys = [
-    ...range(firstStrokes, firstStrokes + FIRST_HIGH_SCORE - 1).map((strokes) => ({
+    ...(isShowingHighScores ? HIGH_SCORES : LOW_SCORES).map((strokes) => ({
       text: String(strokes),
       label: `Score ${strokes}`,
       onPress: () => enterScore({ strokes, isPickedUp: false }),
     })),
     {
-      text: isShowingHighScores ? '1–5' : `${FIRST_HIGH_SCORE}+`,
+      text: isShowingHighScores ? '1–5' : '11+',
       label: isShowingHighScores ? 'Lower scores' : 'Higher scores',
       onPress: () => setIsShowingHighScores(!isShowingHighScores),
     },
@@ -87,6 +88,7 @@ export function HoleEntry({
   const blankCells = cells.filter(({ score }) => score === UNPLAYED_SCORE);
   const [selectedIndex, setSelectedIndex] = useState(blankCells[0]?.index ?? 0);
   useAndroidBack(onBack);
+  const selectedHole = getItemAt(holes, selectedIndex);
   const totalStrokes = sumBy(cells, ({ score }) => score.strokes ?? 0);
   const toPar = sumBy(cells, ({ score, par }) => (score.strokes ?? par) - par);
 
@@ -97,16 +99,19 @@ export function HoleEntry({
 
   const footer = (
     <>
+      {blankCells.length === 0 ? (
+        <Button label="Save round" onPress={() => onSave(cells.map(({ score }) => score))} />
+      ) : (
+        <Row justify="space-between" align="baseline">
+          <Text variant="heading" aria-live="polite" maxFontSizeMultiplier={1.2}>
+            {`Hole ${selectedHole.holeNumber} · Par ${selectedHole.par}`}
+          </Text>
+          <Text variant="captionStrong" color="textMuted" maxFontSizeMultiplier={1.2}>
+            {blankCells.length} to go
+          </Text>
+        </Row>
+      )}
       <Keypad onEnter={enterScore} />
-      <Button
-        label={
-          blankCells.length > 0
-            ? `Hole ${holes[selectedIndex]?.holeNumber} · ${blankCells.length} to go`
-            : 'Save round'
-        }
-        isDisabled={blankCells.length > 0}
-        onPress={() => onSave(cells.map(({ score }) => score))}
-      />
     </>
   );
   return (

@@ -27,7 +27,7 @@ import { useCourseCards } from '../courses/use-course-cards.ts';
 import { useHandicapIndex } from '../handicap/use-handicap-index.ts';
 import { MembersOnly } from '../membership/members-only.tsx';
 import { useProfile } from '../profile/use-profile.ts';
-import { formatDay } from '../progress/format-day.ts';
+import { formatPastDate } from '../progress/format-past-date.ts';
 import { useFinishedRounds } from '../rounds/use-finished-rounds.ts';
 import { HoleEntry, type EnteredScore, type EnteredScores } from './hole-entry.tsx';
 import { createTotalSchema } from './past-round-form.ts';
@@ -89,7 +89,7 @@ function PastRoundForm(): ReactNode {
     });
     if (!isSaved) return;
     showToast({
-      message: `Round of ${formatDay(date, clock.getNow())} saved. Add another?`,
+      message: `Round of ${formatPastDate(date, clock.getNow())} saved. Add another?`,
       action: { label: 'Undo', onPress: () => enqueueMutation(deleteRound, { roundId }) },
     });
     Keyboard.dismiss();

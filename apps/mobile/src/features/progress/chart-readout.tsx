@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { useServices } from '../../services/services.ts';
 import { Row, Text } from '../../ui/index.ts';
-import { formatDay } from './format-day.ts';
+import { formatPastDate } from './format-past-date.ts';
 
 interface ChartReadoutProps {
   value: number;
@@ -30,7 +30,7 @@ export function ChartReadout({
         {formatValue(scrubbedPoint?.value ?? value)}
       </Text>
       <Text variant="captionStrong" color={isPositive && !scrubbedPoint ? 'positive' : 'textMuted'}>
-        {scrubbedPoint ? `on ${formatDay(new Date(scrubbedPoint.timeMs), clock.getNow())}` : caption}
+        {scrubbedPoint ? `on ${formatPastDate(new Date(scrubbedPoint.timeMs), clock.getNow())}` : caption}
       </Text>
     </Row>
   );

@@ -19,7 +19,7 @@ import {
   ListRow,
 } from '../../ui/index.ts';
 import { openPlanner } from '../diagnosis/open-planner.ts';
-import { formatDay } from './format-day.ts';
+import { formatPastDate } from './format-past-date.ts';
 import { TitledCard } from './titled-card.tsx';
 
 const BREAKTHROUGH_COUNT = 3;
@@ -46,7 +46,7 @@ export function BreakthroughsCard({
           <ListRow
             key={id}
             title={title}
-            subtitle={`${detail} · ${formatDay(new Date(occurredAt), now)}`}
+            subtitle={`${detail} · ${formatPastDate(new Date(occurredAt), now)}`}
             leading={<IconTile icon={Sparkles} size={40} color="onAccent" backgroundColor="accent" />}
           />
         ))}

@@ -40,7 +40,7 @@ export function MetricChart({ trend, baseline }: MetricProps): ReactNode {
   const formatValue = (value: number): string => formatMetric(metricKey, value);
   const caption =
     previousValue === null
-      ? `average of ${formatCount(points.length, 'round')}`
+      ? `over ${formatCount(points.length, 'round')}`
       : `last ${RECENT_ROUND_COUNT} rounds, from ${formatValue(previousValue)}`;
   const referenceLabel = `A ${describeBaseline(baseline)} averages ${formatValue(baseline[metricKey])}`;
   return (
@@ -85,10 +85,19 @@ function DirectionLabel({ metricKey, recentValue, previousValue }: KeyedTrend): 
   );
 }
 
+/** Above 1 beats the target, whichever direction is better for the metric. */
+function computeTargetRatio({ trend: { metricKey, recentValue }, baseline }: MetricProps): number {
+  if (recentValue === null) return 0;
+  const ratio = recentValue / baseline[metricKey];
+  return METRICS[metricKey].unit === 'percent' ? ratio : 1 / ratio;
+}
+
 export function MetricTile({ trend, baseline, onPress }: MetricProps & { onPress(): void }): ReactNode {
   const { metricKey, recentValue } = trend;
   const { label } = METRICS[metricKey];
   const color = useMetricColor(metricKey);
+  const targetRatio = computeTargetRatio({ trend, baseline });
+  const targetText = `${targetRatio > 1 ? 'Beats target' : 'Target'} ${formatMetric(metricKey, baseline[metricKey])}`;
   return (
     <Card gap={6} style={styles.tile} onPress={onPress}>
       <Text variant="overline" color="textMuted">
@@ -101,14 +110,14 @@ export function MetricTile({ trend, baseline, onPress }: MetricProps & { onPress
       <Column aria-hidden>
         <ProgressBar
           label={label}
-          fraction={(TARGET_FRACTION * (recentValue ?? 0)) / baseline[metricKey]}
+          fraction={TARGET_FRACTION * targetRatio}
           markerFraction={TARGET_FRACTION}
           color={color}
           height={6}
         />
       </Column>
       <Text variant="caption" color="textMuted">
-        {recentValue === null ? 'Not tracked' : `Target ${formatMetric(metricKey, baseline[metricKey])}`}
+        {recentValue === null ? 'Not tracked' : targetText}
       </Text>
     </Card>
   );

@@ -1,5 +1,5 @@
 import { formatCount, getItemAt } from '@golf/domain/primitives';
-import { METRICS } from '@golf/domain/progress';
+import { METRICS, RECENT_ROUND_COUNT } from '@golf/domain/progress';
 import { describeBaseline } from '@golf/domain/stats';
 import { router } from 'expo-router';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
@@ -38,7 +38,7 @@ export function StatsSection(): ReactNode {
         title="Where your shots go"
         caption={
           strokesLost
-            ? `Estimate per round against a ${baselineName} · last ${formatCount(sampleRounds.length, 'round')}`
+            ? `Shots a round against a ${baselineName}, estimated from ${strokesLost.holeCount} holes in ${formatCount(sampleRounds.length, 'round')}.`
             : 'Add putts and fairways as you score, and this shows which part of your game costs the most.'
         }
       >
@@ -66,7 +66,7 @@ export function StatsSection(): ReactNode {
         ))}
       </Row>
       <Text variant="caption" color="textMuted" align="center">
-        Counts are per 18 holes. Targets are Shot Scope’s published averages.
+        Your last {RECENT_ROUND_COUNT} rounds, per 18 holes, with the trend from the {RECENT_ROUND_COUNT} before. Targets are Shot Scope’s published averages.
       </Text>
       <Sheet
         isOpen={sheet.isOpen}

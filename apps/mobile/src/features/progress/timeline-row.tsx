@@ -128,7 +128,7 @@ export function EntrySheet({ entry, onClose }: { entry: HistoryEntry; onClose():
       <Text variant="captionStrong" color="textMuted">
         {format(entry.createdAt, 'EEEE, MMMM d, yyyy')}
       </Text>
-      {entry.text !== '' && <Text selectable>{entry.text}</Text>}
+      {entry.type !== 'painPoint' && entry.text !== '' && <Text selectable>{entry.text}</Text>}
       <Row canWrap gap={6}>
         {entry.faultCodes.map((faultCode) => (
           <Badge

@@ -7,7 +7,7 @@ import { LineChart } from 'react-native-wagmi-charts';
 
 import { useServices } from '../../services/services.ts';
 import { Row, Text, useTheme } from '../../ui/index.ts';
-import { formatDay } from './format-day.ts';
+import { formatPastDate } from './format-past-date.ts';
 
 const PLOT_HEIGHT = 132;
 const PLOT_GUTTER = 10;
@@ -107,7 +107,7 @@ export const TrendChart = memo(function TrendChart({
       <Row justify="space-between">
         {[getItemAt(points, 0), lastPoint].map(({ timeMs }, index) => (
           <Text key={index} variant="micro" color="textMuted">
-            {formatDay(new Date(timeMs), clock.getNow())}
+            {formatPastDate(new Date(timeMs), clock.getNow())}
           </Text>
         ))}
       </Row>

@@ -23,7 +23,7 @@ import {
 import { useVitality, useVitalityHistory } from '../vitality/use-vitality.ts';
 import { ChartReadout } from './chart-readout.tsx';
 import { formatChange } from './format-change.ts';
-import { formatDay } from './format-day.ts';
+import { formatPastDate } from './format-past-date.ts';
 import { TrendChart } from './trend-chart.tsx';
 
 const VITALITY_RANGE = { min: 0, max: 100 };
@@ -55,7 +55,7 @@ export function VitalityChartCard({ category, onSelectCategory }: VitalityChartC
   const points = useMemo(() => computeVitalitySeries(steps, now, dayCount), [steps, now, dayCount]);
   const { value } = vitality[category];
   const firstPoint = getItemAt(points, 0);
-  const changeText = `${formatChange(value - firstPoint.value)} since ${formatDay(new Date(firstPoint.timeMs), now)}`;
+  const changeText = `${formatChange(value - firstPoint.value)} since ${formatPastDate(new Date(firstPoint.timeMs), now)}`;
   return (
     <Card>
       <Row role="radiogroup" aria-label="Category" gap={0} style={styles.categories}>

@@ -1,0 +1,50 @@
+import { historyEntryType } from '@golf/domain/history';
+import { findDrill } from '@golf/domain/drills';
+import { drillLogType, practicePlanType } from '@golf/domain/practice';
+import { DAY_MS } from '@golf/domain/primitives';
+import { roundType } from '@golf/domain/rounds';
+import { buildPracticePlan } from '@golf/domain/test/practice-builders';
+import { buildDatedEntry, buildDatedLog, buildScoredRound } from '@golf/domain/test/progress-builders';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+
+import { openStoredAccount, renderApp } from '../../../test/render-app.tsx';
+
+describe.each([
+  ['swing fault', [historyEntryType, buildDatedEntry(0, { faultCodes: ['sway'] })], 'Time to tackle sway', 'sway'],
+  ['recap', [historyEntryType, buildDatedEntry(0, { type: 'voice', faultCodes: ['nerves'] })], 'Time to tackle nerves', 'nerves'],
+  ['round', [roundType, buildScoredRound((par) => ({ strokes: par + 1, putts: 3 }))], /^Putting costs you/, 'puttingPace'],
+])('after a new %s', (_source, document, expectedHeadline, expectedFaultCode) => {
+  it('changes the advice', async () => {
+    await renderApp({ documents: [document] });
+
+    expect(await screen.findByRole('heading', { name: expectedHeadline })).toBeOnTheScreen();
+  });
+
+  it('starts a plan that treats the fault', async () => {
+    const { services } = await renderApp({ documents: [document] });
+
+    await fireEvent.press(await screen.findByRole('button', { name: 'Start practice' }));
+
+    const [plan] = openStoredAccount(services).getDocuments(practicePlanType);
+    expect(plan.items.flatMap(({ drillId }) => findDrill(drillId).faultCodes)).toContain(expectedFaultCode);
+  });
+});
+
+it('recomputes Vitality on returning to the foreground', async () => {
+  const addEventListener = jest.spyOn(AppState, 'addEventListener').mockClear();
+  const { services } = await renderApp({ documents: [[drillLogType, buildDatedLog(0)]] });
+  await screen.findByText('3');
+
+  services.clock.advanceTime(10 * DAY_MS);
+  await act(() => addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
+
+  expect(screen.getByText('1.5')).toBeOnTheScreen();
+});
+
+it('shows the next planned session', async () => {
+  const plan = buildPracticePlan(['clock-drill'], { scheduledOn: '2026-05-23' });
+  await renderApp({ documents: [[practicePlanType, plan]] });
+
+  expect(await screen.findByRole('button', { name: /Next session/ })).toHaveTextContent(/Putting.*Sat/);
+});

@@ -1,0 +1,64 @@
+import { courseCardType } from '@golf/domain/courses';
+import { roundType } from '@golf/domain/rounds';
+import { buildCourseCard } from '@golf/domain/test/course-builders';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { openStoredAccount, renderApp } from '../../../test/render-app.tsx';
+
+async function openScreen() {
+  const { services } = await renderApp({ url: '/past-round', documents: [[courseCardType, buildCourseCard()]] });
+  return { listStoredRounds: () => openStoredAccount(services).getDocuments(roundType) };
+}
+
+async function pressControls(...labels: string[]) {
+  for (const label of labels) await fireEvent.press(await screen.findByLabelText(label));
+}
+
+async function submitTotal(text: string) {
+  await fireEvent.changeText(await screen.findByLabelText('Total strokes'), text);
+  await pressControls('Save round');
+}
+
+it('saves a total typed with surrounding spaces', async () => {
+  const { listStoredRounds } = await openScreen();
+
+  await submitTotal(' 91 ');
+
+  await screen.findByLabelText('Done');
+  expect(listStoredRounds()).toMatchObject([{ players: [{ totalStrokes: 91 }] }]);
+});
+
+it.each([
+  ['45', 'A score for these 18 holes runs from 58 to 270.'],
+  ['90.5', 'Enter your total strokes, like 90.'],
+  ['', 'Enter your total strokes, like 90.'],
+])('explains why a total of "%s" is refused', async (text, expectedMessage) => {
+  await openScreen();
+
+  await submitTotal(text);
+
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+});
+
+it('removes the round on Undo', async () => {
+  const { listStoredRounds } = await openScreen();
+  await submitTotal('91');
+
+  await pressControls('Undo');
+
+  expect(listStoredRounds()).toEqual([]);
+});
+
+it('saves a back nine entered by hole', async () => {
+  const { listStoredRounds } = await openScreen();
+
+  await pressControls('Back nine', 'Enter hole by hole', ...Array(7).fill('Score 5'));
+  await pressControls('Higher scores', 'Score 12', 'Picked up', 'Save round');
+
+  expect(listStoredRounds()).toMatchObject([
+    {
+      playOrder: [10, 11, 12, 13, 14, 15, 16, 17, 18],
+      scores: [...Array(7).fill({ strokes: 5 }), { strokes: 12 }, { isPickedUp: true }],
+    },
+  ]);
+});
