@@ -4,6 +4,7 @@ import { useAccount } from '../../sync/account-context.ts';
 import { Screen } from '../../ui/index.ts';
 import { MembershipNotice } from '../membership/membership-notice.tsx';
 import { SyncNotice } from '../sync-status/sync-notice.tsx';
+import { TournamentCard } from '../tournaments/tournament-card.tsx';
 import { VitalityCard } from '../vitality/vitality-card.tsx';
 import { HomeHeader } from './home-header.tsx';
 import { NextSessionCard } from './next-session-card.tsx';
@@ -18,6 +19,7 @@ export function HomeScreen(): ReactNode {
       <MembershipNotice />
       <PriorityHero />
       <VitalityCard />
+      <TournamentCard />
       <NextSessionCard />
       <Shortcuts />
     </Screen>
