@@ -20,7 +20,10 @@ test('acceptance check 4: Vitality of 50, last protected 9 days ago, shows 49', 
   await expect(page.getByRole('button', { name: /Skill Vitality/ })).toContainText(expectedRows.join(''));
 });
 
-test('acceptance check 6: two rounds show "Need 3 rounds" in place of a handicap', async ({ page, server }) => {
+test('acceptance check 6: two rounds show "Need 3 rounds" in place of a handicap', async ({
+  page,
+  server,
+}) => {
   await openApp(page, await createGolferWithRounds(server, [9, 2]));
 
   await tapButton(page, 'Estimated handicap: none yet');
@@ -30,7 +33,11 @@ test('acceptance check 6: two rounds show "Need 3 rounds" in place of a handicap
   await expect(estimate).not.toContainText(/\d\.\d/);
 });
 
-test('a third round added by total gives a handicap on another phone', async ({ page, secondPage, server }) => {
+test('a third round added by total gives a handicap on another phone', async ({
+  page,
+  secondPage,
+  server,
+}) => {
   const golfer = await createGolferWithRounds(server, [9, 2]);
   await golfer.applyMutation(saveCourseCard, buildCourseCardArgs());
   await openApp(page, golfer, '/handicap');

@@ -68,7 +68,8 @@ export const scenes: Scenes = {
   },
   'progress--insights': async (context) =>
     scrollToText(await openDemo(context, '/progress'), 'Breakthroughs'),
-  'progress--recurring-faults': async (context) => scrollToText(await openWithRecurringFault(context, '/progress'), 'Keeps returning'),
+  'progress--recurring-faults': async (context) =>
+    scrollToText(await openWithRecurringFault(context, '/progress'), 'Keeps returning'),
   'progress--first-use': (context) => openAsNewMember(context, '/progress'),
   'progress--one-round': (context) => openAfterOneRound(context, '/progress'),
   'stats--populated': (context) => openDemo(context, '/progress?section=stats'),
@@ -79,8 +80,8 @@ export const scenes: Scenes = {
   'stats--empty': (context) => openAsNewMember(context, '/progress?section=stats'),
   'timeline--populated': (context) => openDemo(context, '/progress?section=history'),
   async 'timeline--entry'(context) {
- await tapButton(await openWithRecurringFault(context, '/progress?section=history'), /^Lesson notes/);
-},
+    await tapButton(await openWithRecurringFault(context, '/progress?section=history'), /^Lesson notes/);
+  },
   'timeline--empty': (context) => openAsNewMember(context, '/progress?section=history'),
   'handicap--populated': (context) => openDemo(context, '/handicap'),
   'handicap--working': async (context) => tapButton(await openDemo(context, '/handicap'), /Nines of/),

@@ -52,7 +52,10 @@ export function getVitalitySignals(vitality: Vitality): Signal[] {
       category,
       source: 'vitality',
       weight: (100 - value) * WEIGHT_PER_VITALITY_POINT,
-      headline: isFading || value === 0 ? `Give your ${label.toLowerCase()} some time` : `Keep up your ${label.toLowerCase()}`,
+      headline:
+        isFading || value === 0
+          ? `Give your ${label.toLowerCase()} some time`
+          : `Keep up your ${label.toLowerCase()}`,
       text: `Your ${label} Vitality is ${value}${isFading ? ' and fading' : ''}.`,
       faultCodes: [],
     };

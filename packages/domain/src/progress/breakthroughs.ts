@@ -20,7 +20,7 @@ function listBestScores(rounds: readonly FinishedRound[], holeCount: number): Br
   const breakthroughs: Breakthrough[] = [];
   let bestToPar: number | null = null;
   for (const { round, player, holes, finishedAt } of rounds) {
- if (holes.length !== holeCount) continue;
+    if (holes.length !== holeCount) continue;
     const strokes = player.totalStrokes ?? sumBy(holes, ({ score }) => score.strokes ?? 0);
     const toPar = strokes - sumBy(holes, ({ par }) => par);
     if (bestToPar !== null && toPar < bestToPar) {

@@ -100,16 +100,18 @@ function CurrentEstimate({ data, handicapIndex }: { data: HandicapData; handicap
 export function HandicapHero({ data }: { data: HandicapData }): ReactNode {
   const { handicapIndex } = data;
   return (
-    <Card variant="hero"><Column role="group" aria-label="Handicap estimate" gap={handicapIndex === null ? 12 : 2}>
-      <Text variant="overline" color="accent">
-        Unofficial estimate
-      </Text>
-      {handicapIndex === null ? (
-        <PendingEstimate {...data} />
-      ) : (
-        <CurrentEstimate data={data} handicapIndex={handicapIndex} />
-      )}
-</Column></Card>
+    <Card variant="hero">
+      <Column role="group" aria-label="Handicap estimate" gap={handicapIndex === null ? 12 : 2}>
+        <Text variant="overline" color="accent">
+          Unofficial estimate
+        </Text>
+        {handicapIndex === null ? (
+          <PendingEstimate {...data} />
+        ) : (
+          <CurrentEstimate data={data} handicapIndex={handicapIndex} />
+        )}
+      </Column>
+    </Card>
   );
 }
 

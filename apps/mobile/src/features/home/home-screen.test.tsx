@@ -11,9 +11,24 @@ import { AppState } from 'react-native';
 import { openStoredAccount, renderApp } from '../../../test/render-app.tsx';
 
 describe.each([
-  ['swing fault', [historyEntryType, buildDatedEntry(0, { faultCodes: ['sway'] })], 'Time to tackle sway', 'sway'],
-  ['recap', [historyEntryType, buildDatedEntry(0, { type: 'voice', faultCodes: ['nerves'] })], 'Time to tackle nerves', 'nerves'],
-  ['round', [roundType, buildScoredRound((par) => ({ strokes: par + 1, putts: 3 }))], /^Putting costs you/, 'puttingPace'],
+  [
+    'swing fault',
+    [historyEntryType, buildDatedEntry(0, { faultCodes: ['sway'] })],
+    'Time to tackle sway',
+    'sway',
+  ],
+  [
+    'recap',
+    [historyEntryType, buildDatedEntry(0, { type: 'voice', faultCodes: ['nerves'] })],
+    'Time to tackle nerves',
+    'nerves',
+  ],
+  [
+    'round',
+    [roundType, buildScoredRound((par) => ({ strokes: par + 1, putts: 3 }))],
+    /^Putting costs you/,
+    'puttingPace',
+  ],
 ])('after a new %s', (_source, document, expectedHeadline, expectedFaultCode) => {
   it('changes the advice', async () => {
     await renderApp({ documents: [document] });

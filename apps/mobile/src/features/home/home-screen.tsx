@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useAccount } from '../../sync/account-context.ts';
 import { Screen } from '../../ui/index.ts';
 import { MembershipNotice } from '../membership/membership-notice.tsx';
+import { LiveRoundCards } from '../rounds/live-round-cards.tsx';
 import { SyncNotice } from '../sync-status/sync-notice.tsx';
 import { TournamentCard } from '../tournaments/tournament-card.tsx';
 import { VitalityCard } from '../vitality/vitality-card.tsx';
@@ -17,6 +18,7 @@ export function HomeScreen(): ReactNode {
     <Screen header={<HomeHeader />} onRefresh={syncClient.syncNow}>
       <SyncNotice />
       <MembershipNotice />
+      <LiveRoundCards variant="tint" />
       <PriorityHero />
       <VitalityCard />
       <TournamentCard />

@@ -1,8 +1,6 @@
-import { sumMinutes, type PracticePlan } from '@golf/domain/practice';
-import { countCalendarDays, toCalendarDate } from '@golf/domain/primitives';
+import { sumMinutes } from '@golf/domain/practice';
+import { toCalendarDate } from '@golf/domain/primitives';
 import { PRACTICE_LOCATION_LABELS } from '@golf/domain/skills';
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
 import { router } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -10,16 +8,8 @@ import type { ReactNode } from 'react';
 
 import { useNow } from '../../services/use-now.ts';
 import { Card, Column, Icon, IconTile, Row, Text } from '../../ui/index.ts';
+import { describePlanTiming } from '../practice/plan-labels.ts';
 import { useOpenPlans } from '../practice/use-plans.ts';
-
-function describeSchedule({ status, scheduledOn }: PracticePlan, today: string): string {
-  if (status === 'inProgress') return 'In progress';
-  if (scheduledOn === null) return 'Any time';
-  return (
-    ['Today', 'Tomorrow'][countCalendarDays(today, scheduledOn)] ??
-    format(parseISO(scheduledOn), 'EEE, MMM d')
-  );
-}
 
 export function NextSessionCard(): ReactNode {
   const [plan] = useOpenPlans();
@@ -35,7 +25,7 @@ export function NextSessionCard(): ReactNode {
           <Text variant="subheading">{plan?.title ?? 'Nothing planned'}</Text>
           <Text variant="caption" color="textMuted">
             {plan
-              ? `${describeSchedule(plan, today)} · ${sumMinutes(plan.items)} min · ${PRACTICE_LOCATION_LABELS[plan.location]}`
+              ? `${describePlanTiming(plan, today)} · ${sumMinutes(plan.items)} min · ${PRACTICE_LOCATION_LABELS[plan.location]}`
               : 'Build one for this week.'}
           </Text>
         </Column>

@@ -6,7 +6,10 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { openStoredAccount, renderApp } from '../../../test/render-app.tsx';
 
 async function openScreen() {
-  const { services } = await renderApp({ url: '/past-round', documents: [[courseCardType, buildCourseCard()]] });
+  const { services } = await renderApp({
+    url: '/past-round',
+    documents: [[courseCardType, buildCourseCard()]],
+  });
   return { listStoredRounds: () => openStoredAccount(services).getDocuments(roundType) };
 }
 

@@ -66,7 +66,8 @@ export function StatsSection(): ReactNode {
         ))}
       </Row>
       <Text variant="caption" color="textMuted" align="center">
-        Your last {RECENT_ROUND_COUNT} rounds, per 18 holes, with the trend from the {RECENT_ROUND_COUNT} before. Targets are Shot Scope’s published averages.
+        Your last {RECENT_ROUND_COUNT} rounds, per 18 holes, with the trend from the {RECENT_ROUND_COUNT}{' '}
+        before. Targets are Shot Scope’s published averages.
       </Text>
       <Sheet
         isOpen={sheet.isOpen}
