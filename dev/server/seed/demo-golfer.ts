@@ -2,6 +2,7 @@ import type { JobContext } from '@golf/server/src/context';
 import { createTestMember, type TestAccount } from '@golf/server/test/test-account';
 
 import { seedCourses } from './courses.ts';
+import { seedPractice } from './practice.ts';
 import { seedRounds } from './rounds.ts';
 
 /** Creates a member with a season behind them, through the real mutations. */
@@ -9,5 +10,6 @@ export async function seedDemoGolfer(context: JobContext, email?: string): Promi
   const golfer = await createTestMember(context, { displayName: 'Alex Morgan' }, email);
   const courseCards = await seedCourses(context, golfer);
   await seedRounds(context, golfer, courseCards);
+  await seedPractice(context, golfer);
   return golfer;
 }
