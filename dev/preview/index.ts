@@ -16,6 +16,7 @@ import { browserMediaFiles } from './fakes/browser-media-files.ts';
 import { browserMediaPicker } from './fakes/browser-media-picker.ts';
 import { browserAppearanceStorage, browserExportSharer } from './fakes/browser-settings.ts';
 import { browserAccountStorage, browserSessionStorage } from './fakes/browser-storage.ts';
+import { BrowserVideoPlayer } from './fakes/browser-video-player.tsx';
 import { fakeTextRecognizer } from './fakes/fake-text-recognizer.ts';
 import { fakeNotifications } from './fakes/fake-notifications.ts';
 
@@ -42,4 +43,5 @@ registerApp({
   serverUrl,
   sessionStorage: browserSessionStorage,
   textRecognizer: fakeTextRecognizer,
+  VideoPlayer: BrowserVideoPlayer,
 });

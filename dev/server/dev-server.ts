@@ -14,6 +14,7 @@ import { createLogger } from '@golf/server/src/logger';
 import { createDiskMediaStore } from '@golf/server/src/media/media-store';
 import { createRepositories } from '@golf/server/src/repositories';
 import { startWorker } from '@golf/server/src/start-worker';
+import { analyzeSwingInThread } from '@golf/server/src/swings/analyze-in-thread';
 import { createDocumentStore } from '@golf/server/src/sync/document-store';
 import { climateWeatherSource } from '@golf/server/src/weather/weather-source';
 import { createFakePushSender } from '@golf/server/test/fake-push-sender';
@@ -52,7 +53,7 @@ async function openDevDependencies({
     analytics: disabledAnalytics,
     coachModel: createCoachModel(
       { languageCoach: null, transcriber: fakeTranscriber },
-      () => Promise.reject(new Error('no swing analyzer is registered')),
+      analyzeSwingInThread,
       logger,
     ),
     database: await openDatabase(databaseUrl, logger),

@@ -50,5 +50,6 @@ export function createTestServices() {
       writeSession: (session: Session | null) => (storedSession = session),
     },
     textRecognizer: { recognizeText: jest.fn() },
+    VideoPlayer: jest.fn(() => null),
   };
 }

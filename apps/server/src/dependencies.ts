@@ -10,6 +10,7 @@ import { createSmtpMailer } from './mail/mailer.ts';
 import { createDiskMediaStore } from './media/media-store.ts';
 import { createPurchaseVerifiers } from './membership/store-config.ts';
 import { createExpoPushSender } from './push/push-sender.ts';
+import { analyzeSwingInThread } from './swings/analyze-in-thread.ts';
 import { climateWeatherSource } from './weather/weather-source.ts';
 
 /** Opens the production dependencies that `config` describes. */
@@ -27,11 +28,7 @@ export async function openDependencies(config: Config): Promise<ServerDependenci
     clock: { getNow: () => new Date() },
     logger,
     analytics,
-    coachModel: createCoachModel(
-      createCoachProviders(config),
-      () => Promise.reject(new Error('no swing analyzer is registered')),
-      logger,
-    ),
+    coachModel: createCoachModel(createCoachProviders(config), analyzeSwingInThread, logger),
     database: await openDatabase(config.DATABASE_URL, logger),
     jobQueue: await openJobQueue(config.DATABASE_URL, logger),
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),

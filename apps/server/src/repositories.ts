@@ -8,6 +8,7 @@ import { drillLogRepository, practicePlanRepository } from './practice/repositor
 import { limitationRepository, profileRepository } from './profile/repositories.ts';
 import { bagRepository, courseLayoutRepository, gamePlanRepository } from './strategy/repositories.ts';
 import { createRoundRepositories } from './rounds/repositories.ts';
+import { createSwingAnalysisRepository } from './swings/repositories.ts';
 import type { DocumentRepository } from './sync/repository.ts';
 import { tournamentRepository } from './tournaments/repositories.ts';
 
@@ -26,6 +27,7 @@ export function createRepositories(dependencies: ServerDependencies): DocumentRe
     membershipRepository,
     practicePlanRepository,
     profileRepository,
+    createSwingAnalysisRepository(dependencies),
     tournamentRepository,
     ...createRoundRepositories(dependencies),
   ];

@@ -6,6 +6,7 @@ import { registerMembershipJobs } from './membership/jobs.ts';
 import { registerPushJobs } from './push/jobs.ts';
 import { createRepositories } from './repositories.ts';
 import { registerRoundJobs } from './rounds/score-push.ts';
+import { registerSwingJobs } from './swings/jobs.ts';
 import { createDocumentStore } from './sync/document-store.ts';
 
 /** Starts handling background jobs. `closeDependencies` stops it. */
@@ -20,4 +21,5 @@ export async function startWorker(dependencies: ServerDependencies): Promise<voi
   await registerMembershipJobs(context);
   await registerPushJobs(context);
   await registerRoundJobs(context);
+  await registerSwingJobs(context);
 }

@@ -4,6 +4,7 @@ import { createTestMember, type TestAccount } from '@golf/server/test/test-accou
 import { seedCourses } from './courses.ts';
 import { seedPractice } from './practice.ts';
 import { seedRounds } from './rounds.ts';
+import { seedSwings } from './swings.ts';
 
 /** Creates a member with a season behind them, through the real mutations. */
 export async function seedDemoGolfer(context: JobContext, email?: string): Promise<TestAccount> {
@@ -11,5 +12,6 @@ export async function seedDemoGolfer(context: JobContext, email?: string): Promi
   const courseCards = await seedCourses(context, golfer);
   await seedRounds(context, golfer, courseCards);
   await seedPractice(context, golfer);
+  await seedSwings(context, golfer);
   return golfer;
 }

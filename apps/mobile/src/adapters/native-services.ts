@@ -17,6 +17,7 @@ import { createPostHogAnalytics } from './posthog-analytics.ts';
 import { createSqliteAccountStorage } from './sqlite-account-storage.ts';
 import { storeMembershipClient } from './store-membership-client.ts';
 import { nativeTextRecognizer } from './text-recognizer.ts';
+import { NativeVideoPlayer } from './video-player.tsx';
 
 export function createNativeServices(serverUrl: string): Services {
   return {
@@ -42,5 +43,6 @@ export function createNativeServices(serverUrl: string): Services {
     serverUrl,
     sessionStorage: keychainSessionStorage,
     textRecognizer: nativeTextRecognizer,
+    VideoPlayer: NativeVideoPlayer,
   };
 }

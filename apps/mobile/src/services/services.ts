@@ -12,6 +12,7 @@ import type { MembershipClient } from './membership-client.ts';
 import type { Notifications } from './notifications.ts';
 import type { AccountStorage, SessionStorage } from './storage.ts';
 import type { TextRecognizer } from './text-recognizer.ts';
+import type { VideoPlayer } from './video-player.ts';
 
 /** Everything that the app receives from its entry point, in alphabetical order. */
 export interface Services {
@@ -34,6 +35,7 @@ export interface Services {
   serverUrl: string;
   sessionStorage: SessionStorage;
   textRecognizer: TextRecognizer;
+  VideoPlayer: VideoPlayer;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

@@ -8,6 +8,7 @@ import { drillLogType, practiceMutations, practicePlanType } from '../practice/i
 import { limitationType, profileMutations, profileType } from '../profile/index.ts';
 import { roundMutations, roundType } from '../rounds/index.ts';
 import { bagType, courseLayoutType, gamePlanType, strategyMutations } from '../strategy/index.ts';
+import { swingAnalysisType, swingMutations } from '../swings/index.ts';
 import type { DocumentType, Mutation } from '../sync/index.ts';
 import { tournamentMutations, tournamentType } from '../tournaments/index.ts';
 
@@ -27,6 +28,7 @@ export const DOCUMENT_TYPES: DocumentType[] = [
   profileType,
   roundInviteType,
   roundType,
+  swingAnalysisType,
   tournamentType,
   ruleSetType,
 ];
@@ -40,6 +42,7 @@ export const MUTATIONS: Mutation[] = [
   ...profileMutations,
   ...roundMutations,
   ...strategyMutations,
+  ...swingMutations,
   ...tournamentMutations,
   ...ruleSetMutations,
 ];
