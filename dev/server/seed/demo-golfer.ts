@@ -5,6 +5,7 @@ import { seedCourses } from './courses.ts';
 import { seedPractice } from './practice.ts';
 import { seedRounds } from './rounds.ts';
 import { seedSwings } from './swings.ts';
+import { seedStrategy } from './strategy.ts';
 
 /** Creates a member with a season behind them, through the real mutations. */
 export async function seedDemoGolfer(context: JobContext, email?: string): Promise<TestAccount> {
@@ -13,5 +14,6 @@ export async function seedDemoGolfer(context: JobContext, email?: string): Promi
   await seedRounds(context, golfer, courseCards);
   await seedPractice(context, golfer);
   await seedSwings(context, golfer);
+  await seedStrategy(context, golfer, courseCards);
   return golfer;
 }
