@@ -24,6 +24,11 @@
         height: 100%;
         overflow: hidden;
       }
+      /* A phone stretches an absolutely filled Svg, as in the chart library. A browser leaves it 300 by 150. */
+      svg:not([width]) {
+        width: 100%;
+        height: 100%;
+      }
       * {
         scrollbar-width: none;
       }
