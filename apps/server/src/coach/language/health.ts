@@ -18,16 +18,17 @@ const ANY_AREA = `(${Object.values(AREA_WORDS).join('|')})\\b(?! (turn|rotation|
 const SIDE = '((left|right|lower|upper|lead|trail|front) )?';
 
 const PAIN_WORD =
-  /\b(hurt\w*(?! (my |the )?(scor\w+|game|handicap|card|round))|pain(s|ful)?(?! point)|\w*aches?(?<!reaches|teaches|coaches|approaches|beaches)|aching|achy|sore(ness)?|injur\w+|s[pt]rain\w*|tender|discomfort|stings?|burning|twinges?|spasms?|throb\w*|blisters?|cramp\w*|\w+itis|sciatica)\b/;
+  /\b(hurt\w*(?! (my |the )?(scor\w+|game|handicap|card|round))|pain(s|ful)?(?! point)|\w*aches?(?<!reaches|teaches|coaches|approaches|beaches)|aching|achy|sore(ness)?|injur\w+|s[pt]rain\w*|tender|niggl\w+|brace|stiffness|discomfort|stings?|burning|twinges?|spasms?|throb\w*|blisters?|cramp\w*|\w+itis|sciatica)\b/;
 const SEVERE_WORD =
-  /\b(severe|sharp|agony|excruciating|shooting|stabbing) (\w+ )?pain|\b(agony|numb(ness)?|tingl\w+|swollen|swelling|torn|tore|fractur\w+|herniated|bulging|slipped disc|surgery|(knee|hip) replace\w+|(heard|felt) a (pop|snap|crack)|(cant|can barely) (walk|move my))\b/;
+  /\b(severe|sharp|agony|excruciating|shooting|stabbing) (\w+ )?pain|\b(agony|numb(ness)?|tingl\w+|swollen|swelling|torn|tore|fractur\w+|herniated|bulging|slipped disc|surgery|(knee|hip|shoulder) (replac\w+|op)|new (knee|hip)|fusion|(heard|felt) a (pop|snap|crack)|(cant|can barely) (walk|move my))\b/;
 /** Words such as "bad" and "tight" mean an injury only directly beside a body part. */
 const AREA_COMPLAINT = new RegExp(
   `\\b(bad|stiff|dodgy|tight|bum|broken|frozen|golfers|tennis|(tweaked|pulled|twisted|rolled|broke|jammed|threw|threw out|did) my) ${SIDE}${ANY_AREA}` +
-    `|\\b${ANY_AREA} ((is|are|feels?|gets?|keeps?|has|been|a bit|really|still|so) )*(killing|playing up|acting up|bothering|stiff|tight|bad|issues?|problems?|clicks)\\b`,
+    `|\\b${ANY_AREA} ((is|are|feels?|gets?|keeps?|has|been|a bit|really|still|so) )*(killing|playing up|acting up|bothering|bugging|nagging|seiz\\w+|lock\\w* up|flar\\w+|giv\\w+ (out|way|me)|gave (out|way)|went out|messed up|wrecked|stiff|tight|bad|issues?|problems?|clicks)\\b`,
 );
+/** These need no body part. A needless caution costs less than a missed one. */
 const GENERAL_COMPLAINT =
-  /\b((it|that|this|everything) hurts|hurts? (when|to|after|myself)|pain(?! point)|injur\w+|im (\w+ )?(sore|hurt)|surgery|(pulled|tweaked) (a muscle|something)|\w+itis)\b/;
+  /\b(hurt(s|ing)?(?! (my |the )?(scor\w+|game|handicap|card|round|most)| me\b| to (try|watch|ask))|pain(?! point| in the)|sore(?! loser)|ach(es?|ing)|injur\w+|surg(ery|eon)|operation|physio\w*|rehab\w*|chiro\w*|doctor|pregnan\w+|hernia|(pulled|tweaked) (a muscle|something)|\w+itis)\b/;
 const RECOVERY =
   /\b((no|without|zero) (more )?(\w+ )?pain|pain free|(doesnt|dont|no longer|stopped) hurt\w*|(is|are|feels?) (fine|healed|ok|okay|better|good) (now|again))\b/g;
 
@@ -36,7 +37,7 @@ export function readSafetyWords(text: string): string {
   return `${normalizeWords(text)} | ${correctSpelling(text)}`;
 }
 
-function findBodyAreas(words: string): BodyArea[] {
+export function findBodyAreas(words: string): BodyArea[] {
   return BODY_AREAS.filter((area) => new RegExp(`\\b(${AREA_WORDS[area]})\\b`).test(words));
 }
 

@@ -12,6 +12,8 @@ const WEAK_TERM_BOOST = 0.2;
 const EXTRA_PHRASE_WEIGHT = 0.1;
 /** Terms with more words than this between them belong to different thoughts. */
 const MAX_GAP_WORD_COUNT = 7;
+/** Weak terms occur in any sentence, so they must be close by. */
+const MAX_WEAK_GAP_WORD_COUNT = 2;
 /** "Pull" and "short" mean something else on the green, so these terms favor their own category. */
 const CATEGORIES_BY_TERM = new Map<string, Category>([
   ['put', 'putting'],
@@ -49,8 +51,10 @@ function mirrorDirections(words: string): string {
 }
 
 function containsPhrase(questionTerms: string[], phraseTerms: string[]): boolean {
+  const strongTermCount = phraseTerms.filter((term) => !isWeakTerm(term)).length;
+  const gapWordCount = strongTermCount >= 2 ? MAX_GAP_WORD_COUNT : MAX_WEAK_GAP_WORD_COUNT;
   return questionTerms.some((_term, startIndex) => {
-    const nearbyTerms = questionTerms.slice(startIndex, startIndex + phraseTerms.length + MAX_GAP_WORD_COUNT);
+    const nearbyTerms = questionTerms.slice(startIndex, startIndex + phraseTerms.length + gapWordCount);
     return phraseTerms.every((term) => nearbyTerms.includes(term));
   });
 }

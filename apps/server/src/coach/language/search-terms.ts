@@ -9,7 +9,7 @@ function stemWords(text: string): string {
 
 const WEAK_TERMS = new Set(
   stemWords(`i a an and or the my me you your it its is are be do does can should how what why which that this
-    to in on at of for with out off up from too get hit ball shot`).split(' '),
+    to in on at of for with out off up from too get hit ball shot club`).split(' '),
 );
 
 const termsBySynonym = new Map(

@@ -31,12 +31,13 @@ const keywords = splitWords([
   ...LIBRARY.flatMap(({ question, phrases }) => [question, phrases]),
 ]);
 const libraryTexts = LIBRARY.map(getEntryText);
-const knownStems = new Set([...keywords, ...splitWords([COMMON_WORDS, ...libraryTexts])].map(stemWord));
+const knownWords = new Set([...keywords, ...splitWords([COMMON_WORDS, ...libraryTexts])]);
+const knownStems = new Set([...knownWords].map(stemWord));
 const keywordIndex = new MiniSearch({ fields: ['id'] });
 keywordIndex.addAll(keywords.map((id) => ({ id })));
 
 function isKnownWord(word: string): boolean {
-  return knownStems.has(stemWord(word));
+  return knownWords.has(word) || (/(s|ing|ed|e)$/.test(word) && knownStems.has(stemWord(word)));
 }
 
 /** Edit distance counts two swapped letters as two edits, although it is the most common slip on a phone. */
@@ -56,7 +57,11 @@ function findNearestKeyword(word: string): string | undefined {
 function correctWord(word: string): string {
   const isCorrectable = word.length >= MIN_CORRECTED_LENGTH && word.length <= MAX_CORRECTED_LENGTH;
   if (!isCorrectable || /\d/.test(word) || isKnownWord(word)) return word;
-  return [`${word}g`, ...listTranspositions(word)].find(isKnownWord) ?? findNearestKeyword(word) ?? word;
+  // Covers "chunkin", and slang such as "flopper" or "shanky".
+  const baseWord = word.replace(/(?<=.{4})(ers?|y|ies?)$/, '').replace(/([bgp])\1$/, '$1');
+  return (
+    [`${word}g`, ...listTranspositions(word), baseWord].find(isKnownWord) ?? findNearestKeyword(word) ?? word
+  );
 }
 
 /** Returns `text` as lower-case words, with abbreviations expanded and golf words spelled correctly. */

@@ -28,6 +28,19 @@ export const ABBREVIATIONS = new Map(
     tmr: 'tomorrow',
     tomoz: 'tomorrow',
     wknd: 'weekend',
+    grn: 'green',
+    grns: 'greens',
+    fwy: 'fairway',
+    fw: 'fairway',
+    drvr: 'driver',
+    bnkr: 'bunker',
+    rist: 'wrist',
+    nee: 'knee',
+    bak: 'back',
+    ruff: 'rough',
+    rite: 'right',
+    thru: 'through',
+    wen: 'when',
     rd: 'round',
     rnd: 'round',
     vid: 'video',
@@ -47,7 +60,8 @@ export const INTENT_WORDS = `
   average stats statistics percentage regulation fairways greens penalties scrambling strokes gained improve improving
   progress better worse weakness weakest strongest strength priority biggest should putting chipping driver irons
   slicing hooking topping chunking shanking blading approach mental management thanks hello what work plan
-  pain hurts hurting injury injured swollen shoulder elbow wrist ankle knee neck back dizzy lightning surgery`;
+  pain hurts hurting injury injured swollen shoulder elbow wrist ankle knee neck back dizzy lightning surgery
+  replacement arthritis`;
 
 /** Everyday words that resemble a golf word and must not be corrected to it. The library's own text adds more. */
 export const COMMON_WORDS = `

@@ -15,11 +15,10 @@ import {
   VITALITY_EVIDENCE,
 } from '../evidence.ts';
 import type { Question } from '../language/question.ts';
-import { LOG_INJURY_LINK } from '../rules/safety-answers.ts';
+import { LOG_INJURY_LINK, PAIN_ADVICE } from '../rules/safety-answers.ts';
 
 const SOURCES = ['rounds', 'injuries', 'vitality', 'handicap', ...HISTORY_ENTRY_TYPES] as const;
 const MAX_DRILL_COUNT = 2;
-const PAIN_ADVICE = 'Stop anything that hurts, and see a doctor or physical therapist if it doesn’t settle.';
 
 /** Has no optional field and no numeric bound, which providers' strict JSON modes reject. */
 export const modelReplySchema = z.object({

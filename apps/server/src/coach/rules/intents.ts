@@ -13,7 +13,7 @@ const RECORD_PATTERNS = [
   ['recap', /\b(my|last|latest) (\w+ )?recap\b|\bvoice (note|memo)|\bwhat did i (say|tell you)\b/],
   [
     'lessonNotes',
-    /\b(my|last|latest) (lesson|notes)\b|\blesson notes?\b|\bwhat did (my|the) (pro|instructor|teacher|coach)\b/,
+    /\b(my|last|latest) (lesson|notes)\b|\blesson notes?\b|\bwhat (did )?(my|the) (pro|instructor|teacher|coach)\b/,
   ],
   [
     'practiceHistory',
@@ -104,6 +104,7 @@ export function classifyQuestion(question: Question): Intent {
   const hasCategory = question.category !== undefined;
   if (generalIntent && !(hasCategory && ['priority', 'trend'].includes(generalIntent))) return generalIntent;
   if (hasCategory) return 'category';
-  if (preferences.location !== null && preferences.location !== 'course') return 'plan';
+  if (preferences.location !== null && /\b(im (at|in|on|stuck)|i (only )?have|got)\b|^\w+$/.test(words))
+    return 'plan';
   return findPatternIntent(LAST_PATTERNS, words) ?? 'unknown';
 }

@@ -19,7 +19,7 @@ const PRACTICE_WORDS =
   /\b(practic\w+|drills?|train\w*|work on|can i do|something to do|(going|heading|off|headed) to the)\b/;
 /** These mention a time or a plan without asking for a practice session. */
 const OTHER_SUBJECTS =
-  /\b(warm ?up|wait\w*|slow play|rules?|search|look for|how (often|long|much|many)|a week|enough)\b/;
+  /\b(warm ?up|before (i|we) tee|before (my )?tee time|wait\w*|slow play|rules?|search|look for|how (often|long|much|many)|a week|enough)\b/;
 
 const LOCATION_PHRASES: Record<PracticeLocation, string> = {
   backyard: 'in the backyard',

@@ -22,10 +22,12 @@ import { correctSpelling } from '../language/spelling.ts';
 import type { LibraryEntry } from '../topics/library.ts';
 import { getPriority } from './answer-parts.ts';
 
-const SHORTER = /\b(shorter|shorten|quicker|too long|less time|(cut|trim) it|halve)\b/;
-const LONGER = /\b(longer|too short|more time|extend)\b/;
+const SHORTER =
+  /\b(shorter|shorten|quicker|too (long|much)|less time|(that|so) (long|much time)|smaller|(cut|trim) it|halve)\b/;
+const LONGER = /\b(longer|too short|not enough|more time|extend)\b/;
 const EASIER = /\b(easier|simpler|gentler?|too (hard|difficult))\b/;
-const DIFFERENT = /\b(different|another|other drills|something else|swap|mix it up|boring|harder|too easy)\b/;
+const DIFFERENT =
+  /\b(different|another|other drills|something else|dont like|did (those|these|that) (one )?already|swap|mix it up|boring|harder|too easy)\b/;
 const ADDITION = /\b(add|also|too|as well|include|throw in)\b/;
 const REVISION =
   /\b(make (it|that)|instead|change|actually|only|just|(what|how) about|(do|move) (it|that|this)|same|no|without|skip|drop|remove|more|less)\b/;

@@ -1,6 +1,7 @@
 import { getItemAt } from '@golf/domain/primitives';
 
 import { formatList, joinParagraphs, type ChatReply } from '../chat-request.ts';
+import { findBodyAreas } from '../language/health.ts';
 import { listSimilarEntries } from '../language/library-search.ts';
 import type { Question } from '../language/question.ts';
 import { getStyleLine, SUGGESTIONS } from './answer-parts.ts';
@@ -16,7 +17,7 @@ import {
   answerAboutVitality,
 } from './progress-answers.ts';
 import { answerAboutLastRound, answerAboutNextRound } from './round-answers.ts';
-import { answerHazard, answerPain } from './safety-answers.ts';
+import { answerHazard, answerPain, PAIN_ADVICE } from './safety-answers.ts';
 import { answerAboutStats, answerAboutStrokesLost } from './stat-answers.ts';
 import { answerFromLibrary } from './topic-answer.ts';
 
@@ -30,8 +31,9 @@ const CAPABILITIES = formatList('I can', [
 
 function offerHelp(question: Question, moment: 'greeting' | 'notUnderstood'): ChatReply {
   const similarEntries = moment === 'notUnderstood' ? listSimilarEntries(question.words).slice(0, 2) : [];
+  const hasBodyPart = findBodyAreas(question.words).length > 0;
   return {
-    text: joinParagraphs(getStyleLine(question, moment), CAPABILITIES),
+    text: joinParagraphs(getStyleLine(question, moment), hasBodyPart && PAIN_ADVICE, CAPABILITIES),
     suggestions: [
       ...similarEntries.map((entry) => entry.question),
       SUGGESTIONS.priority,

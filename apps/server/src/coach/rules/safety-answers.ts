@@ -9,6 +9,9 @@ import type { Question } from '../language/question.ts';
 
 export const LOG_INJURY_LINK = { label: 'Log an injury', path: '/limitations' };
 
+export const PAIN_ADVICE =
+  'Stop anything that hurts, and see a doctor or physical therapist if it doesn’t settle.';
+
 const HAZARDS = [
   {
     pattern:

@@ -3,7 +3,8 @@ import type { Topic } from './topic.ts';
 export const COURSE_TOPICS: Topic[] = [
   {
     question: 'How do I play uneven lies?',
-    phrases: 'uneven, sidehill, side hill, slope lie, awkward lie, hilly, on slope, on hill',
+    phrases:
+      'uneven, sidehill, side hill, slope lie, awkward lie, hilly, on slope, on hill, slope fairway, slope stance, never flat lie, mountain course',
     kind: 'skill',
     faultCodes: ['recoveryPlay'],
     summary: 'On a slope, the ball tends to fly the way that water would run off it.',
@@ -81,8 +82,7 @@ export const COURSE_TOPICS: Topic[] = [
   },
   {
     question: 'How do I play in the wind?',
-    phrases:
-      'wind, windy, into wind, breeze, breezy, gust, gusty, headwind, crosswind, downwind, link golf, link course',
+    phrases: 'wind, into wind, headwind, crosswind, downwind, link golf, link course',
     kind: 'skill',
     faultCodes: ['clubSelection', 'approachDistance'],
     summary: 'A headwind costs about twice what a tailwind gives, and it magnifies any curve.',
@@ -140,7 +140,7 @@ export const COURSE_TOPICS: Topic[] = [
   {
     question: 'How do I avoid blow-up holes?',
     phrases:
-      'blow up, blowup, big number, double bogey avoid, double bogey many, double bogey stop, double, triple, snowman, disaster hole, wreck card, ruin card, ruin score, ruin round, quad',
+      'blow up, blowup, big number, double bogey avoid, double bogey many, double bogey stop, double, triple, snowman, disaster hole, wreck card, ruin card, ruin score, ruin round, quad, couple bad hole, few bad hole, card wrecker, two bad hole',
     kind: 'fault',
     faultCodes: ['riskyTargets', 'frustration'],
     summary: 'A big number is usually one bad swing followed by one bad decision.',

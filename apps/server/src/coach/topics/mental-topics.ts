@@ -51,7 +51,7 @@ export const MENTAL_TOPICS: Topic[] = [
   {
     question: 'How do I stay focused for a whole round?',
     phrases:
-      'stay focus, lose focus, keep focus, cant focus, concentrate, concentration, distract, mind wander, zone out, careless, switch off',
+      'stay focus, lose focus, keep focus, cant focus, concentrate, concentration, distract, mind wander, zone out, careless, switch off, focus drift, focus go, mentally check out, bored, lazy shot, stay present',
     kind: 'fault',
     faultCodes: ['lostFocus'],
     summary: 'Nobody concentrates for four hours. You need about 30 seconds per shot, and rest in between.',
@@ -63,7 +63,7 @@ export const MENTAL_TOPICS: Topic[] = [
   {
     question: 'Why do I fall apart on the back nine?',
     phrases:
-      'back-nine, fall apart, fall apart back-nine, tired, fatigue, out steam, out gas, energy, late round, fade late, eat, snack, stamina',
+      'back-nine, fall apart, fall apart back-nine, tired, fatigue, out steam, out gas, energy, late round, fade late, eat, snack, stamina, knackered, exhausted, gassed, wheel fall off, wheel come off, collapse',
     kind: 'fault',
     faultCodes: ['lostFocus', 'nerves'],
     summary: 'A late slump is more often fuel and attention than technique.',
@@ -94,7 +94,7 @@ export const MENTAL_TOPICS: Topic[] = [
   {
     question: 'How do I stop overthinking?',
     phrases:
-      'overthink, over think, swing thought, too many thought, think too much, in own head, in my head, freeze over ball, pull trigger, clear mind, too technical, what think about',
+      'overthink, over think, swing thought, too many thought, think too much, in own head, in my head, freeze over ball, pull trigger, clear mind, too technical, what think about, youtube, too many tip, paralysis, brain off, mind race, second guess',
     kind: 'fault',
     faultCodes: ['lostFocus', 'nerves'],
     summary: 'A downswing takes about a quarter of a second, which is too short for instructions.',
@@ -128,7 +128,7 @@ export const MENTAL_TOPICS: Topic[] = [
   {
     question: 'Why am I good on the range but bad on the course?',
     phrases:
-      'range course, range but, range swing, range game, practice swing but, mat grass, simulator course',
+      'range course, range but, range swing, range game, practice swing but, mat grass, simulator course, range then, range hero, range only, range translate, range transfer, great range, fine range, practice swing perfect, real round range',
     kind: 'fault',
     faultCodes: ['nerves', 'lostFocus'],
     summary:
@@ -169,7 +169,7 @@ export const MENTAL_TOPICS: Topic[] = [
   {
     question: 'How should I warm up?',
     phrases:
-      'warm-up, warm-up before round, stretch, loosen, slow start, bad start, start badly, first few hole, first hole, opening hole',
+      'warm-up, warm-up before round, stretch, loosen, slow start, bad start, start badly, first few hole, first hole, opening hole, before tee, before round do, arrive late, running late, car first-tee',
     kind: 'skill',
     faultCodes: ['quickTempo', 'puttingPace'],
     summary: 'A warm-up finds today’s rhythm and green speed. It isn’t the time to fix anything.',
@@ -200,7 +200,7 @@ export const MENTAL_TOPICS: Topic[] = [
   {
     question: 'I’m new to golf. Where do I start?',
     phrases:
-      'new golf, beginner, just start, never play, newbie, noob, first time golf, first time course, first ever round, learn golf, took up golf, long break, year off, havent play, rusty',
+      'new golf, beginner, just start, never play, first time golf, first time course, first ever round, learn golf, took up golf, long break, year off, havent play, rusty, pick up golf, start golf, start play, get into golf, first month, month play, first season, brand new, come back golf',
     kind: 'skill',
     faultCodes: ['thinShot', 'puttingPace'],
     summary:

@@ -66,7 +66,7 @@ export const MOVEMENT_TOPICS: Topic[] = [
     question: 'How do I shift my weight?',
     isMainTopic: true,
     phrases:
-      'weight shift, weight transfer, hang back, fall back, fall backward, back foot, weight forward, lean back, front foot, lead side',
+      'weight shift, weight transfer, hang back, fall back, fall backward, back foot, weight forward, lean back, front foot, lead side, weight back, back leg, weight left side, weight through, get through ball',
     kind: 'fault',
     faultCodes: ['hangingBack'],
     summary:
@@ -141,7 +141,7 @@ export const MOVEMENT_TOPICS: Topic[] = [
   {
     question: 'How should I stand to the ball?',
     phrases:
-      'stance, setup, set up, posture, stand ball, how far stand ball, stand close, address position, feet wide, fundamental',
+      'stance, setup, set up, posture, stand ball, how far stand ball, stand close, address position, feet wide, fundamental, knee bend, knee flex, bend over, wide feet',
     kind: 'skill',
     faultCodes: ['lossOfPosture', 'earlyExtension'],
     summary: 'A good set-up lets you turn in balance without any mid-swing repairs.',
@@ -218,7 +218,7 @@ export const MOVEMENT_TOPICS: Topic[] = [
   {
     question: 'How do I start the downswing?',
     phrases:
-      'downswing, start downswing, transition, sequence, hip turn, rotate, rotation, clear hip, use hip, open hip, fire hip, shoulder turn, lower body, use leg',
+      'downswing, start downswing, transition, sequence, hip turn, rotate, rotation, clear hip, use hip, open hip, fire hip, shoulder turn, lower body, use leg, hip do, body turn, use body, arm only',
     kind: 'skill',
     faultCodes: ['overTheTop', 'hangingBack'],
     summary: 'The downswing works from the ground up, like a throw: shift, turn, then arms.',

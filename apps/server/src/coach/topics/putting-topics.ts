@@ -35,7 +35,7 @@ export const PUTTING_TOPICS: Topic[] = [
   {
     question: 'Why do I leave putts short?',
     phrases:
-      'leave putt short, left putt short, putt come up short, putt always short, putt end up short, never get putt hole, decelerate, decel, slow green, putt die',
+      'leave putt short, left putt short, putt come up short, putt always short, putt end up short, never get putt hole, decelerate, decel, slow green, putt die, never up, putt short hole, putt not reach, hit it alice, timid putt, baby putt',
     kind: 'fault',
     faultCodes: ['puttingPace'],
     summary: 'Putts that keep finishing short are either mishit or aimed to stop at the front edge.',
@@ -51,7 +51,7 @@ export const PUTTING_TOPICS: Topic[] = [
   {
     question: 'How do I putt on fast greens?',
     phrases:
-      'fast green, quick green, slick, downhill putt, putt past, putt too hard, putt too far, blow putt, race putt, putt off green end',
+      'fast green, quick green, slick, downhill putt, putt past, putt too hard, putt too far, blow putt, race putt, putt off green end, blast putt, smash putt, hammer putt, putt way long, glass green',
     kind: 'skill',
     faultCodes: ['puttingPace', 'greenReading'],
     summary: 'When putts race past, the stroke is too long for the surface. A slower ball also breaks more.',

@@ -3,7 +3,8 @@ import type { Topic } from './topic.ts';
 export const SHORT_GAME_TOPICS: Topic[] = [
   {
     question: 'Why do I chunk my chips?',
-    phrases: 'fat chip, fat pitch, fat wedge, fat around green, decelerate chip, double hit',
+    phrases:
+      'fat chip, fat pitch, fat wedge, fat around green, decelerate chip, double hit, fat off green, fat just off green, fat greenside, fat near green, chip go feet, chip go nowhere',
     kind: 'fault',
     faultCodes: ['fatChip'],
     summary: 'A fat chip is the leading edge digging in before the ball.',
@@ -174,7 +175,7 @@ export const SHORT_GAME_TOPICS: Topic[] = [
   {
     question: 'How do I chip from a tight lie?',
     phrases:
-      'tight lie, chip tight lie, bare lie, hardpan, hard pan, hard ground, firm ground, dirt, chip mud',
+      'tight lie, chip tight lie, bare lie, hardpan, hard pan, hard ground, firm ground, dirt, chip mud, tight fairway chip, no grass, thin lie',
     kind: 'skill',
     faultCodes: ['thinChip', 'fatChip'],
     summary:

@@ -21,7 +21,7 @@ export const STRIKE_TOPICS: Topic[] = [
   {
     question: 'Why do I hit it thin?',
     isMainTopic: true,
-    phrases: 'thin, thin iron, no divot, take divot, bottom groove, low face',
+    phrases: 'thin, thin iron, no divot, take divot, bottom groove, low face, sting hand, hit equator',
     kind: 'fault',
     faultCodes: ['thinShot', 'lossOfPosture'],
     summary: 'A thin shot is struck with the leading edge, because the club is too high or already rising.',
@@ -120,7 +120,7 @@ export const STRIKE_TOPICS: Topic[] = [
   {
     question: 'How do I hit more greens?',
     phrases:
-      'more green hit, miss green, cant hit green, iron accuracy, iron all over, approach closer, more gir, iron straight',
+      'more green hit, miss green, cant hit green, iron accuracy, iron all over, approach closer, more gir, iron straight, iron closer, stick close, iron dispersion, iron everywhere, never hit green',
     kind: 'skill',
     faultCodes: ['approachDistance', 'riskyTargets'],
     summary: 'Greens come from solid contact and generous targets, much more than from a perfect line.',
