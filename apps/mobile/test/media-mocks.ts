@@ -9,6 +9,7 @@ export function createMediaMocks() {
       deleteAccountFiles: jest.fn().mockResolvedValue(undefined),
     },
     mediaPicker: {
+      isCameraDenied: jest.fn().mockResolvedValue(false),
       pickPhoto: jest.fn().mockResolvedValue({ status: 'cancelled' }),
       pickVideo: jest.fn().mockResolvedValue({ status: 'cancelled' }),
     },

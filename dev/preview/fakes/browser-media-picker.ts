@@ -26,6 +26,7 @@ function readDurationSeconds(uri: string): Promise<number | null> {
 
 /** Both the camera and the library open the browser's file chooser. */
 export const browserMediaPicker: MediaPicker = {
+  isCameraDenied: async () => isPermissionDenied('camera'),
   async pickPhoto(source) {
     const result = await chooseFile(source, 'image/*');
     if (result.status !== 'picked') return result;

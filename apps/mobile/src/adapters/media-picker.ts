@@ -22,6 +22,10 @@ async function pickAsset(
 }
 
 export const nativeMediaPicker: MediaPicker = {
+  async isCameraDenied() {
+    const { granted, canAskAgain } = await Camera.getCameraPermissionsAsync();
+    return !granted && !canAskAgain;
+  },
   async pickPhoto(source) {
     const result = await pickAsset(source, {
       mediaType: 'photo',

@@ -18,6 +18,8 @@ export type PickResult<File> =
   { status: 'picked'; file: File } | { status: 'cancelled' | 'denied' | 'unavailable' };
 
 export interface MediaPicker {
+  /** Whether only the system's settings can still allow the camera. It shows no prompt. */
+  isCameraDenied(): Promise<boolean>;
   pickPhoto(source: MediaSource): Promise<PickResult<PickedPhoto>>;
   /** `maxDurationSeconds` only stops the camera. The caller must still check the duration. */
   pickVideo(source: MediaSource, maxDurationSeconds: number): Promise<PickResult<PickedVideo>>;
