@@ -1,6 +1,16 @@
 /** Creates the media services for a test. The picker is cancelled and uploads fail until a test says otherwise. */
 export function createMediaMocks() {
+  const recorder = {
+    startRecording: jest.fn().mockResolvedValue(undefined),
+    stopRecording: jest.fn().mockResolvedValue(undefined),
+  };
   return {
+    audio: {
+      isMicrophoneDenied: jest.fn().mockResolvedValue(false),
+      requestMicrophone: jest.fn().mockResolvedValue(true),
+      useRecorder: () => recorder,
+      createPlayer: () => ({ startPlayback: jest.fn(), pausePlayback: jest.fn(), releasePlayer: jest.fn() }),
+    },
     mediaFiles: {
       copyFile: jest.fn(async (_sourceUri, _userId, fileName) => ({ fileName, byteCount: 1000 })),
       getFileUri: jest.fn(async ({ fileName }) => `file:///uploads/${fileName}`),

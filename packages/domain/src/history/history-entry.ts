@@ -8,12 +8,13 @@ import { defineDeleteMutation, defineMutation, type DocumentType, type Mutation 
 export const HISTORY_ENTRY_TYPES = ['voice', 'painPoint', 'lessonNote', 'swing'] as const;
 
 export const MAX_HISTORY_TEXT_LENGTH = 6000;
+export const noteTextSchema = createTextSchema(MAX_HISTORY_TEXT_LENGTH);
 
 const historyEntrySchema = z.object({
   id: idSchema,
   userId: idSchema,
   type: z.enum(HISTORY_ENTRY_TYPES),
-  text: createTextSchema(MAX_HISTORY_TEXT_LENGTH),
+  text: noteTextSchema,
   categories: z.array(z.enum(CATEGORIES)).max(CATEGORIES.length),
   faultCodes: z.array(z.enum(FAULT_CODES)).max(FAULT_CODES.length),
   /** Faults that a swing analysis measured and did not find. Empty for the other types. */

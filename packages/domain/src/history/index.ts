@@ -1,2 +1,3 @@
 export * from './history-entry.ts';
 export * from './tag-note.ts';
+export * from './note-tag.ts';

@@ -1,8 +1,7 @@
-import { uniq } from 'es-toolkit';
-
 import type { Handedness } from '../profile/index.ts';
-import { CATEGORIES, FAULT_CODES, FAULTS, type Category, type FaultCode } from '../skills/index.ts';
+import { CATEGORIES, FAULT_CODES, type Category } from '../skills/index.ts';
 import type { HistoryEntry } from './history-entry.ts';
+import { groupTags, type NoteTag, type NoteTags } from './note-tag.ts';
 import {
   CATEGORY_PATTERNS,
   COMPLAINT,
@@ -12,7 +11,6 @@ import {
   SKILL_PATTERNS,
 } from './tag-vocabulary.ts';
 
-export type NoteTags = Pick<HistoryEntry, 'categories' | 'faultCodes'>;
 export type NoteType = Extract<HistoryEntry['type'], 'voice' | 'lessonNote'>;
 
 const CLAUSE_BOUNDARY =
@@ -83,7 +81,7 @@ function splitClauses(sentence: string): string[] {
 }
 
 /** `shotCategory` is the kind of shot under discussion, which an earlier clause may have named. */
-function tagClause(clause: string, shotCategory: Category | undefined, noteType: NoteType): NoteTags {
+function tagClause(clause: string, shotCategory: Category | undefined, noteType: NoteType): NoteTag[] {
   const tone = getTone(clause);
   // A lesson mentions a skill in order to work on it, whereas a recap also narrates.
   const isProblem = tone === 'complaint' || (tone === 'neutral' && noteType === 'lessonNote');
@@ -93,23 +91,18 @@ function tagClause(clause: string, shotCategory: Category | undefined, noteType:
   const shot = BUNKER_SHOT.test(clause) ? 'bunker' : shotCategory;
   const faultCodes = [...misses, ...skills].map((code) => (shot && FAULTS_BY_SHOT[shot]?.[code]) ?? code);
   const isGeneralProblem = isProblem && faultCodes.length === 0 && !mentions.includes('negated');
-  return { faultCodes, categories: isGeneralProblem ? findMentionedCategories(clause) : [] };
+  return isGeneralProblem ? findMentionedCategories(clause) : faultCodes;
 }
 
 /** Finds the problems that `text` reports. What it praises or denies is left out. */
 export function tagNote(text: string, noteType: NoteType, handedness: Handedness): NoteTags {
-  const clauseTags: NoteTags[] = [];
+  const tags: NoteTag[] = [];
   for (const sentence of text.split(/[.!?;\n]+/)) {
     let shotCategory: Category | undefined;
     for (const clause of splitClauses(sentence)) {
       shotCategory = findMentionedCategories(clause)[0] ?? shotCategory;
-      clauseTags.push(tagClause(markDirections(clause, handedness), shotCategory, noteType));
+      tags.push(...tagClause(markDirections(clause, handedness), shotCategory, noteType));
     }
   }
-  const faultCodes = uniq(clauseTags.flatMap((tags) => tags.faultCodes));
-  const faultCategories = faultCodes.map((code) => FAULTS[code].category);
-  return {
-    faultCodes,
-    categories: uniq([...faultCategories, ...clauseTags.flatMap((tags) => tags.categories)]),
-  };
+  return groupTags(tags);
 }

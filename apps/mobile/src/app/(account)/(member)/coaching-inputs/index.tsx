@@ -1,0 +1,1 @@
+export { CoachingInputsScreen as default } from '../../../../features/coaching-inputs/coaching-inputs-screen.tsx';

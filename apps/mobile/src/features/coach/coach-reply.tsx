@@ -1,0 +1,67 @@
+import type { ChatEvidence, ChatMessage } from '@golf/domain/coach';
+import { findDrill } from '@golf/domain/drills';
+import { router } from 'expo-router';
+import type { LucideIcon } from 'lucide-react-native';
+import Activity from 'lucide-react-native/icons/activity';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import Flag from 'lucide-react-native/icons/flag';
+import Gauge from 'lucide-react-native/icons/gauge';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Video from 'lucide-react-native/icons/video';
+import type { ReactNode } from 'react';
+
+import { Badge, Button, Column, ListCard, Row } from '../../ui/index.ts';
+import { DrillRow } from '../drills/drill-row.tsx';
+import { CoachText } from './coach-text.tsx';
+import { ProposedPlan } from './proposed-plan.tsx';
+
+const EVIDENCE_ICONS: Record<ChatEvidence['kind'], LucideIcon> = {
+  rounds: Flag,
+  swing: Video,
+  note: NotebookPen,
+  injury: HeartPulse,
+  vitality: Activity,
+  handicap: Gauge,
+};
+
+interface CoachReplyProps {
+  reply: ChatMessage;
+  isLatest: boolean;
+  onAsk(text: string): void;
+}
+
+export function CoachReply({ reply, isLatest, onAsk }: CoachReplyProps): ReactNode {
+  const { evidence = [], drillIds = [], plan, link } = reply.attachments;
+  const drills = drillIds.flatMap((drillId) => findDrill(drillId) ?? []);
+  return (
+    <Column gap={12}>
+      <CoachText text={reply.text} />
+      {evidence.length > 0 && (
+        <Row canWrap gap={6}>
+          {evidence.map(({ kind, label }) => (
+            <Badge key={label} icon={EVIDENCE_ICONS[kind]} label={label} />
+          ))}
+        </Row>
+      )}
+      {plan && <ProposedPlan messageId={reply.id} plan={plan} canChange={isLatest} onAsk={onAsk} />}
+      {drills.length > 0 && (
+        <ListCard>
+          {drills.map((drill) => (
+            <DrillRow key={drill.id} drill={drill} onPress={() => router.push(`/drills/${drill.id}`)} />
+          ))}
+        </ListCard>
+      )}
+      {link && (
+        <Button
+          variant="secondary"
+          size="small"
+          label={link.label}
+          trailingIcon={ArrowRight}
+          style={{ alignSelf: 'flex-start' }}
+          onPress={() => router.navigate(link.path)}
+        />
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,84 @@
+import { practicePlanType, type PlanDraft } from '@golf/domain/practice';
+import { PRACTICE_LOCATION_LABELS, PRACTICE_LOCATIONS } from '@golf/domain/skills';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+
+import { useServices } from '../../services/services.ts';
+import { useDocument } from '../../sync/hooks.ts';
+import { Button, Chip, Notice, PRACTICE_LOCATION_ICONS, Row, Sheet, Text } from '../../ui/index.ts';
+import { PlanCard } from '../practice/plan-card.tsx';
+import { usePlanActions } from '../practice/use-plans.ts';
+
+const CHANGE_REQUESTS = ['Make it shorter', 'Make it longer', 'Make it easier', 'Different drills'];
+
+function ChangePlanButton({ plan, onAsk }: { plan: PlanDraft; onAsk(text: string): void }): ReactNode {
+  const [isOpen, setIsOpen] = useState(false);
+
+  function requestChange(text: string): void {
+    setIsOpen(false);
+    onAsk(text);
+  }
+
+  return (
+    <>
+      <Button variant="secondary" label="Change" style={{ flexGrow: 1 }} onPress={() => setIsOpen(true)} />
+      <Sheet isOpen={isOpen} title="Change the plan" onClose={() => setIsOpen(false)}>
+        <Row canWrap gap={8}>
+          {CHANGE_REQUESTS.map((text) => (
+            <Chip key={text} label={text} onPress={() => requestChange(text)} />
+          ))}
+        </Row>
+        <Text variant="captionStrong" color="textMuted">
+          Somewhere else
+        </Text>
+        <Row canWrap gap={8}>
+          {PRACTICE_LOCATIONS.filter((location) => location !== plan.location).map((location) => (
+            <Chip
+              key={location}
+              icon={PRACTICE_LOCATION_ICONS[location]}
+              label={PRACTICE_LOCATION_LABELS[location]}
+              onPress={() => requestChange(`${PRACTICE_LOCATION_LABELS[location]} instead`)}
+            />
+          ))}
+        </Row>
+      </Sheet>
+    </>
+  );
+}
+
+interface ProposedPlanProps {
+  /** Also the id of the accepted plan, so that accepting twice, or on two phones, creates one. */
+  messageId: string;
+  plan: PlanDraft;
+  canChange: boolean;
+  onAsk(text: string): void;
+}
+
+export function ProposedPlan({ messageId, plan, canChange, onAsk }: ProposedPlanProps): ReactNode {
+  const { haptics } = useServices();
+  const { savePlan } = usePlanActions();
+  const isAccepted = useDocument(practicePlanType, messageId) !== null;
+
+  function acceptPlan(): void {
+    if (savePlan(plan, { id: messageId, source: 'chat', sourceId: messageId })) haptics.playSuccess();
+  }
+
+  return (
+    <PlanCard plan={plan} hasAiNotice={false}>
+      {isAccepted ? (
+        <Notice
+          tone="positive"
+          icon={CircleCheck}
+          message="Added to Practice"
+          action={{ label: 'Open plan', onPress: () => router.push(`/plans/${messageId}`) }}
+        />
+      ) : (
+        <Row canWrap gap={8}>
+          {canChange && <ChangePlanButton plan={plan} onAsk={onAsk} />}
+          <Button label="Accept plan" style={{ flexGrow: 4 }} onPress={acceptPlan} />
+        </Row>
+      )}
+    </PlanCard>
+  );
+}

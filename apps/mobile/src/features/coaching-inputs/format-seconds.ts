@@ -1,0 +1,4 @@
+/** Formats `seconds` as "2:05". */
+export function formatSeconds(seconds: number): string {
+  return `${Math.floor(seconds / 60)}:${String(Math.floor(seconds % 60)).padStart(2, '0')}`;
+}
