@@ -12,6 +12,7 @@ import { addEndpoint } from '../http/endpoints.ts';
 import { HttpError } from '../http/errors.ts';
 import { enforceRateLimit } from '../http/rate-limit.ts';
 import { requireMember } from '../membership/require-member.ts';
+import { enqueueAnalysisOfUpload } from '../swings/analysis-queue.ts';
 import { mediaReferenceSchema } from './media-store.ts';
 import { requireFilePath, sendMediaFile } from './send-media-file.ts';
 import { createSignedPath, verifySignedQuery } from './signed-urls.ts';
@@ -45,6 +46,7 @@ function registerUploadRoutes(app: FastifyInstance, context: RouteContext): void
       const { userId, mediaKey, ...expected } = verifySignedQuery(context, uploadRoute, request.query);
       if (userId !== session.userId) throw new HttpError(403, 'forbidden', 'You don’t have access to this.');
       await context.mediaStore.saveFile({ userId, mediaKey }, request.raw, expected);
+      await enqueueAnalysisOfUpload(context, { userId, mediaKey });
       return {};
     });
   });
