@@ -3,6 +3,7 @@ import { createOpenAI } from '@ai-sdk/openai';
 import type { LanguageModel } from 'ai';
 import { z } from 'zod';
 
+import { parseConfigGroup } from '../../config-group.ts';
 import { createLanguageCoach, type LanguageCoach } from './language-coach.ts';
 import { createTranscriber, type Transcriber } from './transcriber.ts';
 
@@ -33,17 +34,6 @@ export interface CoachProviders {
   transcriber: Transcriber | null;
 }
 
-/** Returns null when `config` sets no variable of `schema`, and throws when it sets only some. */
-function parseGroup<Schema extends z.ZodObject>(
-  schema: Schema,
-  config: CoachConfig,
-): z.output<Schema> | null {
-  if (!Object.keys(config).some((name) => name in schema.shape)) return null;
-  const result = schema.safeParse(config);
-  if (!result.success) throw new Error(`Incomplete coach configuration:\n${z.prettifyError(result.error)}`);
-  return result.data;
-}
-
 function createLanguageModel(config: z.infer<typeof languageModelSchema>): LanguageModel {
   const settings = { baseURL: config.COACH_BASE_URL, apiKey: config.COACH_API_KEY };
   return config.COACH_PROVIDER === 'anthropic'
@@ -53,8 +43,8 @@ function createLanguageModel(config: z.infer<typeof languageModelSchema>): Langu
 
 /** Creates the clients that `config` describes. The consent prompt names each by its host. */
 export function createCoachProviders(config: CoachConfig, timeoutMs = PROVIDER_TIMEOUT_MS): CoachProviders {
-  const chat = parseGroup(languageModelSchema, config);
-  const speech = parseGroup(transcriptionSchema, config);
+  const chat = parseConfigGroup(languageModelSchema, config);
+  const speech = parseConfigGroup(transcriptionSchema, config);
   return {
     languageCoach:
       chat &&
