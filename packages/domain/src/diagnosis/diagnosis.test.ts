@@ -80,7 +80,7 @@ describe('from rounds', () => {
     expect(diagnoseGolfer({ finishedRounds: buildRounds(3, getThreePuttScore) }).topPriority).toMatchObject({
       category: 'putting',
       faultCodes: ['puttingPace'],
-      reason: 'You three-putted 18 of 54 greens. A 10 handicap three-putts 4.',
+      reason: 'You three-putted 18 of 54 greens, where a 10 handicap three-putts 4.',
     });
   });
 

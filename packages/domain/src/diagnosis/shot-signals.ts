@@ -1,7 +1,6 @@
 import { formatCount } from '../primitives/index.ts';
 import type { Handedness } from '../profile/index.ts';
 import type { PlayerHole } from '../rounds/index.ts';
-import type { FaultCode } from '../skills/index.ts';
 import {
   computeRoundStats,
   computeStatValue,

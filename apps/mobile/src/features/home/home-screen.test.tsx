@@ -63,3 +63,13 @@ it('shows the next planned session', async () => {
 
   expect(await screen.findByRole('button', { name: /Next session/ })).toHaveTextContent(/Putting.*Sat/);
 });
+
+it('opens the chart of a fading category', async () => {
+  await renderApp({ documents: [[drillLogType, buildDatedLog(9, { category: 'shortGame' })]] });
+
+  await fireEvent.press(await screen.findByText('Short Game is fading'));
+  const chart = await screen.findByLabelText(/^Short Game Vitality chart/);
+  await fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 320 } } });
+
+  expect(screen.getByText('Fading 0.5 a day')).toBeOnTheScreen();
+});
