@@ -16,6 +16,7 @@ import { browserMediaFiles } from './fakes/browser-media-files.ts';
 import { browserMediaPicker } from './fakes/browser-media-picker.ts';
 import { browserAppearanceStorage, browserExportSharer } from './fakes/browser-settings.ts';
 import { browserAccountStorage, browserSessionStorage } from './fakes/browser-storage.ts';
+import { fakeAudio } from './fakes/fake-audio.ts';
 import { BrowserVideoPlayer } from './fakes/browser-video-player.tsx';
 import { fakeTextRecognizer } from './fakes/fake-text-recognizer.ts';
 import { fakeNotifications } from './fakes/fake-notifications.ts';
@@ -27,6 +28,7 @@ registerApp({
   accountStorage: browserAccountStorage,
   analytics: disabledAnalytics,
   appearanceStorage: browserAppearanceStorage,
+  audio: fakeAudio,
   authClient: createFakeAuthClient(serverUrl),
   clock: { getNow: () => new Date() },
   createId: () => crypto.randomUUID(),

@@ -1,6 +1,7 @@
 import type { JobContext } from '@golf/server/src/context';
 import { createTestMember, type TestAccount } from '@golf/server/test/test-account';
 
+import { seedCoach } from './coach.ts';
 import { seedCourses } from './courses.ts';
 import { seedPractice } from './practice.ts';
 import { seedRounds } from './rounds.ts';
@@ -15,5 +16,6 @@ export async function seedDemoGolfer(context: JobContext, email?: string): Promi
   await seedPractice(context, golfer);
   await seedSwings(context, golfer);
   await seedStrategy(context, golfer, courseCards);
+  await seedCoach(context, golfer);
   return golfer;
 }

@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { createAuthClient } from '../services/auth-client.ts';
 import type { Services } from '../services/services.ts';
 import { createNativeAppearanceStorage } from './appearance-storage.ts';
+import { nativeAudio } from './audio.ts';
 import { NativeDateTimePicker } from './date-time-picker.tsx';
 import { nativeExportSharer } from './export-sharer.ts';
 import { nativeHaptics } from './haptics.ts';
@@ -27,6 +28,7 @@ export function createNativeServices(serverUrl: string): Services {
       process.env.EXPO_PUBLIC_POSTHOG_HOST,
     ),
     appearanceStorage: createNativeAppearanceStorage(),
+    audio: nativeAudio,
     authClient: createAuthClient(serverUrl),
     clock: { getNow: () => new Date() },
     createId: randomUUID,

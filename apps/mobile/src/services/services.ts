@@ -3,6 +3,7 @@ import { createContext, use } from 'react';
 
 import type { Analytics } from './analytics.ts';
 import type { AppearanceStorage } from './appearance-storage.ts';
+import type { Audio } from './audio.ts';
 import type { AuthClient } from './auth-client.ts';
 import type { DateTimePicker, Haptics, ImageSharer, NetworkMonitor } from './device.ts';
 import type { ExportSharer } from './export-sharer.ts';
@@ -19,6 +20,7 @@ export interface Services {
   accountStorage: AccountStorage;
   analytics: Analytics;
   appearanceStorage: AppearanceStorage;
+  audio: Audio;
   authClient: AuthClient;
   clock: Clock;
   createId(): string;
