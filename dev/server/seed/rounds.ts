@@ -7,12 +7,14 @@ import type { JobContext } from '@golf/server/src/context';
 import type { TestAccount } from '@golf/server/test/test-account';
 import { mapValues } from 'es-toolkit';
 
+import { seedGroupRound } from './group-round.ts';
 import { createRandomGenerator, simulateHole, type SkillProfile } from './simulate-hole.ts';
 
 const RANDOM_SEED = 2;
 const ROUND_AGES_IN_DAYS = [
   139, 132, 124, 118, 111, 102, 97, 90, 83, 69, 62, 58, 48, 41, 34, 30, 23, 16, 9, 2,
 ];
+const GROUP_ROUND_INDEX = 18;
 const NINE_HOLE_ROUND_INDEXES = [6, 11];
 
 const STARTING_SKILL: SkillProfile = {
@@ -36,7 +38,7 @@ export const CURRENT_SKILL: SkillProfile = {
 
 /** Adds a season of 20 rounds on `cards`, most of them on the first. */
 export async function seedRounds(
-  { clock }: JobContext,
+  context: JobContext,
   golfer: TestAccount,
   cards: readonly { id: string; course: Course }[],
 ): Promise<void> {
@@ -52,17 +54,25 @@ export async function seedRounds(
       (rate, key) => rate + (CURRENT_SKILL[key] - rate) * seasonFraction,
     );
     const holeCount = NINE_HOLE_ROUND_INDEXES.includes(roundIndex) ? 9 : 18;
-    const startDate = new Date(clock.getNow().getTime() - ageInDays * DAY_MS);
-    await golfer.applyMutation(addPastRound, {
+    const startDate = new Date(context.clock.getNow().getTime() - ageInDays * DAY_MS);
+    const details = {
       id: randomUUID(),
       courseCardId,
       course,
       playedOn: toCalendarDate(startDate),
       startedAt: startDate.toISOString(),
       playOrder: createPlayOrder({ courseHoleCount: 18, holeCount, startHoleNumber: 1 }),
-      player: { id: randomUUID(), name: 'Alex Morgan', teeSetId: teeSet.id, handicapIndex: null },
-      totalStrokes: null,
-      holeScores: teeSet.holes.slice(0, holeCount).map(({ par }) => simulateHole(par, skill, getRandom)),
-    });
+    };
+    const player = {
+      id: randomUUID(),
+      userId: golfer.userId,
+      name: 'Alex Morgan',
+      teeSetId: teeSet.id,
+      handicapIndex: null,
+    };
+    const holeScores = teeSet.holes.slice(0, holeCount).map(({ par }) => simulateHole(par, skill, getRandom));
+    if (roundIndex === GROUP_ROUND_INDEX)
+      await seedGroupRound(context, golfer, { details, player, holeScores });
+    else await golfer.applyMutation(addPastRound, { ...details, player, totalStrokes: null, holeScores });
   }
 }

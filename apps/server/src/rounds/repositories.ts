@@ -2,6 +2,7 @@ import { ruleSetType } from '@golf/domain/formats';
 import type { Round } from '@golf/domain/rounds';
 
 import type { ServerDependencies } from '../context.ts';
+import { deleteDepartedGamePlans } from '../strategy/repositories.ts';
 import { createTableRepository, type DocumentRepository } from '../sync/repository.ts';
 import { convertNonFriendsToGuests, roundInviteRepository, updateInvites } from './invites.ts';
 import { roundRepository } from './round-repository.ts';
@@ -16,6 +17,7 @@ export function createRoundRepositories({ jobQueue }: ServerDependencies): Docum
     validateMutation: convertNonFriendsToGuests,
     async handleChange(transaction, change) {
       await updateInvites(jobQueue, transaction, change);
+      await deleteDepartedGamePlans(transaction, change);
       await scheduleScorePush(jobQueue, transaction.database, change);
     },
   };

@@ -4,6 +4,7 @@ import { memo, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Card, RADIUS, Row, SCREEN_MARGIN, Text } from '../../ui/index.ts';
+import { HoleStrategyLine } from '../game-plan/hole-strategy-line.tsx';
 import { GamePanel } from '../games/game-panel.tsx';
 import { useProfile } from '../profile/use-profile.ts';
 import { GroupScoreRow } from './group-score-row.tsx';
@@ -19,8 +20,9 @@ interface HolePageProps {
 
 function HoleHero({ playOrderIndex, isGroupView }: HolePageProps): ReactNode {
   const { distanceUnit } = useProfile();
+  const { blankRound, holes } = useLiveRound();
   const isShort = useIsCompact() || isGroupView;
-  const { holeNumber, par, distanceYards, strokeIndex } = getItemAt(useLiveRound().holes, playOrderIndex);
+  const { holeNumber, par, distanceYards, strokeIndex } = getItemAt(holes, playOrderIndex);
   const facts = [
     `Par ${par}`,
     distanceYards && formatDistance(distanceYards, distanceUnit),
@@ -47,6 +49,7 @@ function HoleHero({ playOrderIndex, isGroupView }: HolePageProps): ReactNode {
           {facts.filter(Boolean).join(' · ')}
         </Text>
       </Row>
+      <HoleStrategyLine roundId={blankRound.id} playOrderIndex={playOrderIndex} />
     </Card>
   );
 }

@@ -29,6 +29,7 @@ import {
   useTheme,
 } from '../../ui/index.ts';
 import { StrokesLostCard } from '../diagnosis/strokes-lost-card.tsx';
+import { PlanComparisonCard } from '../game-plan/plan-comparison-card.tsx';
 import { FORMAT_ICONS } from '../games/format-icons.ts';
 import { getGameTitle } from '../games/game-text.ts';
 import { RoundPlanButton, RoundPlanCard } from '../practice/round-plan-card.tsx';
@@ -127,6 +128,7 @@ function RoundSummary({ round, player }: OwnRound): ReactNode {
         <>
           <StrokesLostCard roundId={round.id} />
           <VitalityChangesCard eventIds={[round.id]} />
+          <PlanComparisonCard roundId={round.id} />
           <RoundPlanCard roundId={round.id} />
         </>
       )}

@@ -1,0 +1,98 @@
+import { finishRound } from '@golf/domain/rounds';
+import { PICKUP, type HoleEntry } from '@golf/domain/test/group-builders';
+import { createTestMember, expireMembership } from '@golf/server/test/test-account';
+
+import { openApp, tapButton } from '../../support/device.ts';
+import { createGolferWithCard, startRound, tapRadio, type RoundOptions } from '../../support/rounds.ts';
+import type { SceneContext, Scenes } from '../scene.ts';
+
+const STROKES: HoleEntry[] = [5, 5, 2, 6, 5, 5, 4, PICKUP, 6, 4, 5];
+
+function getHoles(holeCount: number): HoleEntry[][] {
+  return STROKES.slice(0, holeCount).map((entry) => [entry]);
+}
+
+async function openLiveRound(
+  { page, server }: SceneContext,
+  options: RoundOptions,
+  path = '',
+): Promise<void> {
+  const { organizer, roundId } = await startRound(server, options);
+  await openApp(page, organizer, `/rounds/${roundId}${path}`);
+}
+
+async function scoreSeventhHole(context: SceneContext): Promise<void> {
+  await openLiveRound(context, { holes: getHoles(6) });
+  for (const name of ['5, Bogey', '2', 'Hit']) await tapRadio(context.page, name);
+}
+
+async function openDemo({ page, getDemoGolfer }: SceneContext, path: string): Promise<void> {
+  await openApp(page, await getDemoGolfer(), path);
+}
+
+async function openLatestSummary(context: SceneContext): Promise<void> {
+  await openDemo(context, '/play');
+  await context.page
+    .getByRole('button', { name: /18 holes/ })
+    .first()
+    .click();
+}
+
+export const scenes: Scenes = {
+  'play--first-use': async ({ page, server }) => openApp(page, await createTestMember(server), '/play'),
+  'play--populated': (context) => openDemo(context, '/play'),
+  async 'play--in-progress'({ page, server }) {
+    await openApp(page, (await startRound(server, { holes: getHoles(6) })).organizer, '/play');
+  },
+  'round-setup--course': async ({ page, server }) =>
+    openApp(page, await createGolferWithCard(server), '/rounds/new'),
+  'round-setup--solo': (context) => openDemo(context, '/rounds/new'),
+  async 'round-setup--locked'({ page, server }) {
+    const member = await createTestMember(server);
+    await expireMembership(server, member);
+    await openApp(page, member, '/rounds/new');
+  },
+  'live-round--first-tee': (context) =>
+    openLiveRound(context, { courseName: 'The Royal and Ancient Links of Upper Windermere' }),
+  'live-round--scored': scoreSeventhHole,
+  async 'live-round--offline'(context) {
+    await scoreSeventhHole(context);
+    await context.page.context().setOffline(true);
+    await tapRadio(context.page, '4, Par');
+    await context.page.getByText('No signal. Scores').waitFor();
+  },
+  async 'live-round--putts-cleared'(context) {
+    await openLiveRound(context, { holes: getHoles(2) });
+    for (const name of ['4, Bogey', '2', '2, Birdie']) await tapRadio(context.page, name);
+  },
+  async 'live-round--penalties'(context) {
+    await scoreSeventhHole(context);
+    await tapButton(context.page, /Penalties/);
+  },
+  async 'live-round--menu'(context) {
+    await openLiveRound(context, {});
+    for (const name of ['Pick up', 'Round menu']) await tapButton(context.page, name);
+  },
+  async 'live-round--finish-early'(context) {
+    await openLiveRound(context, { holes: getHoles(11) });
+    for (const name of ['Round menu', 'Finish or leave']) await tapButton(context.page, name);
+  },
+  'round-scorecard--solo': (context) => openLiveRound(context, { holes: getHoles(11) }, '/scorecard'),
+  'round-summary--finished': openLatestSummary,
+  async 'round-summary--scorecard'(context) {
+    await openLatestSummary(context);
+    await context.page.getByRole('button', { name: 'Delete round' }).scrollIntoViewIfNeeded();
+  },
+  async 'round-summary--group'(context) {
+    await openDemo(context, '/play');
+    await tapButton(context.page, /18 holes · Nassau/);
+  },
+  async 'round-summary--stopped'({ page, server }) {
+    const { organizer, roundId } = await startRound(server, { holes: getHoles(8) });
+    await organizer.applyMutation(finishRound, { roundId, status: 'abandoned' });
+    await openApp(page, organizer, `/rounds/${roundId}/summary`);
+  },
+  'round-history--populated': (context) => openDemo(context, '/rounds'),
+  'round-history--empty': async ({ page, server }) =>
+    openApp(page, await createTestMember(server), '/rounds'),
+};
