@@ -1,13 +1,15 @@
 import { randomUUID } from 'node:crypto';
 
-import { courseCardType, saveCourseCard, type Course, type CourseCard } from '@golf/domain/courses';
+import { courseCardType, type Course, type CourseCard } from '@golf/domain/courses';
 import { getItemAt } from '@golf/domain/primitives';
 import { requireDocument } from '@golf/domain/sync';
-import { buildCourseCardArgs } from '@golf/domain/test/course-builders';
 import type { JobContext } from '@golf/server/src/context';
+import { publishCourse } from '@golf/server/src/courses/library';
+import { decideSubmission } from '@golf/server/src/courses/review';
+import { submitNewCard } from '@golf/server/test/course-submissions';
 import type { TestAccount } from '@golf/server/test/test-account';
 
-import { HOME_COURSES, type DemoCourse } from './demo-courses.ts';
+import { HOME_COURSES, LIBRARY_COURSES, type DemoCourse } from './demo-courses.ts';
 
 function buildDemoCourse({ name, position, pars, strokeIndexes, distances, tees }: DemoCourse): Course {
   const teeSets = tees.map((tee) => ({
@@ -25,17 +27,33 @@ function buildDemoCourse({ name, position, pars, strokeIndexes, distances, tees 
   return { name, position, distanceUnit: 'yards', teeSets };
 }
 
-async function saveDemoCard(
-  context: JobContext,
-  golfer: TestAccount,
-  demoCourse: DemoCourse,
-): Promise<CourseCard> {
-  const args = buildCourseCardArgs({ course: buildDemoCourse(demoCourse), townName: demoCourse.townName });
-  await golfer.applyMutation(saveCourseCard, args);
-  return requireDocument(await context.documentStore.findDocument(courseCardType, args.id, golfer.userId));
-}
-
-/** Saves three rated 18-hole cards, each with Blue, White and Red tees, and returns them with the home course first. */
+/**
+ * Fills the library, and gives `golfer` three rated 18-hole cards with Blue, White and Red tees: one approved,
+ * one in review and one that needs changes. Returns them with the home course first.
+ */
 export async function seedCourses(context: JobContext, golfer: TestAccount): Promise<CourseCard[]> {
-  return Promise.all(HOME_COURSES.map((demoCourse) => saveDemoCard(context, golfer, demoCourse)));
+  for (const [id, demoCourse] of Object.entries(LIBRARY_COURSES)) {
+    const entry = { course: buildDemoCourse(demoCourse), townName: demoCourse.townName };
+    await publishCourse(context.database, id, entry, context.clock.getNow());
+  }
+
+  const submissions = await Promise.all(
+    HOME_COURSES.map((demoCourse) =>
+      submitNewCard(golfer, {
+        course: buildDemoCourse(demoCourse),
+        townName: demoCourse.townName,
+        libraryCourseId:
+          Object.keys(LIBRARY_COURSES).find((id) => LIBRARY_COURSES[id] === demoCourse) ?? null,
+      }),
+    ),
+  );
+  await decideSubmission(context, getItemAt(submissions, 0), { outcome: 'approved', notes: '' });
+  await decideSubmission(context, getItemAt(submissions, 2), {
+    outcome: 'needsChanges',
+    notes: 'Nearly there. The club also lists Gold tees. Could you add them from the card?',
+  });
+  const cards = submissions.map(({ cardId }) =>
+    context.documentStore.findDocument(courseCardType, cardId, golfer.userId),
+  );
+  return (await Promise.all(cards)).map(requireDocument);
 }

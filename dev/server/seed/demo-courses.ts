@@ -1,4 +1,5 @@
 import type { Position } from '@golf/domain/courses';
+import { getItemAt } from '@golf/domain/primitives';
 
 /** An invented course. Each tee's distances are `distances` times its `lengthFactor`. */
 export interface DemoCourse {
@@ -14,7 +15,7 @@ export interface DemoCourse {
 export const HOME_COURSES: DemoCourse[] = [
   {
     name: 'Pine Hollow',
-    townName: 'San Diego, CA',
+    townName: 'San Diego, California',
     position: { latitude: 32.83, longitude: -117.11 },
     pars: [4, 5, 3, 4, 4, 4, 4, 3, 5, 4, 4, 3, 5, 4, 4, 3, 4, 5],
     strokeIndexes: [9, 7, 17, 1, 13, 5, 3, 15, 11, 12, 2, 18, 10, 6, 16, 14, 4, 8],
@@ -27,7 +28,7 @@ export const HOME_COURSES: DemoCourse[] = [
   },
   {
     name: 'Heron Point Links',
-    townName: 'San Diego, CA',
+    townName: 'San Diego, California',
     position: { latitude: 32.68, longitude: -117.17 },
     pars: [4, 4, 3, 5, 4, 3, 4, 4, 4, 5, 4, 3, 4, 4, 5, 4, 3, 4],
     strokeIndexes: [11, 3, 15, 7, 1, 17, 9, 13, 5, 8, 2, 16, 12, 4, 10, 14, 18, 6],
@@ -40,7 +41,7 @@ export const HOME_COURSES: DemoCourse[] = [
   },
   {
     name: 'Copper Mesa',
-    townName: 'Phoenix, AZ',
+    townName: 'Phoenix, Arizona',
     position: { latitude: 33.52, longitude: -111.96 },
     pars: [5, 4, 4, 3, 4, 5, 3, 4, 4, 4, 3, 5, 4, 4, 3, 4, 5, 4],
     strokeIndexes: [10, 4, 14, 18, 2, 8, 16, 12, 6, 5, 15, 9, 1, 13, 17, 7, 11, 3],
@@ -52,3 +53,29 @@ export const HOME_COURSES: DemoCourse[] = [
     ],
   },
 ];
+
+/** Keyed by library id. The ids are fixed, so that seeding a database again adds no duplicate. */
+export const LIBRARY_COURSES: Record<string, DemoCourse> = {
+  '6c1b7a52-0c3e-4f0a-9a11-000000000001': getItemAt(HOME_COURSES, 0),
+  '6c1b7a52-0c3e-4f0a-9a11-000000000002': {
+    name: 'Saltgrass Par 3',
+    townName: 'San Diego, California',
+    position: { latitude: 32.79, longitude: -117.22 },
+    pars: [3, 3, 3, 3, 3, 3, 3, 3, 3],
+    strokeIndexes: [9, 17, 3, 11, 1, 15, 7, 13, 5],
+    distances: [128, 84, 162, 119, 181, 97, 141, 106, 153],
+    tees: [{ name: 'White', lengthFactor: 1, courseRating: 53.2, slopeRating: 82 }],
+  },
+  '6c1b7a52-0c3e-4f0a-9a11-000000000003': {
+    name: 'Juniper Bluff Golf Club',
+    townName: 'Los Angeles, California',
+    position: { latitude: 34.12, longitude: -118.29 },
+    pars: [4, 4, 5, 3, 4, 4, 5, 3, 4, 4, 5, 3, 4, 4, 4, 3, 5, 4],
+    strokeIndexes: [5, 13, 9, 15, 1, 7, 11, 17, 3, 6, 10, 18, 2, 14, 8, 16, 12, 4],
+    distances: [381, 333, 507, 169, 421, 374, 491, 136, 402, 383, 519, 129, 416, 327, 369, 174, 488, 399],
+    tees: [
+      { name: 'Black', lengthFactor: 1.09, courseRating: 73.6, slopeRating: 137 },
+      { name: 'Gold', lengthFactor: 1, courseRating: 71, slopeRating: 129 },
+    ],
+  },
+};

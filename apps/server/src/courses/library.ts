@@ -78,7 +78,7 @@ export function findSimilarCourses(
 export async function publishCourse(
   database: Queryable,
   id: string,
-  card: CourseCard,
+  card: Pick<CourseCard, 'course' | 'townName'>,
   now: Date,
 ): Promise<void> {
   const row = {

@@ -36,12 +36,12 @@ export type TeeRating = z.infer<typeof teeRatingSchema>;
 
 const nineHoleRatingSchema = teeRatingSchema.refine(
   ({ courseRating }) => courseRating < MIN_EIGHTEEN_HOLE_RATING,
-  'That’s an 18-hole rating. A nine is about half of it.',
+  { path: ['courseRating'], error: 'That’s an 18-hole rating. A nine is about half of it.' },
 );
 
 const eighteenHoleRatingSchema = teeRatingSchema.refine(
   ({ courseRating }) => courseRating >= MIN_EIGHTEEN_HOLE_RATING,
-  'That’s a nine-hole rating. 18 holes are about twice that.',
+  { path: ['courseRating'], error: 'That’s a nine-hole rating. 18 holes are about twice that.' },
 );
 
 const teeHoleSchema = z.object({
