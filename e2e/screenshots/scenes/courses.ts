@@ -45,7 +45,10 @@ export const scenes: Scenes = {
     await context.page.context().setGeolocation({ latitude: 32.75, longitude: -117.15 });
     await openLibrary(context);
     await tapButton(context.page, 'I’m at this course');
-    await context.page.getByText(/\d mi/).first().waitFor();
+    await context.page
+      .getByText(/\d mi ·/)
+      .first()
+      .waitFor();
   },
   async 'courses--library-course'(context) {
     await openLibrary(context);

@@ -110,6 +110,20 @@ describe('photos and recognizers', () => {
     expect(readGrid(distortWords(buildSampleWords()))).toEqual(EXPECTED_GRID);
   });
 
+  it('splits a distance that is merged with its par in a vertical table', () => {
+    const words = layOutRows(transposeRows(selectColumns(range(1, 22))));
+    const [distance, par] = words.splice(
+      words.findIndex((word) => word.text === '301'),
+      2,
+    );
+    const mergedWord = { ...distance, text: '3014', width: par.left + par.width - distance.left };
+
+    expect(scanCard([...words, mergedWord]).tees[2].cells[0]).toMatchObject({
+      value: 301,
+      isUncertain: false,
+    });
+  });
+
   it('locates a cell in a rotated photo', () => {
     const words = rotateWords(buildSampleWords(), 100);
     const { left, top, width, height } = words.find((word) => word.text === '542');

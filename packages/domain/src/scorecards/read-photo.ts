@@ -1,8 +1,7 @@
 import { maxBy, sortBy, sum, sumBy, uniq } from 'es-toolkit';
 
-import { splitDistanceRun } from './digit-runs.ts';
 import { findCourseName, findDistanceUnit, findRatings, parseTeeName } from './labels.ts';
-import { levelWords, rotatePage, swapAxes, type Page } from './level-words.ts';
+import { levelWords, rotatePage, type Page } from './level-words.ts';
 import { groupIntoLines } from './lines.ts';
 import { readTable } from './read-table.ts';
 import {
@@ -13,6 +12,7 @@ import {
   type TextLayout,
 } from './scanned-card.ts';
 import { createTokens, type Token } from './tokens.ts';
+import { transposePage } from './transpose-page.ts';
 import type { WordBox } from './word-box.ts';
 
 /** The densest cards have about 400 words. A photo with more than this is not read. */
@@ -60,13 +60,10 @@ function findBestInterpretation(page: Page): Interpretation | undefined {
       angleRadians: Math.atan2(unitPoint.y - origin.y, unitPoint.x - origin.x),
       digitWidthPixels: digitWidth,
     };
-    const transposedPage: Page<Token> = {
-      words: tokens.flatMap(splitDistanceRun).map((token) => ({ ...token, ...swapAxes(token), width: 0 })),
-      toPhotoPoint: (point) => toPhotoPoint(swapAxes(point)),
-    };
+    const tokenPage = { words: tokens, toPhotoPoint };
     for (const [tablePage, labelReach] of [
-      [{ words: tokens, toPhotoPoint }, HORIZONTAL_LABEL_REACH],
-      [transposedPage, VERTICAL_LABEL_REACH],
+      [tokenPage, HORIZONTAL_LABEL_REACH],
+      [transposePage(tokenPage, digitWidth), VERTICAL_LABEL_REACH],
     ] as const) {
       const nines = readTable(tablePage, digitWidth, labelReach);
       interpretations.push({ nines, tokens, textLayout });

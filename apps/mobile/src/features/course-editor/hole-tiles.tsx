@@ -125,9 +125,9 @@ export function NineTiles({ draft, entry, nineIndex }: TileProps & { nineIndex: 
     ),
   ];
   return (
-    <Column gap={TILE_GAP}>
+    <Column gap={TILE_GAP} style={styles.nine}>
       {chunk(tiles, TILES_PER_ROW).map((rowTiles, index) => (
-        <Row key={index} gap={TILE_GAP} align="stretch">
+        <Row key={index} gap={TILE_GAP} align="stretch" style={{ flexGrow: 1 }}>
           {rowTiles}
         </Row>
       ))}
@@ -136,6 +136,7 @@ export function NineTiles({ draft, entry, nineIndex }: TileProps & { nineIndex: 
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  nine: { flexGrow: 1, maxHeight: 150 },
   tile: {
     flex: 1,
     minHeight: 50,

@@ -17,7 +17,8 @@ import type { CellEntry } from './use-cell-entry.ts';
 
 const FIELD_NAMES = { par: 'par', distance: 'distance', strokeIndex: 'stroke index' };
 
-function getHint(draft: CourseDraft, address: CellAddress): string {
+function getHint(draft: CourseDraft, address: CellAddress, isTyping: boolean): string {
+  if (isTyping) return 'Keep typing, or tap the bright key.';
   const { value, isUncertain } = getCell(draft, address);
   const total = getItemAt(
     computeNineTotals(getRow(draft, address)),
@@ -70,7 +71,7 @@ export function HolesFooter({
             Hole {selectedCell.holeIndex + 1} {FIELD_NAMES[selectedCell.field]}
           </Text>
           <Text variant="caption" color={problem ? 'danger' : 'textMuted'} maxFontSizeMultiplier={1.2}>
-            {problem ?? getHint(draft, selectedCell)}
+            {problem ?? getHint(draft, selectedCell, entry.isTyping)}
           </Text>
         </Column>
         <Button variant="outline" size="small" label="Done" onPress={() => entry.selectCell(null)} />

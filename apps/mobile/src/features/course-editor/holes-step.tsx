@@ -1,4 +1,10 @@
-import { findBlockingCell, getRow, HOLE_FIELDS, type CourseDraft } from '@golf/domain/course-drafts';
+import {
+  findBlockingCell,
+  getRow,
+  HOLE_FIELDS,
+  listUncertainCells,
+  type CourseDraft,
+} from '@golf/domain/course-drafts';
 import { MAX_TEE_COUNT } from '@golf/domain/courses';
 import { getItemAt } from '@golf/domain/primitives';
 import { HOLES_PER_NINE } from '@golf/domain/scorecards';
@@ -45,6 +51,7 @@ export function HolesStep({
   const { row, selectedCell } = entry;
   const { name: teeName, rating } = getItemAt(draft.tees, row.teeIndex);
   const { cells } = getRow(draft, row);
+  const uncertainCells = listUncertainCells(draft);
 
   const selectedNineIndex = Math.floor((selectedCell?.holeIndex ?? 0) / HOLES_PER_NINE);
   const photo = photos[selectedNineIndex] ?? photos[0];
@@ -94,9 +101,12 @@ export function HolesStep({
         <HolesFooter draft={draft} entry={entry} finishButton={{ ...finishButton, onPress: finishStep }} />
       }
     >
-      <Column gap={10}>
+      <Column gap={10} style={{ flexGrow: 1 }}>
         <TeeChips
-          tees={draft.tees}
+          tees={draft.tees.map((tee, index) => ({
+            ...tee,
+            needsCheck: uncertainCells.some(({ teeIndex }) => teeIndex === index),
+          }))}
           selectedIndex={row.teeIndex}
           onSelect={(teeIndex) => entry.selectRow({ ...row, teeIndex }, draft)}
         >

@@ -38,8 +38,9 @@ export function PhotoViewer({ photo, focusPoint, overviewPoint, height }: PhotoV
   const [viewWidth, setViewWidth] = useState(1);
   const { angleRadians = 0, digitWidthPixels = 1 } = photo.textLayout ?? {};
   const [cosine, sine] = [Math.cos(angleRadians), Math.sin(angleRadians)];
-  // The image is laid out at its magnified size, because Android decodes it at its layout size.
   const levelWidth = Math.abs(photo.width * cosine) + Math.abs(photo.height * sine);
+  const levelHeight = Math.abs(photo.width * sine) + Math.abs(photo.height * cosine);
+  // The image is laid out at its magnified size, because Android decodes it at its layout size.
   const layoutScale = photo.textLayout ? Math.min(1, FOCUSED_DIGIT_WIDTH / digitWidthPixels) : 0.5;
   const fitScale = viewWidth / levelWidth / layoutScale;
 
@@ -48,7 +49,8 @@ export function PhotoViewer({ photo, focusPoint, overviewPoint, height }: PhotoV
   const centerX = (center.x - photo.width / 2) * layoutScale;
   const centerY = (center.y - photo.height / 2) * layoutScale;
   const targetX = focusPoint ? -(centerX * cosine + centerY * sine) : 0;
-  const targetY = centerX * sine - centerY * cosine;
+  const maxTargetY = focusPoint ? Infinity : Math.max(0, levelHeight * layoutScale - height / fitScale) / 2;
+  const targetY = clamp(centerX * sine - centerY * cosine, -maxTargetY, maxTargetY);
 
   const scale = useSharedValue(targetScale);
   const offsetX = useSharedValue(targetX);

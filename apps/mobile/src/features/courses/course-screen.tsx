@@ -29,6 +29,7 @@ import {
   ScreenHeader,
   Text,
 } from '../../ui/index.ts';
+import { HoleLayoutsRow } from '../hole-layout/hole-layouts-row.tsx';
 import { CourseScorecard } from './course-scorecard.tsx';
 import { CourseThumbnail } from './course-thumbnail.tsx';
 import { ReviewBadge } from './review-badge.tsx';
@@ -74,6 +75,18 @@ export function CourseScreen(): ReactNode {
   const card = useDocument(courseCardType, courseCardId);
   if (!card) return <NotFoundScreen />;
   const { course, reviewState } = card;
+  const reviewCard = (
+    <Card>
+      <Row justify="space-between" canWrap>
+        <Text role="heading" variant="subheading">
+          Course library
+        </Text>
+        <ReviewBadge reviewState={reviewState} />
+      </Row>
+      <ReviewExplanation card={card} />
+      {reviewState === 'pending' ? <CloseReviewButton card={card} /> : <SubmitButton card={card} />}
+    </Card>
+  );
 
   return (
     <Screen
@@ -104,6 +117,7 @@ export function CourseScreen(): ReactNode {
           <CourseThumbnail courseName={course.name} size={76} />
         </Row>
       </Card>
+      {reviewState === 'needsChanges' && reviewCard}
       <CourseScorecard course={course} />
       <ListCard>
         <ListRow
@@ -111,17 +125,9 @@ export function CourseScreen(): ReactNode {
           leading={<IconTile icon={PencilLine} />}
           onPress={reviewState === 'pending' ? undefined : () => router.push(`/courses/${card.id}/edit`)}
         />
+        <HoleLayoutsRow courseCardId={card.id} />
       </ListCard>
-      <Card>
-        <Row justify="space-between" canWrap>
-          <Text role="heading" variant="subheading">
-            Course library
-          </Text>
-          <ReviewBadge reviewState={reviewState} />
-        </Row>
-        <ReviewExplanation card={card} />
-        {reviewState === 'pending' ? <CloseReviewButton card={card} /> : <SubmitButton card={card} />}
-      </Card>
+      {reviewState !== 'needsChanges' && reviewCard}
     </Screen>
   );
 }

@@ -34,7 +34,7 @@ export function CourseSearchField({
 }
 
 const styles = StyleSheet.create({
-  input: { paddingLeft: 46 },
+  input: { paddingHorizontal: 46 },
   icon: {
     position: 'absolute',
     top: 0,

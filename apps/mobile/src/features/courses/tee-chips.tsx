@@ -1,8 +1,10 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, useRef, type ComponentRef, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import {
   createThemedStyles,
+  Icon,
   MIN_TARGET_SIZE,
   RADIUS,
   SCREEN_MARGIN,
@@ -24,7 +26,7 @@ const MARKER_COLORS: Record<string, string> = {
 };
 
 interface TeeChipsProps {
-  tees: readonly { id: string; name: string }[];
+  tees: readonly { id: string; name: string; needsCheck?: boolean }[];
   selectedIndex: number;
   /** Follows the last tee. */
   children?: ReactNode;
@@ -49,7 +51,7 @@ export function TeeChips({ tees, selectedIndex, children, onSelect }: TeeChipsPr
       style={styles.scrollView}
       contentContainerStyle={styles.content}
     >
-      {tees.map(({ id, name }, index) => {
+      {tees.map(({ id, name, needsCheck }, index) => {
         const isSelected = index === selectedIndex;
         const markerColor = Object.entries(MARKER_COLORS).find(([colorName]) =>
           name.toLowerCase().startsWith(colorName),
@@ -66,6 +68,7 @@ export function TeeChips({ tees, selectedIndex, children, onSelect }: TeeChipsPr
           >
             {markerColor && <View style={[styles.marker, { backgroundColor: markerColor }]} />}
             <Text variant="captionStrong">{name}</Text>
+            {needsCheck && <Icon icon={TriangleAlert} size={15} color="onWarning" />}
           </Touchable>
         );
       })}

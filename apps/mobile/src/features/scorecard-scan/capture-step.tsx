@@ -5,14 +5,14 @@ import Maximize from 'lucide-react-native/icons/maximize';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Sun from 'lucide-react-native/icons/sun';
 import type { ReactNode } from 'react';
-import { Linking } from 'react-native';
 
 import { Badge, Button, Card, Column, EmptyState, Row, Screen, ScreenHeader, Text } from '../../ui/index.ts';
 import { ScanProblemNotice } from './scan-problem-notice.tsx';
 import type { ScorecardScan } from './use-scorecard-scan.ts';
 import { Viewfinder } from './viewfinder.tsx';
 
-export function CaptureStep({ scan: { isReading, problem, addPhoto } }: { scan: ScorecardScan }): ReactNode {
+export function CaptureStep({ scan }: { scan: ScorecardScan }): ReactNode {
+  const { isReading, isCameraDenied, problem, addPhoto, openSettings } = scan;
   const params = useLocalSearchParams<{ newCardId?: string }>();
   const header = <ScreenHeader title="Scan a scorecard" />;
   const manualEntry = {
@@ -22,9 +22,10 @@ export function CaptureStep({ scan: { isReading, problem, addPhoto } }: { scan: 
   };
   const libraryEntry = { label: 'Choose photo', icon: Images, onPress: () => addPhoto('library') };
 
-  if (problem === 'cameraDenied') {
+  if (isCameraDenied && !isReading) {
     return (
       <Screen header={header}>
+        {problem !== 'cameraDenied' && <ScanProblemNotice problem={problem} />}
         <EmptyState
           illustration="camera"
           title="Camera access is off"
@@ -32,7 +33,7 @@ export function CaptureStep({ scan: { isReading, problem, addPhoto } }: { scan: 
           actions={[
             manualEntry,
             libraryEntry,
-            { label: 'Open Settings', variant: 'link', onPress: () => Linking.openSettings() },
+            { label: 'Open Settings', variant: 'link', onPress: openSettings },
           ]}
         />
       </Screen>

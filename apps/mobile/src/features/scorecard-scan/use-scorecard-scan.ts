@@ -1,6 +1,7 @@
 import { readScorecardPhoto, sortNines, type ScannedNine, type ScannedPhoto } from '@golf/domain/scorecards';
-import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { AppState, Linking } from 'react-native';
 
 import type { MediaSource } from '../../services/media.ts';
 import { useServices } from '../../services/services.ts';
@@ -16,9 +17,11 @@ export interface ScorecardScan {
   /** From every photo so far, in playing order where the hole numbers tell. */
   nines: PhotographedNine[];
   isReading: boolean;
+  isCameraDenied: boolean;
   /** Why the last attempt added no nine. */
   problem: ScanProblem | null;
   addPhoto(source: MediaSource): void;
+  openSettings(): void;
 }
 
 export function useScorecardScan(): ScorecardScan {
@@ -46,8 +49,32 @@ export function useScorecardScan(): ScorecardScan {
 
   const {
     mutate,
+    reset,
     data: problem = null,
     isError,
   } = useMutation({ mutationFn: scanPhoto, onSettled: () => setIsReading(false) });
-  return { nines, isReading, problem: isError ? 'unreadableFile' : problem, addPhoto: mutate };
+  const { data: isCameraBlocked = false, refetch } = useQuery({
+    queryKey: ['isCameraDenied'],
+    queryFn: () => mediaPicker.isCameraDenied(),
+  });
+
+  // The golfer can return from the system's settings with the camera allowed.
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) => state === 'active' && refetch());
+    return () => subscription.remove();
+  }, [refetch]);
+
+  function openSettings(): void {
+    reset();
+    void Linking.openSettings();
+  }
+
+  return {
+    nines,
+    isReading,
+    isCameraDenied: isCameraBlocked || problem === 'cameraDenied',
+    problem: isError ? 'unreadableFile' : problem,
+    addPhoto: mutate,
+    openSettings,
+  };
 }
