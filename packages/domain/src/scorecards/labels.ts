@@ -26,7 +26,7 @@ export function parseTeeName(label: string): string | null {
   const letters = keepLetters(label).replace(new RegExp(FILLER_WORDS, 'g'), '');
   const colors = letters.match(TEE_COLOR_PATTERN) ?? [];
   // "Redwood" contains a color without being one.
-  if (colors.length > 0 && letters.length - colors.join('').length <= 3)
+  if (colors.length > 0 && letters.length - colors.join('').length <= 2)
     return colors.slice(0, 2).map(capitalize).join('/');
   if (/^(mens?|womens?|ladies)$/.test(letters)) return capitalize(letters.replace(/ens$/, 'en'));
 

@@ -9,7 +9,7 @@ const FAIRWAY_PATHS = ['M17 50Q13 30 33 19', 'M21 52Q38 42 34 20', 'M14 50Q28 38
 /** A drawn hole that varies with `courseName`, so that each course keeps one picture. */
 export function CourseThumbnail({ courseName, size = 52 }: { courseName: string; size?: number }): ReactNode {
   const { sceneColors } = useTheme();
-  const seed = [...courseName].reduce((hash, character) => (hash * 71 + character.charCodeAt(0)) % 9973, 0);
+  const seed = [...courseName].reduce((hash, character) => (hash * 41 + character.charCodeAt(0)) % 997, 0);
   const isMirrored = seed % 2 === 1;
   const hasWater = seed % 5 < 2;
   return (
