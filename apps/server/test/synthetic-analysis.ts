@@ -14,7 +14,7 @@ import {
 
 const FRAME_SIZE = 160;
 const SCALE = FRAME_SIZE / SYNTHETIC_FRAME_SIZE;
-const HIP_RADIUS = 30 * SCALE;
+const HIP_THICKNESS = 19 * SCALE;
 
 export interface SyntheticClip {
   view: SyntheticSwing['view'];
@@ -31,7 +31,8 @@ export function toEstimatedPose(syntheticPose: SyntheticPose): Pose {
     joints,
     visibility: mapValues(joints, () => 0.97),
     region: { center: hips, size: FRAME_SIZE, rotation: 0 },
-    getMaskValue: ({ x }: Point) => (Math.abs(x - hips.x) < HIP_RADIUS ? 1 : 0),
+    getMaskValue: ({ x }: Point) =>
+      Number(Math.abs(x - hips.x) < Math.abs(joints.leftHip.x - hips.x) + HIP_THICKNESS),
   };
 }
 

@@ -4,6 +4,7 @@ import {
   type SwingAnalysis,
   swingAnalysisType,
   type SwingFault,
+  swingResultSchema,
 } from '@golf/domain/swings';
 import { uniq } from 'es-toolkit';
 
@@ -68,7 +69,8 @@ async function computeOutcomeFields(
     if (outcome.status === 'failed') return outcome;
     return {
       status: 'done',
-      result: outcome.result,
+      // A value such as NaN would be stored as null, and the row could no longer be loaded.
+      result: swingResultSchema.parse(outcome.result),
       opinion,
       drillIds: await listDrillIds(context, profile, outcome.result.faults),
       playback: await savePlaybackFiles(mediaStore, swing.userId, outcome),

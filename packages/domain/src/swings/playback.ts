@@ -1,7 +1,7 @@
-import { clamp } from 'es-toolkit';
+import { clamp, minBy } from 'es-toolkit';
 
 import { getItemAt } from '../primitives/index.ts';
-import { getTrackBounds } from './skeleton.ts';
+import { getTrackBounds, type TrackFrame } from './skeleton.ts';
 import { SWING_EVENTS, type SwingResult } from './swing-result.ts';
 
 /** Returns the time at which the swing `target` is in the phase that `source` is in at `timeMs`. */
@@ -16,4 +16,9 @@ export function alignSwingTime(source: SwingResult, target: SwingResult, timeMs:
   const fraction = (timeMs - source.eventTimesMs[startEvent]) / getPhaseMs(source);
   const { startMs, endMs } = getTrackBounds(target.track);
   return clamp(Math.round(target.eventTimesMs[startEvent] + fraction * getPhaseMs(target)), startMs, endMs);
+}
+
+/** Returns the time of the frame of `track` that is nearest to `timeMs`. */
+export function snapToTrackFrame(track: TrackFrame[], timeMs: number): number {
+  return minBy(track, (frame) => Math.abs(frame.timeMs - timeMs))?.timeMs ?? timeMs;
 }

@@ -64,3 +64,8 @@ export const swingResultSchema = z.object({
   hipEdge: z.object({ addressX: z.int(), referenceX: z.int(), measuredX: z.int() }).nullable(),
 });
 export type SwingResult = z.infer<typeof swingResultSchema>;
+
+/** False when the clip supported tempo at most, so that the absence of faults means nothing. */
+export function isBodyMeasured({ measurements }: SwingResult): boolean {
+  return measurements.some(({ code }) => code !== 'quickTempo');
+}

@@ -52,10 +52,10 @@ export async function runFfmpeg<Output>(
 
 /** Converts HLG or PQ video to BT.709. It is slow, so apply it after scaling down. */
 export const TONE_MAP_FILTERS = [
-  'zscale=transfer=linear:npl=100',
+  'zscale=transfer=linear:npl=203',
   'format=gbrpf32le',
   'zscale=primaries=bt709',
-  'tonemap=hable:desat=0',
+  'tonemap=mobius:desat=0',
   'zscale=transfer=bt709:matrix=bt709:range=tv',
   'format=yuv420p',
 ];
