@@ -13,14 +13,12 @@ function configurePlayer(player: VideoPlayer): void {
 
 function applyPlayback(player: VideoPlayer, pausedPositionMs: number | null, playbackRate: number): void {
   if (pausedPositionMs === null) {
-    player.scrubbingModeOptions = { scrubbingModeEnabled: false };
     // On iOS, setting the rate also starts playback, so it is not set while paused.
     player.playbackRate = playbackRate;
     player.play();
   } else {
     player.pause();
-    // Without scrubbing mode, each seek of a drag cancels the previous one before a frame is shown.
-    player.scrubbingModeOptions = { scrubbingModeEnabled: true };
+    // Scrubbing mode stays off: on iOS it ignores a seek to the previous target, even after playback.
     player.currentTime = pausedPositionMs / 1000;
   }
 }

@@ -1,0 +1,1 @@
+export { SwingScreen as default } from '../../../../features/swings/swing-screen.tsx';

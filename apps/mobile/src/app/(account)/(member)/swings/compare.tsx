@@ -1,0 +1,1 @@
+export { SwingComparisonScreen as default } from '../../../../features/swings/comparison/swing-comparison-screen.tsx';

@@ -1,0 +1,1 @@
+export { SwingListScreen as default } from '../../../../features/swings/swing-list-screen.tsx';

@@ -1,0 +1,1 @@
+export { SwingCaptureScreen as default } from '../../../../features/swings/capture/swing-capture-screen.tsx';

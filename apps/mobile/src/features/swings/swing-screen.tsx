@@ -1,0 +1,40 @@
+import { isAnalyzed, swingAnalysisType } from '@golf/domain/swings';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { useDocument } from '../../sync/hooks.ts';
+import { useUpload } from '../../sync/upload-hooks.tsx';
+import { NotFoundScreen, Screen, ScreenHeader } from '../../ui/index.ts';
+import { AnalysisFailure } from './analysis-failure.tsx';
+import { AnalysisProgress } from './analysis-progress.tsx';
+import { DeleteSwingButton } from './delete-swing-button.tsx';
+import { SwingResultScreen } from './result/swing-result-screen.tsx';
+import { formatSwingSetup } from './swing-texts.ts';
+
+/** Shows one swing from its upload to its result. */
+export function SwingScreen(): ReactNode {
+  const { swingId } = useLocalSearchParams<{ swingId: string }>();
+  const swing = useDocument(swingAnalysisType, swingId);
+  const upload = useUpload(swing?.videoKey ?? null);
+  if (!swing) return <NotFoundScreen />;
+  if (isAnalyzed(swing)) return <SwingResultScreen key={swing.id} swing={swing} />;
+
+  const hasFailed = swing.status === 'failed' || upload?.status === 'failed';
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title="Swing analysis"
+          subtitle={formatSwingSetup(swing)}
+          trailing={<DeleteSwingButton swing={swing} isCompact />}
+        />
+      }
+    >
+      {hasFailed ? (
+        <AnalysisFailure swing={swing} upload={upload} />
+      ) : (
+        <AnalysisProgress swing={swing} upload={upload} />
+      )}
+    </Screen>
+  );
+}
