@@ -9,6 +9,7 @@ export type GreenPart =
   | 'chipEdge'
   | 'cluster'
   | 'coin'
+  | 'drawback'
   | 'eyeSpot'
   | 'eyeTarget'
   | 'fallLine'
@@ -55,6 +56,7 @@ export type FlightPart =
   | 'knockdown'
   | 'lob'
   | 'mound'
+  | 'rollingToss'
   | 'rough'
   | 'runner'
   | 'sand'
@@ -136,6 +138,7 @@ export type HolePart =
   | 'threeGreens'
   | 'threeShapes'
   | 'threeShotRoute'
+  | 'twoPlans'
   | 'twoShotRoute'
   | 'water';
 
@@ -187,6 +190,8 @@ export type GolferPose =
   | 'hipThrough'
   | 'impact'
   | 'keepUps'
+  | 'oneHandBack'
+  | 'oneHandThrough'
   | 'seated'
   | 'sideAddress'
   | 'sideCrossed'

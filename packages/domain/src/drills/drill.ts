@@ -40,6 +40,8 @@ export interface Drill {
   levelMin: Level;
   locations: readonly PracticeLocation[];
   contraindications: readonly BodyArea[];
+  /** Marks a low-load drill that plans favor only when injuries exclude the fuller ones. */
+  isSubstitute?: boolean;
   /** The fault that the drill treats most directly comes first. */
   faultCodes: readonly FaultCode[];
   purpose: string;

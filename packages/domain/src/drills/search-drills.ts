@@ -1,7 +1,7 @@
-import { once } from 'es-toolkit';
+import { once, sortBy } from 'es-toolkit';
 import MiniSearch from 'minisearch';
 
-import { CATEGORY_LABELS, FAULTS, type Category } from '../skills/index.ts';
+import { CATEGORIES, CATEGORY_LABELS, FAULTS, type Category } from '../skills/index.ts';
 import { DRILLS, findDrill } from './catalog.ts';
 import { DRILL_KIND_LABELS, type Drill } from './drill.ts';
 
@@ -40,10 +40,11 @@ const getSearchIndex = once(() => {
   return searchIndex;
 });
 
-/** Returns the drills that match `query`, best first, allowing for typos. A blank `query` matches all. */
+/** Returns the drills that match `query`, best first, allowing for typos. A blank `query` matches all, by category. */
 export function searchDrills(query: string): readonly Drill[] {
   const terms = query.toLowerCase().split(/\s+/);
-  if (terms.every((term) => term === '' || STOP_WORDS.has(term))) return DRILLS;
+  if (terms.every((term) => term === '' || STOP_WORDS.has(term)))
+    return sortBy(DRILLS, [(drill) => CATEGORIES.indexOf(drill.category), 'name']);
   return getSearchIndex()
     .search(query.slice(0, MAX_DRILL_QUERY_LENGTH))
     .flatMap(({ id }) => findDrill(String(id)) ?? []);

@@ -1,4 +1,4 @@
-import { sortBy, uniq, zip } from 'es-toolkit';
+import { sortBy, uniq } from 'es-toolkit';
 
 import {
   isDrillEligible,
@@ -17,6 +17,7 @@ import {
 import { createPlanTitle, explainDrill, RECOVERY_PLAN_TITLE } from './plan-text.ts';
 import { MAX_REASON_LENGTH, sumMinutes, type PlanDraft, type PlanItem } from './practice-plan.ts';
 import { rankDrills, type RankingRequest } from './rank-drills.ts';
+import { fillSelection, MAX_PASS_COUNT, selectFocusDrills, SHORT_WARM_UP_MINUTES } from './select-drills.ts';
 
 export interface PlanRequest extends RankingRequest {
   minutes: number;
@@ -24,8 +25,6 @@ export interface PlanRequest extends RankingRequest {
   maxFocusCount?: number;
 }
 
-/** A drill can be given enough time for this many passes. */
-const MAX_PASS_COUNT = 2;
 const KIND_ORDER: DrillKind[] = ['recovery', 'warmUp', 'skill', 'test'];
 
 /** What to practice at each location when no priority can be practiced there. */
@@ -43,85 +42,6 @@ function filterCoveredCategories(categories: readonly Category[], drills: readon
   return categories.filter((category) =>
     drills.some((drill) => drill.category === category && drill.kind === 'skill'),
   );
-}
-
-function getShortestMinutes(drills: readonly Drill[]): number {
-  return drills.length > 0 ? Math.min(...drills.map((drill) => drill.minutes)) : 0;
-}
-
-/** Appends the first new entry of `candidates` that keeps `selection` within `maxMinutes`, if there is one. */
-function appendDrill(
-  selection: readonly Drill[],
-  candidates: readonly Drill[],
-  maxMinutes: number,
-): readonly Drill[] {
-  const remainingMinutes = maxMinutes - sumMinutes(selection);
-  const drill = candidates.find(
-    (candidate) => candidate.minutes <= remainingMinutes && !selection.includes(candidate),
-  );
-  return drill ? [...selection, drill] : selection;
-}
-
-/** Appends `candidates` until `selection` has `minDrillCount` drills and can be extended to `minutes`. */
-function fillSelection(
-  selection: readonly Drill[],
-  candidates: readonly Drill[],
-  minutes: number,
-  minDrillCount = 0,
-): readonly Drill[] {
-  let drills = selection;
-  for (const candidate of candidates) {
-    if (drills.length >= minDrillCount && sumMinutes(drills) * MAX_PASS_COUNT >= minutes) break;
-    drills = appendDrill(drills, [candidate], minutes);
-  }
-  return drills;
-}
-
-/** Selects a skill drill, a test, a warm-up and further skill drills for `categories`, in that order of need. */
-function selectFocusDrills(
-  rankedDrills: readonly Drill[],
-  categories: readonly Category[],
-  minutes: number,
-): readonly Drill[] {
-  const groupByCategory = (kind: DrillKind): Drill[][] =>
-    categories.map((category) =>
-      rankedDrills.filter((drill) => drill.kind === kind && drill.category === category),
-    );
-  const skillGroups = groupByCategory('skill');
-  const mainSkills = getItemAt(skillGroups, 0);
-  const alternatingSkills = zip(...skillGroups)
-    .flat()
-    .filter((drill) => drill !== undefined);
-  const focusTests = groupByCategory('test').flat();
-  const focusWarmUps = groupByCategory('warmUp').flat();
-  const tests = focusTests.length > 0 ? focusTests : rankedDrills.filter((drill) => drill.kind === 'test');
-  const warmUps =
-    focusWarmUps.length > 0 ? focusWarmUps : rankedDrills.filter((drill) => drill.kind === 'warmUp');
-
-  const minutesAfterWarmUp = minutes - getShortestMinutes(warmUps);
-  let selection = appendDrill([], mainSkills, minutesAfterWarmUp - getShortestMinutes(tests));
-  if (selection.length === 0) selection = appendDrill([], mainSkills, minutesAfterWarmUp);
-  if (selection.length === 0) selection = appendDrill([], alternatingSkills, minutes);
-  for (const skills of skillGroups.slice(1))
-    selection = appendDrill(selection, skills, minutesAfterWarmUp - getShortestMinutes(tests));
-
-  // The test goes to a category that got no skill drill, so that a short plan still covers it.
-  const coveredCategories = selection.map((drill) => drill.category);
-  selection = appendDrill(
-    selection,
-    sortBy(tests, [(drill) => Number(coveredCategories.includes(drill.category))]),
-    minutesAfterWarmUp,
-  );
-
-  // Swings need a physical warm-up, whatever category they train.
-  const hasSwings = selection.some((drill) => drill.intensity >= 2);
-  const swingWarmUps = [...warmUps, ...rankedDrills].filter(
-    (drill) => drill.kind === 'warmUp' && drill.intensity > 0 && drill.category !== 'putting',
-  );
-  selection = appendDrill(selection, hasSwings ? swingWarmUps : warmUps, minutes);
-
-  const preferredDrillCount = 2 + Math.ceil(minutes / 15);
-  return fillSelection(selection, [...alternatingSkills, ...focusTests], minutes, preferredDrillCount);
 }
 
 /** Gives each of `drills` its own time, and shares the rest of `minutes` in proportion. */
@@ -165,10 +85,9 @@ export function generatePracticePlan(request: PlanRequest): PlanDraft {
       `minutes must be an integer between ${MIN_PRACTICE_MINUTES} and ${MAX_PRACTICE_MINUTES}, received ${minutes}`,
     );
 
-  const rankedDrills = rankDrills(request).filter((drill) => drill.minutes <= minutes);
-  const unrestrictedDrills = listEligibleDrills({ ...request, limitations: [] }).filter(
-    (drill) => drill.minutes <= minutes,
-  );
+  const fitsAfterWarmUp = (drill: Drill): boolean => drill.minutes <= minutes - SHORT_WARM_UP_MINUTES;
+  const rankedDrills = rankDrills(request).filter(fitsAfterWarmUp);
+  const unrestrictedDrills = listEligibleDrills({ ...request, limitations: [] }).filter(fitsAfterWarmUp);
   const requestedCategories = filterCoveredCategories(
     uniq(priorities.map(({ category }) => category)),
     unrestrictedDrills,

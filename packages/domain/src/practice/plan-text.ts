@@ -18,6 +18,6 @@ export function createPlanTitle(drills: readonly Drill[]): string {
 export function explainDrill(drill: Drill, priorities: readonly PlanPriority[]): string {
   const faultCode = listTargetFaults(drill, priorities).find((code) => drill.faultCodes.includes(code));
   return faultCode && drill.kind === 'skill'
-    ? `Picked for: ${FAULTS[faultCode].label.toLowerCase()}. ${drill.purpose}`
+    ? `Works on ${FAULTS[faultCode].label.toLowerCase()}. ${drill.purpose}`
     : drill.purpose;
 }

@@ -24,8 +24,9 @@ export interface RankingRequest extends DrillConstraints {
 const PRIMARY_FAULT_SCORE = 6;
 const SECONDARY_FAULT_SCORE = 4;
 const RECENCY_PENALTY = 4;
+const SUBSTITUTE_PENALTY = 3;
 const VENUE_SCORE = 2;
-const LEVEL_SCORE = 0.4;
+const LEVEL_SCORE = 0.25;
 const MAX_JITTER = 2;
 
 /** Maps `text` to a value from 0 to 1 with the FNV-1a hash. */
@@ -59,13 +60,15 @@ function scoreDrill(
   const recencyPenalty = recencyIndex < 0 ? 0 : RECENCY_PENALTY - recencyIndex / recentDrillIds.length;
   // A golfer who has gone outside should get drills that a living room does not allow.
   const venueScore = location !== 'indoor' && !drill.locations.includes('indoor') ? VENUE_SCORE : 0;
+  const substitutePenalty = drill.isSubstitute ? SUBSTITUTE_PENALTY : 0;
   const levelScore = LEVELS.indexOf(drill.levelMin) * LEVEL_SCORE;
   return (
     scoreFaults(drill, priorities) +
     venueScore +
     levelScore +
     hashToFraction(seed + drill.id) * MAX_JITTER -
-    recencyPenalty
+    recencyPenalty -
+    substitutePenalty
   );
 }
 

@@ -13,7 +13,7 @@ export const CHIPPING_CONTACT_DRILLS: readonly Drill[] = [
     locations: ['backyard', 'indoor'],
     contraindications: CHIPPING_LOAD,
     faultCodes: ['thinChip', 'fatChip'],
-    purpose: 'To move a coin, the club must reach the ground in exactly the right spot.',
+    purpose: 'To move a coin, the club must reach the ground exactly where it lies.',
     equipment: ['Wedge', 'Coin or bottle cap', 'Old mat'],
     steps: [
       'Lay a coin on the mat, aimed away from people and glass.',
@@ -73,7 +73,13 @@ export const CHIPPING_CONTACT_DRILLS: readonly Drill[] = [
       'Hit ten, then five with both hands and the same feel.',
     ],
     measure: { label: 'Clean strikes', maximum: 15, targets: [5, 8, 10, 13] },
-    diagram: { scene: 'flight', parts: ['towel', 'club'], labels: ['{4 yd}'], caption: 'Trail hand only' },
+    diagram: {
+      scene: 'golfer',
+      poses: ['oneHandBack', 'oneHandThrough'],
+      parts: [],
+      labels: ['Let it fall', 'Turn through'],
+      caption: 'Trail hand only',
+    },
   },
   {
     id: 'long-shaft-chips',

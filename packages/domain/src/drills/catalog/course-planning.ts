@@ -24,7 +24,7 @@ export const COURSE_PLANNING_DRILLS: readonly Drill[] = [
     diagram: {
       scene: 'hole',
       parts: ['fairway', 'water', 'twoShotRoute'],
-      labels: ['Club and target', 'Safe side'],
+      labels: ['Club and target', 'Next shot'],
       caption: 'Play it without a ball',
     },
   },
@@ -50,7 +50,7 @@ export const COURSE_PLANNING_DRILLS: readonly Drill[] = [
     diagram: {
       scene: 'hole',
       parts: ['fairway', 'bunkers', 'threeShotRoute'],
-      labels: ['Third', 'Second', 'Choose first'],
+      labels: ['3. Tee shot', '2. Lay-up', '1. Approach'],
       caption: 'From the green to the tee',
     },
   },

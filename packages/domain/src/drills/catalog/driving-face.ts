@@ -39,6 +39,7 @@ export const DRIVING_FACE_DRILLS: readonly Drill[] = [
     levelMin: 'beginner',
     locations: ['backyard', 'indoor', 'range'],
     contraindications: ['elbow', 'wrist'],
+    isSubstitute: true,
     faultCodes: ['slice', 'hook'],
     purpose: 'Curve comes from the face. Learn to know where it points without looking.',
     equipment: ['Iron'],

@@ -120,6 +120,7 @@ export const DRIVING_MOVEMENT_DRILLS: readonly Drill[] = [
     levelMin: 'beginner',
     locations: ['backyard', 'indoor', 'range'],
     contraindications: ['shoulder'],
+    isSubstitute: true,
     faultCodes: ['quickTempo'],
     purpose: 'Good swings take about three times as long going back as coming down.',
     equipment: ['Metronome'],

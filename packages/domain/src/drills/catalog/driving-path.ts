@@ -104,7 +104,7 @@ export const DRIVING_PATH_DRILLS: readonly Drill[] = [
       scene: 'golfer',
       poses: ['clubOut', 'clubLow', 'sideAddress'],
       parts: [],
-      labels: ['Level', 'Knee high', 'Tee'],
+      labels: ['Waist high', 'Knee high', 'Tee'],
       caption: 'Lower the same round swing',
     },
   },

@@ -46,7 +46,7 @@ export const DRIVING_POWER_DRILLS: readonly Drill[] = [
       'Hover the club at ball height and swing at three-quarter speed.',
       'Hit ten, picking the ball off cleanly.',
     ],
-    measure: { label: 'Tees left in the ground', maximum: 10, targets: [3, 5, 7, 8] },
+    measure: { label: 'Tees still standing', maximum: 10, targets: [3, 5, 7, 8] },
     diagram: {
       scene: 'impact',
       parts: ['risingArc', 'teedBall', 'driver', 'teeMark'],

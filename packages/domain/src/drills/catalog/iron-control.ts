@@ -65,6 +65,7 @@ export const IRON_CONTROL_DRILLS: readonly Drill[] = [
     levelMin: 'beginner',
     locations: ['backyard', 'range'],
     contraindications: [],
+    isSubstitute: true,
     faultCodes: ['push', 'pull'],
     purpose: 'It is far easier to aim at a leaf near the ball than at a distant flag.',
     equipment: ['2 clubs'],

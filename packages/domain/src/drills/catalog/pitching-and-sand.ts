@@ -65,7 +65,7 @@ export const PITCHING_AND_SAND_DRILLS: readonly Drill[] = [
     levelMin: 'regular',
     locations: ['backyard', 'shortGameArea'],
     contraindications: PITCHING_LOAD,
-    faultCodes: ['chipDistance', 'recoveryPlay'],
+    faultCodes: ['recoveryPlay'],
     purpose: 'Gives you a high, soft shot for when there is no green to work with.',
     equipment: ['Lob wedge', '10 balls (foam at home)', 'Golf bag'],
     steps: [

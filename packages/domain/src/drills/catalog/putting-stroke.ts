@@ -221,6 +221,7 @@ export const PUTTING_STROKE_DRILLS: readonly Drill[] = [
     levelMin: 'beginner',
     locations: ['indoor', 'puttingGreen'],
     contraindications: ['neck'],
+    isSubstitute: true,
     faultCodes: ['shortPutts', 'puttingPace'],
     purpose: 'Keeps your stroke in shape with only a few seconds of bending at a time.',
     equipment: ['Putter', 'Ball', 'Coin'],

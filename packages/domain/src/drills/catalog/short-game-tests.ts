@@ -38,6 +38,7 @@ export const SHORT_GAME_TESTS: readonly Drill[] = [
     levelMin: 'beginner',
     locations: ['backyard', 'indoor', 'shortGameArea'],
     contraindications: ['wrist'],
+    isSubstitute: true,
     faultCodes: ['chipDistance'],
     purpose: 'Tests whether you can feel a chip’s length, from an easy upright stance.',
     equipment: ['7-iron', '8 balls (foam indoors)', 'Towel'],

@@ -91,6 +91,7 @@ export const TEE_SHOT_TESTS: readonly Drill[] = [
     levelMin: 'beginner',
     locations: ['backyard', 'indoor'],
     contraindications: [],
+    isSubstitute: true,
     faultCodes: ['skiedDrive', 'slice'],
     purpose: 'Many bad drives are settled before the club moves.',
     equipment: ['Driver', 'Coin', '2 clubs'],

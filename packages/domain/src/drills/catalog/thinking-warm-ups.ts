@@ -39,7 +39,7 @@ export const THINKING_WARM_UPS: readonly Drill[] = [
     locations: PRACTICE_LOCATIONS,
     contraindications: [],
     faultCodes: ['lostFocus'],
-    purpose: 'Practice with one clear aim sticks better than a bucket of maybes.',
+    purpose: 'Practice sticks better when it has one clear aim.',
     equipment: [],
     steps: [
       'Say in one sentence what you want to do better today.',
