@@ -27,7 +27,7 @@ type Routine = Pick<PlanRequest, 'minutes' | 'location' | 'priorities'> & { ages
 const CHIPPING_ROUTINE: Routine = {
   minutes: 20,
   location: 'backyard',
-  agesInDays: [120, 86, 44, 19],
+  agesInDays: [120, 88],
   priorities: [
     { category: 'shortGame', faultCodes: ['chipDistance'], reason: 'You rarely get up and down.' },
   ],
@@ -39,7 +39,7 @@ const ROUTINES: Routine[] = [
   {
     minutes: 20,
     location: 'puttingGreen',
-    agesInDays: [128, 114, 94, 73, 53, 32, 12, 5, 1],
+    agesInDays: [128, 121, 114, 100, 94, 86, 12, 1],
     priorities: [
       { category: 'putting', faultCodes: ['puttingPace'], reason: 'Three-putts are costing you.' },
     ],
@@ -47,7 +47,7 @@ const ROUTINES: Routine[] = [
   {
     minutes: 25,
     location: 'range',
-    agesInDays: [106, 79, 51, 26],
+    agesInDays: [106, 79, 26],
     priorities: [
       { category: 'teeShots', faultCodes: ['slice'], reason: 'Your pain points include a slice.' },
     ],
@@ -55,7 +55,7 @@ const ROUTINES: Routine[] = [
   {
     minutes: 25,
     location: 'range',
-    agesInDays: [65, 37, 14, 4],
+    agesInDays: [109, 65, 4],
     priorities: [{ category: 'approach', faultCodes: ['fatShot'], reason: 'You are missing greens short.' }],
   },
 ];

@@ -4,17 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactNode } from 'react';
 
 import { useServices } from '../../services/services.ts';
-import {
-  Button,
-  Card,
-  CoachAvatar,
-  IconButton,
-  navigateBack,
-  Row,
-  Screen,
-  ScreenHeader,
-  Text,
-} from '../../ui/index.ts';
+import { Button, IconButton, navigateBack, Screen, ScreenHeader } from '../../ui/index.ts';
 import { PlanResults } from '../practice/plan-results.tsx';
 import { useProfile } from '../profile/use-profile.ts';
 
@@ -40,17 +30,15 @@ export function SessionComplete({
       }
       footer={<Button label="Done" onPress={navigateBack} />}
     >
-      <PlanResults plan={plan} overline={hasRatedDrill ? 'Practice complete' : 'Session ended'} />
-      <Card variant="tint">
-        <Row gap={12}>
-          <CoachAvatar coachStyle={coachStyle} size={48} />
-          <Text style={{ flex: 1 }}>
-            {hasRatedDrill
-              ? getCoachLine(coachStyle, 'sessionDone', plan.id)
-              : 'No drills were rated, so your Vitality is unchanged.'}
-          </Text>
-        </Row>
-      </Card>
+      <PlanResults
+        plan={plan}
+        overline={hasRatedDrill ? 'Practice complete' : 'Session ended'}
+        coachLine={
+          hasRatedDrill
+            ? getCoachLine(coachStyle, 'sessionDone', plan.id)
+            : 'No drills were rated, so your Vitality is unchanged.'
+        }
+      />
     </Screen>
   );
 }

@@ -16,6 +16,8 @@ interface DrillRowProps {
   drill: Drill;
   /** Defaults to the drill's kind and time. */
   subtitle?: string;
+  /** Defaults to the category's tile. */
+  leading?: ReactNode;
   trailing?: ReactNode;
   onPress?(): void;
 }

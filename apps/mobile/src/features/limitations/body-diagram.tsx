@@ -1,4 +1,5 @@
 import { BODY_AREA_LABELS, BODY_AREAS, type BodyArea } from '@golf/domain/skills';
+import { uniq } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import Svg, { Circle, Ellipse, G, Path } from 'react-native-svg';
@@ -17,6 +18,8 @@ import {
 
 const FIGURE_WIDTH = 130;
 const FIGURE_HEIGHT = 304;
+/** Larger targets would overlap their neighbors. */
+const FIGURE_TARGET_SIZE = 34;
 const LEFT_AREAS: BodyArea[] = ['neck', 'elbow', 'wrist', 'knee'];
 const RIGHT_AREAS: BodyArea[] = ['shoulder', 'back', 'hip', 'ankle'];
 const ROW_HEIGHT = FIGURE_HEIGHT / LEFT_AREAS.length;
@@ -93,10 +96,24 @@ export function BodyDiagram({ selectedAreas, role, onPressArea }: BodyDiagramPro
           align="center"
           maxFontSizeMultiplier={1.2}
         >
-          {BODY_AREA_LABELS[area]}
+          {BODY_AREA_LABELS[area].replace(' ', '\n')}
         </Text>
       </Touchable>
     );
+  }
+
+  /** Either side of the body selects `area`. */
+  function renderTargets(area: BodyArea): ReactNode[] {
+    const { x, y } = AREA_POINTS[area];
+    return uniq([x, FIGURE_WIDTH - x]).map((left) => (
+      <Pressable
+        key={`${area} ${left}`}
+        accessible={false}
+        tabIndex={-1}
+        style={[styles.target, { left, top: y }]}
+        onPress={() => onPressArea(area)}
+      />
+    ));
   }
 
   return (
@@ -118,15 +135,7 @@ export function BodyDiagram({ selectedAreas, role, onPressArea }: BodyDiagramPro
               <AreaMarker key={area} area={area} isSelected={selectedAreas.includes(area)} />
             ))}
           </Svg>
-          {BODY_AREAS.map((area) => (
-            <Pressable
-              key={area}
-              accessible={false}
-              tabIndex={-1}
-              style={[styles.target, { left: AREA_POINTS[area].x, top: AREA_POINTS[area].y }]}
-              onPress={() => onPressArea(area)}
-            />
-          ))}
+          {BODY_AREAS.flatMap(renderTargets)}
         </View>
         <Column flex={1} justify="space-around">
           {RIGHT_AREAS.map(renderLabel)}
@@ -141,7 +150,8 @@ const useStyles = createThemedStyles((colors) => ({
   label: {
     minHeight: MIN_TARGET_SIZE,
     justifyContent: 'center',
-    padding: 4,
+    paddingVertical: 4,
+    paddingHorizontal: 3,
     borderRadius: RADIUS.control,
     borderWidth: 1.5,
     borderColor: colors.surfaceMuted,
@@ -150,8 +160,8 @@ const useStyles = createThemedStyles((colors) => ({
   selectedLabel: { borderColor: colors.danger, backgroundColor: colors.dangerSurface },
   target: {
     position: 'absolute',
-    width: MIN_TARGET_SIZE,
-    height: MIN_TARGET_SIZE,
-    margin: -MIN_TARGET_SIZE / 2,
+    width: FIGURE_TARGET_SIZE,
+    height: FIGURE_TARGET_SIZE,
+    margin: -FIGURE_TARGET_SIZE / 2,
   },
 }));

@@ -6,6 +6,7 @@ import Check from 'lucide-react-native/icons/check';
 import { useState, type ReactNode } from 'react';
 
 import { AiNotice, Badge, Card, IconButton, Row, Text, Touchable } from '../../ui/index.ts';
+import { SetupDiagram } from '../drills/diagram/setup-diagram.tsx';
 import { DrillCaution } from '../drills/drill-parts.tsx';
 import { DrillRow } from '../drills/drill-row.tsx';
 import { SafetyNotice } from './safety-notice.tsx';
@@ -18,14 +19,18 @@ function LogBadge({ log }: { log: DrillLog }): ReactNode {
 
 function StepCard({ step: { item, drill, log }, onSwap }: { step: PlanStep; onSwap(): void }): ReactNode {
   return (
-    <Card gap={4} style={{ paddingTop: 6 }}>
-      <Row>
+    <Card gap={6} style={{ padding: 12, paddingTop: 2 }}>
+      <Row gap={4}>
         <Touchable
           accessibilityHint="Shows the drill"
           style={{ flex: 1 }}
           onPress={() => router.push(`/drills/${drill.id}`)}
         >
-          <DrillRow drill={drill} subtitle={`${DRILL_KIND_LABELS[drill.kind]} · ${item.minutes} min`} />
+          <DrillRow
+            drill={drill}
+            leading={<SetupDiagram diagram={drill.diagram} isThumbnail />}
+            subtitle={`${DRILL_KIND_LABELS[drill.kind]} · ${item.minutes} min`}
+          />
         </Touchable>
         {log ? (
           <LogBadge log={log} />

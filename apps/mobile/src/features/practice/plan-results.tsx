@@ -12,7 +12,7 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import { useMemo, type ReactNode } from 'react';
 
 import { useDocuments } from '../../sync/hooks.ts';
-import { Card, Column, ListCard, Notice, Row, Text } from '../../ui/index.ts';
+import { Card, CoachAvatar, Column, ListCard, Notice, Row, Text } from '../../ui/index.ts';
 import { DrillRow } from '../drills/drill-row.tsx';
 import { useProfile } from '../profile/use-profile.ts';
 import { VitalityChangesCard } from '../vitality/vitality-changes-card.tsx';
@@ -40,8 +40,16 @@ function Figure({ value, label }: { value: string | number; label: string }): Re
 }
 
 /** The totals, personal bests, Vitality changes and drill results of the finished `plan`. */
-export function PlanResults({ plan, overline }: { plan: PracticePlan; overline: string }): ReactNode {
-  const { level } = useProfile();
+export function PlanResults({
+  plan,
+  overline,
+  coachLine,
+}: {
+  plan: PracticePlan;
+  overline: string;
+  coachLine?: string;
+}): ReactNode {
+  const { level, coachStyle } = useProfile();
   const { steps, logs } = usePlanProgress(plan);
   const allLogs = useDocuments(drillLogType);
   const personalBests = useMemo(() => listPersonalBests(allLogs), [allLogs]);
@@ -60,7 +68,7 @@ export function PlanResults({ plan, overline }: { plan: PracticePlan; overline: 
             {plan.title}
           </Text>
         </Column>
-        <Row gap={32} canWrap style={{ rowGap: 8 }}>
+        <Row gap={28} canWrap style={{ rowGap: 8 }}>
           <Figure value={sumMinutes(completedLogs)} label="Minutes" />
           <Figure value={`${completedLogs.length}/${steps.length}`} label="Drills" />
           {targetOutcomes.length > 0 && (
@@ -70,6 +78,14 @@ export function PlanResults({ plan, overline }: { plan: PracticePlan; overline: 
             />
           )}
         </Row>
+        {coachLine !== undefined && (
+          <Row>
+            <CoachAvatar coachStyle={coachStyle} size={40} />
+            <Text color="onHero" style={{ flex: 1 }}>
+              {coachLine}
+            </Text>
+          </Row>
+        )}
       </Card>
       {steps.map(
         ({ drill, log }) =>

@@ -7,7 +7,7 @@ import {
   type Category,
   type PracticeLocation,
 } from '@golf/domain/skills';
-import { xor } from 'es-toolkit';
+import { compact, difference, xor } from 'es-toolkit';
 import { router } from 'expo-router';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Sparkles from 'lucide-react-native/icons/sparkles';
@@ -38,7 +38,7 @@ export interface PlannerOptions {
   ignoresLimitations: boolean;
 }
 
-const MINUTE_PRESETS = [15, 30, 45, 60, 90].map((value) => ({ value, label: String(value) }));
+const MINUTE_PRESETS = [10, 20, 30, 45, 60, 90].map((value) => ({ value, label: String(value) }));
 
 export function filterCategoriesAt(categories: readonly Category[], location: PracticeLocation): Category[] {
   return categories.filter((category) => countSkillDrills(category, location) > 0);
@@ -54,20 +54,32 @@ export function PlannerForm({ value, priorities, onChange }: PlannerFormProps): 
   const limitations = useActiveLimitations();
   const availableCategories = filterCategoriesAt(CATEGORIES, value.location);
   const topPriority = priorities.find(({ category }) => availableCategories.includes(category));
+  const unavailableLabels = difference(CATEGORIES, availableCategories).map(
+    (category) => CATEGORY_LABELS[category],
+  );
+  const hints = compact([
+    value.categories.length === 0 &&
+      topPriority &&
+      `Your coach would start with ${CATEGORY_LABELS[topPriority.category]}.`,
+    unavailableLabels.length > 0 && `Not possible here: ${unavailableLabels.join(', ')}.`,
+  ]);
   const injuryTile = <IconTile icon={HeartPulse} />;
   return (
     <>
       <Card>
-        <Stepper
-          label="minutes"
-          caption="minutes"
-          size="large"
-          step={5}
-          minimum={MIN_PRACTICE_MINUTES}
-          maximum={MAX_PRACTICE_MINUTES}
-          value={value.minutes}
-          onChange={(minutes) => onChange({ ...value, minutes })}
-        />
+        <Row justify="space-between">
+          <Text role="heading" variant="subheading">
+            Minutes
+          </Text>
+          <Stepper
+            label="minutes"
+            step={5}
+            minimum={MIN_PRACTICE_MINUTES}
+            maximum={MAX_PRACTICE_MINUTES}
+            value={value.minutes}
+            onChange={(minutes) => onChange({ ...value, minutes })}
+          />
+        </Row>
         <SegmentedControl
           label="Minutes"
           options={MINUTE_PRESETS}
@@ -102,9 +114,9 @@ export function PlannerForm({ value, priorities, onChange }: PlannerFormProps): 
           />
         ))}
       </Row>
-      {topPriority && value.categories.length === 0 && (
+      {hints.length > 0 && (
         <Text variant="caption" color="textMuted">
-          {CATEGORY_LABELS[topPriority.category]} comes first here. {topPriority.reason}
+          {hints.join(' ')}
         </Text>
       )}
       <ListCard>

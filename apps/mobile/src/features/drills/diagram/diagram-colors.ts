@@ -30,8 +30,8 @@ const darkColors: Record<DiagramColor, string> = {
   grip: '#E6ECE4',
   shirt: COLORS.dark.accent,
   trousers: '#9DB0A3',
-  paper: '#27402F',
-  rule: '#3F5C49',
+  paper: '#0C1B14',
+  rule: '#2C4636',
   carpet: '#37382F',
 };
 

@@ -53,6 +53,15 @@ function createLadder(drawTarget: (x: number) => ReactNode): Layer {
   };
 }
 
+const TOSSER = (
+  <>
+    <G transform="translate(58 164)">
+      <GolferFigure pose={TOSSING_POSE} />
+    </G>
+    <Ball x={98} y={98} />
+  </>
+);
+
 export const FLIGHT_LAYERS: Record<FlightPart, Layer> = {
   club: {
     drawing: (
@@ -80,13 +89,20 @@ export const FLIGHT_LAYERS: Record<FlightPart, Layer> = {
       <>
         <Towel x={264} />
         <Trajectory d="M98 98Q200 0 264 148M98 98Q190 70 264 148" />
-        <G transform="translate(58 164) scale(0.98)">
-          <GolferFigure pose={TOSSING_POSE} />
-        </G>
-        <Ball x={98} y={98} />
+        {TOSSER}
       </>
     ),
     labelPoints: [[264, LABEL_Y]],
+  },
+  rollingToss: {
+    drawing: (
+      <>
+        <Towel x={296} />
+        <Trajectory d="M98 98Q200-4 258 148M98 98Q170 54 216 148M98 98Q140 100 168 148H290" />
+        {TOSSER}
+      </>
+    ),
+    labelPoints: [[296, LABEL_Y]],
   },
   bucket: {
     drawing: (
@@ -182,7 +198,7 @@ export const FLIGHT_LAYERS: Record<FlightPart, Layer> = {
       />
     ),
   },
-  mound: { drawing: <Fill d="M0 176L96 138q16-5 28 6l46 46H0z" color="rough" /> },
+  mound: { drawing: <Fill d="M0 178C40 162 84 134 122 138s70 52 140 52H0z" color="rough" /> },
   bar: {
     drawing: (
       <>

@@ -69,6 +69,16 @@ export const POSES: Record<GolferPose, Pose> = {
     arms: 'M-4-80L24-53 13-85',
     club: { shaft: 'M24-53L48-14', head: 'M48-14l6-3' },
   },
+  oneHandBack: {
+    ...SQUARE_BODY,
+    arms: 'M-13-81L-16-49M11-84L22-68 12-57',
+    club: { shaft: 'M-16-49L-46-16', head: 'M-46-16l-5-4' },
+  },
+  oneHandThrough: {
+    ...TURNED_THROUGH_BODY,
+    arms: 'M-4-80L12-49M13-85L27-72 18-60',
+    club: { shaft: 'M12-49L42-12', head: 'M42-12l6-3' },
+  },
   hipBack: {
     ...TURNED_BACK_BODY,
     arms: 'M-14-84L-26-55 2-80',

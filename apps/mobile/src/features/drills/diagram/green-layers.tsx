@@ -5,13 +5,13 @@ import { GREEN_LAYOUTS } from './green-layouts.tsx';
 import { Cup } from './green-shapes.tsx';
 import { Arrow, Backdrop, Balls, Box, Fill, Oval, Shoe, Stroke, Tee, Zone, type Layer } from './shapes.tsx';
 
-/** An eye that looks down at the line of the putt, at `x`. */
+/** An eye that looks at the line of the putt, at `x`. */
 function Gaze({ x }: { x: number }): ReactNode {
   return (
     <>
-      <Fill d={`M${x - 15} 52q15-17 30 0q-15 17-30 0z`} color="ball" />
-      <Oval x={x} y={52} radius={5} color="ink" />
-      <Arrow from={[x, 66]} to={[x, 82]} />
+      <Fill d={`M${x - 15} 148q15-17 30 0q-15 17-30 0z`} color="ball" />
+      <Oval x={x} y={148} radius={5} color="ink" />
+      <Arrow from={[x, 134]} to={[x, 118]} />
     </>
   );
 }
@@ -95,16 +95,16 @@ export const GREEN_LAYERS: Record<GreenPart, Layer> = {
       <>
         <Fill d="M55 85v30h-6q-9-2-9-15t9-15z" color="steel" />
         <Stroke d="M44 100h9" color="highlight" />
-        <Stroke d="M52 110l3 28" color="steel" width={3} />
-        <Stroke d="M55 136l2 18" color="grip" width={6} />
+        <Stroke d="M52 90l3-26" color="steel" width={3} />
+        <Stroke d="M55 65l2-17" color="grip" width={6} />
       </>
     ),
   },
   putterGate: {
     drawing: (
       <>
-        <Tee x={46} y={80} />
-        <Tee x={43} y={132} />
+        <Tee x={44} y={81} />
+        <Tee x={46} y={132} />
       </>
     ),
   },
@@ -150,12 +150,12 @@ export const GREEN_LAYERS: Record<GreenPart, Layer> = {
   },
   eyeSpot: { drawing: <Gaze x={66} /> },
   eyeTarget: { drawing: <Gaze x={276} /> },
-  pushArrow: { drawing: <Arrow from={[56, 72]} to={[120, 72]} /> },
+  pushArrow: { drawing: <Arrow from={[56, 128]} to={[120, 128]} /> },
   strokeArrow: {
     drawing: (
       <>
-        <Arrow from={[54, 70]} to={[22, 70]} />
-        <Arrow from={[54, 70]} to={[90, 70]} />
+        <Arrow from={[54, 130]} to={[22, 130]} />
+        <Arrow from={[54, 130]} to={[90, 130]} />
       </>
     ),
   },

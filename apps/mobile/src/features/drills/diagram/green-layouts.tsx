@@ -1,5 +1,6 @@
 import { Cup, ShotsToCenter } from './green-shapes.tsx';
 import {
+  Arrow,
   Backdrop,
   Ball,
   Balls,
@@ -30,6 +31,25 @@ export const GREEN_LAYOUTS = {
   putt: { ...createBallRow([64]), labelPoints: [[170, 146]] },
   threeBalls: createBallRow([64, 120, 176]),
   fourBalls: createBallRow([46, 96, 146, 196]),
+  drawback: {
+    drawing: (
+      <>
+        <Trajectory d="M50 100L250 112" />
+        <Zone x={250} y={112} radius={6} />
+        <Arrow from={[242, 118]} to={[218, 132]} />
+        <Balls
+          points={[
+            [50, 100],
+            [208, 138],
+          ]}
+        />
+      </>
+    ),
+    labelPoints: [
+      [140, 82],
+      [208, 164],
+    ],
+  },
   cluster: {
     drawing: (
       <>

@@ -137,6 +137,19 @@ export const HOLE_LAYERS: Record<HolePart, Layer> = {
       [278, 154],
     ],
   },
+  twoPlans: {
+    drawing: (
+      <>
+        <Trajectory d="M30 110L158 108M30 110Q140 76 248 92" />
+        <AimPoint x={158} y={108} />
+        <AimPoint x={248} y={92} />
+      </>
+    ),
+    labelPoints: [
+      [158, 136],
+      [240, 120],
+    ],
+  },
   safeAim: {
     drawing: (
       <>

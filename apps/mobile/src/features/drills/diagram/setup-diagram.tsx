@@ -1,4 +1,4 @@
-import { formatDrillText, type DrillDiagram } from '@golf/domain/drills';
+import { formatDrillText, type DrillDiagram, type SheetPart } from '@golf/domain/drills';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { G } from 'react-native-svg';
@@ -8,13 +8,17 @@ import { useProfile } from '../../profile/use-profile.ts';
 import { listSceneLayers } from './scene-layers.ts';
 import { CANVAS_HEIGHT, CANVAS_WIDTH, type Point } from './shapes.tsx';
 
-/** These read from left to right for every golfer. */
-const UNMIRRORED_SCENES: DrillDiagram['scene'][] = ['sheet', 'sequence'];
-const THUMBNAIL_WIDTH = 104;
+const HANDED_SHEET_PARTS: SheetPart[] = ['ironFace', 'driverFace', 'windows'];
+const THUMBNAIL_WIDTH = 96;
 const OVERLAY_WIDTH = 200;
 const OVERLAY_HEIGHT = 40;
 /** The drawing does not grow with the text size, and the steps repeat what the labels say. */
 const MAX_LABEL_SCALE = 1.1;
+
+/** Routines, charts and notes read from left to right for every golfer. */
+function dependsOnHandedness({ scene, parts }: DrillDiagram): boolean {
+  return scene === 'sheet' ? parts.some((part) => HANDED_SHEET_PARTS.includes(part)) : scene !== 'sequence';
+}
 
 /** Centers `children` on the canvas position `point`. */
 function Overlay({
@@ -45,7 +49,7 @@ export function SetupDiagram({
 }): ReactNode {
   const styles = useStyles();
   const { handedness, distanceUnit } = useProfile();
-  const isMirrored = handedness === 'left' && !UNMIRRORED_SCENES.includes(diagram.scene);
+  const isMirrored = handedness === 'left' && dependsOnHandedness(diagram);
   const layers = listSceneLayers(diagram);
   const picture = (
     <>
@@ -98,7 +102,7 @@ export function SetupDiagram({
             </View>
           </Overlay>
         ))}
-      <View style={[styles.label, styles.caption]}>
+      <View style={[styles.label, styles.caption, isMirrored ? { right: 0 } : { left: 0 }]}>
         <Text variant="micro" color="onHero" maxFontSizeMultiplier={MAX_LABEL_SCALE}>
           {diagram.caption}
         </Text>
@@ -133,7 +137,7 @@ const useStyles = createThemedStyles((colors) => ({
   caption: {
     position: 'absolute',
     top: 9,
-    left: 10,
+    marginHorizontal: 10,
     paddingHorizontal: 10,
     paddingVertical: 3,
     backgroundColor: colors.hero,
