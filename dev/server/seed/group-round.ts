@@ -59,7 +59,7 @@ export async function seedGroupRound(
   const roundId = details.id;
   await golfer.applyMutation(createRound, { ...details, players, games });
 
-  const getRandom = createRandomGenerator(7);
+  const getRandom = createRandomGenerator(11);
   for (const [playOrderIndex, { par }] of getItemAt(details.course.teeSets, 0).holes.entries()) {
     for (const { id: playerId } of players) {
       const changes =

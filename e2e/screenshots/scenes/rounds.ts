@@ -4,6 +4,7 @@ import { createTestMember, expireMembership } from '@golf/server/test/test-accou
 
 import { openApp, tapButton } from '../../support/device.ts';
 import { createGolferWithCard, startRound, tapRadio, type RoundOptions } from '../../support/rounds.ts';
+import { createCourseGolfer, startPlannedRound } from '../../support/strategy.ts';
 import type { SceneContext, Scenes } from '../scene.ts';
 
 const STROKES: HoleEntry[] = [5, 5, 2, 6, 5, 5, 4, PICKUP, 6, 4, 5];
@@ -54,6 +55,11 @@ export const scenes: Scenes = {
   },
   'live-round--first-tee': (context) =>
     openLiveRound(context, { courseName: 'The Royal and Ancient Links of Upper Windermere' }),
+  async 'live-round--with-plan'({ page, server }) {
+    const { golfer, roundId } = await startPlannedRound(server, await createCourseGolfer(server));
+    await openApp(page, golfer, `/rounds/${roundId}`);
+    for (const name of ['4, Par', '1', 'Right']) await tapRadio(page, name);
+  },
   'live-round--scored': scoreSeventhHole,
   async 'live-round--offline'(context) {
     await scoreSeventhHole(context);

@@ -11,9 +11,9 @@ function computeTeamResult(card: GameCard, side: GameSide): SideResult {
   );
   const contributions = side.playerIds.map((playerId) => {
     const holeCount = countingEntries.filter((entry) => entry.playerId === playerId).length;
-    return `${getSideName(card.round, [playerId])} ${holeCount}`;
+    return `${getSideName(card.round, [playerId])} ×${holeCount}`;
   });
-  return { ...result, detail: `${describeThru(result.holeValues)} · Best ball: ${contributions.join(', ')}` };
+  return { ...result, detail: [describeThru(result.holeValues), ...contributions].join(' · ') };
 }
 
 /** Scores each team's lowest net score per hole, and counts the holes on which each player had it. */

@@ -122,7 +122,9 @@ export function scoreNassau(card: GameCard, game: NassauGame): Leaderboard {
   const missingScores = describeMissingScores(card, holeResults.length);
   const isFinal = missingScores === null && (card.isClosed || holeResults.length === holeCount);
   const currentNine = bets.findLast((bet) => bet.endIndex - bet.startIndex === 9 && bet.playedHoleCount > 0);
-  const status = currentNine ? `${currentNine.name}: ${describeBet(card, currentNine)}` : 'No scores yet';
+  const status = currentNine
+    ? `${describeBet(card, currentNine)} on the ${currentNine.name.toLowerCase()}`
+    : 'No scores yet';
   return {
     unit: 'bets',
     standings,

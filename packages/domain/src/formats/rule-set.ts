@@ -5,8 +5,8 @@ import { customRulesSchema, type CustomBase, type CustomRules, type RuleItem } f
 import { defineDeleteMutation, defineMutation, type DocumentType, type Mutation } from '../sync/index.ts';
 
 export const CUSTOM_BASE_NAMES: Record<CustomBase, string> = {
-  none: 'Points only',
-  strokePlay: 'Stroke Play',
+  none: 'Points',
+  strokePlay: 'Strokes',
   stableford: 'Stableford',
   skins: 'Skins',
 };

@@ -58,7 +58,7 @@ it('carries from the 18th to the 1st after a start on the 10th', () => {
 it('leaves skins unclaimed after the last hole', () => {
   const round = buildGroupRound({ game, holes: [[3, 4], ...Array(17).fill([4, 4])] });
 
-  expect(getLeaderboard(round).headline).toBe('Ann wins by 1, 17 unclaimed');
+  expect(getLeaderboard(round).headline).toBe('Ann wins by 1 (17 skins unclaimed)');
 });
 
 it('stops waiting for a player who has left', () => {

@@ -45,7 +45,7 @@ export function scoreSkins(card: GameCard): Leaderboard {
   const nextHoleNumber = card.round.playOrder[settledHoleCount];
   const missingScores = describeMissingScores(card, settledHoleCount);
   const isFinal = missingScores === null && (card.isClosed || nextHoleNumber === undefined);
-  const unclaimedNote = carryoverCount > 0 ? `, ${carryoverCount} unclaimed` : '';
+  const unclaimedNote = carryoverCount > 0 ? ` (${formatCount(carryoverCount, 'skin')} unclaimed)` : '';
   const status = isFinal
     ? describeLeader(standings, true) + unclaimedNote
     : `Hole ${nextHoleNumber} is worth ${formatCount(carryoverCount + 1, 'skin')}`;

@@ -103,7 +103,7 @@ describe('Best Ball', () => {
   });
 
   it('credits the player whose ball counted', () => {
-    expect(getLeaderboard(round).standings[0].detail).toBe('Thru 2 · Best ball: Ann 2, Bob 0');
+    expect(getLeaderboard(round).standings[0].detail).toBe('Thru 2 · Ann ×2 · Bob ×0');
   });
 });
 

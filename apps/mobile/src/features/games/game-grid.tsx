@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createThemedStyles, SectionHeader } from '../../ui/index.ts';
-import { getSideLabel } from '../rounds/round-text.ts';
+import { getShortSideLabel } from '../rounds/round-text.ts';
 import { GridText, ScoreGrid, type GridRow } from '../rounds/score-grid.tsx';
 import type { OwnRound } from '../rounds/use-round.ts';
 
@@ -18,6 +18,12 @@ const TITLES: Record<StandingUnit, string> = {
 
 function isRunningLead(unit: StandingUnit): boolean {
   return unit === 'holesUp' || unit === 'bets';
+}
+
+function formatNineTotal(values: (number | null)[], unit: StandingUnit): string {
+  return isRunningLead(unit)
+    ? formatStandingValue(values.findLast((value) => value !== null) ?? null, 'holesUp')
+    : formatStandingValue(sumValues(values), unit);
 }
 
 function ValueCell({ value, unit }: { value: number | null; unit: StandingUnit }): ReactNode {
@@ -48,18 +54,18 @@ export function GameGrid({
     const getValue = (index: number): number | null => holeValues[index] ?? null;
     return {
       key: playerIds.join(),
-      label: getSideLabel(round, playerIds, player),
+      label: getShortSideLabel(round, playerIds, player),
       kind: 'score',
       renderCell: (index) => <ValueCell value={getValue(index)} unit={unit} />,
       describeCell: (index) => formatStandingValue(getValue(index), isRunningLead(unit) ? 'holesUp' : unit),
-      formatTotal: (indexes) =>
-        isRunningLead(unit) ? '' : formatStandingValue(sumValues(indexes.map(getValue)), unit),
+      formatTotal: (indexes) => formatNineTotal(indexes.map(getValue), unit),
     };
   });
+  const hasSecondNine = standings.some(({ holeValues }) => sumValues(holeValues.slice(9)) !== null);
   return (
     <>
       <SectionHeader title={TITLES[unit]} />
-      <ScoreGrid playOrder={round.playOrder} rows={rows} />
+      <ScoreGrid playOrder={hasSecondNine ? round.playOrder : round.playOrder.slice(0, 9)} rows={rows} />
     </>
   );
 }

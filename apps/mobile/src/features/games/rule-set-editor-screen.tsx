@@ -35,6 +35,7 @@ import {
   Screen,
   ScreenHeader,
   SectionHeader,
+  SegmentedControl,
   Text,
   useDiscardGuard,
   useToast,
@@ -42,6 +43,8 @@ import {
 import { MembersOnly } from '../membership/members-only.tsx';
 import { useRequireMembership } from '../membership/use-membership.ts';
 import { RuleItemCard } from './rule-item-card.tsx';
+
+const BASE_OPTIONS = CUSTOM_BASES.map((base) => ({ value: base, label: CUSTOM_BASE_NAMES[base] }));
 
 const BASE_DESCRIPTIONS: Record<CustomBase, string> = {
   none: 'Only awards and penalties count. Most points wins.',
@@ -98,17 +101,7 @@ function RuleSetEditor({ ruleSet }: { ruleSet: RuleSet | null }): ReactNode {
     >
       <FormTextField control={control} name="name" label="Format name" placeholder="Saturday dots" />
       <SectionHeader title="Scoring base" />
-      <Row role="radiogroup" aria-label="Scoring base" canWrap gap={8}>
-        {CUSTOM_BASES.map((option) => (
-          <Chip
-            key={option}
-            role="radio"
-            label={CUSTOM_BASE_NAMES[option]}
-            isSelected={option === base}
-            onPress={() => setBase(option)}
-          />
-        ))}
-      </Row>
+      <SegmentedControl label="Scoring base" options={BASE_OPTIONS} value={base} onChange={setBase} />
       <Text variant="caption" color="textMuted">
         {BASE_DESCRIPTIONS[base]}
       </Text>

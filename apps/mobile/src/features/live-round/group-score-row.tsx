@@ -1,19 +1,23 @@
 import { getItemAt } from '@golf/domain/primitives';
 import {
+  computePlayerTotals,
+  formatToPar,
   getPlayerHoles,
   getSideName,
   getSidePlayers,
   isHoleScored,
   MAX_STROKES,
   type HoleScore,
+  type Player,
 } from '@golf/domain/rounds';
-import { range } from 'es-toolkit';
+import { range, upperFirst } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 
 import { Column, Row, Text } from '../../ui/index.ts';
 import { SideAvatars } from '../rounds/player-avatar.tsx';
 import { getSideLabel } from '../rounds/round-text.ts';
 import { describeReceivedStrokes, StrokeDots } from '../rounds/stroke-dots.tsx';
+import { useRoundValue } from '../rounds/use-round.ts';
 import { MAX_CONTROL_TEXT_SCALE } from './layout-metrics.ts';
 import { useHoleScore, useLiveRound } from './live-round-context.ts';
 import { NumberSheet } from './number-sheet.tsx';
@@ -32,6 +36,21 @@ function useAuthorship(score: HoleScore, playerIds: string[]): { note: string | 
     note: isOwnSide ? `By ${authorName} · tap it to confirm` : `Entered by ${authorName}`,
     isLocked: false,
   };
+}
+
+function RunningScore({ player }: { player: Player }): ReactNode {
+  const totals = useRoundValue(useLiveRound().blankRound.id, (round) => computePlayerTotals(round, player));
+  if (!totals || totals.holeCount === 0) return null;
+  return (
+    <Text
+      variant="captionStrong"
+      color={totals.toPar < 0 ? 'underPar' : 'textMuted'}
+      maxFontSizeMultiplier={MAX_CONTROL_TEXT_SCALE}
+      style={{ flexShrink: 0 }}
+    >
+      {formatToPar(totals.toPar)}
+    </Text>
+  );
 }
 
 /** One-tap scoring for a player, or for a Scramble team. */
@@ -58,7 +77,7 @@ export function GroupScoreRow({
     !isHoleScored(score) &&
     !playerIds.includes(player.id) &&
     sidePlayers.every(({ status }) => status === 'abandoned');
-  const strokesNote = strokeCount === 0 ? null : describeReceivedStrokes(strokeCount);
+  const strokesNote = strokeCount === 0 ? null : upperFirst(describeReceivedStrokes(strokeCount));
 
   return (
     <Column role="group" aria-label={`Score for ${sideName}`} gap={4}>
@@ -67,7 +86,7 @@ export function GroupScoreRow({
         <Text variant="bodyStrong" numberOfLines={1} maxFontSizeMultiplier={MAX_CONTROL_TEXT_SCALE}>
           {getSideLabel(blankRound, playerIds, player)}
         </Text>
-        <StrokeDots strokeCount={strokeCount} size={6} />
+        <RunningScore player={firstPlayer} />
         <Text
           variant="caption"
           color="textMuted"
@@ -78,6 +97,7 @@ export function GroupScoreRow({
         >
           {hasLeft ? 'Left the round' : (note ?? strokesNote)}
         </Text>
+        <StrokeDots strokeCount={strokeCount} size={6} />
       </Row>
       {!hasLeft && (
         <Row gap={5}>

@@ -1,5 +1,7 @@
-import { getScoringSides } from '@golf/domain/formats';
+import { findWolfChoice, getScoringSides } from '@golf/domain/formats';
 import { formatDistance, getItemAt } from '@golf/domain/primitives';
+import type { Game } from '@golf/domain/rounds';
+import { partition } from 'es-toolkit';
 import { memo, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -29,7 +31,7 @@ function HoleHero({ playOrderIndex, isGroupView }: HolePageProps): ReactNode {
     strokeIndex && `SI ${strokeIndex}`,
   ];
   return (
-    <Card variant="hero" gap={isShort ? 0 : 6} style={isShort ? styles.shortHero : styles.hero}>
+    <Card variant="hero" gap={isShort ? 0 : 4} style={isShort ? styles.shortHero : styles.hero}>
       <Row justify="space-between" gap={8}>
         <Text
           role="heading"
@@ -57,9 +59,20 @@ function HoleHero({ playOrderIndex, isGroupView }: HolePageProps): ReactNode {
 export const HolePage = memo(function HolePage({ playOrderIndex, isGroupView }: HolePageProps): ReactNode {
   const { blankRound } = useLiveRound();
   const gap = useIsCompact() ? 6 : 10;
+  // The Wolf picks on the tee, so that game comes before the scores until the pick is made.
+  const [teeGames, otherGames] = partition(
+    blankRound.games,
+    (game) => game.format === 'wolf' && !findWolfChoice(game, playOrderIndex),
+  );
+
+  function renderGamePanel(game: Game): ReactNode {
+    return <GamePanel key={game.id} blankRound={blankRound} game={game} playOrderIndex={playOrderIndex} />;
+  }
+
   return (
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={[styles.page, { gap, paddingTop: gap }]}>
       <HoleHero playOrderIndex={playOrderIndex} isGroupView={isGroupView} />
+      {teeGames.map(renderGamePanel)}
       {isGroupView ? (
         getScoringSides(blankRound).map((playerIds) => (
           <GroupScoreRow key={playerIds.join()} playerIds={playerIds} playOrderIndex={playOrderIndex} />
@@ -70,9 +83,7 @@ export const HolePage = memo(function HolePage({ playOrderIndex, isGroupView }: 
           <QuickStats playOrderIndex={playOrderIndex} />
         </>
       )}
-      {blankRound.games.map((game) => (
-        <GamePanel key={game.id} blankRound={blankRound} game={game} playOrderIndex={playOrderIndex} />
-      ))}
+      {otherGames.map(renderGamePanel)}
     </ScrollView>
   );
 });
@@ -80,6 +91,6 @@ export const HolePage = memo(function HolePage({ playOrderIndex, isGroupView }: 
 const styles = StyleSheet.create({
   page: { flexGrow: 1, paddingHorizontal: SCREEN_MARGIN },
   hero: { paddingVertical: 16 },
-  shortHero: { paddingVertical: 8, paddingHorizontal: 16, borderRadius: RADIUS.control },
+  shortHero: { paddingVertical: 6, paddingHorizontal: 16, borderRadius: RADIUS.control },
   holeTitle: { flexShrink: 0 },
 });

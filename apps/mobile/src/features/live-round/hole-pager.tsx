@@ -1,12 +1,10 @@
+import { clamp } from 'es-toolkit';
 import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { HolePage } from './hole-page.tsx';
 import { useLiveRound } from './live-round-context.ts';
-
-/** A page offset is rounded to physical pixels, so a settled one can miss the exact multiple. */
-const SETTLED_TOLERANCE = 2;
 
 interface HolePagerProps {
   currentIndex: number;
@@ -20,20 +18,27 @@ export function HolePager({ currentIndex, isGroupView, onSelectHole }: HolePager
   const { width } = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
-  const settledIndex = useRef(currentIndex);
+  const pageIndex = useRef(currentIndex);
+  // While a scroll that the app started is under way, the pages that it passes are not selections.
+  const isScrollingToPage = useRef(currentIndex > 0);
   const [initialOffset] = useState({ x: currentIndex * width, y: 0 });
 
   useEffect(() => {
-    const distance = Math.abs(currentIndex - settledIndex.current);
-    if (distance > 0)
-      scrollRef.current?.scrollTo({ x: currentIndex * width, animated: distance === 1 && !isMotionReduced });
+    const distance = Math.abs(currentIndex - pageIndex.current);
+    if (distance === 0) return;
+    pageIndex.current = currentIndex;
+    isScrollingToPage.current = true;
+    scrollRef.current?.scrollTo({ x: currentIndex * width, animated: distance === 1 && !isMotionReduced });
   }, [currentIndex, width, isMotionReduced]);
 
   function handleScroll(offset: number): void {
-    const index = Math.round(offset / width);
-    if (Math.abs(offset - index * width) > SETTLED_TOLERANCE || index === settledIndex.current) return;
-    settledIndex.current = index;
-    if (index !== currentIndex) onSelectHole(index);
+    const index = clamp(Math.round(offset / width), 0, holes.length - 1);
+    if (index === pageIndex.current) {
+      isScrollingToPage.current = false;
+    } else if (!isScrollingToPage.current) {
+      pageIndex.current = index;
+      onSelectHole(index);
+    }
   }
 
   return (
@@ -45,10 +50,15 @@ export function HolePager({ currentIndex, isGroupView, onSelectHole }: HolePager
       contentOffset={initialOffset}
       scrollEventThrottle={16}
       onContentSizeChange={() => scrollRef.current?.scrollTo({ x: currentIndex * width, animated: false })}
+      onScrollBeginDrag={() => (isScrollingToPage.current = false)}
       onScroll={({ nativeEvent }) => handleScroll(nativeEvent.contentOffset.x)}
     >
       {holes.map(({ playOrderIndex }) => (
-        <View key={playOrderIndex} aria-hidden={playOrderIndex !== currentIndex} style={{ width }}>
+        <View
+          key={playOrderIndex}
+          aria-hidden={playOrderIndex !== currentIndex}
+          style={{ width, height: '100%' }}
+        >
           {Math.abs(playOrderIndex - currentIndex) <= 1 && (
             <HolePage playOrderIndex={playOrderIndex} isGroupView={isGroupView} />
           )}

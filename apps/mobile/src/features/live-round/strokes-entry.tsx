@@ -52,7 +52,7 @@ export function StrokesEntry({ playOrderIndex }: { playOrderIndex: number }): Re
 
   function stepStrokes(difference: number): void {
     haptics.playSelection();
-    changeScore({ strokes: strokes === null ? par + Math.min(0, difference) : strokes + difference });
+    changeScore({ strokes: (strokes ?? par) + difference });
   }
 
   return (
@@ -68,11 +68,11 @@ export function StrokesEntry({ playOrderIndex }: { playOrderIndex: number }): Re
         <Column flex={1} align="center" accessible aria-live="polite">
           <Text
             variant="numeral"
-            color={strokes === null ? 'textMuted' : 'text'}
+            color={isHoleScored(score) ? 'text' : 'borderStrong'}
             maxFontSizeMultiplier={1}
             style={isCompact && styles.compactNumeral}
           >
-            {strokes ?? (isPickedUp ? 'X' : '–')}
+            {strokes ?? (isPickedUp ? 'X' : '?')}
           </Text>
           <Row gap={5}>
             <StrokeDots strokeCount={receivedStrokeCount} size={6} />
@@ -122,7 +122,7 @@ export function StrokesEntry({ playOrderIndex }: { playOrderIndex: number }): Re
 }
 
 const styles = StyleSheet.create({
-  stepper: { flexGrow: 1, maxHeight: 168, flexDirection: 'row', alignItems: 'center', paddingVertical: 8 },
+  stepper: { flexGrow: 1, maxHeight: 176, flexDirection: 'row', alignItems: 'center', paddingVertical: 8 },
   compactStepper: { paddingVertical: 3, paddingHorizontal: 8 },
   compactNumeral: { fontSize: 42, lineHeight: 44 },
   tallKeys: { minHeight: 64 },

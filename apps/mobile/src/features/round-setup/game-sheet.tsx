@@ -94,6 +94,9 @@ export function GameSheet({
           setGame(changedGame);
         }}
       />
+      {!savedGame && (
+        <Button variant="link" size="small" label="Choose another game" onPress={() => setGame(null)} />
+      )}
       {savedGame && (
         <ConfirmButton
           label="Remove game"

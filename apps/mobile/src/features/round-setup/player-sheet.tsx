@@ -17,10 +17,11 @@ import { z } from 'zod';
 
 import { useServices } from '../../services/services.ts';
 import { useAccount } from '../../sync/account-context.ts';
-import { Button, Chip, Column, FormTextField, Notice, Row, Sheet, Text } from '../../ui/index.ts';
+import { Button, FormTextField, Notice, Sheet } from '../../ui/index.ts';
 import { PartnerList } from './partner-list.tsx';
 import { PlayerActions } from './player-actions.tsx';
 import type { RoundEditor } from './round-editor.ts';
+import { TeePicker } from './tee-picker.tsx';
 
 const playerFormSchema = z.object({
   name: displayNameSchema,
@@ -103,22 +104,7 @@ export function PlayerSheet({ editor, player, onClose }: PlayerSheetProps): Reac
         <Notice message="Tees and handicap are fixed once a player has a score." />
       ) : (
         <>
-          <Column gap={6}>
-            <Text variant="captionStrong" color="textMuted">
-              Tees
-            </Text>
-            <Row role="radiogroup" aria-label="Tees" canWrap gap={8}>
-              {round.course.teeSets.map(({ id, name }) => (
-                <Chip
-                  key={id}
-                  role="radio"
-                  label={name}
-                  isSelected={id === teeSetId}
-                  onPress={() => setTeeSetId(id)}
-                />
-              ))}
-            </Row>
-          </Column>
+          <TeePicker label="Tees" course={round.course} teeSetId={teeSetId} onChange={setTeeSetId} />
           <FormTextField
             control={control}
             name="handicapIndex"

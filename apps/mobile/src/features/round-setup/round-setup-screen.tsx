@@ -1,25 +1,44 @@
-import { createRound, getRoundDates, type Round } from '@golf/domain/rounds';
+import {
+  createRound,
+  findAccountPlayer,
+  getRoundDates,
+  replacePlayer,
+  type Round,
+} from '@golf/domain/rounds';
 import { updateProfile } from '@golf/domain/profile';
 import { router } from 'expo-router';
 import Route from 'lucide-react-native/icons/route';
 import type { ReactNode } from 'react';
 
 import { useServices } from '../../services/services.ts';
+import { useAccount } from '../../sync/account-context.ts';
 import { useEnqueueMutation } from '../../sync/hooks.ts';
-import { Button, Row, Screen, ScreenHeader, Text, useDiscardGuard } from '../../ui/index.ts';
+import { Button, Card, Row, Screen, ScreenHeader, Text, useDiscardGuard } from '../../ui/index.ts';
 import { CoursePicker } from '../courses/course-picker.tsx';
 import { useHandicapIndex } from '../handicap/use-handicap-index.ts';
 import { MembersOnly } from '../membership/members-only.tsx';
 import { GroupEditor } from './group-editor.tsx';
 import { HolesCard } from './holes-card.tsx';
 import { useDraftEditor } from './round-editor.ts';
+import { TeePicker } from './tee-picker.tsx';
 import { useRoundDraft } from './use-round-draft.ts';
 
 const TITLE = 'New round';
 
 function DraftSections({ draft, onChange }: { draft: Round; onChange(draft: Round): void }): ReactNode {
+  const organizer = findAccountPlayer(draft, useAccount().userId);
   return (
     <>
+      {organizer && draft.course.teeSets.length > 1 && (
+        <Card>
+          <TeePicker
+            label="Your tees"
+            course={draft.course}
+            teeSetId={organizer.teeSetId}
+            onChange={(teeSetId) => onChange(replacePlayer(draft, { ...organizer, teeSetId }))}
+          />
+        </Card>
+      )}
       <HolesCard draft={draft} onChange={onChange} />
       <GroupEditor {...useDraftEditor(draft, onChange)} />
     </>

@@ -62,7 +62,7 @@ function InviteNotice(): ReactNode {
       : `You have ${otherInvites.length + 1} invites.`;
   return (
     <Notice
-      tone="accent"
+      tone="positive"
       icon={Mail}
       message={message}
       action={{ label: 'View', onPress: () => router.push('/invites') }}
@@ -76,7 +76,7 @@ function RepeatGroupCard({ round, player }: OwnRound): ReactNode {
     <ListCard>
       <ListRow
         title="Same as last time"
-        subtitle={[getSideName(round, partnerIds), ...round.games.map(getGameName)].join(' · ')}
+        subtitle={`${getSideName(round, partnerIds)}\n${[round.course.name, ...round.games.map(getGameName)].join(' · ')}`}
         leading={<IconTile icon={Repeat} />}
         onPress={() => router.push(`/rounds/new?repeatRoundId=${round.id}`)}
       />
@@ -118,7 +118,7 @@ function StartSection({ hasHistory }: { hasHistory: boolean }): ReactNode {
         <Text role="heading" variant="title" color="onHero">
           Where are you playing?
         </Text>
-        <Text color="onHeroMuted">Solo or with a group. Scoring needs no signal.</Text>
+        <Text color="onHeroMuted">Solo or in a group, signal or not.</Text>
       </Column>
       <Button variant="accent" {...START_ACTION} />
     </Card>

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createThemedStyles, FONT_FAMILIES, Row, Text } from '../../ui/index.ts';
+import { getInitial } from './round-text.ts';
 
 /** Each has a contrast of at least 4.5 with white. */
 const AVATAR_COLORS = [
@@ -37,7 +38,7 @@ export function Avatar({
         maxFontSizeMultiplier={1}
         style={{ fontFamily: FONT_FAMILIES.bold, fontSize: size * 0.4, lineHeight: size * 0.6 }}
       >
-        {[...name][0]?.toUpperCase()}
+        {getInitial(name)}
       </Text>
     </View>
   );

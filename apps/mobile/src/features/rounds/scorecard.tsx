@@ -12,7 +12,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Column, Text } from '../../ui/index.ts';
 import { useProfile } from '../profile/use-profile.ts';
-import { getSideLabel } from './round-text.ts';
+import { getShortSideLabel } from './round-text.ts';
 import { GridText, ScoreGrid, type GridRow } from './score-grid.tsx';
 import { describeScore, ScoreMark } from './score-mark.tsx';
 import { describeReceivedStrokes, StrokeDots } from './stroke-dots.tsx';
@@ -60,16 +60,19 @@ function createSideRow(
   const marks = holes.map(({ par, score: { strokes, isPickedUp } }) => ({ par, strokes, isPickedUp }));
   return {
     key: playerIds.join(),
-    label: getSideLabel(round, playerIds, player),
+    label: getShortSideLabel(round, playerIds, player),
     kind: 'score',
-    renderCell: (index) => (
-      <>
-        <View style={styles.dots}>
-          <StrokeDots strokeCount={receivedStrokes[index] ?? 0} />
-        </View>
-        <ScoreMark {...getItemAt(marks, index)} size={23} />
-      </>
-    ),
+    renderCell: (index) =>
+      getItemAt(holes, index).countedStrokes === null ? (
+        <StrokeDots strokeCount={receivedStrokes[index] ?? 0} size={6} />
+      ) : (
+        <>
+          <View style={styles.dots}>
+            <StrokeDots strokeCount={receivedStrokes[index] ?? 0} />
+          </View>
+          <ScoreMark {...getItemAt(marks, index)} size={23} />
+        </>
+      ),
     describeCell: (index) =>
       `${describeScore(getItemAt(marks, index))}, ${describeReceivedStrokes(receivedStrokes[index] ?? 0)}`,
     formatTotal(indexes) {
@@ -110,7 +113,8 @@ export function Scorecard({
   const notes = [
     onSelectHole && 'Tap a hole to change it.',
     Object.values(receivedStrokes).flat().some(Boolean) && 'Dots are handicap strokes.',
-    round.scores.some((score) => score.isPickedUp) && '*X is a pickup, counted at the handicap maximum.',
+    round.scores.some((score) => score.isPickedUp) &&
+      'X is a pickup: a starred total counts it as the handicap maximum.',
   ].filter(Boolean);
   return (
     <Column gap={8}>

@@ -28,10 +28,13 @@ export function useRouteRound(): OwnRound | null {
 
 /** Selects plain data from the round `roundId`, and renders again only when that data differs. */
 export function useRoundValue<Value>(roundId: string, selectValue: (round: Round) => Value): Value | null {
-  const latestValue = useRef<Value | null>(null);
+  const selection = useRef<{ round: Round | null; selectValue: unknown; value: Value | null }>(null);
   return useStoreValue((store) => {
     const round = store.getDocument(roundType, roundId);
-    latestValue.current = replaceEqualDeep(latestValue.current, round && selectValue(round));
-    return latestValue.current;
+    if (selection.current?.round !== round || selection.current.selectValue !== selectValue) {
+      const value = replaceEqualDeep(selection.current?.value, round && selectValue(round));
+      selection.current = { round, selectValue, value };
+    }
+    return selection.current.value;
   });
 }
