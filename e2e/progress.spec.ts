@@ -26,7 +26,7 @@ test('acceptance check 6: two rounds show "Need 3 rounds" in place of a handicap
 }) => {
   await openApp(page, await createGolferWithRounds(server, [9, 2]));
 
-  await tapButton(page, 'Estimated handicap: none yet');
+  await tapButton(page, /Est. HCP/);
 
   const estimate = page.getByRole('group', { name: 'Handicap estimate' });
   await expect(estimate).toContainText('Need 3 rounds');
@@ -47,7 +47,7 @@ test('a third round added by total gives a handicap on another phone', async ({
   await tapButton(page, 'Save round');
 
   await openApp(secondPage, golfer);
-  await expect(secondPage.getByRole('button', { name: 'Estimated handicap: 10.8' })).toBeVisible();
+  await expect(secondPage.getByRole('button', { name: '10.8 Est. HCP' })).toBeVisible();
 });
 
 test('a differential opens its working', async ({ page, server }) => {

@@ -46,6 +46,8 @@ export interface Diagnosis {
   strokesLost: StrokesLost | null;
   /** The latest rounds with hole scores, at most 10, oldest first. */
   sampleRounds: FinishedRound[];
+  /** The sample size of `strokesLost`. */
+  trackedHoleCount: number;
   /** Whether fewer than 54 holes have quick stats, so that the level counts too. */
   hasFewRounds: boolean;
   /** Tells the golfer what the advice rests on. */
@@ -114,6 +116,7 @@ export function computeDiagnosis(record: GolferRecord, now: Date, roundId?: stri
     baseline,
     strokesLost: strokesLost && scaleToFullRound(strokesLost),
     sampleRounds,
+    trackedHoleCount,
     hasFewRounds: trackedHoleCount < RELIABLE_HOLE_COUNT,
     sampleNote: describeSample(trackedHoleCount, sampleRounds.length),
   };

@@ -8,22 +8,22 @@ const WEIGHT_PER_VITALITY_POINT = 0.0002;
 
 const STARTING_POINTS = {
   putting: {
-    headline: 'Start on the putting green',
+    subject: 'putting',
     text: 'Every hole ends with the putter, and you can practice it anywhere.',
   },
   shortGame: {
-    headline: 'Start with your short game',
+    subject: 'short game',
     text: 'Most amateurs miss most greens, so better chips pay off quickly.',
   },
   approach: {
-    headline: 'Start with your approach play',
+    subject: 'irons',
     text: 'Greens hit in regulation separate one handicap from the next.',
   },
   teeShots: {
-    headline: 'Start on the tee',
+    subject: 'tee shots',
     text: 'Keeping the ball in play takes the big numbers off your card.',
   },
-} satisfies Partial<Record<Category, Pick<Signal, 'headline' | 'text'>>>;
+} satisfies Partial<Record<Category, { subject: string; text: string }>>;
 
 const CATEGORIES_BY_LEVEL: Record<Level, (keyof typeof STARTING_POINTS)[]> = {
   beginner: ['putting', 'shortGame', 'approach'],
@@ -40,7 +40,8 @@ export function getLevelSignals(level: Level, reliance: number): Signal[] {
     source: 'level',
     weight: (reliance * FIRST_LEVEL_WEIGHT) / (index + 1),
     faultCodes: [],
-    ...STARTING_POINTS[category],
+    headline: `${index === 0 ? 'Let’s start with' : 'Then work on'} your ${STARTING_POINTS[category].subject}`,
+    text: STARTING_POINTS[category].text,
   }));
 }
 

@@ -10,6 +10,7 @@ import { CLEARING_ANALYSIS_COUNT, listClearedFaults } from './fault-history.ts';
 
 export interface Breakthrough {
   id: string;
+  kind: 'score' | 'putting' | 'drill' | 'fault';
   title: string;
   detail: string;
   occurredAt: string;
@@ -26,6 +27,7 @@ function listBestScores(rounds: readonly FinishedRound[], holeCount: number): Br
     if (bestToPar !== null && toPar < bestToPar) {
       breakthroughs.push({
         id: `score:${round.id}`,
+        kind: 'score',
         title: `Best ${holeCount === 9 ? 'nine' : 'round'} yet: ${strokes}`,
         detail: round.course.name,
         occurredAt: finishedAt,
@@ -45,6 +47,7 @@ function listFirstRoundWithoutThreePutt(rounds: readonly FinishedRound[]): Break
   return [
     {
       id: `putts:${round.id}`,
+      kind: 'putting',
       title: 'First round with no three-putts',
       detail: round.course.name,
       occurredAt: finishedAt,
@@ -58,6 +61,7 @@ function listDrillBests(logs: readonly DrillLog[]): Breakthrough[] {
     if (!drill?.measure) return [];
     return {
       id: `drill:${log.id}`,
+      kind: 'drill',
       title: `Personal best: ${log.result} of ${drill.measure.maximum}`,
       detail: drill.name,
       occurredAt: log.completedAt,
@@ -75,8 +79,9 @@ export function listBreakthroughs({
   const holedRounds = finishedRounds.filter(
     ({ isScramble, holes }) => !isScramble && !holes.some(({ score }) => score.isPickedUp),
   );
-  const clearedFaults = listClearedFaults(historyEntries).map(({ faultCode, clearedAt }) => ({
+  const clearedFaults = listClearedFaults(historyEntries).map(({ faultCode, clearedAt }): Breakthrough => ({
     id: `fault:${faultCode}:${clearedAt}`,
+    kind: 'fault',
     title: `${FAULTS[faultCode].label} cleared`,
     detail: `Not seen in ${CLEARING_ANALYSIS_COUNT} swings in a row`,
     occurredAt: clearedAt,

@@ -55,10 +55,12 @@ function RoundWorking({
       <Row justify="space-between" canWrap>
         {Object.entries(figures).map(([label, value]) => (
           <Column key={label} accessible>
-            <Text variant="caption" color="textMuted">
+            <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.2}>
               {label}
             </Text>
-            <Text variant="heading">{value}</Text>
+            <Text variant="heading" maxFontSizeMultiplier={1.2}>
+              {value}
+            </Text>
           </Column>
         ))}
       </Row>

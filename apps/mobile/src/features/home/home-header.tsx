@@ -26,7 +26,6 @@ export function HomeHeader(): ReactNode {
   const styles = useStyles();
   const now = useNow();
   const handicapIndex = useHandicapIndex();
-  const handicapText = handicapIndex === null ? null : formatHandicapIndex(handicapIndex);
   return (
     <HeaderBar>
       <Column flex={1}>
@@ -38,12 +37,12 @@ export function HomeHeader(): ReactNode {
         </Text>
       </Column>
       <Touchable
-        aria-label={`Estimated handicap: ${handicapText ?? 'none yet'}`}
+        accessibilityHint="Opens your estimated handicap"
         style={styles.handicap}
         onPress={() => router.push('/handicap')}
       >
         <Text variant="subheading" maxFontSizeMultiplier={1}>
-          {handicapText ?? '–'}
+          {handicapIndex === null ? '–' : formatHandicapIndex(handicapIndex)}
         </Text>
         <Text variant="micro" color="textMuted" maxFontSizeMultiplier={1}>
           Est. HCP

@@ -1,7 +1,7 @@
 import { getCoachLine } from '@golf/domain/coach-voice';
 import type { Diagnosis } from '@golf/domain/diagnosis';
 import { sumMinutes, type PlanDraft } from '@golf/domain/practice';
-import { formatCount, getItemAt, toCalendarDate } from '@golf/domain/primitives';
+import { getItemAt, toCalendarDate } from '@golf/domain/primitives';
 import { PRACTICE_LOCATION_LABELS } from '@golf/domain/skills';
 import { isEqual } from 'es-toolkit';
 import { router } from 'expo-router';
@@ -14,10 +14,11 @@ import { useDiagnosis } from '../diagnosis/use-diagnosis.ts';
 import { useOpenPlans, usePlanActions, usePlanProposal } from '../practice/use-plans.ts';
 import { useProfile } from '../profile/use-profile.ts';
 
-function describeBasis({ topPriority, sampleRounds, hasFewRounds }: Diagnosis): string {
+function describeBasis({ topPriority, trackedHoleCount, hasFewRounds }: Diagnosis): string {
   switch (getItemAt(topPriority.evidence, 0).source) {
     case 'rounds':
-      return `Estimate from ${hasFewRounds ? 'only ' : ''}${formatCount(sampleRounds.length, 'round')}`;
+      if (trackedHoleCount === 0) return 'From your scorecards';
+      return `Estimate from ${hasFewRounds ? 'only ' : ''}${trackedHoleCount} holes`;
     case 'history':
       return 'From what you shared';
     case 'level':

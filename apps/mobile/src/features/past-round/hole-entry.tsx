@@ -47,7 +47,7 @@ function Keypad({ onEnter }: { onEnter(score: EnteredScore): void }): ReactNode 
     })),
     {
       text: isShowingHighScores ? '1–5' : '11+',
-      label: isShowingHighScores ? 'Lower scores' : 'Higher scores',
+      label: isShowingHighScores ? 'Show scores 1–5' : 'Show scores 11+',
       onPress: () => setIsShowingHighScores(!isShowingHighScores),
     },
     { text: 'X', label: 'Picked up', onPress: () => enterScore({ strokes: null, isPickedUp: true }) },

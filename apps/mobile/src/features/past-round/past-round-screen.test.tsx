@@ -56,7 +56,7 @@ it('saves a back nine entered by hole', async () => {
   const { listStoredRounds } = await openScreen();
 
   await pressControls('Back nine', 'Enter hole by hole', ...Array(7).fill('Score 5'));
-  await pressControls('Higher scores', 'Score 12', 'Picked up', 'Save round');
+  await pressControls('Show scores 11+', 'Score 12', 'Picked up', 'Save round');
 
   expect(listStoredRounds()).toMatchObject([
     {

@@ -6,11 +6,14 @@ import {
   type RecurringFault,
 } from '@golf/domain/progress';
 import { FAULTS } from '@golf/domain/skills';
+import { uniqBy } from 'es-toolkit';
+import { router } from 'expo-router';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import {
+  Button,
   CATEGORY_COLORS,
   CategoryTile,
   Column,
@@ -42,15 +45,23 @@ export function BreakthroughsCard({
   return (
     <TitledCard title="Breakthroughs">
       <Column>
-        {breakthroughs.slice(0, BREAKTHROUGH_COUNT).map(({ id, title, detail, occurredAt }) => (
-          <ListRow
-            key={id}
-            title={title}
-            subtitle={`${detail} · ${formatPastDate(new Date(occurredAt), now)}`}
-            leading={<IconTile icon={Sparkles} size={40} color="onAccent" backgroundColor="accent" />}
-          />
-        ))}
+        {uniqBy(breakthroughs, ({ kind }) => kind)
+          .slice(0, BREAKTHROUGH_COUNT)
+          .map(({ id, title, detail, occurredAt }) => (
+            <ListRow
+              key={id}
+              title={title}
+              subtitle={`${detail} · ${formatPastDate(new Date(occurredAt), now)}`}
+              leading={<IconTile icon={Sparkles} size={40} color="onAccent" backgroundColor="accent" />}
+            />
+          ))}
       </Column>
+      <Button
+        variant="secondary"
+        size="small"
+        label="All breakthroughs"
+        onPress={() => router.setParams({ section: 'history', filter: 'breakthrough' })}
+      />
     </TitledCard>
   );
 }

@@ -31,7 +31,7 @@ export function ProgressScreen(): ReactNode {
           variant="tabs"
           options={SECTIONS}
           value={value}
-          onChange={(nextSection) => router.setParams({ section: nextSection })}
+          onChange={(nextSection) => router.setParams({ section: nextSection, filter: 'all' })}
         />
       </View>
     </>

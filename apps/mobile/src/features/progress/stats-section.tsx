@@ -1,4 +1,4 @@
-import { formatCount, getItemAt } from '@golf/domain/primitives';
+import { getItemAt } from '@golf/domain/primitives';
 import { METRICS, RECENT_ROUND_COUNT } from '@golf/domain/progress';
 import { describeBaseline } from '@golf/domain/stats';
 import { router } from 'expo-router';
@@ -17,7 +17,7 @@ import { TitledCard } from './titled-card.tsx';
 
 export function StatsSection(): ReactNode {
   const finishedRounds = useFinishedRounds();
-  const { baseline, strokesLost, sampleRounds } = useDiagnosis();
+  const { baseline, strokesLost, trackedHoleCount } = useDiagnosis();
   const [scoreTrend, ...statTrends] = useMemo(() => computeMetricTrends(finishedRounds), [finishedRounds]);
   // The sheet keeps its stat while it closes.
   const [sheet, setSheet] = useState({ isOpen: false, trendIndex: 0 });
@@ -38,7 +38,7 @@ export function StatsSection(): ReactNode {
         title="Where your shots go"
         caption={
           strokesLost
-            ? `Shots a round against a ${baselineName}, estimated from ${strokesLost.holeCount} holes in ${formatCount(sampleRounds.length, 'round')}.`
+            ? `Shots a round against a ${baselineName}, estimated from ${trackedHoleCount} recent holes.`
             : 'Add putts and fairways as you score, and this shows which part of your game costs the most.'
         }
       >

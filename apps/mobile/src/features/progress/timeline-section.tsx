@@ -4,6 +4,7 @@ import type { TimelineItem } from '@golf/domain/progress';
 import { FlashList } from '@shopify/flash-list';
 import { format } from 'date-fns/format';
 import { isSameMonth } from 'date-fns/isSameMonth';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -17,8 +18,8 @@ import { EntrySheet, TimelineRow } from './timeline-row.tsx';
 
 const FILTERS: { type: TimelineItem['type']; label: string }[] = [
   { type: 'round', label: 'Rounds' },
-  { type: 'practice', label: 'Practice' },
   { type: 'breakthrough', label: 'Breakthroughs' },
+  { type: 'practice', label: 'Practice' },
   { type: 'swing', label: 'Swings' },
   { type: 'voice', label: 'Recaps' },
   { type: 'painPoint', label: 'Pain points' },
@@ -28,7 +29,7 @@ const FILTERS: { type: TimelineItem['type']; label: string }[] = [
 export function TimelineSection(): ReactNode {
   const record = useGolferRecord();
   const plans = useDocuments(practicePlanType);
-  const [selectedType, setSelectedType] = useState<TimelineItem['type'] | null>(null);
+  const { filter: selectedType } = useLocalSearchParams<{ filter?: string }>();
   const [openEntry, setOpenEntry] = useState<HistoryEntry | null>(null);
   const allItems = useMemo(() => computeTimeline(record, plans), [record, plans]);
   const filters = FILTERS.filter(({ type }) => allItems.some((item) => item.type === type));
@@ -61,14 +62,19 @@ export function TimelineSection(): ReactNode {
           style={styles.filters}
           contentContainerStyle={styles.filterContent}
         >
-          <Chip role="radio" label="All" isSelected={!activeFilter} onPress={() => setSelectedType(null)} />
+          <Chip
+            role="radio"
+            label="All"
+            isSelected={!activeFilter}
+            onPress={() => router.setParams({ filter: 'all' })}
+          />
           {filters.map(({ type, label }) => (
             <Chip
               key={type}
               role="radio"
               label={label}
               isSelected={type === selectedType}
-              onPress={() => setSelectedType(type)}
+              onPress={() => router.setParams({ filter: type })}
             />
           ))}
         </ScrollView>
