@@ -1,5 +1,5 @@
 import { createContext, use } from 'react';
-import type { ImageStyle, TextStyle, ViewStyle } from 'react-native';
+import { StyleSheet, type ImageStyle, type TextStyle, type ViewStyle } from 'react-native';
 
 import { COLORS, SCENE_COLORS, type Colors, type ColorScheme } from './tokens.ts';
 
@@ -25,7 +25,10 @@ export function useTheme(): Theme {
 export function createThemedStyles<const Styles extends Record<string, ViewStyle | TextStyle | ImageStyle>>(
   buildStyles: (colors: Colors) => Styles,
 ): () => Styles {
-  const stylesByScheme = { light: buildStyles(COLORS.light), dark: buildStyles(COLORS.dark) };
+  const stylesByScheme = {
+    light: StyleSheet.create(buildStyles(COLORS.light)),
+    dark: StyleSheet.create(buildStyles(COLORS.dark)),
+  };
   return function useStyles() {
     return stylesByScheme[use(ColorSchemeContext)];
   };
