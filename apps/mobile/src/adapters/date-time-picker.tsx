@@ -22,7 +22,7 @@ export function NativeDateTimePicker({ label, onChange, ...pickerProps }: DateTi
       />
     );
   }
-  const valueText = format(pickerProps.value, pickerProps.mode === 'date' ? 'd MMM yyyy' : 'p');
+  const valueText = format(pickerProps.value, pickerProps.mode === 'date' ? 'PP' : 'p');
   return (
     <Button
       variant="secondary"

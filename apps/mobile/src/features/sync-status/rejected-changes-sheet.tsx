@@ -1,6 +1,5 @@
 import { findDocumentType } from '@golf/domain/api';
-import { formatCount, getItemAt } from '@golf/domain/primitives';
-import { format } from 'date-fns/format';
+import { formatCount, formatDate, getItemAt } from '@golf/domain/primitives';
 import { groupBy } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 
@@ -36,7 +35,7 @@ function RejectedDocumentCard({
       <Column>
         <Text variant="subheading">{findDocumentType(entityType)?.label}</Text>
         <Text variant="caption" color="textMuted">
-          {formatCount(entries.length, 'change')} from {format(mutation.occurredAt, 'd MMM, p')}
+          {formatCount(entries.length, 'change')} from {formatDate(mutation.occurredAt, 'shortWithTime')}
         </Text>
       </Column>
       <Text>{rejection?.message}</Text>
