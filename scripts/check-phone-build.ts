@@ -1,7 +1,10 @@
 import { checkDevelopmentBundle, checkProductionBundles } from './phone-build/bundles.ts';
 import { checkPermissions } from './phone-build/permissions.ts';
 
-// Checks what can be checked without Xcode or the Android SDK. Each step throws on failure.
-await checkPermissions();
-await checkProductionBundles();
-await checkDevelopmentBundle();
+// Checks what can be checked without Xcode or the Android SDK. A failure does not stop the later checks.
+for (const runCheck of [checkPermissions, checkProductionBundles, checkDevelopmentBundle]) {
+  await runCheck().catch((error: Error) => {
+    console.error(`${runCheck.name} failed: ${error.message}`);
+    process.exitCode = 1;
+  });
+}

@@ -1,12 +1,6 @@
 const { version } = require('./package.json');
 
-const {
-  APP_ID = 'com.golfimprovement.app',
-  APPLE_TEAM_ID,
-  EAS_OWNER,
-  EAS_PROJECT_ID,
-  GOOGLE_SERVICES_JSON,
-} = process.env;
+const appId = process.env.APP_ID ?? 'com.golfimprovement.app';
 
 const BRAND_COLOR = '#0D3323';
 
@@ -65,25 +59,25 @@ const privacyManifests = {
 module.exports = {
   name: 'Golf Improvement',
   slug: 'golf-improvement',
-  owner: EAS_OWNER,
+  owner: process.env.EAS_OWNER,
   version,
   scheme: 'golfimprovement',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: require.resolve('./assets/icon.png'),
-  extra: { eas: { projectId: EAS_PROJECT_ID } },
+  extra: { eas: { projectId: process.env.EAS_PROJECT_ID } },
   ios: {
-    bundleIdentifier: APP_ID,
-    appleTeamId: APPLE_TEAM_ID,
+    bundleIdentifier: appId,
+    appleTeamId: process.env.APPLE_TEAM_ID,
     config: { usesNonExemptEncryption: false },
     // react-native-image-picker has no plugin.
     infoPlist: { NSPhotoLibraryUsageDescription: photoLibraryPermission },
     privacyManifests,
   },
   android: {
-    package: APP_ID,
-    googleServicesFile: GOOGLE_SERVICES_JSON,
+    package: appId,
+    googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
     // A cloud backup would keep injuries and chat after the account is deleted.
     allowBackup: false,
     adaptiveIcon: {

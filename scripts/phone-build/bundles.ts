@@ -26,7 +26,7 @@ function readJson(filePath: string): unknown {
 }
 
 async function exportBundles(projectDirectory: string, platforms: string[]): Promise<Bundle[]> {
-  const args = ['export', '--source-maps', ...platforms.flatMap((platform) => ['--platform', platform])];
+  const args = ['export', ...platforms.flatMap((platform) => ['--platform', platform]), '--source-maps'];
   await runExpo(projectDirectory, HAS_HERMES_COMPILER ? args : [...args, '--no-bytecode'], {
     EXPO_PUBLIC_SERVER_URL: process.env.EXPO_PUBLIC_SERVER_URL ?? 'https://api.example.com',
   });
@@ -35,7 +35,7 @@ async function exportBundles(projectDirectory: string, platforms: string[]): Pro
   const { fileMetadata } = metadataSchema.parse(readJson(join(outputDirectory, 'metadata.json')));
   return platforms.map((platform) => {
     const metadata = fileMetadata[platform];
-    assert(metadata, `${projectDirectory} exported no ${platform} bundle`);
+    assert.ok(metadata, `${projectDirectory} exported no ${platform} bundle`);
     const bundlePath = join(outputDirectory, metadata.bundle);
     const sourcePaths = sourceMapSchema
       .parse(readJson(`${bundlePath}.map`))
@@ -55,11 +55,11 @@ export async function checkProductionBundles(): Promise<void> {
     const bundleFormat = HAS_HERMES_COMPILER ? 'Hermes bytecode' : 'JavaScript';
     console.log(`${platform}: ${(byteCount / 1e6).toFixed(2)} MB of ${bundleFormat}`);
     assert.deepEqual(sourcePaths.filter(isDevelopmentFile), []);
-    assert(
+    assert.ok(
       sourcePaths.some((path) => path.endsWith('adapters/native-services.ts')),
       `the ${platform} bundle lacks the native adapters`,
     );
-    assert(
+    assert.ok(
       byteCount < MAX_BUNDLE_BYTES,
       `the ${platform} bundle must be under ${MAX_BUNDLE_BYTES} bytes, received ${byteCount}`,
     );
@@ -69,7 +69,7 @@ export async function checkProductionBundles(): Promise<void> {
 /** Exports `dev/phone`. Finding its fakes also proves that `isDevelopmentFile` recognizes the source map's paths. */
 export async function checkDevelopmentBundle(): Promise<void> {
   for (const { platform, sourcePaths } of await exportBundles('dev/phone', ['ios'])) {
-    assert(sourcePaths.some(isDevelopmentFile), 'the dev/phone bundle lacks the development fakes');
+    assert.ok(sourcePaths.some(isDevelopmentFile), 'the dev/phone bundle lacks the development fakes');
     console.log(`dev/phone: bundles for ${platform}`);
   }
 }

@@ -60,6 +60,7 @@ export async function startFakeGooglePlay(): Promise<FakeGooglePlay> {
       return {
         subscriptionState: `SUBSCRIPTION_STATE_${STATES[state]}`,
         acknowledgementState: `ACKNOWLEDGEMENT_STATE_${acknowledgedTokens.has(token) ? 'ACKNOWLEDGED' : 'PENDING'}`,
+        linkedPurchaseToken: subscription.replacedId,
         externalAccountIdentifiers: { obfuscatedExternalAccountId: accountToken },
         lineItems: [
           {

@@ -12,6 +12,8 @@ export interface FakeSubscription {
   state: FakeSubscriptionState;
   /** The end of the paid period, or of the grace period in the `grace` state. */
   expiryMs: number;
+  /** On Google Play, the subscription that a plan change superseded. */
+  replacedId?: string;
 }
 
 /** A store's HTTP API on a loopback port, with the production verifier pointed at it. */

@@ -268,6 +268,19 @@ it.each([
   expect(stores.googlePlay.acknowledgedTokens.has(purchase.purchaseToken)).toBe(isAcknowledged);
 });
 
+it('replaces a Google Play subscription after a plan change', async () => {
+  const { account, subscription } = await createVerifiedPurchase('googlePlay', {
+    productId: 'member_annual',
+    expiryMs: Date.UTC(2040, 0),
+  });
+
+  await sendNotification(
+    await createPurchase('googlePlay', { accountToken: undefined, replacedId: subscription.id }),
+  );
+
+  expect(await getMembership({ account })).toMatchObject({ plan: 'monthly' });
+});
+
 it('retries a failed Google Play acknowledgement in the hourly job', async () => {
   stores.googlePlay.failingTokens.add('failing-token');
   await createVerifiedPurchase('googlePlay', { id: 'failing-token' });

@@ -6,7 +6,7 @@ export function describeMembership(
   status: MembershipStatus,
 ): { title: string; detail: string } {
   if (!membership) return { title: 'Not a member yet', detail: 'Join for the coach, plans and scoring' };
-  const date = format(membership.expiresAt, 'd MMMM yyyy');
+  const date = format(membership.expiresAt, 'MMM d, yyyy');
   if (status === 'lapsed') {
     const verb = membership.renewalStatus === 'refunded' ? 'Refunded' : 'Ended';
     return { title: 'Membership ended', detail: `${verb} on ${date}` };

@@ -14,7 +14,7 @@ import { MembershipHero } from './membership-hero.tsx';
 export function LimitedHomeScreen(): ReactNode {
   const header = (
     <TabHeader
-      subtitle={format(useNow(), 'EEEE d MMMM')}
+      subtitle={format(useNow(), 'EEEE, MMM d')}
       title={`Hello, ${useProfile().displayName}`}
       trailing={<IconButton icon={Settings} label="Settings" onPress={() => router.push('/settings')} />}
     />

@@ -37,6 +37,14 @@ it.each([
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
+it('offers no second purchase while a payment is pending', async () => {
+  (await renderPaywall()).membershipClient.purchasePlan.mockResolvedValue('pending');
+
+  await fireEvent.press(await screen.findByRole('button', { name: /^Renew for/ }));
+
+  expect(await screen.findByRole('button', { name: /^Renew for/, disabled: true })).toBeOnTheScreen();
+});
+
 it('checks entitlements on launch', async () => {
   expect((await renderPaywall()).membershipClient.checkEntitlements).toHaveBeenCalledTimes(1);
 });

@@ -23,9 +23,10 @@ import {
 } from '../../ui/index.ts';
 import { useOpenWebPage } from '../settings/use-open-web-page.ts';
 import { MembershipHero } from './membership-hero.tsx';
+import { MembershipNotice } from './membership-notice.tsx';
 import { PlanPicker } from './plan-picker.tsx';
 import { UnverifiedState } from './unverified-state.tsx';
-import { useMembershipStatus } from './use-membership.ts';
+import { useMembership, useMembershipStatus } from './use-membership.ts';
 import { usePurchase } from './use-purchase.ts';
 
 const BILLING_PERIODS: Record<MembershipPlan, string> = { monthly: 'month', annual: 'year' };
@@ -33,9 +34,10 @@ const STORE_LABEL = Platform.OS === 'android' ? 'Google Play' : 'the App Store';
 
 function OfferScreen({ isLapsed }: { isLapsed: boolean }): ReactNode {
   const { membershipClient } = useServices();
+  const hasBillingIssue = useMembership()?.renewalStatus === 'billingIssue';
   const openWebPage = useOpenWebPage();
   const [plan, setPlan] = useState<MembershipPlan>('annual');
-  const { startRequest, activeRequest, notice } = usePurchase();
+  const { startRequest, activeRequest, hasPayment, notice } = usePurchase();
   const {
     data: prices,
     isFetching,
@@ -69,7 +71,7 @@ function OfferScreen({ isLapsed }: { isLapsed: boolean }): ReactNode {
       <Button
         label={prices ? `${actionLabel} for ${prices[plan].displayPrice} a ${period}` : actionLabel}
         isLoading={activeRequest !== null && activeRequest !== 'restore'}
-        isDisabled={!prices || activeRequest === 'restore'}
+        isDisabled={!prices || hasPayment || activeRequest === 'restore'}
         onPress={() => startRequest(plan)}
       />
       <Text variant="caption" color="textMuted" align="center" maxFontSizeMultiplier={1.2}>
@@ -80,6 +82,7 @@ function OfferScreen({ isLapsed }: { isLapsed: boolean }): ReactNode {
 
   return (
     <Screen header={header} footer={footer}>
+      {hasBillingIssue && <MembershipNotice />}
       <MembershipHero title={isLapsed ? 'Pick up where you left off' : 'Your coach is on the tee'} />
       {prices && <PlanPicker prices={prices} value={plan} onChange={setPlan} />}
       {!prices && isFetching && <LoadingState label="Loading prices" blockHeights={[112]} />}

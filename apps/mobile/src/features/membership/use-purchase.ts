@@ -42,6 +42,8 @@ function getNotice(outcome: PurchaseOutcome | undefined, error: Error | null): P
 interface Purchase {
   startRequest(request: PurchaseRequest): void;
   activeRequest: PurchaseRequest | null;
+  /** Whether the store already holds a payment, so that another purchase could charge twice. */
+  hasPayment: boolean;
   /** How the latest request ended. */
   notice: PurchaseNotice | undefined;
 }
@@ -65,6 +67,7 @@ export function usePurchase(): Purchase {
   return {
     startRequest: mutate,
     activeRequest: isPending ? variables : null,
+    hasPayment: data === 'active' || data === 'pending' || data === 'unconfirmed',
     notice: getNotice(data, error),
   };
 }

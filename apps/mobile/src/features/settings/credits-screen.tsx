@@ -11,7 +11,7 @@ const CREDITS = [
   {
     icon: ChartColumn,
     title: 'Scoring and distances',
-    text: 'Amateur averages and club distances published by Shot Scope. Strokes-gained baselines by Mark Broadie.',
+    text: 'Amateur averages published by Shot Scope. Putting and shot patterns from Mark Broadie’s research. Club gaps from HackMotion’s distance chart.',
   },
   {
     icon: CloudSun,
@@ -21,7 +21,7 @@ const CREDITS = [
   {
     icon: PersonStanding,
     title: 'Swing tracking',
-    text: 'Google’s MediaPipe Pose model, under the Apache License 2.0.',
+    text: 'Google’s MediaPipe Pose model, under the Apache License 2.0. Reference ranges measured on GolfDB (McNally and others, 2019).',
   },
   {
     icon: Scale,
