@@ -12,8 +12,8 @@ import { seedCourses } from '../../dev/server/seed/courses.ts';
 import { seedBagAndLayouts } from '../../dev/server/seed/strategy.ts';
 import type { PreviewServer } from './preview-server.ts';
 
-/** Late morning in San Diego, where the demo course is. */
-const TEE_TIME = '2026-05-14T18:00:00.000Z';
+/** Early afternoon in San Diego, where the demo course is. */
+const TEE_TIME = '2026-05-14T19:30:00.000Z';
 
 export interface CourseGolfer {
   golfer: TestAccount;

@@ -52,7 +52,7 @@ export const scenes: Scenes = {
   'tournament-form--course': (context) => openFormStep(context, 2),
   'tournament-form--features': (context) => openFormStep(context, 3, [/Fast greens/, /Narrow fairways/]),
   'tournament-form--dreaded-holes': (context) => openFormStep(context, 4, [/^Hole 3,/, /^Hole 11,/]),
-  'tournament-form--practice': (context) => openFormStep(context, 5, [/Range/]),
+  'tournament-form--practice': (context) => openFormStep(context, 5),
   async 'tournament-form--past-date'(context) {
     await openFormStep(context, 1);
     await context.page.getByLabel('Event date').fill('2020-05-01');

@@ -89,7 +89,12 @@ function explainThreat(hole: HoleStrategy, shot: PlannedShot, threat: Threat, un
     return shot.along < threat.startYards
       ? `${fact}, starting at ${start}.`
       : `${fact}. The carry is ${end}.`;
-  const range = threat.isGreenside || threat.startYards === 0 ? '' : ` from ${start}`;
+  const range = threat.isGreenside || threat.startYards < shot.along / 2 ? '' : ` from ${start}`;
+  const hasWaterOpposite = hole.layout.hazards.some(
+    ({ kind, side }) => kind === 'water' && side === shot.missSide,
+  );
+  if (threat.kind === 'outOfBounds' && hasWaterOpposite)
+    return `${fact} and costs two shots. The water costs one, so lean ${shot.missSide}.`;
   if (threat.side === hole.usualMiss) return `${fact}${range}, and your misses go that way.`;
   return shot.missSide ? `${fact}${range}, so the better miss is ${shot.missSide}.` : `${fact}${range}.`;
 }

@@ -22,7 +22,7 @@ export interface Centerline {
 
 export const MIN_DOGLEG_HOLE_YARDS = 240;
 const BEND_RADIANS = toRadians(30);
-const BEND_LENGTH_YARDS = 120;
+const BEND_LENGTH_YARDS = 160;
 const BEND_RADIUS_YARDS = BEND_LENGTH_YARDS / BEND_RADIANS;
 const CORNER_SHARE = 0.6;
 const MAX_CORNER_YARDS = 270;

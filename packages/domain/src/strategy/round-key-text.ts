@@ -99,7 +99,7 @@ const KEY_WORDINGS: Record<RoundKey['kind'], KeyWording> = {
     },
   },
   scoringHoles: {
-    getTitle: ({ holeNumbers }) => `Your best chances are ${formatHoleNumbers(holeNumbers)}`,
+    getTitle: ({ holeNumbers }) => `Score on ${formatHoleNumbers(holeNumbers)}`,
     getEvidence: ({ value }) => `For you they play to about ${formatAverageToPar(value)} each.`,
     remarks: {
       loose: 'That’s where the fun is.',

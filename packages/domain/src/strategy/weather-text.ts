@@ -9,11 +9,11 @@ const KILOMETERS_PER_MILE = 1.609344;
 const MIN_NOTABLE_YARDS = 2;
 const MIN_NOTABLE_RAIN_PERCENT = 15;
 
-const RELATIVE_WIND_PHRASES = {
-  head: 'into you',
-  tail: 'behind you',
-  left: 'from the left',
-  right: 'from the right',
+const RELATIVE_WIND_TEXTS = {
+  head: { name: 'headwind', phrase: 'into you' },
+  tail: { name: 'tailwind', phrase: 'behind you' },
+  left: { name: 'from left', phrase: 'from the left' },
+  right: { name: 'from right', phrase: 'from the right' },
 };
 
 function getCompassPoint(degrees: number): string {
@@ -32,12 +32,13 @@ function formatWindSpeed(speedMph: number, unit: DistanceUnit): string {
 
 /** Formats `weather` for a badge: "Typical: 11 mph SW · 64°F". */
 export function summarizeWeather(weather: HoleWeather, unit: DistanceUnit): string {
-  const direction = weather.windFromDegrees === null ? '' : ` ${getCompassPoint(weather.windFromDegrees)}`;
+  const compassText = weather.windFromDegrees === null ? '' : ` ${getCompassPoint(weather.windFromDegrees)}`;
+  const direction = weather.relativeWind ? ` ${RELATIVE_WIND_TEXTS[weather.relativeWind].name}` : compassText;
   return `Typical: ${formatWindSpeed(weather.windSpeedMph, unit)}${direction} · ${formatTemperature(weather.temperatureFahrenheit, unit)}`;
 }
 
 function describeWindDirection({ relativeWind, windFromDegrees }: HoleWeather): string {
-  if (relativeWind) return ` ${RELATIVE_WIND_PHRASES[relativeWind]}`;
+  if (relativeWind) return ` ${RELATIVE_WIND_TEXTS[relativeWind].phrase}`;
   return windFromDegrees === null ? '' : ` from the ${getCompassPoint(windFromDegrees)}`;
 }
 

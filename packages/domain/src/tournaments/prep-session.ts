@@ -40,6 +40,9 @@ const LOCATIONS_BY_CATEGORY: Record<Category, PracticeLocation[]> = {
   courseManagement: ['range', 'course'],
 };
 
+/** A topic that comes from a course feature has that feature's `label`. */
+type Topic = PlanPriority & { label?: string };
+
 const ROUTINE_TOPIC: PlanPriority = {
   category: 'mentalGame',
   faultCodes: ['nerves', 'lostFocus'],
@@ -68,16 +71,20 @@ export function describeRehearsal({ shots: [teeShot, ...laterShots] }: Rehearsal
   return [describeShot(teeShot), ...laterShots.map((shot) => getClubName(shot.clubId))].join(', then ');
 }
 
-function listTopics({ tournament, priorities }: PrepContext, phase: PrepPhase): PlanPriority[] {
-  const featureTopics = tournament.features.map((featureId) => COURSE_FEATURES[featureId]);
+function listTopics({ tournament, priorities }: PrepContext, phase: PrepPhase): Topic[] {
   if (phase === 'build') return priorities.slice(0, BUILD_TOPIC_COUNT);
-  if (phase === 'sharpen')
-    return [...featureTopics, ...priorities.slice(0, Math.max(1, BUILD_TOPIC_COUNT - featureTopics.length))];
-  return [phase === 'rehearse' ? ROUTINE_TOPIC : PACE_TOPIC];
+  const courseTopics = [
+    ...tournament.features.map((featureId) => COURSE_FEATURES[featureId]),
+    ...priorities.slice(0, Math.max(1, BUILD_TOPIC_COUNT - tournament.features.length)),
+  ];
+  if (phase === 'sharpen') return courseTopics;
+  // Every third rehearsal day keeps a course skill warm.
+  if (phase === 'rehearse') return courseTopics.flatMap((topic) => [ROUTINE_TOPIC, ROUTINE_TOPIC, topic]);
+  return [PACE_TOPIC];
 }
 
 /** Returns what the session on `day` is about. */
-export function selectSessionTopic(context: PrepContext, { phase, sessionIndex }: PrepDay): PlanPriority {
+function selectSessionTopic(context: PrepContext, { phase, sessionIndex }: PrepDay): Topic {
   const topics = listTopics(context, phase);
   return topics[(sessionIndex ?? 0) % topics.length] ?? ROUTINE_TOPIC;
 }
@@ -132,12 +139,14 @@ function generatePlanWithRehearsal(request: PlanRequest, rehearsalItem: PlanItem
   return { ...plan, minutes: request.minutes, items: [...fittingItems, rehearsalItem] };
 }
 
-function createTitle(plan: PlanDraft, phase: PrepPhase, rehearsals: Rehearsal[]): string {
+function createTitle(plan: PlanDraft, phase: PrepPhase, topic: Topic, rehearsals: Rehearsal[]): string {
   if (plan.title === RECOVERY_PLAN_TITLE) return plan.title;
   if (phase === 'event') return 'Event-day warm-up';
   if (phase === 'taper') return 'Light tune-up';
-  if (phase !== 'rehearse' || rehearsals.length === 0) return plan.title;
-  return `Rehearse ${formatHoleNumbers(rehearsals.map((rehearsal) => rehearsal.holeNumber))}`;
+  if (phase === 'rehearse' && topic === ROUTINE_TOPIC && rehearsals.length > 0)
+    return `Rehearse ${formatHoleNumbers(rehearsals.map((rehearsal) => rehearsal.holeNumber))}`;
+  const coversTopic = plan.items.some(({ drillId }) => findDrill(drillId)?.category === topic.category);
+  return (coversTopic && topic.label) || plan.title;
 }
 
 /** Returns the practice plan of `day`: the saved one, or a new one within the golfer's time, locations and injuries. */
@@ -150,5 +159,5 @@ export function getSessionPlan(context: PrepContext, day: PrepDay): PlanDraft {
   const plan = rehearsalItem
     ? generatePlanWithRehearsal(request, rehearsalItem)
     : generatePracticePlan(request);
-  return { ...plan, title: createTitle(plan, day.phase, rehearsals) };
+  return { ...plan, title: createTitle(plan, day.phase, selectSessionTopic(context, day), rehearsals) };
 }

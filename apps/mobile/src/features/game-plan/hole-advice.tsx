@@ -76,7 +76,9 @@ export function HoleSummary({ hole }: { hole: HolePlan }): ReactNode {
       <Row align="flex-start">
         <CoachAvatar coachStyle={profile.coachStyle} size={TILE_SIZE} />
         <Text variant="caption" style={{ flex: 1 }}>
-          {explainHolePlan(hole, profile)} <Text variant="captionStrong">{describeAlternative(hole)}</Text>{' '}
+          {explainHolePlan(hole, profile)}
+          {'\n'}
+          <Text variant="captionStrong">{describeAlternative(hole)}</Text>{' '}
           <Text variant="caption" color="textMuted">
             AI may be wrong.
           </Text>

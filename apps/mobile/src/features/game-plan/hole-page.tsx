@@ -10,10 +10,10 @@ import { useProfile } from '../profile/use-profile.ts';
 import { HoleDetails, HoleSummary } from './hole-advice.tsx';
 
 /** The summary, and the top of the next card as a hint to scroll. */
-const VISIBLE_PANEL_HEIGHT = 226;
+const VISIBLE_PANEL_HEIGHT = 216;
 const MIN_MAP_HEIGHT = 330;
 const PANEL_OVERLAP = RADIUS.hero;
-const MAP_INSET_TOP = 44;
+const MAP_INSET_TOP = 38;
 
 interface HolePageProps {
   hole: HolePlan;

@@ -4,7 +4,6 @@ import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { useRef, useState, type ReactNode } from 'react';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -13,10 +12,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   Button,
   createThemedStyles,
+  Icon,
   IconButton,
+  MIN_TARGET_SIZE,
   RADIUS,
   Row,
   SCREEN_MARGIN,
+  Touchable,
   useAndroidBack,
   type ButtonProps,
 } from '../../ui/index.ts';
@@ -94,9 +96,13 @@ export function HolePager({
           setCurrentIndex(clamp(Math.round(event.nativeEvent.contentOffset.x / width), 0, holes.length - 1))
         }
       />
-      <View style={[styles.overviewButton, { top: insets.top + 8, backgroundColor: mapColors.label }]}>
-        <IconButton icon={LayoutGrid} label="Plan overview" variant="onHero" onPress={onShowOverview} />
-      </View>
+      <Touchable
+        aria-label="Back to the overview"
+        style={[styles.overviewButton, { top: insets.top + 8, backgroundColor: mapColors.label }]}
+        onPress={onShowOverview}
+      >
+        <Icon icon={ChevronLeft} color="onHero" />
+      </Touchable>
       <Row gap={8} style={[styles.footer, { paddingBottom: footerBottomPadding }]}>
         <IconButton
           icon={ChevronLeft}
@@ -121,7 +127,15 @@ export function HolePager({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  overviewButton: { position: 'absolute', left: SCREEN_MARGIN, borderRadius: RADIUS.pill },
+  overviewButton: {
+    position: 'absolute',
+    left: SCREEN_MARGIN,
+    width: MIN_TARGET_SIZE,
+    height: MIN_TARGET_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.pill,
+  },
   footer: {
     paddingHorizontal: SCREEN_MARGIN,
     paddingTop: FOOTER_PADDING,

@@ -21,10 +21,12 @@ import { useState, type ReactNode } from 'react';
 
 import {
   Card,
-  Chip,
   Column,
+  createThemedStyles,
+  Icon,
   IconButton,
   IconTile,
+  RADIUS,
   Row,
   SegmentedControl,
   Stepper,
@@ -101,6 +103,7 @@ export function HazardControls({
   onChange,
 }: LayoutControlProps): ReactNode {
   const { distanceUnit } = useProfile();
+  const styles = useStyles();
   const [openIndex, setOpenIndex] = useState<number | null>(null);
 
   function addHazard(kind: HazardKind): void {
@@ -116,9 +119,23 @@ export function HazardControls({
   return (
     <>
       {hazards.length < MAX_HAZARD_COUNT && (
-        <Row gap={8} canWrap>
+        <Row gap={6} align="stretch">
           {HAZARD_KINDS.map((kind) => (
-            <Chip key={kind} icon={Plus} label={HAZARD_LABELS[kind]} onPress={() => addHazard(kind)} />
+            <Touchable
+              key={kind}
+              aria-label={`Add ${HAZARD_LABELS[kind].toLowerCase()}`}
+              hasHaptic
+              style={styles.addTile}
+              onPress={() => addHazard(kind)}
+            >
+              <Row gap={2}>
+                <Icon icon={Plus} size={13} color="primary" />
+                <Icon icon={HAZARD_ICONS[kind]} color="primary" />
+              </Row>
+              <Text variant="captionStrong" align="center" maxFontSizeMultiplier={1.1}>
+                {HAZARD_LABELS[kind]}
+              </Text>
+            </Touchable>
           ))}
         </Row>
       )}
@@ -132,7 +149,7 @@ export function HazardControls({
         const { start, end } = getHazardRange(hazard, lengthYards);
         const isOpen = index === openIndex;
         return (
-          <Card key={index} style={{ padding: 12 }}>
+          <Card key={index} gap={8} style={{ padding: 12 }}>
             <Row>
               <Touchable
                 aria-expanded={isOpen}
@@ -171,3 +188,15 @@ export function HazardControls({
     </>
   );
 }
+
+const useStyles = createThemedStyles((colors) => ({
+  addTile: {
+    flexGrow: 1,
+    minHeight: 56,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.tint,
+  },
+}));

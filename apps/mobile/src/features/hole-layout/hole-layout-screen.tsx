@@ -1,7 +1,13 @@
 import { courseCardType, type Course } from '@golf/domain/courses';
 import { getItemAt } from '@golf/domain/primitives';
 import { roundType } from '@golf/domain/rounds';
-import { describeCardHole, describeHoleFacts, listCardHoles, saveHoleLayout } from '@golf/domain/strategy';
+import {
+  describeCardHole,
+  describeHoleFacts,
+  listCardHoles,
+  saveHoleLayout,
+  selectTeeSet,
+} from '@golf/domain/strategy';
 import { useLocalSearchParams } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -40,18 +46,18 @@ const TAB_OPTIONS = [
   { value: 'green', label: 'Green' },
 ] as const;
 const TAB_CONTROLS = { shape: ShapeControls, hazards: HazardControls, green: GreenControls };
-const MAP_HEIGHT_SHARE = 0.29;
+const MAP_HEIGHT_SHARE = 0.275;
 
 type EditorParams = { courseCardId: string; holeNumber?: string; teeSetId?: string; roundId?: string };
 
 function LayoutEditor({ course, params }: { course: Course; params: EditorParams }): ReactNode {
-  const { courseCardId } = params;
+  const { courseCardId, teeSetId = null } = params;
   const { distanceUnit } = useProfile();
   const { width, height } = useWindowDimensions();
   const enqueueMutation = useEnqueueMutation();
   const requireMembership = useRequireMembership();
   const courseLayout = useCourseLayout(courseCardId);
-  const cardHoles = listCardHoles(course, params.teeSetId ?? null);
+  const cardHoles = listCardHoles(course, teeSetId);
   const [holeNumber, setHoleNumber] = useState(cardHoles[Number(params.holeNumber) - 1]?.holeNumber ?? 1);
   const [tab, setTab] = useState<keyof typeof TAB_CONTROLS>('shape');
   const [isChoosingHole, setIsChoosingHole] = useState(false);
@@ -60,7 +66,7 @@ function LayoutEditor({ course, params }: { course: Course; params: EditorParams
 
   const header = (
     <ScreenHeader
-      title={`Hole ${holeNumber}`}
+      title={`Hole ${holeNumber} · ${selectTeeSet(course, teeSetId).name} tees`}
       subtitle={describeHoleFacts(hole, distanceUnit)}
       trailing={
         <IconButton icon={LayoutGrid} label="Choose a hole" onPress={() => setIsChoosingHole(true)} />

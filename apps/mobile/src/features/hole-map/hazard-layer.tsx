@@ -1,4 +1,4 @@
-import type { HazardKind, HazardZone, HolePosition } from '@golf/domain/strategy';
+import type { HazardKind, HazardZone, Point } from '@golf/domain/strategy';
 import { clamp, range } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { G, Path } from 'react-native-svg';
@@ -18,12 +18,12 @@ import {
 import type { LayerProps } from './turf-layers.tsx';
 
 const STREAM_POINT_COUNT = 24;
-const BUNKER_SPACING_YARDS = 22;
+const BUNKER_SPACING_YARDS = 20;
 const TREE_SPACING_YARDS = 15;
 /** Woods are drawn as a belt, so that they frame the hole without filling the picture. */
 const TREE_BELT_YARDS = 32;
-const STAKE_SPACING_YARDS = 13;
-const BOUNDARY_SHADE_YARDS = [8, 16, 26];
+const HATCH_SPACING_YARDS = 4.5;
+const HATCH_LENGTH_YARDS = 9;
 const RIPPLE_SHARES = [
   [0.34, 0.38],
   [0.5, 0.64],
@@ -58,27 +58,28 @@ function divideBounds(projection: MapProjection, bounds: Bounds, spacingYards: n
   );
 }
 
-/** A stream is laid out on screen, so that it runs off both edges of the frame even at a dogleg's corner. */
+/** A stream runs off both sides of the frame, and meanders only away from the line of play. */
 function buildStreamPath({ zone, projection, frame, seed }: ZoneProps): string {
-  const near = projection.toScreen({ along: zone.minAlong, offset: 0 });
-  const far = projection.toScreen({ along: zone.maxAlong, offset: 0 });
-  const slope = (far.x - near.x) / (near.y - far.y);
-  const [nearBank = [], farBank = []] = [near, far].map((center, bankIndex) =>
-    range(-1, STREAM_POINT_COUNT + 2).map((index) => {
-      const x = (frame.width * index) / STREAM_POINT_COUNT;
-      const yards = (x - center.x) / projection.lateralScale;
-      const meander = Math.sin(yards / 22 + seed + bankIndex / 2) * clamp(Math.abs(yards) / 7, 1, 8);
-      return { x, y: center.y + (x - center.x) * slope + meander * projection.lateralScale };
-    }),
-  );
-  return buildSmoothPath([...nearBank, ...farBank.reverse()]);
+  const reachYards = frame.width / projection.lateralScale;
+  const listBankPoints = (along: number, phase: number): Point[] =>
+    range(-STREAM_POINT_COUNT, STREAM_POINT_COUNT + 1).map((index) => {
+      const offset = (reachYards * index) / STREAM_POINT_COUNT;
+      const { x, y } = projection.toScreen({ along, offset });
+      const meanderYards = Math.sin(offset / 18 + phase) * clamp((Math.abs(offset) - 15) / 6, 0.8, 8);
+      return { x, y: y + meanderYards * projection.lateralScale };
+    });
+  return buildSmoothPath([
+    ...listBankPoints(zone.minAlong, seed),
+    ...listBankPoints(zone.maxAlong, seed + 0.3).reverse(),
+  ]);
 }
 
 function Water(props: ZoneProps): ReactNode {
   const { zone, projection, seed } = props;
   const colors = useMapColors();
   const { lateralScale } = projection;
-  const path = zone.side === 'across' ? buildStreamPath(props) : buildBlobPath(projection, zone, seed, 0.72);
+  const path =
+    zone.side === 'across' ? buildStreamPath(props) : buildBlobPath(projection, zone, seed, 'pond');
   const rippleSize = 2.2 * lateralScale;
   const ripplesPath = RIPPLE_SHARES.map(([alongShare, offsetShare]) => {
     const { x, y } = projection.toScreen(
@@ -112,7 +113,7 @@ function Water(props: ZoneProps): ReactNode {
 function Bunkers({ zone, projection, seed }: ZoneProps): ReactNode {
   const colors = useMapColors();
   const path = divideBounds(projection, zone, BUNKER_SPACING_YARDS)
-    .map((cell, index) => buildBlobPath(projection, cell, seed + index * 1.9))
+    .map((cell, index) => buildBlobPath(projection, cell, seed + index * 1.9, 'bunker'))
     .join('');
   return (
     <Path d={path} fill={colors.sand} stroke={colors.sandLip} strokeWidth={0.8 * projection.lateralScale} />
@@ -150,39 +151,36 @@ function Trees({ zone, projection, seed }: ZoneProps): ReactNode {
   });
 }
 
-/** White stakes along the boundary, with the ground beyond them in shade. */
+/** White stakes along the boundary, with the ground beyond them hatched. */
 function OutOfBounds({ zone, projection }: ZoneProps): ReactNode {
   const colors = useMapColors();
   const { lateralScale, toScreen } = projection;
-  const listCenters = (depthYards: number): HolePosition[] => {
-    const middle = getPositionWithin(getInnerBounds(zone, depthYards), 0.5, 0.5);
-    const isBeside = zone.side === 'left' || zone.side === 'right';
-    return divideBounds(projection, getInnerBounds(zone, 0), STAKE_SPACING_YARDS)
-      .map((cell) => getPositionWithin(cell, 0.5, 0.5))
-      .map(({ along, offset }) =>
-        isBeside ? { along, offset: middle.offset } : { along: middle.along, offset },
-      );
-  };
-  const stakes = listCenters(0).map(toScreen);
+  const points = divideBounds(projection, getInnerBounds(zone, 0), HATCH_SPACING_YARDS).map((cell) =>
+    toScreen(getPositionWithin(cell, 0.5, 0.5)),
+  );
+  const hatchLength = HATCH_LENGTH_YARDS * lateralScale;
+  const hatchX = zone.side === 'left' ? -hatchLength : hatchLength;
+  const hatchY = zone.side === 'short' ? hatchLength : -hatchLength;
+  const stakes = points
+    .filter((_point, index) => index % 3 === 0)
+    .map((point) => ({ ...point, radius: 1.3 * lateralScale }));
   return (
     <G>
-      {BOUNDARY_SHADE_YARDS.map((depthYards) => (
-        <Path
-          key={depthYards}
-          d={buildLinePath(listCenters(depthYards).map(toScreen))}
-          fill="none"
-          stroke={colors.treeShadow}
-          strokeOpacity={0.22}
-          strokeWidth={depthYards * lateralScale}
-          strokeLinecap="round"
-          strokeLinejoin="round"
-        />
-      ))}
-      <Path d={buildLinePath(stakes)} fill="none" stroke={colors.line} strokeOpacity={0.5} />
       <Path
-        d={buildDiscsPath(stakes.map((stake) => ({ ...stake, radius: 1.4 * lateralScale })))}
-        fill={colors.line}
+        d={points
+          .map(({ x, y }) =>
+            buildLinePath([
+              { x, y },
+              { x: x + hatchX, y: y + hatchY },
+            ]),
+          )
+          .join('')}
+        stroke={colors.line}
+        strokeOpacity={0.16}
+        strokeWidth={0.8 * lateralScale}
       />
+      <Path d={buildLinePath(points)} fill="none" stroke={colors.line} strokeOpacity={0.6} />
+      <Path d={buildDiscsPath(stakes)} fill={colors.line} />
     </G>
   );
 }

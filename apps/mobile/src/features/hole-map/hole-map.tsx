@@ -1,14 +1,15 @@
-import type { DistanceUnit } from '@golf/domain/primitives';
+import { getItemAt, type DistanceUnit } from '@golf/domain/primitives';
 import { createHoleTerrain, type HoleDescription, type PlannedShot } from '@golf/domain/strategy';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { HazardLayer } from './hazard-layer.tsx';
+import { HazardTags } from './hazard-tags.tsx';
 import { useMapColors } from './map-colors.ts';
 import { createMapProjection } from './map-projection.ts';
 import { ShotLabels, ShotLayer } from './shot-layer.tsx';
-import { FairwayLayer, FlagLayer, GreenLayer, GroundLayer } from './turf-layers.tsx';
+import { FairwayLayer, FlagLayer, GreenLayer, GroundLayer, TopFadeLayer } from './turf-layers.tsx';
 
 interface HoleMapProps {
   hole: HoleDescription & { holeNumber: number; shots?: readonly PlannedShot[] };
@@ -32,7 +33,7 @@ export const HoleMap = memo(function HoleMap({
   const colors = useMapColors();
   const terrain = createHoleTerrain(hole);
   const frame = { width, height, insetTop, insetBottom };
-  const projection = createMapProjection(terrain, frame);
+  const projection = createMapProjection(terrain, frame, hole.holeNumber % 2 === 0 ? 1 : -1);
   const layerProps = { terrain, projection, frame, seed: hole.holeNumber * 1.7 };
   return (
     <View
@@ -43,11 +44,17 @@ export const HoleMap = memo(function HoleMap({
         <GroundLayer {...layerProps} />
         <FairwayLayer {...layerProps} />
         <HazardLayer {...layerProps} />
+        {labelUnit && <TopFadeLayer {...layerProps} />}
         <GreenLayer {...layerProps} />
-        {hole.shots && <ShotLayer shots={hole.shots} projection={projection} />}
+        {hole.shots && <ShotLayer {...layerProps} shots={hole.shots} />}
         <FlagLayer {...layerProps} />
       </Svg>
-      {hole.shots && labelUnit && <ShotLabels shots={hole.shots} projection={projection} unit={labelUnit} />}
+      {hole.shots && labelUnit && (
+        <>
+          <HazardTags {...layerProps} teeThreat={getItemAt(hole.shots, 0).threat} unit={labelUnit} />
+          <ShotLabels {...layerProps} shots={hole.shots} unit={labelUnit} />
+        </>
+      )}
     </View>
   );
 });

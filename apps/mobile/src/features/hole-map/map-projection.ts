@@ -2,11 +2,15 @@ import type { HolePosition, HoleTerrain, Point } from '@golf/domain/strategy';
 import { clamp } from 'es-toolkit';
 
 /** The ground this close to the flag is drawn at the lateral scale in both directions, so the green stays round. */
-const GREEN_AREA_YARDS = 30;
-const BEHIND_TEE_YARDS = 10;
+const GREEN_AREA_YARDS = 27;
+const BEHIND_TEE_YARDS = 8;
 /** The least ground shown across and down the frame, at the lateral scale. */
-const MIN_VISIBLE_YARDS = { across: 130, down: 120 };
-const VISIBLE_YARDS_PER_HOLE_YARD = 0.16;
+const MIN_VISIBLE_YARDS = { across: 130, down: 112 };
+const VISIBLE_YARDS_PER_HOLE_YARD = 0.15;
+/** Keeps the shot line from merging with the flagstick. */
+const LEAN_RADIANS = 0.15;
+/** Cross sections turn less than the centerline, or the exaggerated width would fold inside a dogleg. */
+const CROSS_SECTION_TILT_SHARE = 0.3;
 
 export interface MapFrame {
   width: number;
@@ -24,8 +28,11 @@ export interface MapProjection {
   lengthScale: number;
 }
 
-/** Fits `terrain` into `frame` with the tee at the bottom. As in a yardage book, width is exaggerated. */
-export function createMapProjection(terrain: HoleTerrain, frame: MapFrame): MapProjection {
+/**
+ * Fits `terrain` into `frame` with the tee at the bottom. As in a yardage book, width is exaggerated.
+ * A dogleg leans the way it turns, and a straight hole leans right when `leanSign` is 1.
+ */
+export function createMapProjection(terrain: HoleTerrain, frame: MapFrame, leanSign: 1 | -1): MapProjection {
   const { lengthYards } = terrain;
   const usableHeight = frame.height - frame.insetTop - frame.insetBottom;
   const lateralScale = Math.min(
@@ -37,30 +44,36 @@ export function createMapProjection(terrain: HoleTerrain, frame: MapFrame): MapP
   const lengthScale = (usableHeight - magnifiedYards * lateralScale) / greenAreaStart;
   const magnification = lateralScale / lengthScale;
 
-  function toMagnifiedPoint({ along, offset }: HolePosition): Point {
+  function toCenterPoint(along: number): Point {
     const plainYards = clamp(along, 0, greenAreaStart);
-    return terrain.toPoint({
-      along: plainYards + (along - plainYards) * magnification,
-      offset: offset * magnification,
-    });
+    return terrain.toPoint({ along: plainYards + (along - plainYards) * magnification, offset: 0 });
   }
 
-  // The drawing turns so that the flag is straight above the tee, and shifts to center a dogleg's bulge.
-  const flag = toMagnifiedPoint({ along: lengthYards, offset: 0 });
-  const flagAngle = Math.atan2(flag.x, flag.y);
-  const sine = Math.sin(flagAngle);
-  const cosine = Math.cos(flagAngle);
-  const middle = toMagnifiedPoint({ along: lengthYards / 2, offset: 0 });
-  const teeX = frame.width / 2 - ((middle.x * cosine - middle.y * sine) * lengthScale) / 2;
+  const flag = toCenterPoint(lengthYards);
+  const rotation = Math.atan2(flag.x, flag.y) - (Math.sign(flag.x) || leanSign) * LEAN_RADIANS;
+
+  /** Returns the centerline in points from the tee, with `y` up. */
+  function toRotatedPoint(along: number): Point {
+    const { x, y } = toCenterPoint(along);
+    return {
+      x: (x * Math.cos(rotation) - y * Math.sin(rotation)) * lengthScale,
+      y: (x * Math.sin(rotation) + y * Math.cos(rotation)) * lengthScale,
+    };
+  }
+
+  const sampleXs = [0, lengthYards / 2, lengthYards].map((along) => toRotatedPoint(along).x);
+  const teeX = (frame.width - Math.min(...sampleXs) - Math.max(...sampleXs)) / 2;
   const teeY = frame.height - frame.insetBottom - BEHIND_TEE_YARDS * lateralScale;
   return {
     lateralScale,
     lengthScale,
-    toScreen(position) {
-      const { x, y } = toMagnifiedPoint(position);
+    toScreen({ along, offset }) {
+      const center = toRotatedPoint(along);
+      const ahead = toRotatedPoint(along + 1);
+      const tilt = Math.atan2(ahead.x - center.x, ahead.y - center.y) * CROSS_SECTION_TILT_SHARE;
       return {
-        x: teeX + (x * cosine - y * sine) * lengthScale,
-        y: teeY - (x * sine + y * cosine) * lengthScale,
+        x: teeX + center.x + offset * lateralScale * Math.cos(tilt),
+        y: teeY - center.y + offset * lateralScale * Math.sin(tilt),
       };
     },
   };

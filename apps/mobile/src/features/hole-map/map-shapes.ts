@@ -65,17 +65,26 @@ export function getPositionWithin(bounds: Bounds, alongShare: number, offsetShar
   };
 }
 
-/** Builds an irregular rounded shape within `bounds`. A `roundness` of 1 is an ellipse, and less fills the corners. */
+/** A `roundness` of 1 is an ellipse, and less fills the corners. `lobeDepth` is a share of the shape's size. */
+const BLOB_STYLES = {
+  green: { roundness: 1, lobeDepth: 0.012 },
+  pond: { roundness: 0.85, lobeDepth: 0.03 },
+  bunker: { roundness: 0.85, lobeDepth: 0.045 },
+};
+
+/** Builds an irregular rounded shape that roughly fills `bounds`. */
 export function buildBlobPath(
   projection: MapProjection,
   bounds: Bounds,
   seed: number,
-  roundness = 1,
+  style: keyof typeof BLOB_STYLES,
 ): string {
+  const { roundness, lobeDepth } = BLOB_STYLES[style];
   const shapeAxis = (value: number): number => Math.sign(value) * Math.abs(value) ** roundness;
   const points = range(BLOB_POINT_COUNT).map((index) => {
     const angle = (2 * Math.PI * index) / BLOB_POINT_COUNT;
-    const radius = 0.49 + 0.035 * Math.sin(3 * angle + seed) + 0.025 * Math.sin(2 * angle + 2.3 * seed);
+    const radius =
+      0.5 + lobeDepth * (Math.sin(3 * angle + seed) - 0.7) + 0.025 * Math.sin(2 * angle + 2.3 * seed);
     return projection.toScreen(
       getPositionWithin(
         bounds,
@@ -109,7 +118,7 @@ export function buildBandPath(
       // Cosine spacing puts more points at the ends, where the outline turns.
       const along = startAlong + halfLength * (1 - Math.cos((Math.PI * index) / BAND_SEGMENT_COUNT));
       const capShare = Math.min(1, (along - startAlong) / startCapYards, (endAlong - along) / halfWidth);
-      const wave = 1 + 0.1 * Math.sin(along / 27 + seed + sign) + 0.06 * Math.sin(along / 61 + seed * sign);
+      const wave = 1 + 0.07 * Math.sin(along / 33 + seed + sign) + 0.06 * Math.sin(along / 61 + seed * sign);
       return projection.toScreen({
         along,
         offset: sign * halfWidth * wave * Math.sqrt(Math.max(0, capShare * (2 - capShare))),

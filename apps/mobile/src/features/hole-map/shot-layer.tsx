@@ -13,8 +13,8 @@ import { Circle, G, Path } from 'react-native-svg';
 
 import { FONT_FAMILIES, RADIUS, Text } from '../../ui/index.ts';
 import { useMapColors } from './map-colors.ts';
-import type { MapProjection } from './map-projection.ts';
 import { buildDiscsPath, buildLinePath, buildSmoothPath, getMidpoint } from './map-shapes.ts';
+import type { LayerProps } from './turf-layers.tsx';
 
 const HALF_OF_SHOTS_CONTOUR = createErrorContour(0.5, 20);
 /** Alternate points of the mirrored pairs, so that the scatter does not look symmetrical. */
@@ -26,22 +26,26 @@ const LABEL_SLOT = { width: 170, height: 28 };
 const MIN_LABELED_LINE_LENGTH = 84;
 const LABEL_CLEARANCE_YARDS = 19;
 
-interface ShotLayerProps {
+interface ShotLayerProps extends LayerProps {
   shots: readonly PlannedShot[];
-  projection: MapProjection;
 }
 
-function listShotPoints({ shots, projection }: ShotLayerProps): Point[] {
-  return [{ along: 0, offset: 0 }, ...shots].map(projection.toScreen);
+/** A shot to the green is drawn to the flag's depth, although the club may be enough to pass it. */
+function listShotPoints({ shots, projection, terrain }: ShotLayerProps): Point[] {
+  return [{ along: 0, offset: 0 }, ...shots].map(({ along, offset }) =>
+    projection.toScreen({ along: Math.min(along, terrain.lengthYards), offset }),
+  );
 }
 
 /** The route, with a ring that holds half of the tee shots and dots for typical ones. `shots` must not be empty. */
-export function ShotLayer({ shots, projection }: ShotLayerProps): ReactNode {
+export function ShotLayer(props: ShotLayerProps): ReactNode {
+  const { shots, projection } = props;
   const colors = useMapColors();
-  const points = listShotPoints({ shots, projection });
-  const { along, offset, lateralYards, depthYards } = getItemAt(shots, 0);
+  const points = listShotPoints(props);
+  const { along, offset, lateralYards, depthYards, target } = getItemAt(shots, 0);
   const projectError = ({ lateral, depth }: ShotError): Point =>
     projection.toScreen({ along: along + depth * depthYards, offset: offset + lateral * lateralYards });
+  const spreadColor = target === 'green' ? colors.line : colors.contour;
   const size = Math.min(1, 0.25 + projection.lateralScale * 0.4);
   const lineProps = {
     fill: 'none',
@@ -53,9 +57,9 @@ export function ShotLayer({ shots, projection }: ShotLayerProps): ReactNode {
     <G>
       <Path
         d={buildSmoothPath(HALF_OF_SHOTS_CONTOUR.map(projectError))}
-        fill={colors.contour}
+        fill={spreadColor}
         fillOpacity={0.16}
-        stroke={colors.contour}
+        stroke={spreadColor}
         strokeWidth={1.6 * size}
         strokeDasharray={[5 * size, 4 * size]}
       />
@@ -75,7 +79,7 @@ export function ShotLayer({ shots, projection }: ShotLayerProps): ReactNode {
         <Circle key={index} cx={x} cy={y} r={9 * size} strokeWidth={2.4 * size} {...lineProps} />
       ))}
       <Path
-        d={buildDiscsPath(points.map((point) => ({ ...point, radius: 3.6 * size })))}
+        d={buildDiscsPath(points.slice(0, -1).map((point) => ({ ...point, radius: 3.6 * size })))}
         fill={colors.line}
       />
     </G>

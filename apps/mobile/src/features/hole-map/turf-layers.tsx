@@ -1,15 +1,27 @@
 import { GREEN_RADIUS_YARDS, type HoleTerrain } from '@golf/domain/strategy';
 import { range } from 'es-toolkit';
 import { useId, type ReactNode } from 'react';
-import { ClipPath, Defs, Ellipse, G, Path, RadialGradient, Rect, Stop } from 'react-native-svg';
+import {
+  ClipPath,
+  Defs,
+  Ellipse,
+  G,
+  LinearGradient,
+  Path,
+  RadialGradient,
+  Rect,
+  Stop,
+} from 'react-native-svg';
 
 import { useMapColors } from './map-colors.ts';
 import type { MapFrame, MapProjection } from './map-projection.ts';
-import { buildBandPath, buildBlobPath, buildLinePath } from './map-shapes.ts';
+import { buildBandPath, buildBlobPath, buildLinePath, getNoise } from './map-shapes.ts';
 
 const ROUGH_WIDTH_YARDS = 15;
 const CONTOUR_WIDTHS_YARDS = [27, 41, 57];
 const STRIPE_WIDTH_YARDS = 5;
+const WALKWAY_HALF_WIDTH_YARDS = 9;
+const TUFT_GRID_SIZE = 6;
 const TEE_CORNERS = [
   { along: -4, offset: -3 },
   { along: 3, offset: -3 },
@@ -25,7 +37,24 @@ export interface LayerProps {
   seed: number;
 }
 
-/** The land around the hole. It shows contours only, since trees or water would claim a hazard. */
+function buildTuftsPath({ width, height }: MapFrame, size: number, seed: number): string {
+  return range(TUFT_GRID_SIZE ** 2)
+    .map((index) => {
+      const x = (((index % TUFT_GRID_SIZE) + getNoise(seed + index)) * width) / TUFT_GRID_SIZE;
+      const y = ((Math.floor(index / TUFT_GRID_SIZE) + getNoise(seed - index - 1)) * height) / TUFT_GRID_SIZE;
+      return [-1, 0, 1]
+        .map((blade) =>
+          buildLinePath([
+            { x: x + blade * size * 0.7, y },
+            { x: x + blade * size * 1.6, y: y - size * (2.4 - Math.abs(blade) * 0.7) },
+          ]),
+        )
+        .join('');
+    })
+    .join('');
+}
+
+/** The land around the hole. It shows only contours and grass, since trees or water would claim a hazard. */
 export function GroundLayer({ terrain, projection, frame, seed }: LayerProps): ReactNode {
   const colors = useMapColors();
   const glowId = useId();
@@ -47,11 +76,20 @@ export function GroundLayer({ terrain, projection, frame, seed }: LayerProps): R
       <Rect x={-frame.width / 4} width={frame.width * 1.5} height={frame.height} fill={`url(#${glowId})`} />
       <Path
         d={CONTOUR_WIDTHS_YARDS.map(buildSurroundPath).join('')}
-        fill="none"
+        fill={colors.rough}
+        fillOpacity={0.1}
         stroke={colors.contour}
-        strokeOpacity={0.09}
+        strokeOpacity={0.08}
       />
       <Path d={buildSurroundPath(ROUGH_WIDTH_YARDS)} fill={colors.rough} />
+      <Path
+        d={buildTuftsPath(frame, projection.lateralScale, seed)}
+        fill="none"
+        stroke={colors.firstCut}
+        strokeOpacity={0.55}
+        strokeWidth={0.55 * projection.lateralScale}
+        strokeLinecap="round"
+      />
     </G>
   );
 }
@@ -82,6 +120,16 @@ export function FairwayLayer({ terrain, projection, frame, seed }: LayerProps): 
         </ClipPath>
       </Defs>
       <Path
+        d={buildBandPath(projection, {
+          startAlong: -WALKWAY_HALF_WIDTH_YARDS - 3,
+          endAlong: terrain.lengthYards,
+          halfWidth: WALKWAY_HALF_WIDTH_YARDS,
+          seed,
+        })}
+        fill={colors.firstCut}
+        fillOpacity={0.5}
+      />
+      <Path
         d={fairwayPath}
         fill="none"
         stroke={colors.firstCut}
@@ -109,6 +157,7 @@ export function GreenLayer({ terrain, projection, seed }: LayerProps): ReactNode
         maxOffset: radius,
       },
       seed,
+      'green',
     );
   return (
     <G>
@@ -120,7 +169,7 @@ export function GreenLayer({ terrain, projection, seed }: LayerProps): ReactNode
         strokeLinejoin="round"
       />
       <Path
-        d={buildGreenPath(GREEN_RADIUS_YARDS + 2.8)}
+        d={buildGreenPath(GREEN_RADIUS_YARDS + 2.2)}
         fill={colors.fringe}
         stroke={colors.firstCut}
         strokeWidth={projection.lateralScale / 2}
@@ -147,6 +196,23 @@ export function FlagLayer({ terrain, projection }: LayerProps): ReactNode {
       <Ellipse rx={3} ry={1.8} fill={colors.treeShadow} />
       <Path d="M0 0v-26" stroke={colors.line} strokeWidth={2} strokeLinecap="round" />
       <Path d="M1 -27l15 6l-15 6z" fill={colors.flag} />
+    </G>
+  );
+}
+
+/** Fades the drawing into the plain ground at its top edge, where controls cover it. */
+export function TopFadeLayer({ frame }: LayerProps): ReactNode {
+  const colors = useMapColors();
+  const fadeId = useId();
+  return (
+    <G>
+      <Defs>
+        <LinearGradient id={fadeId} x1={0} y1={0} x2={0} y2={1}>
+          <Stop offset={0} stopColor={colors.ground} />
+          <Stop offset={1} stopColor={colors.ground} stopOpacity={0} />
+        </LinearGradient>
+      </Defs>
+      <Rect width={frame.width} height={frame.insetTop} fill={`url(#${fadeId})`} />
     </G>
   );
 }

@@ -1,3 +1,4 @@
+import { choosePracticeLocation } from '@golf/domain/practice';
 import { addCalendarDays, getItemAt, toCalendarDate } from '@golf/domain/primitives';
 import {
   saveTournament,
@@ -7,6 +8,7 @@ import {
   type TournamentEntry,
 } from '@golf/domain/tournaments';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { uniq } from 'es-toolkit';
 import { router, useLocalSearchParams } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useState, type ReactNode } from 'react';
@@ -95,7 +97,11 @@ function useInitialEntry(tournament: Tournament | null): TournamentEntry {
       features: [],
       dreadedHoles: [],
       practiceMinutes,
-      practiceLocations: [practiceLocation],
+      practiceLocations: uniq([
+        practiceLocation,
+        choosePracticeLocation('putting', practiceLocation),
+        'range',
+      ]),
       savedOn,
     };
   });

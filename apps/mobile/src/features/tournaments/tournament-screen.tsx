@@ -70,7 +70,13 @@ function TournamentPrep({ tournament }: { tournament: Tournament }): ReactNode {
       )}
       {nextSession && (
         <>
-          <SectionHeader title={`Next: ${formatSessionDay(nextSession.date, today)}`} />
+          <SectionHeader
+            title={
+              nextSession.date === today
+                ? 'Today’s session'
+                : `Next session: ${formatSessionDay(nextSession.date, today)}`
+            }
+          />
           <SessionCard day={nextSession} context={context} isToday={nextSession.date === today} />
         </>
       )}

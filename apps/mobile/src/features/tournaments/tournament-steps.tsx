@@ -50,6 +50,7 @@ import {
   Text,
 } from '../../ui/index.ts';
 import { CoursePicker } from '../courses/course-picker.tsx';
+import { TeeChips } from '../courses/tee-chips.tsx';
 import { HoleGrid } from '../hole-layout/hole-grid.tsx';
 
 const FEATURE_ICONS: Record<CourseFeatureId, LucideIcon> = {
@@ -111,7 +112,7 @@ export function CourseStep({ control }: StepProps): ReactNode {
   const { field: cardField } = useController({ control, name: 'courseCardId' });
   const { field: teeField } = useController({ control, name: 'teeSetId' });
   const { field: holesField } = useController({ control, name: 'dreadedHoles' });
-  const courseCard = useDocument(courseCardType, cardField.value ?? '');
+  const teeSets = useDocument(courseCardType, cardField.value ?? '')?.course.teeSets;
 
   function selectCard({ id, course }: CourseCard): void {
     cardField.onChange(id);
@@ -122,20 +123,14 @@ export function CourseStep({ control }: StepProps): ReactNode {
   return (
     <>
       <CoursePicker selectedCardId={cardField.value} onSelect={selectCard} />
-      {courseCard && (
+      {teeSets && (
         <>
           <SectionHeader title="Tees" />
-          <Row role="radiogroup" aria-label="Tees" gap={8} canWrap>
-            {courseCard.course.teeSets.map(({ id, name }) => (
-              <Chip
-                key={id}
-                role="radio"
-                label={name}
-                isSelected={id === teeField.value}
-                onPress={() => teeField.onChange(id)}
-              />
-            ))}
-          </Row>
+          <TeeChips
+            tees={teeSets}
+            selectedIndex={teeSets.findIndex(({ id }) => id === teeField.value)}
+            onSelect={(index) => teeField.onChange(getItemAt(teeSets, index).id)}
+          />
         </>
       )}
     </>

@@ -48,7 +48,7 @@ export function TournamentsScreen(): ReactNode {
       ))}
       {pastTournaments.length > 0 && (
         <>
-          <SectionHeader title="Played" />
+          <SectionHeader title="Past events" />
           <ListCard>
             {pastTournaments.map(({ id, name, date }) => (
               <ListRow
