@@ -17,6 +17,8 @@ const AIM_SHARES: Record<AimLine, number> = {
   rightHalf: 0.45,
   rightEdge: 0.9,
 };
+/** The widest aim on a green stays a few paces inside its edge. */
+const GREEN_AIM_YARDS = GREEN_RADIUS_YARDS - 4;
 /** An aim away from the center has to gain more than the integration error. */
 const AIM_TOLERANCE_STROKES = 0.01;
 /** A lay-up covers this share of the distance to the hazard. */
@@ -74,7 +76,7 @@ function listSwings({ clubs, terrain }: ShotModel, origin: HolePosition, fullSwi
 export function rankShots(model: ShotModel, origin: HolePosition, search: SearchSettings): ShotOption[] {
   const options = listSwings(model, origin, search.fullSwingCount).flatMap(({ clubId, distanceYards }) => {
     const halfWidth = isAimedAtGreen(model.terrain, { clubId, distanceYards, origin })
-      ? GREEN_RADIUS_YARDS
+      ? GREEN_AIM_YARDS
       : model.terrain.fairwayHalfWidth;
     return search.aimLines.map((aim): ShotOption => {
       const shot = { clubId, distanceYards, origin, aimOffset: AIM_SHARES[aim] * halfWidth };

@@ -1,6 +1,5 @@
+import { formatDate } from '@golf/domain/primitives';
 import { getSessionPlan, PREP_PHASE_TEXTS, type PrepContext, type PrepDay } from '@golf/domain/tournaments';
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
 import Check from 'lucide-react-native/icons/check';
 import Moon from 'lucide-react-native/icons/moon';
 import { useMemo, type ReactNode } from 'react';
@@ -40,13 +39,12 @@ export function PrepDayRow(props: PrepDayRowProps): ReactNode {
   const { day, previousDay } = props;
   const { label, purpose } = PREP_PHASE_TEXTS[day.phase];
   const startsPhase = previousDay?.phase !== day.phase;
-  const date = parseISO(day.date);
   return (
     <Column gap={8} style={styles.day}>
-      {(startsPhase || date.getDate() === 1) && (
+      {(startsPhase || day.date.endsWith('-01')) && (
         <Column style={styles.heading}>
           <Text role="heading" variant="overline" color="primary">
-            {label} · {format(date, 'MMMM')}
+            {label} · {formatDate(day.date, 'monthAndYear')}
           </Text>
           {startsPhase && (
             <Text variant="caption" color="textMuted">

@@ -1,16 +1,14 @@
 import { sumMinutes, type PlanDraft } from '@golf/domain/practice';
-import { countCalendarDays } from '@golf/domain/primitives';
+import { countCalendarDays, formatDate } from '@golf/domain/primitives';
 import { PRACTICE_LOCATION_LABELS } from '@golf/domain/skills';
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
 
-/** Formats `date` as "Saturday 14 May", with the year when it differs from that of `today`. */
+/** Formats `date` with its weekday, or with its year when that differs from that of `today`. */
 export function formatEventDate(date: string, today: string): string {
-  return format(parseISO(date), date.slice(0, 4) === today.slice(0, 4) ? 'EEEE d MMMM' : 'EEEE d MMMM yyyy');
+  return formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'longWithWeekday' : 'long');
 }
 
 export function formatSessionDay(date: string, today: string): string {
-  return ['Today', 'Tomorrow'][countCalendarDays(today, date)] ?? format(parseISO(date), 'EEEE d MMM');
+  return ['Today', 'Tomorrow'][countCalendarDays(today, date)] ?? formatDate(date, 'longWithWeekday');
 }
 
 export function summarizeSession(plan: PlanDraft): string {

@@ -1,0 +1,47 @@
+import { practicePlanType } from '@golf/domain/practice';
+
+import { seedBagAndLayouts, seedTournament } from '../dev/server/seed/strategy.ts';
+import { openApp, tapButton } from './support/device.ts';
+import { expect, test } from './support/fixtures.ts';
+import { createCourseGolfer } from './support/strategy.ts';
+
+test('builds a schedule with a rehearsal from the set-up answers', async ({ page, server }) => {
+  const { golfer, homeCard } = await createCourseGolfer(server);
+  await seedBagAndLayouts(golfer, homeCard);
+  await openApp(page, golfer, '/tournaments');
+
+  await tapButton(page, 'Add a tournament');
+  await page.getByLabel('Event name').fill('Spring Medal');
+  for (const label of ['Continue', /^Pine Hollow/, 'Continue']) await tapButton(page, label);
+  await page.getByRole('checkbox', { name: 'Fast greens' }).click();
+  await tapButton(page, 'Continue');
+  await page.getByRole('checkbox', { name: 'Hole 6, Par 4' }).click();
+  for (const label of ['Continue', 'Build my plan']) await tapButton(page, label);
+
+  await expect(page.getByRole('heading', { name: '21 days to go' })).toBeVisible();
+  await expect(page.getByRole('button', { name: /Hole 6.*Driver down the middle, then/ })).toBeVisible();
+});
+
+test('keeps the first step open for a past date', async ({ page, server }) => {
+  await openApp(page, (await createCourseGolfer(server)).golfer, '/tournaments/new');
+
+  await page.getByLabel('Event name').fill('Spring Medal');
+  await page.getByLabel('Event date').fill('2020-05-01');
+  await tapButton(page, 'Continue');
+
+  await expect(page.getByRole('alert')).toHaveText('That date has passed. Pick today or later.');
+});
+
+test('starts a rehearsal from Home as a real practice plan', async ({ page, server }) => {
+  const { golfer, homeCard } = await createCourseGolfer(server);
+  await seedBagAndLayouts(golfer, homeCard);
+  const tournamentId = await seedTournament(server, golfer, homeCard, { daysToGo: 2 });
+  await openApp(page, golfer);
+
+  await tapButton(page, /2 days to go.*Today: Rehearse holes 3 and 7/);
+  await tapButton(page, 'Start session');
+
+  await expect
+    .poll(() => golfer.listDocuments(practicePlanType))
+    .toMatchObject([{ source: 'tournament', sourceId: tournamentId, title: 'Rehearse holes 3 and 7' }]);
+});
