@@ -1,8 +1,9 @@
 import { courseCardType } from '@golf/domain/courses';
 import { buildCourse } from '@golf/domain/test/builders';
 import { SAMPLE_CARD } from '@golf/domain/test/sample-scorecard';
-import { publishNewCard, submitNewCard } from '@golf/server/test/course-submissions';
+import { publishNewCard, REVIEWER_EMAIL, submitNewCard } from '@golf/server/test/course-submissions';
 import { createTestMember } from '@golf/server/test/test-account';
+import { startTestServer } from '@golf/server/test/test-server';
 
 import {
   enterCourseName,
@@ -128,6 +129,24 @@ test('corrects a library course in a new draft', async ({ page, server }) => {
     await tapButton(page, label);
 
   await expect
-    .poll(() => golfer.listDocuments(courseCardType))
-    .toMatchObject([{ reviewState: 'draft' }, { reviewState: 'approved' }]);
+    .poll(async () => (await golfer.listDocuments(courseCardType)).map((card) => card.reviewState).sort())
+    .toEqual(['approved', 'draft']);
+});
+
+test('signs a reviewer in with an emailed code', async ({ page }) => {
+  const { url, mailer, stop } = await startTestServer();
+  try {
+    await page.goto(`${url}/admin`);
+
+    await page.getByLabel('Email').fill(REVIEWER_EMAIL);
+    await tapButton(page, 'Send me a code');
+    await page.getByLabel('Six-digit code').waitFor();
+    await page.getByLabel('Six-digit code').fill(mailer.getSignInCode(REVIEWER_EMAIL));
+    await tapButton(page, 'Sign in');
+
+    await expect(page.getByRole('heading', { name: 'All caught up' })).toBeVisible();
+  } finally {
+    await page.context().close();
+    await stop();
+  }
 });

@@ -48,10 +48,10 @@ function drawScorecard(words: WordBox[], columnCount: number): RecognizedText['i
 
 /**
  * Returns a drawing of the sample scorecard, with the word boxes that a recognizer would find in it.
- * Set the localStorage item `scorecard:nines` to `front`, `back` or `front,back,front` to try 9 or 27 holes.
+ * Set the localStorage item `scorecard:nines` to `none`, `front` or `front,back,front` to try 0, 9 or 27 holes.
  */
 export function recognizeSampleScorecard(): Omit<RecognizedText, 'text'> {
-  const nines = (localStorage.getItem('scorecard:nines') ?? 'front,back').split(',');
+  const nines = (localStorage.getItem('scorecard:nines') ?? 'front,back').match(/front|back/g) ?? [];
   const rows = buildSampleRows().map(([label = '', ...cells]) => [
     label,
     ...nines.flatMap((nine) =>

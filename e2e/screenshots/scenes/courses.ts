@@ -97,6 +97,7 @@ export const scenes: Scenes = {
     await denyPermission(context.page, 'camera');
     await openAsNewMember(context, '/courses/scan');
   },
+  'course-scan--no-card': (context) => scanCard(context, 'none'),
   'course-scan--one-nine': (context) => scanCard(context, 'front'),
   async 'course-scan--27-holes'(context) {
     await scanCard(context, 'front,back,front');

@@ -1,6 +1,6 @@
 import type { Position } from '@golf/domain/courses';
 
-export type LocationResult = { status: 'found'; position: Position } | { status: 'denied' | 'unavailable' };
+type LocationResult = { status: 'found'; position: Position } | { status: 'denied' | 'unavailable' };
 
 export interface Locator {
   /** Asks for permission if needed, and reads the phone's position once. It never rejects. */

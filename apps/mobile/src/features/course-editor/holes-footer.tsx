@@ -18,7 +18,7 @@ import type { CellEntry } from './use-cell-entry.ts';
 const FIELD_NAMES = { par: 'par', distance: 'distance', strokeIndex: 'stroke index' };
 
 function getHint(draft: CourseDraft, address: CellAddress, isTyping: boolean): string {
-  if (isTyping) return 'Keep typing, or tap the bright key.';
+  if (isTyping) return 'Keep typing, or move on.';
   const { value, isUncertain } = getCell(draft, address);
   const total = getItemAt(
     computeNineTotals(getRow(draft, address)),

@@ -14,6 +14,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
   Chip,
@@ -33,8 +34,8 @@ import { PhotoViewer, type EditorPhoto } from './photo-viewer.tsx';
 import { TeeSheet } from './tee-sheet.tsx';
 import { useCellEntry } from './use-cell-entry.ts';
 
-/** The window height that holds the keypad with both nines and no photo. */
-const FULL_GRID_HEIGHT = 690;
+/** The height of the header, both nines and the keypad. With less, only the selected nine is shown. */
+const FULL_GRID_HEIGHT = 590;
 const PHOTO_HEIGHT_SHARE = 0.185;
 
 /** The correction grid: one row of the card at a time, beneath the photo. `photos` has one entry, or one for each nine. */
@@ -48,6 +49,7 @@ export function HolesStep({
   const entry = useCellEntry(draft, onChange);
   const [editedTeeIndex, setEditedTeeIndex] = useState<number | null>(null);
   const windowHeight = useWindowDimensions().height;
+  const insets = useSafeAreaInsets();
   const { row, selectedCell } = entry;
   const { name: teeName, rating } = getItemAt(draft.tees, row.teeIndex);
   const { cells } = getRow(draft, row);
@@ -56,7 +58,8 @@ export function HolesStep({
   const selectedNineIndex = Math.floor((selectedCell?.holeIndex ?? 0) / HOLES_PER_NINE);
   const photo = photos[selectedNineIndex] ?? photos[0];
   const photoHeight = photo ? windowHeight * PHOTO_HEIGHT_SHARE : 0;
-  const isCompact = selectedCell !== null && windowHeight - photoHeight < FULL_GRID_HEIGHT;
+  const isCompact =
+    selectedCell !== null && windowHeight - photoHeight - insets.top - insets.bottom < FULL_GRID_HEIGHT;
   const nineIndexes = isCompact ? [selectedNineIndex] : range(draft.holeCount / HOLES_PER_NINE);
 
   const fieldLabels = { par: 'Par', distance: capitalize(draft.distanceUnit), strokeIndex: 'Index' };

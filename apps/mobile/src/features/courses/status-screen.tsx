@@ -1,5 +1,5 @@
 import { hasReviewUpdate, type CourseCard } from '@golf/domain/courses';
-import { format } from 'date-fns/format';
+import { formatDate } from '@golf/domain/primitives';
 import { orderBy } from 'es-toolkit';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -25,7 +25,7 @@ function SubmissionCard({ card }: { card: CourseCard }): ReactNode {
             <ReviewBadge reviewState={card.reviewState} />
             {card.submittedAt && (
               <Text variant="caption" color="textMuted">
-                Sent {format(card.submittedAt, 'MMM d')}
+                Sent {formatDate(card.submittedAt, 'short')}
               </Text>
             )}
           </Row>
