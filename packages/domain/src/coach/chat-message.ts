@@ -13,9 +13,13 @@ const evidenceSchema = z.object({
 /** A part of the golfer's data that an answer rests on. */
 export type ChatEvidence = z.infer<typeof evidenceSchema>;
 
+const figureSchema = z.object({ label: z.string(), value: z.string(), note: z.string().optional() });
+export type ChatFigure = z.infer<typeof figureSchema>;
+
 /** What the coach shows beneath an answer's text. */
 const attachmentsSchema = z.object({
   evidence: z.array(evidenceSchema).optional(),
+  figures: z.array(figureSchema).optional(),
   /** Accepting it creates the PracticePlan whose id is the message's id. */
   plan: planDraftSchema.optional(),
   drillIds: z.array(drillIdSchema).optional(),

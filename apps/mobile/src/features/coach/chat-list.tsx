@@ -22,22 +22,21 @@ import type { Chat, ChatExchange } from './use-chat.ts';
 
 interface ChatListProps {
   chat: Chat;
-  onAsk(text: string): void;
   onEdit(question: CoachQuestion): void;
 }
 
-function Exchange({ exchange, chat, onAsk, onEdit }: ChatListProps & { exchange: ChatExchange }): ReactNode {
+function Exchange({ exchange, chat, onEdit }: ChatListProps & { exchange: ChatExchange }): ReactNode {
   const styles = useStyles();
   const { question } = exchange;
   return (
     <Column gap={14} style={styles.exchange}>
       <View style={styles.bubble}>
-        <Text selectable color="onHero" style={styles.questionText}>
+        <Text selectable color="onHero">
           {question.text}
         </Text>
       </View>
       {exchange.status === 'answered' && (
-        <CoachReply reply={exchange.reply} isLatest={exchange.reply === chat.latestReply} onAsk={onAsk} />
+        <CoachReply reply={exchange.reply} isLatest={exchange.reply === chat.latestReply} />
       )}
       {exchange.status === 'waiting' && <TypingIndicator />}
       {exchange.status === 'failed' && (
@@ -101,5 +100,4 @@ const useStyles = createThemedStyles((colors) => ({
     borderBottomRightRadius: 6,
     backgroundColor: colors.hero,
   },
-  questionText: { fontSize: 16 },
 }));

@@ -56,7 +56,7 @@ export function ChatWelcome({ onAsk }: { onAsk(text: string): void }): ReactNode
     >
       <Column gap={12}>
         <Card variant="hero" gap={8}>
-          <Text variant="title" color="onHero">
+          <Text variant="heading" color="onHero">
             {getCoachLine(coachStyle, 'greeting')}
           </Text>
           <Text color="onHeroMuted">

@@ -13,8 +13,10 @@ import type { ReactNode } from 'react';
 
 import { Badge, Button, Column, ListCard, Row } from '../../ui/index.ts';
 import { DrillRow } from '../drills/drill-row.tsx';
+import { PlanCard } from '../practice/plan-card.tsx';
 import { CoachText } from './coach-text.tsx';
-import { ProposedPlan } from './proposed-plan.tsx';
+import { FigureTiles } from './figure-tiles.tsx';
+import { PlanActions } from './plan-actions.tsx';
 
 const EVIDENCE_ICONS: Record<ChatEvidence['kind'], LucideIcon> = {
   rounds: Flag,
@@ -27,16 +29,17 @@ const EVIDENCE_ICONS: Record<ChatEvidence['kind'], LucideIcon> = {
 
 interface CoachReplyProps {
   reply: ChatMessage;
+  /** The latest plan's buttons stay above the composer instead of in its card. */
   isLatest: boolean;
-  onAsk(text: string): void;
 }
 
-export function CoachReply({ reply, isLatest, onAsk }: CoachReplyProps): ReactNode {
-  const { evidence = [], drillIds = [], plan, link } = reply.attachments;
+export function CoachReply({ reply, isLatest }: CoachReplyProps): ReactNode {
+  const { evidence = [], figures = [], drillIds = [], plan, link } = reply.attachments;
   const drills = drillIds.flatMap((drillId) => findDrill(drillId) ?? []);
   return (
     <Column gap={12}>
       <CoachText text={reply.text} />
+      {figures.length > 0 && <FigureTiles figures={figures} />}
       {evidence.length > 0 && (
         <Row canWrap gap={6}>
           {evidence.map(({ kind, label }) => (
@@ -44,7 +47,11 @@ export function CoachReply({ reply, isLatest, onAsk }: CoachReplyProps): ReactNo
           ))}
         </Row>
       )}
-      {plan && <ProposedPlan messageId={reply.id} plan={plan} canChange={isLatest} onAsk={onAsk} />}
+      {plan && (
+        <PlanCard plan={plan} hasAiNotice={false}>
+          {!isLatest && <PlanActions messageId={reply.id} plan={plan} />}
+        </PlanCard>
+      )}
       {drills.length > 0 && (
         <ListCard>
           {drills.map((drill) => (

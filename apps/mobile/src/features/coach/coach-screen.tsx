@@ -5,7 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
-import { AiNotice, Column, Notice, Screen, SCREEN_MARGIN } from '../../ui/index.ts';
+import { AiNotice, Column, Divider, Notice, Screen, SCREEN_MARGIN } from '../../ui/index.ts';
 import { useMembershipStatus } from '../membership/use-membership.ts';
 import { useProfile } from '../profile/use-profile.ts';
 import { SyncNotice } from '../sync-status/sync-notice.tsx';
@@ -14,6 +14,7 @@ import { ChatWelcome } from './chat-welcome.tsx';
 import { CoachHeader } from './coach-header.tsx';
 import { Composer } from './composer.tsx';
 import { ConsentSheet } from './consent-sheet.tsx';
+import { PlanActions } from './plan-actions.tsx';
 import { useChat, type Chat } from './use-chat.ts';
 import { useCoachProviders } from './use-coach-providers.ts';
 
@@ -25,13 +26,14 @@ const DEFAULT_SUGGESTIONS = [
 ];
 
 function listSuggestions({ latestReply }: Chat): string[] {
-  if (!latestReply) return [];
+  if (!latestReply || latestReply.attachments.plan) return [];
   const { suggestions = [] } = latestReply.attachments;
   return suggestions.length > 0 ? suggestions : DEFAULT_SUGGESTIONS;
 }
 
 export function CoachScreen(): ReactNode {
   const chat = useChat();
+  const { latestReply, isWaiting } = chat;
   const { hasAiConsent } = useProfile();
   const needsConsent = useCoachProviders().chat !== null && hasAiConsent === null;
   const isMember = useMembershipStatus() === 'active';
@@ -61,16 +63,26 @@ export function CoachScreen(): ReactNode {
           <SyncNotice offlineMessage="Needs connection. You can still read your chat." />
         </Column>
         {chat.exchanges.length > 0 ? (
-          <ChatList chat={chat} onAsk={askQuestion} onEdit={editQuestion} />
+          <ChatList chat={chat} onEdit={editQuestion} />
         ) : (
           <ChatWelcome onAsk={askQuestion} />
         )}
-        <Column gap={6} style={styles.footer}>
+        <Divider />
+        <Column gap={8} style={styles.footer}>
+          {isMember && !isWaiting && latestReply?.attachments.plan && (
+            <Column style={styles.margins}>
+              <PlanActions
+                messageId={latestReply.id}
+                plan={latestReply.attachments.plan}
+                onAsk={askQuestion}
+              />
+            </Column>
+          )}
           {isMember ? (
             <Composer
               draft={draft}
               suggestions={listSuggestions(chat)}
-              isWaiting={chat.isWaiting}
+              isWaiting={isWaiting}
               onChangeDraft={setDraft}
               onAsk={askQuestion}
             />
@@ -99,5 +111,5 @@ export function CoachScreen(): ReactNode {
 const styles = StyleSheet.create({
   chat: { flex: 1 },
   margins: { paddingHorizontal: SCREEN_MARGIN },
-  footer: { paddingTop: 8, paddingBottom: 6 },
+  footer: { paddingTop: 10, paddingBottom: 8 },
 });

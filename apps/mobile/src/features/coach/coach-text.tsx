@@ -8,12 +8,12 @@ const LIST_MARKER = '- ';
 
 function EmphasizedText({ text }: { text: string }): ReactNode {
   return (
-    <Text selectable style={styles.body}>
+    <Text selectable>
       {text.split('**').map((part, index) =>
         index % 2 === 0 ? (
           part
         ) : (
-          <Text key={index} style={[styles.body, styles.emphasis]}>
+          <Text key={index} style={styles.emphasis}>
             {part}
           </Text>
         ),
@@ -33,7 +33,7 @@ function TextLine({ line }: { line: string }): ReactNode {
   if (!line.startsWith(LIST_MARKER)) return <EmphasizedText text={line} />;
   return (
     <Row align="flex-start" gap={8}>
-      <Text aria-hidden color="positive" style={[styles.body, styles.bullet]}>
+      <Text aria-hidden color="positive" style={styles.bullet}>
         •
       </Text>
       <EmphasizedText text={line.slice(LIST_MARKER.length)} />
@@ -57,7 +57,6 @@ export function CoachText({ text }: { text: string }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  body: { fontSize: 16, lineHeight: 23 },
   emphasis: { fontFamily: FONT_FAMILIES.bold },
   bullet: { flexShrink: 0 },
 });

@@ -67,7 +67,7 @@ function ActiveRecording({ recording }: { recording: VoiceRecording }): ReactNod
       </Row>
       <LevelMeter levels={recording.levels} />
       <Text variant="caption" color="onHeroMuted">
-        What worked? What cost you shots? Where did you miss?
+        What worked? What cost you shots?
       </Text>
     </Card>
   );
@@ -91,7 +91,7 @@ export function RecorderCard({ recording }: { recording: VoiceRecording }): Reac
             </Text>
             <Text color="onHeroMuted">
               {canRecord
-                ? 'Talk it through for up to three minutes, like you would to a friend.'
+                ? 'Talk me through it, in three minutes or less.'
                 : 'Write down what worked and what cost you shots, while it’s fresh.'}
             </Text>
           </Column>

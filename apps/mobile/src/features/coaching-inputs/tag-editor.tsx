@@ -13,6 +13,7 @@ import {
   Column,
   createThemedStyles,
   Icon,
+  IconButton,
   MIN_TARGET_SIZE,
   RADIUS,
   Row,
@@ -62,40 +63,33 @@ export function TagEditor({ tags, onToggle }: TagEditorProps): ReactNode {
       <Row>
         <CoachAvatar coachStyle={useProfile().coachStyle} size={40} />
         <Column flex={1}>
-          <Text variant="bodyStrong">
-            {hasTags ? 'What I’ll work into your plans' : 'I don’t see a problem in this yet'}
-          </Text>
+          <Text variant="bodyStrong">{hasTags ? 'What we’ll work on' : 'Nothing to fix so far'}</Text>
           <Text variant="caption" color="textMuted">
-            {hasTags ? 'Remove anything I got wrong.' : 'Add one if I missed it.'}
+            {hasTags ? 'Remove anything I got wrong.' : 'Add anything I missed.'}
           </Text>
         </Column>
+        <IconButton icon={Plus} label="Add a tag" onPress={() => setIsSheetOpen(true)} />
       </Row>
-      <Row canWrap gap={8}>
-        {tags.map((tag) => {
-          const { label, category } = describeTag(tag);
-          return (
-            <Touchable
-              key={tag}
-              aria-label={`Remove ${label}`}
-              hasHaptic
-              style={styles.tag}
-              onPress={() => onToggle(tag)}
-            >
-              <CategoryIcon category={category} size={16} />
-              <Text variant="captionStrong">{label}</Text>
-              <Icon icon={X} size={15} color="textMuted" />
-            </Touchable>
-          );
-        })}
-        <Button
-          variant="link"
-          size="small"
-          icon={Plus}
-          label="Add"
-          accessibilityLabel="Add a tag"
-          onPress={() => setIsSheetOpen(true)}
-        />
-      </Row>
+      {hasTags && (
+        <Row canWrap gap={8}>
+          {tags.map((tag) => {
+            const { label, category } = describeTag(tag);
+            return (
+              <Touchable
+                key={tag}
+                aria-label={`Remove ${label}`}
+                hasHaptic
+                style={styles.tag}
+                onPress={() => onToggle(tag)}
+              >
+                <CategoryIcon category={category} size={16} />
+                <Text variant="captionStrong">{label}</Text>
+                <Icon icon={X} size={15} color="textMuted" />
+              </Touchable>
+            );
+          })}
+        </Row>
+      )}
       <Sheet
         isOpen={isSheetOpen}
         title="What needs work?"

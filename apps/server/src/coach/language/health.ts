@@ -24,11 +24,11 @@ const SEVERE_WORD =
 /** Words such as "bad" and "tight" mean an injury only directly beside a body part. */
 const AREA_COMPLAINT = new RegExp(
   `\\b(bad|stiff|dodgy|tight|bum|broken|frozen|golfers|tennis|(tweaked|pulled|twisted|rolled|broke|jammed|threw|threw out|did) my) ${SIDE}${ANY_AREA}` +
-    `|\\b${ANY_AREA} ((is|are|feels?|gets?|keeps?|has|been|a bit|really|still|so) )*(killing|playing up|acting up|bothering|bugging|nagging|seiz\\w+|lock\\w* up|flar\\w+|giv\\w+ (out|way|me)|gave (out|way)|went out|messed up|wrecked|stiff|tight|bad|issues?|problems?|clicks)\\b`,
+    `|\\b${ANY_AREA} ((is|are|feels?|gets?|keeps?|has|been|a bit|really|still|so) )*(killing|playing up|acting up|bothering|grumpy|cranky|dodgy|angry|barking|not right|bugging|nagging|seiz\\w+|lock\\w* up|flar\\w+|giv\\w+ (out|way|me)|gave (out|way)|went out|messed up|wrecked|stiff|tight|bad|issues?|problems?|clicks)\\b`,
 );
 /** These need no body part. A needless caution costs less than a missed one. */
 const GENERAL_COMPLAINT =
-  /\b(hurt(s|ing)?(?! (my |the )?(scor\w+|game|handicap|card|round|most)| me\b| to (try|watch|ask))|pain(?! point| in the)|sore(?! loser)|ach(es?|ing)|injur\w+|surg(ery|eon)|operation|physio\w*|rehab\w*|chiro\w*|doctor|pregnan\w+|hernia|(pulled|tweaked) (a muscle|something)|\w+itis)\b/;
+  /\b(hurt(s|ing)?(?! (my |the )?(scor\w+|game|handicap|card|round|most)| me\b| to (try|watch|ask))|pain(?! point| in the)|sore(?! loser)|ach(es?|ing)|injur\w+|surg(ery|eon)|operation|physio\w*|rehab\w*|chiro\w*|doctor|pregnan\w+|blisters?|crick\w*|(heart|medical|health) (condition|problems?|issues?)|blood pressure|pacemaker|diabet\w+|asthma|osteo\w+|hernia|(pulled|tweaked) (a muscle|something)|\w+itis)\b/;
 const RECOVERY =
   /\b((no|without|zero) (more )?(\w+ )?pain|pain free|(doesnt|dont|no longer|stopped) hurt\w*|(is|are|feels?) (fine|healed|ok|okay|better|good) (now|again))\b/g;
 

@@ -5,7 +5,7 @@ import { findAskedStat } from './stat-answers.ts';
 
 /** Questions about the golfer's own records. They win over a topic that the same words mention. */
 const RECORD_PATTERNS = [
-  ['vitality', /\b(vitality|(my|the|those|these) (\w+ )?bars?|(stuck|capped|stops?) at 79)\b/],
+  ['vitality', /\b(vitality|(my|the|those|these) (\w+ )?bars?|(at|above|past|over) 79)\b/],
   [
     'swing',
     /\b(my|the|last|latest) (swing )?(video|clip|analysis)\b|\b(last|latest|recent) swing\b|\bswing (results?|analysis|i (\w+ )?(uploaded|filmed|sent))\b/,
@@ -26,7 +26,7 @@ const RECORD_PATTERNS = [
   ['painPoints', /\bpain points?\b/],
   [
     'strokesLost',
-    /\bstrokes? (gained|lost)\b|\bwhere (\w+ ){0,4}(los\w+|leak\w*|drop\w*|bleed\w*|wast\w+|throwing away) (\w+ ){0,3}(shots|strokes)\b|\b(strongest|my strengths?|best part|am i (good|best) at)\b/,
+    /\bstrokes? (gained|lost)\b|\bwhere (\w+ ){0,4}(los\w+|leak\w*|drop\w*|bleed\w*|wast\w+|throwing away) (\w+ ){0,3}(shots|strokes)\b|\b(compare me|do i compare|stack up|strongest|my strengths?|best part|am i (good|best) at)\b/,
   ],
 ] as const;
 
@@ -38,11 +38,11 @@ const GENERAL_PATTERNS = [
   ],
   [
     'lastRound',
-    /\b(last|latest|recent|previous|todays|yesterdays|my|that) (round|card|scorecard|18|nine)\b|\bhow ?(did|d) i (do|play|score|shoot)\b|\bwent wrong\b|\b(yesterday|last game|i (just )?shot|did i shoot)\b/,
+    /\b(last|latest|recent|previous|todays|yesterdays|my|that) (round|card|scorecard|18|nine)\b|\bhow ?(did|d) i (do|play|score|shoot)\b|\bwent wrong\b|\b(yesterday|last game|i (just )?shot|did i shoot|(worst|terrible|awful|bad|great|good) (round|day))\b/,
   ],
   [
     'priority',
-    /\b(work|working|focus) on\b|\bweak(est|ness\w*| spots?| link)\b|\b(priority|worst part|biggest (problem|issue|leak)|holding me back|costing me|hurting my|killing my|should i (practice|fix|improve)|to practice|needs? (\w+ ){0,2}work|where (do|should) i start)\b/,
+    /\b(work|working|focus) on\b|\bweak(est|ness\w*| spots?| link)\b|\b(priority|worst part|biggest (problem|issue|leak)|holding me back|costing me|hurting my|killing my|should i (practice|fix|improve)|to practice|needs? (\w+ ){0,2}work|where (do|should) i start|my goal|letting me down|let(s)? me down|spend my time|low hanging|(quickest|fastest|easiest) (way|win))\b/,
   ],
   ['handicap', /\b(handicap|my index|differentials?|whs|ghin)\b/],
   [
@@ -56,7 +56,10 @@ const LAST_PATTERNS = [
   ['stats', /\b(stats|statistics|my numbers)\b/],
   ['swing', /\bmy swing\b/],
   ['nextRound', /\b(tomorrow|saturday|sunday|weekend)\b/],
-  ['plan', /\b(practice|drills?)\b|^(yes|yeah|yep|sure|lets do it|go on)( please)?$/],
+  [
+    'plan',
+    /\b(practice|drills?|homework|give me something|something (quick|to do|i can))\b|^(yes|yeah|yep|sure|lets do it|go on)( please)?$/,
+  ],
   [
     'priority',
     /\b(improve|(get|play) better|lower (my )?scores?|score (better|lower)|(save|drop|shave|cut) (\w+ ){0,2}(shots|strokes)|my game|tips?|advice|i suck|(bad|terrible|awful) at (golf|this)|what next|what now)\b/,

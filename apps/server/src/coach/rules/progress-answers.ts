@@ -27,17 +27,17 @@ function describeNextStep({ diagnosis: { topPriority } }: GolferContext): string
 export function answerAboutVitality(question: Question): ChatReply {
   const { vitality } = question.golfer.diagnosis;
   const fadingCategory = CATEGORIES.find((category) => vitality[category].isFading);
-  const lines = CATEGORIES.map(
-    (category) =>
-      `${CATEGORY_LABELS[category]}: **${vitality[category].value}**${vitality[category].isFading ? ', fading' : ''}`,
-  );
   return {
     text: joinParagraphs(
       `**Skill Vitality** shows how well you’re keeping up each part of your game, not how good it is. A round adds 5 to every category, up to ${VITALITY_ROUND_CAP}. Only drills go higher, by up to 3 each. After ${VITALITY_PROTECTION_DAYS} days without either, it drops half a point a day.`,
-      formatList('Yours today', lines),
       fadingCategory &&
         `Look at ${CATEGORY_LABELS[fadingCategory].toLowerCase()} first. ${getStyleLine(question, 'fading')}`,
     ),
+    figures: CATEGORIES.map((category) => ({
+      label: CATEGORY_LABELS[category],
+      value: String(vitality[category].value),
+      note: vitality[category].isFading ? 'Fading' : undefined,
+    })),
     evidence: [VITALITY_EVIDENCE],
     suggestions: [SUGGESTIONS.plan, SUGGESTIONS.priority],
   };

@@ -1,3 +1,4 @@
+import type { ChatFigure } from '@golf/domain/coach';
 import { selectRoundMoment } from '@golf/domain/coach-voice';
 import { computeDiagnosis } from '@golf/domain/diagnosis';
 import { formatToPar, type FinishedRound } from '@golf/domain/rounds';
@@ -41,11 +42,12 @@ export function answerWithoutRounds(question: Question): ChatReply {
   };
 }
 
-function listStatLines({ holes }: FinishedRound): string[] {
+function listStatFigures({ holes }: FinishedRound): ChatFigure[] {
   const stats = computeRoundStats(holes);
   return STAT_KEYS.filter((statKey) => stats[statKey].holeCount > 0).map((statKey) => {
     const { count, holeCount } = stats[statKey];
-    return `${STATS[statKey].label}: ${count}${STATS[statKey].unit === 'percent' ? ` of ${holeCount}` : ''}`;
+    const { label, unit } = STATS[statKey];
+    return { label, value: unit === 'percent' ? `${count}/${holeCount}` : String(count) };
   });
 }
 
@@ -56,15 +58,14 @@ export function answerAboutLastRound(question: Question): ChatReply {
   const { round, holes, isScramble } = lastRound;
   const { strokes, toPar } = computeRoundScore(lastRound);
   const diagnosis = computeDiagnosis({ ...golfer, historyEntries: [] }, golfer.now, round.id);
-  const statLines = hasPersonalHoleScores(lastRound) ? listStatLines(lastRound) : [];
   const scoreText = `**${strokes} (${formatToPar(toPar)})** for ${holes.length} holes at ${round.course.name}`;
   return {
     text: joinParagraphs(
       `${isScramble ? 'Your team' : 'You'} shot ${scoreText} on ${format(parseISO(round.playedOn), 'MMMM d')}. ${getStyleLine(question, selectRoundMoment(lastRound, golfer.finishedRounds))}`,
-      statLines.length > 0 && formatList('On the card', statLines),
       describeLargestLoss(diagnosis) ??
         'Track putts and fairways on your own ball next time, and I can show you where the shots went.',
     ),
+    figures: hasPersonalHoleScores(lastRound) ? listStatFigures(lastRound) : [],
     evidence: [{ kind: 'rounds', label: 'Last round' }],
     drillIds: listLinkedDrillIds(question, diagnosis.topPriority.faultCodes),
     link: { label: 'Open the round', path: `/rounds/${round.id}/summary` },

@@ -34,7 +34,7 @@ describe('the golfer’s data', () => {
     ['Get me ready for my next round', 'Learn the pace on the practice green'],
     ['how many putts do I average', '**45.0** per 18 holes'],
     ['what does GIR mean', 'You’re at **50%**'],
-    ['explain vitality', 'Putting: **15**'],
+    ['explain vitality', 'A round adds 5 to every category, up to 79'],
     ['whats my hcp', 'from the best 1 of your last 3 scores'],
     ['where am I losing shots', '**Strokes lost**'],
     ['my putting is awful', 'I rank **putting** number 1'],
@@ -53,6 +53,14 @@ describe('the golfer’s data', () => {
     });
 
     expect(askInTurn([text], golfer).text).toMatch(/2 days ago: “?Hips slid going back.*A sway is/s);
+  });
+
+  it.each([
+    ['Review my last round', { label: 'Greens', value: '9/18' }],
+    ['explain vitality', { label: 'Putting', value: '15' }],
+    ['show my stats', { label: 'Three-putts', value: '9.0' }],
+  ])('shows figures for "%s"', (text, expectedFigure) => {
+    expect(askInTurn([text]).figures).toContainEqual(expect.objectContaining(expectedFigure));
   });
 
   it('invents no round for a new golfer', () => {

@@ -13,7 +13,7 @@ import {
 } from '@golf/domain/stats';
 import { sortBy } from 'es-toolkit';
 
-import { formatList, joinParagraphs, type ChatReply } from '../chat-request.ts';
+import { joinParagraphs, type ChatReply } from '../chat-request.ts';
 import { listRoundEvidence } from '../evidence.ts';
 import type { Question } from '../language/question.ts';
 import { SUGGESTIONS } from './answer-parts.ts';
@@ -121,16 +121,17 @@ export function describeLargestLoss(diagnosis: Diagnosis): string | null {
 export function answerAboutStrokesLost({ golfer }: Question): ChatReply {
   const { diagnosis } = golfer;
   const losses = rankLosses(diagnosis);
-  const lines = losses.map(
-    ({ label, loss }) => `${label}: ${Math.abs(loss).toFixed(1)} ${loss < 0 ? 'gained' : 'lost'}`,
-  );
   const strongest = losses.at(-1);
   return {
     text: joinParagraphs(
       `**Strokes lost** splits the gap between you and a ${describeBaseline(diagnosis.baseline)} into four kinds of shot. ${diagnosis.sampleNote}`,
-      lines.length > 0 && formatList('Per 18 holes', lines),
       strongest && `You’re strongest in **${strongest.label.toLowerCase()}**.`,
     ),
+    figures: losses.map(({ label, loss }) => ({
+      label,
+      value: Math.abs(loss).toFixed(1),
+      note: `${loss < 0 ? 'gained' : 'lost'} a round`,
+    })),
     evidence: listRoundEvidence(golfer),
     suggestions: [SUGGESTIONS.priority, SUGGESTIONS.plan],
   };
@@ -138,16 +139,18 @@ export function answerAboutStrokesLost({ golfer }: Question): ChatReply {
 
 function answerAboutAllStats({ golfer }: Question): ChatReply {
   const { diagnosis } = golfer;
-  const lines = compareStats(diagnosis).map(
-    ({ statKey, golferValue, baselineValue }) =>
-      `${STATS[statKey].label}: **${golferValue}** against ${baselineValue}`,
-  );
+  const figures = compareStats(diagnosis).map(({ statKey, golferValue, baselineValue }) => ({
+    label: STATS[statKey].label,
+    value: golferValue,
+    note: `vs ${baselineValue}`,
+  }));
   return {
     text: joinParagraphs(
-      lines.length > 0 && formatList(`You against a ${describeBaseline(diagnosis.baseline)}`, lines),
+      figures.length > 0 && `Here you are beside a typical ${describeBaseline(diagnosis.baseline)}.`,
       describeLargestLoss(diagnosis),
       diagnosis.sampleNote,
     ),
+    figures,
     evidence: listRoundEvidence(golfer),
     link: { label: 'Open Progress', path: '/progress' },
     suggestions: [SUGGESTIONS.priority],

@@ -1,12 +1,13 @@
 import type { ChatEvidence } from '@golf/domain/coach';
 import { formatBodyAreas, SEVERE_INJURY_ADVICE } from '@golf/domain/practice';
 import { FAULTS } from '@golf/domain/skills';
+import { union, without } from 'es-toolkit';
 
 import { formatList, joinParagraphs, type ChatReply } from '../chat-request.ts';
 import { ENTRY_EVIDENCE, listInjuryEvidence, listRoundEvidence } from '../evidence.ts';
 import type { GolferContext } from '../golfer-context.ts';
 import type { Question } from '../language/question.ts';
-import type { LibraryEntry } from '../topics/library.ts';
+import { LIBRARY, type LibraryEntry } from '../topics/library.ts';
 import type { Topic } from '../topics/topic.ts';
 import {
   formatAge,
@@ -54,11 +55,21 @@ export function getClosingLine(question: Question, moment: 'lessonClosing' | 'pr
     : `Go easy on your ${formatBodyAreas(limitations)}, and stop if anything hurts.`;
 }
 
-export function answerFromLibrary(question: Question, entry: LibraryEntry): ChatReply {
-  const relatedQuestions = question.libraryEntries
-    .filter((other) => other !== entry)
+/** Returns the question's other matches, then the topics that share the main fault of `entry`. */
+function listRelatedQuestions({ libraryEntries }: Question, entry: LibraryEntry): string[] {
+  const siblings = LIBRARY.filter(
+    (other) =>
+      entry.kind !== 'reference' &&
+      other.kind !== 'reference' &&
+      other.faultCodes.includes(entry.faultCodes[0]),
+  );
+  return without(union(libraryEntries, siblings), entry)
     .slice(0, 2)
     .map((other) => other.question);
+}
+
+export function answerFromLibrary(question: Question, entry: LibraryEntry): ChatReply {
+  const relatedQuestions = listRelatedQuestions(question, entry);
   if (entry.kind === 'reference')
     return { text: entry.text, link: entry.link, suggestions: relatedQuestions };
 

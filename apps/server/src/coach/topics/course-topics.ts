@@ -111,6 +111,35 @@ export const COURSE_TOPICS: Topic[] = [
     advice: 'Warm up for longer and expect a few more shots. If you hear thunder, go indoors at once.',
   },
   {
+    question: 'How do I play a firm, dry course?',
+    phrases: 'firm course, baked, dry course, firm fairway, firm green, rock hard, burnt out course',
+    kind: 'skill',
+    faultCodes: ['clubSelection', 'chipDistance'],
+    summary: 'On firm ground, where the ball lands matters less than where it stops rolling.',
+    points: [
+      'Club down from the tee where the fairway runs out',
+      'Land approaches on the front edge or short of it',
+      'Keep chips low, or putt them',
+    ],
+    check: 'Pace off the roll on your first two approaches, and use that figure all day.',
+    advice: 'Play to the side that leaves an open route in, with no bunker to carry.',
+  },
+  {
+    question: 'How do I play a course I don’t know?',
+    phrases:
+      'new course, course dont know, never seen course, unfamiliar, never play course before, away course, blind shot',
+    kind: 'skill',
+    faultCodes: ['riskyTargets', 'clubSelection'],
+    summary: 'On a new course, most extra shots come from trouble that you couldn’t see.',
+    points: [
+      'Look over the card and a map beforehand',
+      'Hit to grass that you can see',
+      'Spend ten minutes learning the pace of the greens',
+    ],
+    check: 'On each tee, can you name the side with the penalty? If not, take less club.',
+    advice: 'Aim at the middle of every green, and allow yourself a few more shots than usual.',
+  },
+  {
     question: 'How do I play out of a divot?',
     phrases: 'out divot, from divot, ball in divot, bad lie',
     kind: 'skill',
@@ -140,7 +169,7 @@ export const COURSE_TOPICS: Topic[] = [
   {
     question: 'How do I avoid blow-up holes?',
     phrases:
-      'blow up, blowup, big number, double bogey avoid, double bogey many, double bogey stop, double, triple, snowman, disaster hole, wreck card, ruin card, ruin score, ruin round, quad, couple bad hole, few bad hole, card wrecker, two bad hole',
+      'blow up, blowup, big number, double bogey avoid, double bogey many, double bogey stop, double, triple, snowman, disaster hole, wreck card, ruin card, ruin score, ruin round, quad, couple bad hole, few bad hole, card wrecker, two bad hole, limit damage, damage control, compound',
     kind: 'fault',
     faultCodes: ['riskyTargets', 'frustration'],
     summary: 'A big number is usually one bad swing followed by one bad decision.',
@@ -155,7 +184,7 @@ export const COURSE_TOPICS: Topic[] = [
   {
     question: 'How do I stop losing balls?',
     phrases:
-      'lose ball, lose many ball, stop lose ball, keep lose ball, many penalty, fewer penalty, avoid penalty, cut penalty, keep out-of-bounds, keep ball play, narrow, tight course, tight hole, drive or fairway-wood, drive or iron, leave drive bag, hit out-of-bounds time, drive out-of-bounds, sleeve, dozen ball',
+      'lose ball, lose many ball, stop lose ball, keep lose ball, many penalty, fewer penalty, avoid penalty, cut penalty, keep out-of-bounds, keep ball play, narrow, tight course, tight hole, drive or fairway-wood, drive or iron, leave drive bag, hit out-of-bounds time, drive out-of-bounds, sleeve, dozen ball, fairway-wood instead drive, iron instead drive, short par 4, club down drive, stop hit drive',
     kind: 'fault',
     faultCodes: ['riskyTargets', 'clubSelection'],
     summary: 'A lost ball costs two shots, and the rough costs a fraction of one. Aim with that in mind.',

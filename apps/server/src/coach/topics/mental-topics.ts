@@ -21,7 +21,7 @@ export const MENTAL_TOPICS: Topic[] = [
   {
     question: 'Why do I choke when I’m playing well?',
     phrases:
-      'choke, pressure, close out, bottle, good round going, last few hole, final hole, think score, protect score, finish round, down stretch, 17 18, last hole, closing hole, on the line',
+      'choke, pressure, close out, bottle, good round going, last few hole, final hole, think score, protect score, finish round, down stretch, 17 18, last hole, closing hole, money on the line, in competition, in tournament, when it count, when it matter, card in hand, for money, steer, guide it, blow lead',
     kind: 'fault',
     faultCodes: ['nerves', 'lostFocus'],
     summary: 'A good score slips when you stop playing shots and start protecting a number.',
@@ -169,7 +169,7 @@ export const MENTAL_TOPICS: Topic[] = [
   {
     question: 'How should I warm up?',
     phrases:
-      'warm-up, warm-up before round, stretch, loosen, slow start, bad start, start badly, first few hole, first hole, opening hole, before tee, before round do, arrive late, running late, car first-tee',
+      'warm-up, warm-up before round, stretch, loosen, slow start, bad start, start badly, first few hole, first hole, opening hole, before tee, before round do, arrive late, running late, car first-tee, start double, start triple, take hole get going',
     kind: 'skill',
     faultCodes: ['quickTempo', 'puttingPace'],
     summary: 'A warm-up finds today’s rhythm and green speed. It isn’t the time to fix anything.',
@@ -184,7 +184,7 @@ export const MENTAL_TOPICS: Topic[] = [
   {
     question: 'How often should I practice?',
     phrases:
-      'often practice, how much practice, how long practice, many ball, time week, day week, practice effective, practice smarter, practice properly, structure practice, best way practice, split practice, practice every day, no time practice, much time practice, busy, practice but not better, ball a day',
+      'often practice, how much practice, how long practice, many ball, time week, day week, practice effective, practice smarter, practice properly, structure practice, best way practice, split practice, practice every day, no time practice, much time practice, busy, practice but not better, ball a day, 50 ball, 100 ball, bucket ball use, weekly schedule, week schedule, range session structure, beat ball',
     kind: 'skill',
     faultCodes: ['lostFocus'],
     summary:

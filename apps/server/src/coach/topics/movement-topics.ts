@@ -20,7 +20,7 @@ export const MOVEMENT_TOPICS: Topic[] = [
     question: 'How do I stay in my posture?',
     isMainTopic: true,
     phrases:
-      'lose posture, loss posture, stay posture, stand up, lift head, head down, head up, look up, head move, head still, stay down, spine angle, come out shot, dip',
+      'lose posture, loss posture, stay posture, stand up, lift head, head down, head up, look up, head move, head still, stay down, spine angle, come out shot, dip, stay-behind, eye on ball',
     kind: 'fault',
     faultCodes: ['lossOfPosture'],
     summary:
@@ -83,7 +83,7 @@ export const MOVEMENT_TOPICS: Topic[] = [
     question: 'How do I smooth out my tempo?',
     isMainTopic: true,
     phrases:
-      'tempo, rhythm, timing, rush, rush downswing, too fast swing, too quick, too hard swing, slow down swing, kill ball, out my shoe, get quick, quick top, how hard swing, swing smooth, swing easy, swing slower, try smash, try crush, try murder',
+      'tempo, rhythm, timing, rush, rush downswing, too fast swing, too quick, too hard swing, slow down swing, kill ball, out my shoe, get quick, quick at-the-top, how hard swing, swing smooth, swing easy, swing slower, try smash, try crush, try murder',
     kind: 'fault',
     faultCodes: ['quickTempo'],
     summary:
@@ -203,7 +203,7 @@ export const MOVEMENT_TOPICS: Topic[] = [
   {
     question: 'Is my backswing too long?',
     phrases:
-      'backswing, overswing, over swing, past parallel, top backswing, across line, laid off, shorten swing',
+      'backswing, overswing, over swing, past parallel, at-the-top, across line, laid off, shorten swing',
     kind: 'skill',
     faultCodes: ['reverseSpineAngle', 'quickTempo'],
     summary: 'Your backswing is the correct length when your arms stop as your turn stops.',
@@ -233,7 +233,7 @@ export const MOVEMENT_TOPICS: Topic[] = [
   {
     question: 'How do I finish in balance?',
     phrases:
-      'balance, follow through, finish position, hold finish, fall over, fall forward, release club, off balance, stumble',
+      'balance, follow through, finish position, hold finish, fall over, fall forward, release club, off balance, stumble, footwork, feet dance, feet move, feet slip, spin out, heel lift',
     kind: 'skill',
     faultCodes: ['hangingBack', 'quickTempo'],
     summary: 'The finish can’t change the shot, but it shows what happened on the way there.',

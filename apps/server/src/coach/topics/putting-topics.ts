@@ -19,7 +19,7 @@ export const PUTTING_TOPICS: Topic[] = [
   {
     question: 'How do I control pace on long putts?',
     phrases:
-      'lag putt, long putt, putt pace, putt speed, putt distance, putt distance control, speed control, putt touch, putt feel, pace green, speed green, feet short feet by, feet short feet past, feet past',
+      'lag putt, long putt, putt pace, putt speed, putt distance, putt distance control, speed control, putt touch, putt feel, pace green, speed green, feet short feet by, feet short feet past, feet past, judge pace, judge speed, first putt, no touch, no feel green, putt weight, 30 footer, 40 footer, 50 footer',
     kind: 'skill',
     faultCodes: ['puttingPace'],
     summary: 'Good pace comes from one rhythm and a stroke that grows with the distance.',
@@ -82,7 +82,7 @@ export const PUTTING_TOPICS: Topic[] = [
   {
     question: 'How do I read greens?',
     phrases:
-      'read green, read putt, read break, misread, break putt, much break, low side, aimpoint, grain, slope green, slope putt, see line, which way break, which way putt go, tell break, judge break',
+      'read green, read putt, read break, misread, breaking putt slope, putt break more, putt break less, much break, low side, aimpoint, grain, slope green, slope putt, see line, which way break, which way putt go, tell break, judge break, burn edge, amateur side, high side, under read, below hole miss, putt slide by',
     kind: 'skill',
     faultCodes: ['greenReading'],
     summary: 'Most golfers play too little break and miss on the low side.',
@@ -97,7 +97,7 @@ export const PUTTING_TOPICS: Topic[] = [
   {
     question: 'Why do I push or pull my putts?',
     phrases:
-      'pull putt, push putt, putt left, putt right, miss putt left, miss putt right, pull putt left, push putt right, start line putt, putt offline, putt straight, aim putt, line up putt',
+      'pull putt, push putt, putt left, putt right, miss putt left, miss putt right, pull putt left, push putt right, start line putt, putt offline, putt straight, aim putt, line up putt, line on my ball, line on the ball, stroke wobbly, stroke wobble, putt path, putt face',
     kind: 'fault',
     faultCodes: ['shortPutts'],
     summary: 'A putt starts very close to where the face points.',

@@ -98,6 +98,17 @@ const ENTRIES: Omit<Reference, 'kind'>[] = [
     link: { label: 'Open your bag', path: '/bag' },
   },
   {
+    question: 'Which tees should I play?',
+    phrases: 'which tee play, what tee play, move up tee, forward tee, back tee, tee box play',
+    text: 'Choose tees from which a decent drive leaves you a mid iron or less on most par 4s. If you’re hitting woods into most greens, move up. It’s faster and more fun, and the course rating keeps your handicap fair.',
+  },
+  {
+    question: 'How do I play in the heat?',
+    phrases:
+      'heat, heatwave, hot out, hot weather, hot day, humid, degree out, dehydrated, hydration, sweaty',
+    text: 'Play early, drink before you’re thirsty, eat something salty and wait in the shade. In extreme heat, ride or stay home. **Stop and cool down** if you get a headache, cramps or nausea, and call for emergency help if anyone becomes confused or faint.',
+  },
+  {
     question: 'Should I take lessons?',
     phrases: 'take lesson, get lesson, need lesson, lesson worth, find pro, find instructor',
     text: 'A teaching professional sees things that I can’t, and is most useful when you’re starting out or one miss won’t go away. Bring your stats. Afterward, save the lesson notes here and I’ll build your practice around them.',

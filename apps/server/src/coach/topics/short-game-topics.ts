@@ -4,7 +4,7 @@ export const SHORT_GAME_TOPICS: Topic[] = [
   {
     question: 'Why do I chunk my chips?',
     phrases:
-      'fat chip, fat pitch, fat wedge, fat around green, decelerate chip, double hit, fat off green, fat just off green, fat greenside, fat near green, chip go feet, chip go nowhere',
+      'fat chip, fat pitch, fat wedge, fat around green, decelerate chip, double hit, fat off green, fat just off green, fat greenside, fat near green, chip go feet, chip go nowhere, twice chip',
     kind: 'fault',
     faultCodes: ['fatChip'],
     summary: 'A fat chip is the leading edge digging in before the ball.',
@@ -34,7 +34,7 @@ export const SHORT_GAME_TOPICS: Topic[] = [
   {
     question: 'How do I chip it closer?',
     phrases:
-      'chip closer, chip close, chip distance, chip distance control, chip short, chip long, chip past, chip roll, chip too far, landing spot, more up-and-down, better up-and-down, never up-and-down, cant up-and-down, chip come up short, chip nowhere near, chip run out, chip never close, chip feel, chip touch',
+      'chip closer, chip close, chip distance, chip distance control, chip short, chip long, chip past, chip roll, chip too far, landing spot, more up-and-down, better up-and-down, never up-and-down, cant up-and-down, chip come up short, chip nowhere near, chip run out, chip never close, chip feel, chip touch, chip run past, chip run long, chip way past, chip inside feet, save par',
     kind: 'fault',
     faultCodes: ['chipDistance'],
     summary: 'Chipping distance is a landing spot plus predictable roll.',
@@ -50,7 +50,7 @@ export const SHORT_GAME_TOPICS: Topic[] = [
   {
     question: 'How do I play a basic chip?',
     phrases:
-      'basic chip, how chip, chip technique, chip setup, bump run, chip run, which club chip, what club chip, chip or pitch, chip or putt, difference chip pitch, what club around green, chip one club, chip with iron, which wedge chip, what wedge chip',
+      'basic chip, how chip, chip technique, chip setup, bump run, chip and run shot, which club chip, what club chip, chip or pitch, chip or putt, difference chip pitch, what club around green, chip one club, chip with iron, which wedge chip, what wedge chip',
     kind: 'skill',
     faultCodes: ['chipDistance', 'fatChip'],
     summary:

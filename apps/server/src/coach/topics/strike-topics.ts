@@ -3,7 +3,8 @@ import type { Topic } from './topic.ts';
 export const STRIKE_TOPICS: Topic[] = [
   {
     question: 'Why do I hit my irons fat?',
-    phrases: 'fat, fat iron, divot before, divot behind, deep divot, huge divot, low point',
+    phrases:
+      'fat, fat iron, divot before, divot behind, deep divot, huge divot, low point, ground more, too much ground, too much turf, too much grass, mat before',
     kind: 'fault',
     faultCodes: ['fatShot', 'hangingBack'],
     summary:
@@ -21,7 +22,8 @@ export const STRIKE_TOPICS: Topic[] = [
   {
     question: 'Why do I hit it thin?',
     isMainTopic: true,
-    phrases: 'thin, thin iron, no divot, take divot, bottom groove, low face, sting hand, hit equator',
+    phrases:
+      'thin, thin iron, no divot, take divot, bottom groove, low face, sting hand, hit equator, groove low, pick clean, pick it, bottom club',
     kind: 'fault',
     faultCodes: ['thinShot', 'lossOfPosture'],
     summary: 'A thin shot is struck with the leading edge, because the club is too high or already rising.',
@@ -151,7 +153,7 @@ export const STRIKE_TOPICS: Topic[] = [
   {
     question: 'How do I find my club distances?',
     phrases:
-      'club distance, know distance, how far hit, how far iron, how far should, gapping, carry distance, same distance, know yardage',
+      'club distance, know distance, how far hit, how far iron, how far should, gapping, carry distance, same distance, know yardage, iron go same, club go same, how far club, yardage, dial distance',
     kind: 'skill',
     faultCodes: ['approachDistance', 'clubSelection'],
     summary:
@@ -169,7 +171,7 @@ export const STRIKE_TOPICS: Topic[] = [
   {
     question: 'How do I get backspin?',
     phrases:
-      'backspin, spin, spin wedge, hold green, stop ball green, check up, zip back, wedge stop, iron wont stop, stick green, roll off back, bite',
+      'backspin, spin, spin wedge, hold green, stop ball green, check up, zip back, wedge stop, iron wont stop, stick green, roll off back, bite, spin pitch, spin chip, more spin',
     kind: 'skill',
     faultCodes: ['fatShot', 'chipDistance'],
     summary: 'Spin comes from clean friction, loft and speed. Chopping down harder doesn’t add it.',

@@ -4,7 +4,7 @@ export const TEE_TOPICS: Topic[] = [
   {
     question: 'Why do I slice?',
     phrases:
-      'slice, slice drive, slice iron, curve right, drive right, ball go right, miss right, everything right, open face, fade too much, weak fade, left-to-right, turn right, straight then right, start left then right, spin right, drive tree right, fly right',
+      'slice, slice drive, slice iron, curve right, drive right, ball go right, miss right, everything right, open face, fade too much, weak fade, left-to-right, turn right, straight then right, start left then right, spin right, drive tree right, fly right, weak right, right drive weak, face open at-the-top, clubface open, square face, square clubface, right rough, next fairway',
     kind: 'fault',
     faultCodes: ['slice', 'overTheTop'],
     summary: 'A slice curves {right} because the face is open to the path of the club at impact.',
@@ -13,14 +13,14 @@ export const TEE_TOPICS: Topic[] = [
       'Shoulders starting the downswing, so the club cuts across the ball',
       'Aiming further {left} to allow for it, which adds curve',
     ],
-    check: 'Look at your lead hand at address. Fewer than two knuckles showing points to the grip.',
+    check: 'Look at your lead hand at address. If you see fewer than two knuckles, it’s the grip.',
     advice:
-      'Fix the face first. Turn both hands until you see three knuckles, then hit half-speed shots that curve {left}.',
+      'Fix the face first. Turn both hands away from the target until you see three knuckles, then hit half-speed shots that curve {left}.',
   },
   {
     question: 'Why do I hook it?',
     phrases:
-      'hook, hook drive, hook iron, curve left, drive left, ball go left, miss left, everything left, closed face, draw too much, overdraw, right-to-left, turn left, straight then left, snap left, duck left, drive tree left, fly left, hand roll over',
+      'hook, hook drive, hook iron, curve left, drive left, ball go left, miss left, everything left, closed face, draw too much, overdraw, right-to-left, turn left, straight then left, snap left, duck left, drive tree left, fly left, hand roll over, clubface closed, shut face, clubface shut, left rough',
     kind: 'fault',
     faultCodes: ['hook'],
     summary: 'A hook dives {left} because the face is closed to the path of the club.',

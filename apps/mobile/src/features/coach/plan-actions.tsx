@@ -7,7 +7,6 @@ import { useState, type ReactNode } from 'react';
 import { useServices } from '../../services/services.ts';
 import { useDocument } from '../../sync/hooks.ts';
 import { Button, Chip, Notice, PRACTICE_LOCATION_ICONS, Row, Sheet, Text } from '../../ui/index.ts';
-import { PlanCard } from '../practice/plan-card.tsx';
 import { usePlanActions } from '../practice/use-plans.ts';
 
 const CHANGE_REQUESTS = ['Make it shorter', 'Make it longer', 'Make it easier', 'Different drills'];
@@ -22,7 +21,13 @@ function ChangePlanButton({ plan, onAsk }: { plan: PlanDraft; onAsk(text: string
 
   return (
     <>
-      <Button variant="secondary" label="Change" style={{ flexGrow: 1 }} onPress={() => setIsOpen(true)} />
+      <Button
+        variant="secondary"
+        size="small"
+        label="Change"
+        style={{ flexGrow: 1 }}
+        onPress={() => setIsOpen(true)}
+      />
       <Sheet isOpen={isOpen} title="Change the plan" onClose={() => setIsOpen(false)}>
         <Row canWrap gap={8}>
           {CHANGE_REQUESTS.map((text) => (
@@ -47,15 +52,15 @@ function ChangePlanButton({ plan, onAsk }: { plan: PlanDraft; onAsk(text: string
   );
 }
 
-interface ProposedPlanProps {
+interface PlanActionsProps {
   /** Also the id of the accepted plan, so that accepting twice, or on two phones, creates one. */
   messageId: string;
   plan: PlanDraft;
-  canChange: boolean;
-  onAsk(text: string): void;
+  /** Given only for the latest plan, the one that a follow-up would change. */
+  onAsk?(text: string): void;
 }
 
-export function ProposedPlan({ messageId, plan, canChange, onAsk }: ProposedPlanProps): ReactNode {
+export function PlanActions({ messageId, plan, onAsk }: PlanActionsProps): ReactNode {
   const { haptics } = useServices();
   const { savePlan } = usePlanActions();
   const isAccepted = useDocument(practicePlanType, messageId) !== null;
@@ -64,21 +69,19 @@ export function ProposedPlan({ messageId, plan, canChange, onAsk }: ProposedPlan
     if (savePlan(plan, { id: messageId, source: 'chat', sourceId: messageId })) haptics.playSuccess();
   }
 
+  if (isAccepted)
+    return (
+      <Notice
+        tone="positive"
+        icon={CircleCheck}
+        message="Added to Practice"
+        action={{ label: 'Open plan', onPress: () => router.push(`/plans/${messageId}`) }}
+      />
+    );
   return (
-    <PlanCard plan={plan} hasAiNotice={false}>
-      {isAccepted ? (
-        <Notice
-          tone="positive"
-          icon={CircleCheck}
-          message="Added to Practice"
-          action={{ label: 'Open plan', onPress: () => router.push(`/plans/${messageId}`) }}
-        />
-      ) : (
-        <Row canWrap gap={8}>
-          {canChange && <ChangePlanButton plan={plan} onAsk={onAsk} />}
-          <Button label="Accept plan" style={{ flexGrow: 4 }} onPress={acceptPlan} />
-        </Row>
-      )}
-    </PlanCard>
+    <Row canWrap gap={8}>
+      {onAsk && <ChangePlanButton plan={plan} onAsk={onAsk} />}
+      <Button size="small" label="Accept plan" style={{ flexGrow: 4 }} onPress={acceptPlan} />
+    </Row>
   );
 }
