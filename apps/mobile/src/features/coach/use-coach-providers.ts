@@ -5,7 +5,7 @@ import { useAccount } from '../../sync/account-context.ts';
 import { useLocalValue, useSyncStatus } from '../../sync/hooks.ts';
 import type { LocalValue } from '../../sync/local-values.ts';
 
-const providerNamesValue: LocalValue<CoachProviderNames> = {
+export const providerNamesValue: LocalValue<CoachProviderNames> = {
   key: 'coachProviderNames',
   schema: coachProvidersEndpoint.responseSchema,
   defaultValue: { chat: null, transcription: null },

@@ -23,8 +23,8 @@ const SEVERE_WORD =
   /\b(severe|sharp|agony|excruciating|shooting|stabbing) (\w+ )?pain|\b(agony|numb(ness)?|tingl\w+|swollen|swelling|torn|tore|fractur\w+|herniated|bulging|slipped disc|surgery|(knee|hip|shoulder) (replac\w+|op)|new (knee|hip)|fusion|(heard|felt) a (pop|snap|crack)|(cant|can barely) (walk|move my))\b/;
 /** Words such as "bad" and "tight" mean an injury only directly beside a body part. */
 const AREA_COMPLAINT = new RegExp(
-  `\\b(bad|stiff|dodgy|tight|bum|broken|frozen|golfers|tennis|(tweaked|pulled|twisted|rolled|broke|jammed|threw|threw out|did) my) ${SIDE}${ANY_AREA}` +
-    `|\\b${ANY_AREA} ((is|are|feels?|gets?|keeps?|has|been|a bit|really|still|so) )*(killing|playing up|acting up|bothering|grumpy|cranky|dodgy|angry|barking|not right|bugging|nagging|seiz\\w+|lock\\w* up|flar\\w+|giv\\w+ (out|way|me)|gave (out|way)|went out|messed up|wrecked|stiff|tight|bad|issues?|problems?|clicks)\\b`,
+  `\\b(bad|stiff|dodgy|tight|bum|broken|frozen|golfers|tennis|(tweaked|pulled|twisted|rolled|broke|cracked|bruised|jarred|jammed|threw|threw out) (my|a)) ${SIDE}${ANY_AREA}` +
+    `|\\b${ANY_AREA} ((is|are|feels?|gets?|keeps?|has|been|a bit|really|still|so) )*(killing|playing up|acting up|bothering|on fire|grumpy|cranky|dodgy|angry|barking|not right|bugging|nagging|seiz\\w+|lock\\w* up|flar\\w+|giv\\w+ (out|way|me)|gave (out|way)|went out|messed up|wrecked|stiff|tight|bad|issues?|problems?|clicks)\\b`,
 );
 /** These need no body part. A needless caution costs less than a missed one. */
 const GENERAL_COMPLAINT =
@@ -53,7 +53,7 @@ export function hasPainMention(words: string): boolean {
 }
 
 function estimateSeverity(words: string): number {
-  if (SEVERE_WORD.test(words) || /\b(broke my|broken)\b/.test(words)) return 3;
+  if (SEVERE_WORD.test(words) || /\b((broke|cracked) (my|a)|broken)\b/.test(words)) return 3;
   return /\b(hurt\w*|pain\w*|killing|injur\w+|s[pt]rain\w*|tweaked|pulled|twisted|threw)\b/.test(words)
     ? 2
     : 1;

@@ -41,7 +41,7 @@ const textIndex = new MiniSearch({
   tokenize: (text) => extractTerms(text).filter((term) => !isWeakTerm(term)),
   searchOptions: { fuzzy: 0.15 },
 });
-textIndex.addAll(LIBRARY.map((entry, id) => ({ id, text: getEntryText(entry) })));
+textIndex.addAll(LIBRARY.map((entry, id) => ({ id, text: `${entry.phrases} ${getEntryText(entry)}` })));
 
 /** The library describes a right-hander's ball flight. */
 function mirrorDirections(words: string): string {

@@ -15,6 +15,7 @@ it.each([
   ['a couple of hours', 120],
   ['a 20-minute plan', 20],
   ['got 25m', 25],
+  ['make it 40', 40],
   ['pitching from 40 m', null],
   ['played 9 holes', null],
   ['my 4 hybrid', null],

@@ -36,9 +36,12 @@ export function parseMinutes(text: string): number | null {
     const [, hours = '', joinedMinutes, spacedMinutes] = hourMatch;
     return Math.round(Number(hours.replace(',', '.')) * 60) + Number(joinedMinutes ?? spacedMinutes ?? 0);
   }
-  // A bare "m" also means meters, so it counts only after "got" or "have".
-  const minuteMatch = /\b(\d{1,4})[ -]?(?:min|mn)|\b(?:got|have) (\d{1,3}) ?m\b/.exec(digitText);
-  return minuteMatch && Number(minuteMatch[1] ?? minuteMatch[2]);
+  // A bare "m" also means meters, so it counts only after "got" or "have". "Make it 40" needs no unit.
+  const minuteMatch =
+    /\b(\d{1,4})[ -]?(?:min|mn)|\b(?:got|have) (\d{1,3}) ?m\b|\b(?:make|stretch|cut|extend) it (?:to )?(\d{2,3})\W*$/.exec(
+      digitText,
+    );
+  return minuteMatch && Number(minuteMatch[1] ?? minuteMatch[2] ?? minuteMatch[3]);
 }
 
 /** The more specific come first: "putting green at the range" is the putting green. */

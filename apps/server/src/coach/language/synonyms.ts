@@ -16,6 +16,8 @@ export const SYNONYMS: Record<string, string> = {
   feet: 'foot',
   fly: 'flies, flew',
   run: 'ran',
+  throw: 'threw',
+  'cross-handed': 'left hand low, right hand low, lead hand low, cack handed',
   blow: 'blew',
   keep: 'kept',
   catch: 'caught',

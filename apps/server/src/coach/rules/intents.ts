@@ -34,17 +34,17 @@ const RECORD_PATTERNS = [
 const GENERAL_PATTERNS = [
   [
     'nextRound',
-    /\b(get (me )?ready|prep|prepare|preparing|game plan|next round|upcoming|tee time)\b|\b(play\w*|round|game|match|golf\w*|teeing off|outing|trip) (\w+ ){0,5}(tomorrow|(this|next) (week\w*|\w+day)|coming up)\b|\b(im playing|tournament|competition|championships?|champs|medal)\b/,
+    /\b(get (me )?ready|prep|prepare|preparing|game ?plan|next round|upcoming|tee time)\b|\b(play\w*|round|game|match|golf\w*|teeing off|outing|trip) (\w+ ){0,5}(tomorrow|(this|next) (week\w*|\w+day)|coming up)\b|\b(im playing|tournament|competition|championships?|champs|medal)\b/,
   ],
   [
     'lastRound',
-    /\b(last|latest|recent|previous|todays|yesterdays|my|that) (round|card|scorecard|18|nine)\b|\bhow ?(did|d) i (do|play|score|shoot)\b|\bwent wrong\b|\b(yesterday|last game|i (just )?shot|did i shoot|(worst|terrible|awful|bad|great|good) (round|day))\b/,
+    /\b(last|latest|recent|previous|todays|yesterdays|my|that) (round|card|scorecard|18|nine)\b|\bhow ?(did|d) i (do|play|score|shoot)\b|\bwent wrong\b|\b(yesterday|last game|last time( out| i played)|i (just )?shot|did i shoot|(worst|terrible|awful|bad|great|good) (round|day))\b/,
   ],
   [
     'priority',
-    /\b(work|working|focus) on\b|\bweak(est|ness\w*| spots?| link)\b|\b(priority|worst part|biggest (problem|issue|leak)|holding me back|costing me|hurting my|killing my|should i (practice|fix|improve)|to practice|needs? (\w+ ){0,2}work|where (do|should) i start|my goal|letting me down|let(s)? me down|spend my time|low hanging|(quickest|fastest|easiest) (way|win))\b/,
+    /\b(work|working|focus) on\b|\bweak(est|ness\w*| spots?| link)\b|\b(priority|worst part|biggest (problem|issue|leak)|holding me back|costing me|hurting my|killing my|should i (practice|fix|improve)|to practice|needs? (\w+ ){0,2}work|where (do|should) i start|my goal|one thing|to fix first|letting me down|let(s)? me down|spend my time|low hanging|(quickest|fastest|easiest) (way|win))\b/,
   ],
-  ['handicap', /\b(handicap|my index|differentials?|whs|ghin)\b/],
+  ['handicap', /\b(handicap|(i|am i) play(ing)? off(?! the)|my index|differentials?|whs|ghin)\b/],
   [
     'trend',
     /\b(am i|have i|ive|im) (\w+ ){0,2}(improv\w+|(getting|gotten|got) (any )?(better|worse))\b|\b(progress\w*|trend\w*|(average|best|lowest) (score|round)|personal best|scoring average|how am i doing)\b/,

@@ -30,7 +30,7 @@ const DIFFERENT =
   /\b(different|another|other drills|something else|dont like|did (those|these|that) (one )?already|swap|mix it up|boring|harder|too easy)\b/;
 const ADDITION = /\b(add|also|too|as well|include|throw in)\b/;
 const REVISION =
-  /\b(make (it|that)|instead|change|actually|only|just|(what|how) about|(do|move) (it|that|this)|same|no|without|skip|drop|remove|more|less)\b/;
+  /\b((make|stretch|cut) (it|that)|instead|change|actually|only|just|(what|how) about|(do|move) (it|that|this)|same|no|without|skip|drop|remove|more|less)\b/;
 const MAX_FRAGMENT_WORD_COUNT = 3;
 const STEP_MINUTES = 5;
 

@@ -19,14 +19,10 @@ const COMMON_FAULTS: Record<Category, FaultCode> = {
   courseManagement: 'riskyTargets',
 };
 
-function describeEvidence({ evidence, reason }: Priority): string {
-  const signals = evidence.filter(({ source }) => source === 'rounds' || source === 'history');
-  return signals.length > 0
-    ? signals
-        .slice(0, 2)
-        .map((signal) => signal.text)
-        .join(' ')
-    : reason;
+/** Returns what the golfer's rounds and notes say about `priority`, or an empty string when they say nothing. */
+function describeEvidence({ evidence }: Priority): string {
+  const signals = evidence.filter(({ source }) => source === 'rounds' || source === 'history').slice(0, 2);
+  return signals.map((signal) => signal.text).join(' ');
 }
 
 function answerAboutPriority(
@@ -40,7 +36,7 @@ function answerAboutPriority(
   const topic = findFaultTopic(faultCodes[0]);
   return {
     text: joinParagraphs(
-      `${opening} ${describeEvidence(priority)}`,
+      opening,
       topic && `**Try this**\n${localizeText(topic.advice, golfer.profile)}`,
       closing,
     ),
@@ -57,7 +53,7 @@ export function answerWhatToWorkOn(question: Question): ChatReply {
   return answerAboutPriority(
     question,
     topPriority,
-    `**${topPriority.headline}.**`,
+    `**${topPriority.headline}.** ${describeEvidence(topPriority) || topPriority.reason}`,
     hasData
       ? `${getClosingLine(question, 'priority')} After that comes ${nextLabel}.`
       : getStyleLine(question, 'noData'),
@@ -68,7 +64,11 @@ export function answerAboutCategory(question: Question): ChatReply {
   const { category = question.golfer.diagnosis.topPriority.category } = question;
   const priority = getPriority(question.golfer, category);
   const rank = question.golfer.diagnosis.priorities.indexOf(priority) + 1;
-  const opening = `I rank **${CATEGORY_LABELS[category].toLowerCase()}** number ${rank} of your six priorities.`;
+  const label = CATEGORY_LABELS[category].toLowerCase();
+  const evidenceText = describeEvidence(priority);
+  const opening = evidenceText
+    ? `I rank **${label}** number ${rank} of your six priorities. ${evidenceText}`
+    : `Your rounds and notes say nothing about **${label}** yet, so here is where most golfers start.`;
   return answerAboutPriority(
     question,
     priority,

@@ -61,7 +61,7 @@ const STAT_GUIDES: Record<StatKey, { pattern: RegExp; definition: string; sugges
 };
 
 const STAT_INQUIRY =
-  /\b(whats (my|an?|gir|fir)|what (is|are|does|counts)|hows|how (many|often|is|are)|explain|means?|average|percent\w*|stats?|rate|is \d+|gir|fir|in reg\w*|scrambling)\b/;
+  /\b(whats (my|an?|gir|fir)|what (is|are|does|counts)|hows|how (many|often|is|are)|explain|means?|average|percent\w*|stats?|rate|is \d+|\d\d putts|gir|fir|in reg\w*|scrambling)\b/;
 
 /** Returns the stat that `words` asks about. A later key is the more specific: three-putts before putts. */
 export function findAskedStat(words: string): StatKey | undefined {

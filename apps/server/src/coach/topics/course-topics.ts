@@ -4,7 +4,7 @@ export const COURSE_TOPICS: Topic[] = [
   {
     question: 'How do I play uneven lies?',
     phrases:
-      'uneven, sidehill, side hill, slope lie, awkward lie, hilly, on slope, on hill, slope fairway, slope stance, never flat lie, mountain course',
+      'uneven, sidehill, side hill, slope lie, awkward lie, hilly, on slope, on hill, slope fairway, slope stance, never flat lie, mountain course, hanging lie, funny lie, weird lie, sloping lie',
     kind: 'skill',
     faultCodes: ['recoveryPlay'],
     summary: 'On a slope, the ball tends to fly the way that water would run off it.',
@@ -245,7 +245,8 @@ export const COURSE_TOPICS: Topic[] = [
   },
   {
     question: 'How do I break 90?',
-    phrases: 'break 90, under 90, break 95, break ninety, bogey golf, shoot 80s, into 80s, stuck 90s',
+    phrases:
+      'break 90, under 90, break 95, break ninety, bogey golf, shoot 80s, into 80s, stuck 90s, get 80s',
     kind: 'skill',
     faultCodes: ['riskyTargets', 'chipDistance'],
     summary: 'On a par 72, seventeen bogeys and one par make 89. It’s about fewer doubles, not more birdies.',
@@ -260,7 +261,7 @@ export const COURSE_TOPICS: Topic[] = [
   {
     question: 'How do I break 80?',
     phrases:
-      'break 80, under 80, break 85, break eighty, shoot 70s, into 70s, stuck 80s, single digit, single figure, get scratch, break par, break 70, more birdie',
+      'break 80, under 80, break 85, break eighty, shoot 70s, into 70s, stuck 80s, single digit, single figure, get scratch, break par, break 70, more birdie, 70s',
     kind: 'skill',
     faultCodes: ['approachDistance', 'shortPutts'],
     summary:

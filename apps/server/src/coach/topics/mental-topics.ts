@@ -36,7 +36,7 @@ export const MENTAL_TOPICS: Topic[] = [
   {
     question: 'How do I get over a bad shot?',
     phrases:
-      'anger, anger bad shot, over bad shot, after bad shot, after bad hole, one bad hole, one bad shot, bounce back, throw club, lose head, lose cool, stay calm, spiral, meltdown, let go, dwell, anger after, get anger, move on after, reset after, lose my mind, snap club, break club',
+      'anger, anger bad shot, over bad shot, after bad shot, after bad hole, one bad hole, one bad shot, bounce back, throw club, lose head, lose cool, stay calm, spiral, meltdown, let go, dwell, anger after, get anger, move on after, reset after, lose my mind, snap club, break club, chill out, calm down',
     kind: 'fault',
     faultCodes: ['frustration'],
     summary: 'A bad shot costs one stroke. Carrying it to the next shot is what costs three.',

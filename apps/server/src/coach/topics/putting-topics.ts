@@ -51,7 +51,7 @@ export const PUTTING_TOPICS: Topic[] = [
   {
     question: 'How do I putt on fast greens?',
     phrases:
-      'fast green, quick green, slick, downhill putt, putt past, putt too hard, putt too far, blow putt, race putt, putt off green end, blast putt, smash putt, hammer putt, putt way long, glass green',
+      'fast green, quick green, slick, downhill putt, putt past, putt too hard, putt too far, blow putt, race putt, putt off green end, blast putt, smash putt, hammer putt, putt way long, glass green, downhill green, get away green, get away putt',
     kind: 'skill',
     faultCodes: ['puttingPace', 'greenReading'],
     summary: 'When putts race past, the stroke is too long for the surface. A slower ball also breaks more.',
@@ -126,7 +126,7 @@ export const PUTTING_TOPICS: Topic[] = [
   {
     question: 'How should I set up to putt?',
     phrases:
-      'putt setup, set up putt, putt stance, putt grip, putt stroke, hold putt, putt technique, claw, cross hand, putt basic, putt wrist',
+      'putt setup, set up putt, putt stance, putt grip, putt stroke, hold putt, putt technique, claw, cross hand, putt basic, putt wrist, cross hand putt, arm lock, broomstick',
     kind: 'skill',
     faultCodes: ['shortPutts', 'puttingPace'],
     summary: 'Any putting grip works if it keeps your wrists quiet and you can repeat it.',

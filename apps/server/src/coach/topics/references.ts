@@ -93,7 +93,7 @@ const ENTRIES: Omit<Reference, 'kind'>[] = [
   {
     question: 'Do I need new clubs?',
     phrases:
-      'new club, new drive, new iron, new putt, buy, buy club, what club buy, fitted, fitting, shaft, flex, equipment, what ball use, which ball, what ball play, upgrade, cavity, many club, what wedge carry, what loft',
+      'new club, new drive, new iron, new putt, buy, buy club, what club buy, fitted, fitting, shaft, flex, equipment, what ball use, which ball, what ball play, upgrade, cavity, many club, what wedge carry, what loft, pro v1, pro v1s, expensive ball, cheap ball, premium ball, golf ball best, rangefinder, titleist, callaway, taylormade',
     text: 'I can’t judge brands or fit you from here. Equipment helps most when the length, weight or loft is wrong for you, and it rarely cures a curve or a poor strike. Test anything new against your own club on a launch monitor, and stick to one model of ball. You may carry **14 clubs**, and a beginner needs about half of that.',
     link: { label: 'Open your bag', path: '/bag' },
   },

@@ -145,7 +145,7 @@ export const SHORT_GAME_TOPICS: Topic[] = [
   {
     question: 'How do I play from wet or hard sand?',
     phrases:
-      'wet bunker, wet out bunker, hard packed bunker, firm bunker, plug, plug bunker, fried egg, buried, buried bunker',
+      'wet bunker, wet out bunker, hard packed bunker, firm bunker, plug, plug bunker, fried egg, buried, buried bunker, bunker concrete, bunker compact, bunker rock hard, bunker mud',
     kind: 'skill',
     faultCodes: ['bunkerPlay'],
     summary: 'In firm sand, or from a plugged lie, you need the club to dig instead of skid.',

@@ -4,7 +4,7 @@ export const TEE_TOPICS: Topic[] = [
   {
     question: 'Why do I slice?',
     phrases:
-      'slice, slice drive, slice iron, curve right, drive right, ball go right, miss right, everything right, open face, fade too much, weak fade, left-to-right, turn right, straight then right, start left then right, spin right, drive tree right, fly right, weak right, right drive weak, face open at-the-top, clubface open, square face, square clubface, right rough, next fairway',
+      'slice, slice drive, slice iron, curve right, drive right, ball go right, miss right, everything right, open face, fade too much, weak fade, left-to-right, turn right, straight then right, start left then right, spin right, drive tree right, fly right, weak right, right drive weak, face open at-the-top, clubface open, square face, square clubface, right rough, next fairway, aim left still right, end up right, finish right drive',
     kind: 'fault',
     faultCodes: ['slice', 'overTheTop'],
     summary: 'A slice curves {right} because the face is open to the path of the club at impact.',
@@ -20,7 +20,7 @@ export const TEE_TOPICS: Topic[] = [
   {
     question: 'Why do I hook it?',
     phrases:
-      'hook, hook drive, hook iron, curve left, drive left, ball go left, miss left, everything left, closed face, draw too much, overdraw, right-to-left, turn left, straight then left, snap left, duck left, drive tree left, fly left, hand roll over, clubface closed, shut face, clubface shut, left rough',
+      'hook, hook drive, hook iron, curve left, drive left, ball go left, miss left, everything left, closed face, draw too much, overdraw, right-to-left, turn left, straight then left, snap left, duck left, drive tree left, fly left, hand roll over, clubface closed, shut face, clubface shut, left rough, low left, low left drive, aim right still left hook, end up left',
     kind: 'fault',
     faultCodes: ['hook'],
     summary: 'A hook dives {left} because the face is closed to the path of the club.',
@@ -51,7 +51,7 @@ export const TEE_TOPICS: Topic[] = [
   {
     question: 'How do I hit it farther?',
     phrases:
-      'farther, farther drive, more distance, add distance, gain distance, lose distance, no distance, more yard, add yard, gain yard, lose yard, extra yard, more meter, drive distance, drive short, longer drive, hit longer, swing speed, clubhead speed, head speed, swing faster, power, bomb, outdrive, go nowhere, shortest hitter, drive past me, barely go, only go yard, more length, distance back, ball speed, iron only go, drive only go',
+      'farther, farther drive, more distance, add distance, gain distance, lose distance, no distance, more yard, add yard, gain yard, lose yard, extra yard, more meter, drive distance, drive short, longer drive, hit longer, swing speed, clubhead speed, head speed, swing faster, power, bomb, outdrive, go nowhere, shortest hitter, drive past me, barely go, only go yard, more length, distance back, ball speed, iron only go, drive only go, 200 drive, 230 drive, 250 drive, 280 drive, 300 drive, hit 300',
     kind: 'fault',
     faultCodes: ['shortDrives'],
     summary: 'Most golfers lose more distance to strike and launch than to a lack of speed.',
