@@ -44,7 +44,7 @@ const GENERAL_PATTERNS = [
     'priority',
     /\b(work|working|focus) on\b|\bweak(est|ness\w*| spots?| link)\b|\b(priority|worst part|biggest (problem|issue|leak)|holding me back|costing me|hurting my|killing my|should i (practice|fix|improve)|to practice|needs? (\w+ ){0,2}work|where (do|should) i start|my goal|one thing|to fix first|letting me down|let(s)? me down|spend my time|low hanging|(quickest|fastest|easiest) (way|win))\b/,
   ],
-  ['handicap', /\b(handicap|(i|am i) play(ing)? off(?! the)|my index|differentials?|whs|ghin)\b/],
+  ['handicap', /\b(handicap|(i|am i) play(ing)? off(?! the\b)|my index|differentials?|whs|ghin)\b/],
   [
     'trend',
     /\b(am i|have i|ive|im) (\w+ ){0,2}(improv\w+|(getting|gotten|got) (any )?(better|worse))\b|\b(progress\w*|trend\w*|(average|best|lowest) (score|round)|personal best|scoring average|how am i doing)\b/,
