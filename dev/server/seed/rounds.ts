@@ -8,7 +8,7 @@ import type { TestAccount } from '@golf/server/test/test-account';
 import { mapValues } from 'es-toolkit';
 
 import { seedGroupRound } from './group-round.ts';
-import { createRandomGenerator, simulateHole, type SkillProfile } from './simulate-hole.ts';
+import { createRandomGenerator, CURRENT_SKILL, simulateHole, type SkillProfile } from './simulate-hole.ts';
 
 const RANDOM_SEED = 2;
 const ROUND_AGES_IN_DAYS = [
@@ -26,15 +26,7 @@ const STARTING_SKILL: SkillProfile = {
   threePuttRate: 0.2,
 };
 
-/** The long game and putting improve over the season. The short game stays the weakest category. */
-export const CURRENT_SKILL: SkillProfile = {
-  fairwayRate: 0.56,
-  greenRate: 0.38,
-  penaltyRate: 0.03,
-  upAndDownRate: 0.13,
-  repeatedChipRate: 0.27,
-  threePuttRate: 0.12,
-};
+export { CURRENT_SKILL };
 
 /** Adds a season of 20 rounds on `cards`, most of them on the first. */
 export async function seedRounds(

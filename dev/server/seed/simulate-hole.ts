@@ -10,6 +10,16 @@ export interface SkillProfile {
   threePuttRate: number;
 }
 
+/** The demo golfer at the end of the season, whose weakest category is the short game. */
+export const CURRENT_SKILL: SkillProfile = {
+  fairwayRate: 0.56,
+  greenRate: 0.38,
+  penaltyRate: 0.03,
+  upAndDownRate: 0.13,
+  repeatedChipRate: 0.27,
+  threePuttRate: 0.12,
+};
+
 /** Creates a linear congruential generator of numbers from 0 to 1. */
 export function createRandomGenerator(seed: number): () => number {
   let state = seed;
