@@ -2,7 +2,7 @@ import { minBy, range } from 'es-toolkit';
 
 import { ClipError } from './clip-error.ts';
 import type { TrackedSwing } from './events/detect-events.ts';
-import { findSwingPatterns, type SwingPattern } from './events/swing-pattern.ts';
+import { findSwingPatterns, isPatternConfirmed, type SwingPattern } from './events/swing-pattern.ts';
 import { findNearest } from './events/time-series.ts';
 import type { PoseTrack } from './pose/pose-track.ts';
 import type { FrameSelection, VideoFrame } from './video/decode-frames.ts';
@@ -39,6 +39,7 @@ export async function trackSwing(track: PoseTrack, coarsePattern: SwingPattern):
 
   const samples = track.getSamples();
   const pattern = minBy(findSwingPatterns(samples), (candidate) => Math.abs(candidate.fallMs - fallMs));
-  if (!pattern) throw new ClipError('noSwing', `the dense pass found no swing near fallMs ${fallMs}`);
-  return { frames, samples, pattern };
+  if (!pattern && !isPatternConfirmed(coarsePattern, samples))
+    throw new ClipError('noSwing', `the dense pass found no swing near fallMs ${fallMs}`);
+  return { frames, samples, pattern: pattern ?? coarsePattern };
 }

@@ -78,7 +78,8 @@ function isStanding({ joints }: PoseSample): boolean {
 }
 
 /** Tells a swing from a gesture, from a tracking error, and from a finish followed by the next backswing. */
-function isPlausibleSwing(pattern: SwingPattern, samples: PoseSample[], handHeights: TimeSeries): boolean {
+function isPlausibleSwing(pattern: SwingPattern, samples: PoseSample[], minDownswingHeight: number): boolean {
+  const handHeights = getHandHeights(samples);
   const { riseMs, fallMs, followThroughMs, timeScaleMs } = pattern;
   const impactPhaseMs = followThroughMs - fallMs;
   const setupMs = riseMs - Math.max(MIN_SETUP_MS, timeScaleMs, impactPhaseMs);
@@ -89,7 +90,8 @@ function isPlausibleSwing(pattern: SwingPattern, samples: PoseSample[], handHeig
     timeScaleMs >= MIN_TIME_SCALE_MS &&
     impactPhaseMs < 2 * timeScaleMs &&
     median(listValues(handHeights, setupMs, riseMs)) < CHEST_HEIGHT &&
-    topHeight - impactHeight > MIN_DOWNSWING_HEIGHT &&
+    topHeight - impactHeight > minDownswingHeight &&
+    median(listValues(handHeights, riseMs, fallMs)) > CHEST_HEIGHT &&
     selectBetween(samples, setupMs - MIN_SETUP_MS, followThroughMs + timeScaleMs).some(areHandsTogether) &&
     meanBy(selectBetween(samples, setupMs, followThroughMs), (sample) => Number(isStanding(sample))) > 0.75
   );
@@ -97,8 +99,7 @@ function isPlausibleSwing(pattern: SwingPattern, samples: PoseSample[], handHeig
 
 /** Returns every swing in `samples`, in time order. */
 export function findSwingPatterns(samples: PoseSample[]): SwingPattern[] {
-  const handHeights = getHandHeights(samples);
-  return windowed(listTransitions(handHeights), 3)
+  return windowed(listTransitions(getHandHeights(samples)), 3)
     .filter((transitions) => getItemAt(transitions, 0).direction === 'up')
     .map((transitions) => {
       const riseMs = getItemAt(transitions, 0).timeMs;
@@ -110,7 +111,12 @@ export function findSwingPatterns(samples: PoseSample[]): SwingPattern[] {
         timeScaleMs: fallMs - riseMs,
       };
     })
-    .filter((pattern) => isPlausibleSwing(pattern, samples, handHeights));
+    .filter((pattern) => isPlausibleSwing(pattern, samples, MIN_DOWNSWING_HEIGHT));
+}
+
+/** True when `samples` agree with `pattern`, even if the model lost the blurred arms at the bottom of the swing. */
+export function isPatternConfirmed(pattern: SwingPattern, samples: PoseSample[]): boolean {
+  return isPlausibleSwing(pattern, samples, MIN_DOWNSWING_HEIGHT / 2);
 }
 
 /** Returns each time at which the hands go high after being low for long enough to be a setup. */

@@ -23,7 +23,10 @@ function scanMask(sample: PoseSample, { torsoLength, forwardDirection }: SwingPo
     const maskValues = range(SCAN_STEP_COUNT).map((index) =>
       sample.getMaskValue({ x: hips.x + (index + 0.5) * stepX, y: hips.y + rowOffset * torsoLength }),
     );
-    return takeWhile(maskValues, (value) => value > 0.05);
+    // A row can start in the gap between the legs, which counts as inside the outline.
+    const firstInsideIndex = maskValues.findIndex((value) => value > 0.9);
+    const filledValues = maskValues.fill(1, 0, Math.max(0, firstInsideIndex));
+    return takeWhile(filledValues, (value) => value > 0.05);
   });
   return {
     // The integral of the probabilities locates the edge to a fraction of a mask pixel.

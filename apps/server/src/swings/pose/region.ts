@@ -50,7 +50,6 @@ export function toRegionPoint({ center, size, rotation }: Region, point: Point):
 
 /** Resamples `region` bilinearly to `outputSize` pixels square, as RGB from 0 to 1. Outside the frame is black. */
 export function cropRegion(frame: VideoFrame, region: Region, outputSize: number): Float32Array<ArrayBuffer> {
-  const { width, height, rgb } = frame;
   const output = new Float32Array(outputSize * outputSize * 3);
   const origin = toFramePoint(region, { x: 0.5 / outputSize, y: 0.5 / outputSize });
   const stepX = (Math.cos(region.rotation) * region.size) / outputSize;
