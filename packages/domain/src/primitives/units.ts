@@ -16,3 +16,7 @@ export function convertDistance(
 export function formatDistance(distanceYards: number, unit: DistanceUnit): string {
   return `${Math.round(convertDistance(distanceYards, 'yards', unit))} ${unit === 'yards' ? 'yd' : 'm'}`;
 }
+
+export function toRadians(degrees: number): number {
+  return (degrees * Math.PI) / 180;
+}
