@@ -51,9 +51,12 @@ function isDevelopmentFile(path: string): boolean {
 
 /** Exports the production app, and asserts that each bundle has the real adapters, no development code and a size within the limit. */
 export async function checkProductionBundles(): Promise<void> {
-  for (const { platform, byteCount, sourcePaths } of await exportBundles('apps/mobile', ['ios', 'android'])) {
-    const bundleFormat = HAS_HERMES_COMPILER ? 'Hermes bytecode' : 'JavaScript';
+  const bundles = await exportBundles('apps/mobile', ['ios', 'android']);
+  const bundleFormat = HAS_HERMES_COMPILER ? 'Hermes bytecode' : 'JavaScript';
+  for (const { platform, byteCount } of bundles)
     console.log(`${platform}: ${(byteCount / 1e6).toFixed(2)} MB of ${bundleFormat}`);
+
+  for (const { platform, byteCount, sourcePaths } of bundles) {
     assert.deepEqual(sourcePaths.filter(isDevelopmentFile), []);
     assert.ok(
       sourcePaths.some((path) => path.endsWith('adapters/native-services.ts')),

@@ -1,12 +1,12 @@
 import { MEMBERSHIP_PLAN_LABELS, type Membership, type MembershipStatus } from '@golf/domain/membership';
-import { format } from 'date-fns/format';
+import { formatDate } from '@golf/domain/primitives';
 
 export function describeMembership(
   membership: Membership | null,
   status: MembershipStatus,
 ): { title: string; detail: string } {
   if (!membership) return { title: 'Not a member yet', detail: 'Join for the coach, plans and scoring' };
-  const date = format(membership.expiresAt, 'MMM d, yyyy');
+  const date = formatDate(membership.expiresAt, 'shortWithYear');
   if (status === 'lapsed') {
     const verb = membership.renewalStatus === 'refunded' ? 'Refunded' : 'Ended';
     return { title: 'Membership ended', detail: `${verb} on ${date}` };

@@ -1,4 +1,4 @@
-import { format } from 'date-fns/format';
+import { formatDate } from '@golf/domain/primitives';
 import { router } from 'expo-router';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
@@ -14,7 +14,7 @@ import { MembershipHero } from './membership-hero.tsx';
 export function LimitedHomeScreen(): ReactNode {
   const header = (
     <TabHeader
-      subtitle={format(useNow(), 'EEEE, MMM d')}
+      subtitle={formatDate(useNow(), 'longWithWeekday')}
       title={`Hello, ${useProfile().displayName}`}
       trailing={<IconButton icon={Settings} label="Settings" onPress={() => router.push('/settings')} />}
     />

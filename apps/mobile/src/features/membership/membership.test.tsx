@@ -29,7 +29,7 @@ it.each([
   ['canceled', async () => 'canceled', /haven’t been charged/],
   ['unconfirmed', async () => 'unconfirmed', /don’t pay again/],
   ['failed', () => Promise.reject(new Error('service-error')), /store couldn’t finish/],
-])('explains a %s purchase', async (_title, purchasePlan, expectedText) => {
+])('explains a purchase that is %s', async (_title, purchasePlan, expectedText) => {
   (await renderPaywall()).membershipClient.purchasePlan.mockImplementation(purchasePlan);
 
   await fireEvent.press(await screen.findByRole('button', { name: 'Renew for $60.00 a year' }));
