@@ -41,7 +41,7 @@ test('regenerates as a safe plan', async ({ page, server }) => {
 test('pages through a saved plan offline', async ({ page, context, server }) => {
   const { golfer, planPath } = await startPlannedRound(server, await createCourseGolfer(server));
   await openApp(page, golfer, planPath);
-  await tapButton(page, 'Open hole 2');
+  await tapButton(page, /^Hole 2/);
 
   await context.setOffline(true);
   await tapButton(page, 'Next hole');

@@ -28,7 +28,7 @@ type ColumnName = (typeof COLUMNS)[number]['name'];
 /** Stands for a missing `precipprob_pct`. No other column has gaps. */
 export const MISSING_VALUE = -1;
 
-export type ClimateTable = (rowIndex: number, columnName: ColumnName) => number;
+type ClimateTable = (rowIndex: number, columnName: ColumnName) => number;
 
 /** `stationId` and `month` count from 1. */
 export function getRowIndex(stationId: number, month: number, hour: number): number {

@@ -2,6 +2,7 @@ import { deburr, minBy, once, sortBy } from 'es-toolkit';
 import { z } from 'zod';
 
 import type { Position } from '../courses/index.ts';
+import { toRadians } from '../primitives/index.ts';
 import stationRows from './stations.json' with { type: 'json' };
 
 const EARTH_RADIUS_KM = 6371;
@@ -60,10 +61,6 @@ export function searchTowns(query: string): Town[] {
     0,
     MAX_RESULT_COUNT,
   );
-}
-
-export function toRadians(degrees: number): number {
-  return (degrees * Math.PI) / 180;
 }
 
 /** The haversine great-circle distance. */

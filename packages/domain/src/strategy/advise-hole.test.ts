@@ -1,11 +1,12 @@
 import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
+import { holeAndGolferArbitrary } from '../../test/strategy-arbitraries.ts';
 import { buildHazard, buildHoleLayout, buildWeatherHour } from '../../test/strategy-builders.ts';
 import { adviseHole, type HoleRequest } from './advise-hole.ts';
-import { CLUB_IDS, createStandardClubs } from './bag.ts';
+import { createStandardClubs } from './bag.ts';
 import { RISK_LEVELS } from './game-plan.ts';
-import { canCrossHole, HAZARD_KINDS, NEUTRAL_LAYOUT } from './hole-layout.ts';
+import { NEUTRAL_LAYOUT } from './hole-layout.ts';
 
 /** A 15 handicap whose driver goes 235 yards, on a plain 380-yard par 4. */
 function buildRequest(overrides: Partial<HoleRequest> = {}): HoleRequest {
@@ -37,46 +38,7 @@ function swapSides<Value>(value: Value): Value {
 const WATER_RIGHT = buildHoleLayout({ hazards: [buildHazard('water', 'right', 380, 0)] });
 const PAR_THREE = { par: 3, lengthYards: 150, layout: buildHoleLayout({ bearingDegrees: 0 }) };
 
-const hazardKindArbitrary = fc.constantFrom(...HAZARD_KINDS);
-const hazardArbitrary = fc
-  .tuple(
-    hazardKindArbitrary,
-    fc.constantFrom('left', 'across', 'right'),
-    fc.integer({ min: 0, max: 400 }),
-    fc.integer({ min: 10, max: 250 }),
-  )
-  .filter(([kind, side]) => side !== 'across' || canCrossHole(kind))
-  .map(([kind, side, end, length]) => buildHazard(kind, side, end + length, end));
-const greenHazardArbitrary = fc.option(hazardKindArbitrary, { freq: 2 });
-const requestArbitrary = fc
-  .record({
-    par: fc.integer({ min: 3, max: 6 }),
-    lengthYards: fc.integer({ min: 20, max: 700 }),
-    layout: fc.record({
-      dogleg: fc.constantFrom('left', 'straight', 'right'),
-      width: fc.constantFrom('narrow', 'average', 'wide'),
-      hazards: fc.array(hazardArbitrary, { maxLength: 4 }),
-      greenHazards: fc.record({
-        left: greenHazardArbitrary,
-        right: greenHazardArbitrary,
-        short: greenHazardArbitrary,
-        long: greenHazardArbitrary,
-      }),
-      bearingDegrees: fc.constant(null),
-    }),
-    clubs: fc.uniqueArray(
-      fc.record({ clubId: fc.constantFrom(...CLUB_IDS), distanceYards: fc.integer({ min: 20, max: 400 }) }),
-      {
-        minLength: 1,
-        selector: (club) => club.clubId,
-      },
-    ),
-    handicapIndex: fc.integer({ min: -10, max: 54 }),
-    // A bias of zero on a symmetrical hole can tie left with right.
-    missBias: fc.constantFrom(-0.6, -0.2, 0.1, 0.4),
-    riskLevel: fc.constantFrom(...RISK_LEVELS),
-  })
-  .map(buildRequest);
+const requestArbitrary = holeAndGolferArbitrary.map(buildRequest);
 
 describe('aim', () => {
   it('is the middle on a plain hole', () => {

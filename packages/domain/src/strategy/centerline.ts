@@ -1,6 +1,6 @@
 import { clamp } from 'es-toolkit';
 
-import { toRadians } from '../climate/index.ts';
+import { toRadians } from '../primitives/index.ts';
 import type { HoleLayout } from './hole-layout.ts';
 
 /** Yards on the ground. The tee is the origin, `y` points down the first leg and `x` to its right. */

@@ -1,7 +1,6 @@
 import { clamp, range } from 'es-toolkit';
 
-import { toRadians } from '../climate/index.ts';
-import { getItemAt } from '../primitives/index.ts';
+import { getItemAt, toRadians } from '../primitives/index.ts';
 import { CLUBS, type ClubId, type ClubKind } from './bag.ts';
 import { GREEN_RADIUS_YARDS } from './hole-terrain.ts';
 

@@ -1,5 +1,5 @@
-import { toRadians, type WeatherDay, type WeatherHour } from '../climate/index.ts';
-import { HOUR_MS } from '../primitives/index.ts';
+import type { WeatherDay, WeatherHour } from '../climate/index.ts';
+import { HOUR_MS, toRadians } from '../primitives/index.ts';
 import type { HoleWeather } from './game-plan.ts';
 
 // Fitted to published launch-monitor figures for full shots. They understate headwinds above about 15 mph.

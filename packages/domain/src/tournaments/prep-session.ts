@@ -55,7 +55,7 @@ const PACE_TOPIC: PlanPriority = {
 };
 
 /** A dreaded hole. `shots` is empty when the course or the bag is unknown. */
-export interface Rehearsal {
+interface Rehearsal {
   holeNumber: number;
   shots: readonly PlannedShot[];
 }

@@ -83,6 +83,6 @@ const useStyles = createThemedStyles((colors) => ({
   },
   covered: { backgroundColor: colors.borderStrong },
   gap: { backgroundColor: colors.primary },
-  flaggedGap: { backgroundColor: '#D98A12' },
+  flaggedGap: { backgroundColor: colors.onWarning },
   distance: { minWidth: 64, flexShrink: 0 },
 }));

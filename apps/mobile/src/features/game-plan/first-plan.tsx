@@ -1,9 +1,10 @@
 import type { Round } from '@golf/domain/rounds';
 import { router } from 'expo-router';
+import Route from 'lucide-react-native/icons/route';
 import { useCallback, useEffect, type ReactNode } from 'react';
 
 import { ConnectionError, getErrorMessage } from '../../services/api-client.ts';
-import { EmptyState, ErrorState, LoadingState, LockedState, OfflineState } from '../../ui/index.ts';
+import { EmptyState, ErrorState, LoadingState, LockedState, Notice, OfflineState } from '../../ui/index.ts';
 import { useMembershipStatus } from '../membership/use-membership.ts';
 import { AdviceRuleNotice } from './advice-rule-notice.tsx';
 import { usePlanGeneration } from './use-game-plan.ts';
@@ -36,8 +37,14 @@ export function FirstPlan({ round, hasPlayStarted }: { round: Round; hasPlayStar
       />
     );
   if (error) return <ErrorState message={getErrorMessage(error)} onRetry={generatePlan} />;
-  if (!isIdle || !hasPlayStarted)
-    return <LoadingState label="Planning your round" blockHeights={[146, 204, 260]} />;
+  if (!isIdle || !hasPlayStarted) {
+    return (
+      <>
+        <Notice tone="positive" icon={Route} message="Comparing clubs and lines on every hole…" />
+        <LoadingState label="Planning your round" blockHeights={[146, 204, 200]} />
+      </>
+    );
+  }
   return (
     <>
       <AdviceRuleNotice />

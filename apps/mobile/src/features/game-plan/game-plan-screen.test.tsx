@@ -37,7 +37,7 @@ describe('Game Plan without a connection', () => {
   it('opens a hole of the saved plan', async () => {
     await renderGamePlan(newRound, [gamePlanType, gamePlan]);
 
-    await userEvent.press(screen.getByRole('button', { name: 'Open hole 1' }));
+    await userEvent.press(screen.getByRole('button', { name: /^Hole 1/ }));
 
     expect(screen.getByText(/The carry is 262 yd, so stay short of 212 yd/)).toBeOnTheScreen();
   });

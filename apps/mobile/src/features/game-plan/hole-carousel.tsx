@@ -30,7 +30,7 @@ export function HoleCarousel({
         return (
           <Card
             gap={0}
-            accessibilityLabel={`Open hole ${hole.holeNumber}`}
+
             style={styles.card}
             onPress={() => onSelect(index)}
           >

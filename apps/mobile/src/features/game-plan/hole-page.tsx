@@ -13,7 +13,8 @@ import { HoleDetails, HoleSummary } from './hole-advice.tsx';
 const VISIBLE_PANEL_HEIGHT = 216;
 const MIN_MAP_HEIGHT = 330;
 const PANEL_OVERLAP = RADIUS.hero;
-const MAP_INSET_TOP = 38;
+/** Trouble behind the green needs more room below the weather badge. */
+const MAP_INSETS_TOP = { clear: 38, guarded: 52 };
 
 interface HolePageProps {
   hole: HolePlan;
@@ -34,14 +35,14 @@ export function HolePage({ hole, width, height, notice, onEditLayout }: HolePage
         hole={hole}
         width={width}
         height={Math.max(MIN_MAP_HEIGHT, height - VISIBLE_PANEL_HEIGHT) + PANEL_OVERLAP}
-        insetTop={MAP_INSET_TOP}
+        insetTop={hole.layout.greenHazards.long ? MAP_INSETS_TOP.guarded : MAP_INSETS_TOP.clear}
         insetBottom={PANEL_OVERLAP + 6}
         labelUnit={distanceUnit}
       />
       {hole.weather && (
         <Row gap={6} style={[styles.weather, { backgroundColor: mapColors.label }]}>
           <Icon icon={Wind} size={15} color="onHero" />
-          <Text variant="captionStrong" color="onHero" maxFontSizeMultiplier={1.1}>
+          <Text variant="captionStrong" color="onHero" maxFontSizeMultiplier={1}>
             {summarizeWeather(hole.weather, distanceUnit)}
           </Text>
         </Row>

@@ -33,7 +33,7 @@ export function CountdownCard({
         <Text variant="overline" color="accent">
           {tournament.name}
         </Text>
-        <Text role="heading" variant="largeTitle" color="onHero">
+        <Text role="heading" variant="largeTitle" color="onHero" maxFontSizeMultiplier={1.2}>
           {describeCountdown(days.length - 1)}
         </Text>
         <Text variant="caption" color="onHeroMuted">

@@ -32,7 +32,9 @@ export function UpcomingTournamentCard({ tournament }: { tournament: Tournament 
           <Text variant="overline" color="textMuted" numberOfLines={2}>
             {tournament.name}
           </Text>
-          <Text variant="heading">{describeCountdown(schedule.days.length - 1)}</Text>
+          <Text variant="heading" maxFontSizeMultiplier={1.2}>
+            {describeCountdown(schedule.days.length - 1)}
+          </Text>
         </Column>
         <Icon icon={ChevronRight} size={18} color="textMuted" />
       </Row>
