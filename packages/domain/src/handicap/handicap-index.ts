@@ -6,7 +6,7 @@ export const MIN_DIFFERENTIAL_COUNT = 3;
 export const RECENT_DIFFERENTIAL_COUNT = 20;
 const MAX_HANDICAP_INDEX = 54;
 
-export interface DifferentialSelection {
+interface DifferentialSelection {
   minDifferentialCount: number;
   /** How many of the lowest differentials are averaged. */
   lowestCount: number;

@@ -30,7 +30,7 @@ export const STATS: Record<StatKey, { label: string; unit: 'percent' | 'perRound
 };
 
 /** `count` successes, putts or penalties over the `holeCount` holes on which the stat was tracked. */
-export interface StatTotal {
+interface StatTotal {
   count: number;
   holeCount: number;
 }
