@@ -1,7 +1,6 @@
 import { STANDARD_SLOPE_RATING, type DifferentialEntry, type RatedRound } from '@golf/domain/handicap';
+import { formatDate } from '@golf/domain/primitives';
 import { computeRoundScore } from '@golf/domain/stats';
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
@@ -47,7 +46,7 @@ function RoundWorking({
       <Column>
         <ListRow
           title={round.course.name}
-          subtitle={`${format(parseISO(round.playedOn), 'MMM d, yyyy')} · ${teeSet.name} · ${holes.length} holes`}
+          subtitle={`${formatDate(round.playedOn, 'shortWithYear')} · ${teeSet.name} · ${holes.length} holes`}
           onPress={() => onOpenRound(round.id)}
         />
         <Divider />

@@ -1,5 +1,5 @@
+import { formatDate } from '@golf/domain/primitives';
 import { formatHandicapIndex } from '@golf/domain/profile';
-import { format } from 'date-fns/format';
 import { router } from 'expo-router';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
@@ -30,7 +30,7 @@ export function HomeHeader(): ReactNode {
     <HeaderBar>
       <Column flex={1}>
         <Text variant="captionStrong" color="textMuted" numberOfLines={1} maxFontSizeMultiplier={1.2}>
-          {format(now, 'EEEE, MMM d')}
+          {formatDate(now, 'longWithWeekday')}
         </Text>
         <Text role="heading" variant="title" numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1}>
           {getGreeting(now.getHours())}

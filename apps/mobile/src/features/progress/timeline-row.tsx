@@ -1,12 +1,10 @@
 import type { HistoryEntry } from '@golf/domain/history';
 import { sumMinutes } from '@golf/domain/practice';
-import { formatCount } from '@golf/domain/primitives';
+import { formatCount, formatDate } from '@golf/domain/primitives';
 import type { TimelineItem } from '@golf/domain/progress';
 import { formatToPar } from '@golf/domain/rounds';
 import { CATEGORY_LABELS, FAULTS, PRACTICE_LOCATION_LABELS } from '@golf/domain/skills';
 import { computeRoundScore } from '@golf/domain/stats';
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
 import { router } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import Flag from 'lucide-react-native/icons/flag';
@@ -94,7 +92,7 @@ export function TimelineRow(props: TimelineRowProps): ReactNode {
   const { label, icon } = ITEM_TYPES[item.type];
   const { title, detail, onPress } = describeItem(props);
   const isBreakthrough = item.type === 'breakthrough';
-  const date = parseISO(item.type === 'round' ? item.finishedRound.round.playedOn : item.occurredAt);
+  const date = item.type === 'round' ? item.finishedRound.round.playedOn : item.occurredAt;
   return (
     <Row align="stretch">
       <Column align="center">
@@ -107,7 +105,7 @@ export function TimelineRow(props: TimelineRowProps): ReactNode {
       </Column>
       <Card variant={isBreakthrough ? 'tint' : 'surface'} gap={2} style={styles.card} onPress={onPress}>
         <Text variant="overline" color="textMuted">
-          {label} · {format(date, 'MMM d')}
+          {label} · {formatDate(date, 'short')}
         </Text>
         <Text variant="bodyStrong" numberOfLines={2}>
           {title}
@@ -126,7 +124,7 @@ export function EntrySheet({ entry, onClose }: { entry: HistoryEntry; onClose():
   return (
     <Sheet isOpen title={ITEM_TYPES[entry.type].label} onClose={onClose}>
       <Text variant="captionStrong" color="textMuted">
-        {format(entry.createdAt, 'EEEE, MMMM d, yyyy')}
+        {formatDate(entry.createdAt, 'long')}
       </Text>
       {entry.type !== 'painPoint' && entry.text !== '' && <Text selectable>{entry.text}</Text>}
       <Row canWrap gap={6}>

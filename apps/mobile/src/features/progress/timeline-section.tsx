@@ -1,8 +1,8 @@
 import type { HistoryEntry } from '@golf/domain/history';
 import { practicePlanType } from '@golf/domain/practice';
+import { formatDate } from '@golf/domain/primitives';
 import type { TimelineItem } from '@golf/domain/progress';
 import { FlashList } from '@shopify/flash-list';
-import { format } from 'date-fns/format';
 import { isSameMonth } from 'date-fns/isSameMonth';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
@@ -42,7 +42,7 @@ export function TimelineSection(): ReactNode {
       <>
         {(!previousItem || !isSameMonth(previousItem.occurredAt, item.occurredAt)) && (
           <Text role="heading" variant="subheading" style={styles.month}>
-            {format(item.occurredAt, 'MMMM yyyy')}
+            {formatDate(item.occurredAt, 'monthAndYear')}
           </Text>
         )}
         <TimelineRow item={item} onOpenEntry={setOpenEntry} />
