@@ -6,7 +6,7 @@ import type { GameCard } from './game-card.ts';
 import { computeSkins } from './skins.ts';
 import { computeStablefordResult } from './stableford.ts';
 import { buildFieldLeaderboard, describeThru, sumValues, type Leaderboard } from './standings.ts';
-import { computeStrokeResult, hasWithdrawn } from './stroke-play.ts';
+import { computeStrokeResult, hasIncompleteCard } from './stroke-play.ts';
 
 /** Returns each side's value per hole before awards and penalties. */
 function computeBaseValues(card: GameCard, base: CustomBase): (number | null)[][] {
@@ -45,7 +45,7 @@ export function scoreCustom(card: GameCard, { rules, events }: GameOfFormat<'cus
       playerIds: side.playerIds,
       name: side.name,
       holeValues,
-      value: isStrokePlay && hasWithdrawn(card, side) ? null : sumValues(holeValues),
+      value: isStrokePlay && hasIncompleteCard(card, side) ? null : sumValues(holeValues),
       detail: [describeThru(baseValues), ...breakdown].join(' · '),
     };
   });

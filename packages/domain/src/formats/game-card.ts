@@ -1,6 +1,7 @@
 import { getItemAt } from '../primitives/index.ts';
 import {
   getCardHoles,
+  getEntryIndex,
   getSideName,
   getSidePlayers,
   isRoundMember,
@@ -39,7 +40,7 @@ export interface GameCard {
 }
 
 function getGameHoles(round: Round, game: Game, player: Player, receivedStrokes: number[] = []): GameHole[] {
-  const entryIndex = game.format === 'skins' ? (game.entryIndexesByPlayerId[player.id] ?? 0) : 0;
+  const entryIndex = getEntryIndex(game, player.id);
   return getCardHoles(round, player).map(({ par, countedStrokes, score }, index) => ({
     playerId: player.id,
     par,

@@ -1,9 +1,10 @@
 import { sumBy } from 'es-toolkit';
 
-import { allocateHandicapStrokes, computeMatchStrokes } from '../handicap/index.ts';
+import { allocateHandicapStrokes, applyHandicapAllowance, computeMatchStrokes } from '../handicap/index.ts';
 import { getItemAt } from '../primitives/index.ts';
 import {
   findCourseHandicap,
+  getEntryIndex,
   getPlayerHoles,
   getSidePlayers,
   type Game,
@@ -38,9 +39,17 @@ function computePlayingHandicaps(round: Round, game: Game, entrants: Entrant[]):
     return entrants.map(({ player }) => computeTeamHandicap(round, game, player.id));
   if (!isPlayedOffLowest(game)) return entrants.map((entrant) => getHandicap(entrant, game.allowancePercent));
   // A match compares strokes, not scores to par, so tees with a higher par add the difference (Rule 6.2b).
-  return computeMatchStrokes(
+  const differences = computeMatchStrokes(
     entrants.map((entrant) => getHandicap(entrant, 100) + sumBy(entrant.holes, (hole) => hole.par)),
-    game.allowancePercent,
+    100,
+  );
+  // The lowest starter stays at zero, so a better player who joins later does not change settled holes.
+  const starterDifferences = differences.filter(
+    (_difference, index) => getEntryIndex(game, getItemAt(entrants, index).player.id) === 0,
+  );
+  const baseline = starterDifferences.length > 0 ? Math.min(...starterDifferences) : 0;
+  return differences.map((difference) =>
+    applyHandicapAllowance(difference - baseline, game.allowancePercent),
   );
 }
 

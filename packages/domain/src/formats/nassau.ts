@@ -115,7 +115,8 @@ export function scoreNassau(card: GameCard, game: NassauGame): Leaderboard {
       name,
       holeValues: getLeadsByHole(card, computeRunningLeads(holeResults, Infinity), sideIndex),
       value: holeResults.length === 0 ? null : wonCount,
-      detail: `${formatCount(wonCount, 'bet')} won${openCount > 0 ? ` · up in ${openCount}` : ''}`,
+      detail:
+        openCount > 0 ? `Up in ${formatCount(openCount, 'bet')}` : `Won ${formatCount(wonCount, 'bet')}`,
     };
   });
   const standings = rankResults(results, 'bets');

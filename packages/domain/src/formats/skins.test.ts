@@ -87,3 +87,17 @@ it('keeps earlier skins when a player joins mid-round', () => {
 
   expect(getSideValues(enterHoles(joinedRound, [[5, 5, 4]], 1))).toEqual([1, 0, 1]);
 });
+
+it('keeps a net tie when a better player joins mid-round', () => {
+  const round = buildGroupRound({
+    game,
+    players: [{ handicapIndex: 12 }, { handicapIndex: 7 }],
+    holes: [[4, 4]],
+  });
+
+  const joinedRound = applyToRound(round, savePlayer, {
+    player: { ...round.players[1], id: PLAYER_IDS[2], handicapIndex: 0 },
+  });
+
+  expect(getSideValues(joinedRound)).toEqual([0, 0, 0]);
+});

@@ -10,7 +10,7 @@ import {
   PICKUP,
   PLAYER_IDS,
 } from '../../test/group-builders.ts';
-import { setPlayerWithdrawn } from '../rounds/index.ts';
+import { finishRound, setPlayerWithdrawn } from '../rounds/index.ts';
 
 describe('Stroke Play', () => {
   const game = { format: 'strokePlay' };
@@ -80,6 +80,14 @@ describe('Stroke Play', () => {
     });
 
     expect(getSideValues(shortenedRound)).toEqual([2, null]);
+  });
+
+  it('does not let a guest with fewer holes win a finished round', () => {
+    const round = buildGroupRound({ game, holes: [...Array(17).fill([5, null]), [5, 5]] });
+
+    expect(getLeaderboard(applyToRound(round, finishRound, { status: 'finished' })).headline).toBe(
+      'Ann wins',
+    );
   });
 
   it('recomputes after an earlier hole is corrected', () => {

@@ -24,12 +24,11 @@ function countScoredHoles(side: GameSide): number {
   return countValues(selectCountingHoles(side).map(getNetToPar));
 }
 
-/** Fewer holes give a lower total, so a side that stopped short of the others cannot be ranked. */
-export function hasWithdrawn({ round, sides }: GameCard, side: GameSide): boolean {
-  return (
-    getSidePlayers(round, side.playerIds).every(({ status }) => status !== 'live') &&
-    sides.some((other) => countScoredHoles(other) > countScoredHoles(side))
-  );
+/** Fewer holes give a lower total, so a side that ends with fewer than another cannot be ranked. */
+export function hasIncompleteCard({ round, sides, isClosed }: GameCard, side: GameSide): boolean {
+  const hasStopped =
+    isClosed || getSidePlayers(round, side.playerIds).every(({ status }) => status !== 'live');
+  return hasStopped && sides.some((other) => countScoredHoles(other) > countScoredHoles(side));
 }
 
 /** Totals `side` relative to par, so that sides on different holes or tees can be compared. */
@@ -37,8 +36,14 @@ export function computeStrokeResult(card: GameCard, side: GameSide): SideResult 
   const { playerIds, name } = side;
   const countingHoles = selectCountingHoles(side);
   const holeValues = countingHoles.map(getNetToPar);
-  if (hasWithdrawn(card, side))
-    return { playerIds, name, holeValues, value: null, detail: `Left after ${countValues(holeValues)}` };
+  if (hasIncompleteCard(card, side))
+    return {
+      playerIds,
+      name,
+      holeValues,
+      value: null,
+      detail: `Scored ${countValues(holeValues)} of ${holeValues.length} holes`,
+    };
 
   const grossTotal = sumValues(countingHoles.map((hole) => hole?.grossStrokes ?? null));
   const netTotal = sumValues(countingHoles.map((hole) => hole?.netStrokes ?? null));

@@ -41,6 +41,11 @@ export function findScrambleTeam(games: readonly Game[], playerId: string): stri
   return games.find(({ format }) => format === 'scramble')?.sides.find((side) => side.includes(playerId));
 }
 
+/** Returns the first `playOrderIndex` on which `game` waits for `playerId`. */
+export function getEntryIndex(game: Game, playerId: string): number {
+  return game.format === 'skins' ? (game.entryIndexesByPlayerId[playerId] ?? 0) : 0;
+}
+
 /** Enters `playerId` in `game` from the hole at `entryIndex`. A match and Wolf keep their players. */
 export function addPlayerToGame(game: Game, playerId: string, entryIndex: number): Game {
   switch (game.format) {

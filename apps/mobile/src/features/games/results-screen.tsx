@@ -1,7 +1,6 @@
 import { computeLeaderboard, createFieldGame, formatStandingValue } from '@golf/domain/formats';
+import { formatDate } from '@golf/domain/primitives';
 import type { Game, Round } from '@golf/domain/rounds';
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -80,7 +79,7 @@ export function ResultsScreen(): ReactNode {
               {round.course.name}
             </Text>
             <Text variant="caption" color="onHeroMuted">
-              {format(parseISO(round.playedOn), 'EEEE d MMMM yyyy')}
+              {formatDate(round.playedOn, 'long')}
             </Text>
           </Column>
           {games.map((game) => (

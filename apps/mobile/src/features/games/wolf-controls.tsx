@@ -22,7 +22,7 @@ export function WolfControls({
   const getName = (playerId: string): string => getSideName(blankRound, [playerId]);
   const currentChoice = findWolfChoice(game, playOrderIndex);
   const options = [
-    ...otherIds.map((partnerId) => ({ label: `With ${getName(partnerId)}`, partnerId, isBlind: false })),
+    ...otherIds.map((partnerId) => ({ label: getName(partnerId), partnerId, isBlind: false })),
     { label: 'Lone Wolf ×2', partnerId: null, isBlind: false },
     { label: 'Blind Wolf ×3', partnerId: null, isBlind: true },
   ];
@@ -30,7 +30,7 @@ export function WolfControls({
     <>
       <Text variant="caption" color="textMuted">
         <Text variant="captionStrong">{getName(wolfId)} is the Wolf</Text> and tees off first, then{' '}
-        {otherIds.map(getName).join(', ')}.
+        {otherIds.map(getName).join(', ')}. Pick a partner, or go alone.
       </Text>
       <Row role="radiogroup" aria-label="The Wolf’s pick" canWrap gap={6} style={{ paddingBottom: 4 }}>
         {options.map(({ label, partnerId, isBlind }) => (

@@ -97,7 +97,7 @@ export function GroupScoreRow({
         >
           {hasLeft ? 'Left the round' : (note ?? strokesNote)}
         </Text>
-        <StrokeDots strokeCount={strokeCount} size={6} />
+        {!hasLeft && <StrokeDots strokeCount={strokeCount} size={6} />}
       </Row>
       {!hasLeft && (
         <Row gap={5}>

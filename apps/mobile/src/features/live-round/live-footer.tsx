@@ -63,7 +63,7 @@ export function LiveFooter({
 
   function getPrimaryAction(): ButtonProps {
     if (player.status !== 'live')
-      return { label: 'Done', onPress: () => router.replace(`/rounds/${blankRound.id}/summary`) };
+      return { label: 'Done', onPress: () => router.dismissTo(`/rounds/${blankRound.id}/summary`) };
     if (isCardComplete) return { label: 'Finish round', onPress: () => finishRound('finished') };
     if (currentIndex === holes.length - 1) return { label: 'Finish round', onPress: onFinishEarly };
     return { label: 'Next hole', trailingIcon: ArrowRight, onPress: () => onSelectHole(currentIndex + 1) };

@@ -122,8 +122,8 @@ export function StrokesEntry({ playOrderIndex }: { playOrderIndex: number }): Re
 }
 
 const styles = StyleSheet.create({
-  stepper: { flexGrow: 1, maxHeight: 176, flexDirection: 'row', alignItems: 'center', paddingVertical: 8 },
-  compactStepper: { paddingVertical: 3, paddingHorizontal: 8 },
-  compactNumeral: { fontSize: 42, lineHeight: 44 },
+  stepper: { minHeight: 140, flexDirection: 'row', alignItems: 'center', paddingVertical: 8 },
+  compactStepper: { minHeight: 80, paddingVertical: 2, paddingHorizontal: 10 },
+  compactNumeral: { fontSize: 52, lineHeight: 54 },
   tallKeys: { minHeight: 64 },
 });

@@ -11,6 +11,6 @@ export function useFinishRound(roundId: string): (status: 'finished' | 'abandone
   return (status) => {
     if (!enqueueMutation(finishRound, { roundId, status })) return;
     if (status === 'finished') haptics.playSuccess();
-    router.replace(`/rounds/${roundId}/summary`);
+    router.dismissTo(`/rounds/${roundId}/summary`);
   };
 }

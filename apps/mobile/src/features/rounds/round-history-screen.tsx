@@ -1,7 +1,5 @@
-import { formatCount } from '@golf/domain/primitives';
+import { formatCount, formatDate } from '@golf/domain/primitives';
 import { FlashList } from '@shopify/flash-list';
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
 import { groupBy } from 'es-toolkit';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
@@ -54,7 +52,7 @@ export function RoundHistoryScreen(): ReactNode {
         }
         renderItem={({ item: [month, monthRounds] }) => (
           <Column gap={10} style={{ paddingBottom: 10 }}>
-            <SectionHeader title={format(parseISO(month), 'MMMM yyyy')} />
+            <SectionHeader title={formatDate(month, 'monthAndYear')} />
             <ListCard>
               {monthRounds.map((ownRound) => (
                 <RoundRow key={ownRound.round.id} {...ownRound} now={now} />

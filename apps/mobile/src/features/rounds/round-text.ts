@@ -1,8 +1,7 @@
-import { countCalendarDays, toCalendarDate } from '@golf/domain/primitives';
+import { countCalendarDays, formatDate, toCalendarDate } from '@golf/domain/primitives';
 import { getPlayerTeeSet, getSideName, getSidePlayers, type Player, type Round } from '@golf/domain/rounds';
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
 
+const MAX_DAYS_WITHOUT_YEAR = 300;
 const RELATIVE_DAY_NAMES = new Map([
   [-1, 'Yesterday'],
   [0, 'Today'],
@@ -10,10 +9,10 @@ const RELATIVE_DAY_NAMES = new Map([
 ]);
 
 export function formatRoundDate(playedOn: string, now: Date): string {
-  const date = parseISO(playedOn);
+  const dayOffset = countCalendarDays(toCalendarDate(now), playedOn);
   return (
-    RELATIVE_DAY_NAMES.get(countCalendarDays(toCalendarDate(now), playedOn)) ??
-    format(date, date.getFullYear() === now.getFullYear() ? 'EEE d MMM' : 'd MMM yyyy')
+    RELATIVE_DAY_NAMES.get(dayOffset) ??
+    formatDate(playedOn, Math.abs(dayOffset) > MAX_DAYS_WITHOUT_YEAR ? 'shortWithYear' : 'short')
   );
 }
 

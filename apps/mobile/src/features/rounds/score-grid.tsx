@@ -72,21 +72,19 @@ export function ScoreGrid({ playOrder, rows, onSelectHole }: ScoreGridProps): Re
   }
 
   function renderHoleColumn(index: number): ReactNode {
-    const cells = renderCells(playOrder[index], (row) => row.renderCell(index));
     const label = [
       `Hole ${playOrder[index]}`,
       ...rows.map((row) => `${row.label} ${row.describeCell(index)}`),
     ].join('. ');
-    if (!onSelectHole)
-      return (
-        <View key={index} accessible role="img" aria-label={label} style={styles.holeColumn}>
-          {cells}
-        </View>
-      );
+    const cells = (
+      <View accessible={!onSelectHole} role="img" aria-label={label}>
+        {renderCells(playOrder[index], (row) => row.renderCell(index))}
+      </View>
+    );
     return (
-      <Touchable key={index} aria-label={label} style={styles.holeColumn} onPress={() => onSelectHole(index)}>
-        {cells}
-      </Touchable>
+      <View key={index} style={styles.holeColumn}>
+        {onSelectHole ? <Touchable onPress={() => onSelectHole(index)}>{cells}</Touchable> : cells}
+      </View>
     );
   }
 
