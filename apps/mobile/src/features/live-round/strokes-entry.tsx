@@ -123,7 +123,7 @@ export function StrokesEntry({ playOrderIndex }: { playOrderIndex: number }): Re
 
 const styles = StyleSheet.create({
   stepper: { minHeight: 140, flexDirection: 'row', alignItems: 'center', paddingVertical: 8 },
-  compactStepper: { minHeight: 80, paddingVertical: 2, paddingHorizontal: 10 },
+  compactStepper: { minHeight: 86, paddingVertical: 2, paddingBottom: 6, paddingHorizontal: 10 },
   compactNumeral: { fontSize: 52, lineHeight: 54 },
   tallKeys: { minHeight: 64 },
 });
