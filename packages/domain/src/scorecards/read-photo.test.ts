@@ -164,6 +164,10 @@ describe('other photos', () => {
   it.each([
     ['no words', []],
     ['prose', layOutText('Lunch is served from 12 to 3', 0, 0)],
+    [
+      'more than 2,500 digits',
+      [...buildSampleWords(), ...layOutText(`${'362'.repeat(50)} `.repeat(20), 0, 900)],
+    ],
     ['more than 1,500 words', range(12).flatMap(() => buildSampleWords())],
   ])('finds no card in a photo with %s', (_content, words) => {
     expect(readScorecardPhoto(words)).toBeNull();

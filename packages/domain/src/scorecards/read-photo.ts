@@ -15,8 +15,10 @@ import { createTokens, type Token } from './tokens.ts';
 import { transposePage } from './transpose-page.ts';
 import type { WordBox } from './word-box.ts';
 
-/** The densest cards have about 400 words. A photo with more than this is not read. */
+/** The densest cards have about 400 words and 900 digits. A photo beyond any limit is not read. */
 const MAX_WORD_COUNT = 1500;
+const MAX_CHARACTER_COUNT = 8000;
+const MAX_NUMERIC_CHARACTER_COUNT = 2500;
 const MAX_WORD_LENGTH = 200;
 const MAX_COORDINATE = 100_000;
 const MAX_NINE_COUNT = 4;
@@ -34,6 +36,14 @@ interface Interpretation {
 function isUsableBox({ text, left, top, width, height }: WordBox): boolean {
   const hasBounds = [left, top, width, height].every((value) => Math.abs(value) < MAX_COORDINATE);
   return hasBounds && width > 0 && height > 0 && text.length > 0 && text.length <= MAX_WORD_LENGTH;
+}
+
+function hasTooMuchText(boxes: WordBox[]): boolean {
+  const numericBoxes = boxes.filter(({ text }) => /\d/.test(text));
+  return (
+    sumBy(boxes, ({ text }) => text.length) > MAX_CHARACTER_COUNT ||
+    sumBy(numericBoxes, ({ text }) => text.length) > MAX_NUMERIC_CHARACTER_COUNT
+  );
 }
 
 function hasMatchingTotal(row: NineRow): boolean {
@@ -104,9 +114,11 @@ export function sortNines<Nine extends ScannedNine>(nines: Nine[]): Nine[] {
 
 /** Finds the nines of a scorecard in the word `boxes` of one photo. Returns null when there is no table. */
 export function readScorecardPhoto(boxes: readonly WordBox[]): ScannedPhoto | null {
-  const usableBoxes = (boxes.length > MAX_WORD_COUNT ? [] : boxes)
+  if (boxes.length > MAX_WORD_COUNT) return null;
+  const usableBoxes = boxes
     .map((box) => ({ ...box, text: box.text.normalize('NFKC').trim() }))
     .filter(isUsableBox);
+  if (hasTooMuchText(usableBoxes)) return null;
   const interpretation = findBestInterpretation(levelWords(usableBoxes));
   if (!interpretation) return null;
 
