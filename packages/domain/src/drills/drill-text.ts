@@ -1,7 +1,12 @@
-import { convertDistance, type DistanceUnit } from '../primitives/index.ts';
+import { convertDistance, formatCount, type DistanceUnit } from '../primitives/index.ts';
 
 const DISTANCE_PLACEHOLDER = /\{(\d+) (in|ft|yd)\}/g;
 const UNITS_PER_YARD = { in: 36, ft: 3, yd: 1 };
+
+/** Spells inches out, because "2 in behind" reads as a preposition. */
+function formatImperialDistance(amount: number, symbol: string): string {
+  return symbol === 'in' ? formatCount(amount, 'inch', 'inches') : `${amount}\u00A0${symbol}`;
+}
 
 /** Rounds `meters` to a precision that a golfer can pace out. */
 function formatMetricDistance(meters: number): string {
@@ -16,7 +21,7 @@ function formatMetricDistance(meters: number): string {
 export function formatDrillText(text: string, unit: DistanceUnit): string {
   return text.replace(DISTANCE_PLACEHOLDER, (_match, amount: string, symbol: keyof typeof UNITS_PER_YARD) =>
     unit === 'yards'
-      ? `${amount}\u00A0${symbol}`
+      ? formatImperialDistance(Number(amount), symbol)
       : formatMetricDistance(convertDistance(Number(amount) / UNITS_PER_YARD[symbol], 'yards', 'meters')),
   );
 }

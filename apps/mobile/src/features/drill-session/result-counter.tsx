@@ -33,11 +33,7 @@ export function ResultCounter({ drillId, measure, result, onChange }: ResultCoun
         <Column flex={1}>
           <Text variant="bodyStrong">
             {formatDrillText(measure.label, distanceUnit)}
-            <Text color="textMuted">
-              {' '}
-              /{'\u00A0'}
-              {measure.maximum}
-            </Text>
+            {` out of\u00A0${measure.maximum}`}
           </Text>
           <Text
             variant={isSuccess ? 'captionStrong' : 'caption'}

@@ -120,7 +120,7 @@ export const CHIPPING_CONTACT_DRILLS: readonly Drill[] = [
     contraindications: CHIPPING_LOAD,
     faultCodes: ['thinChip', 'fatChip'],
     purpose: 'Trying to keep the ball low cures the urge to help it up.',
-    equipment: ['9-iron', '6 balls (foam indoors)', 'Stick on two buckets'],
+    equipment: ['9-iron', '6 balls (foam indoors)', 'Stick and two supports'],
     steps: [
       'Rest a stick at knee height, {5 ft} in front of the ball.',
       'Play the ball center, with your hands just ahead of it.',

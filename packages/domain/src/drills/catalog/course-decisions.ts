@@ -76,7 +76,7 @@ export const COURSE_DECISIONS_DRILLS: readonly Drill[] = [
     diagram: {
       scene: 'hole',
       parts: ['fairway', 'water', 'twoShotRoute'],
-      labels: ['Tee club', 'Approach club'],
+      labels: ['Tee club', 'Next club'],
       caption: 'Play the hole on the range',
     },
   },

@@ -51,7 +51,7 @@ export const DRIVING_MOVEMENT_DRILLS: readonly Drill[] = [
     diagram: {
       scene: 'golfer',
       poses: ['crossedAddress', 'crossedBack'],
-      parts: ['trailLine'],
+      parts: ['trailLine', 'chestClub'],
       labels: ['Set up', 'Chest over the line'],
       caption: 'Turn behind the ball',
     },

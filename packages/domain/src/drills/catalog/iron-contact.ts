@@ -128,7 +128,7 @@ export const IRON_CONTACT_DRILLS: readonly Drill[] = [
     diagram: {
       scene: 'station',
       parts: ['targetLine', 'feet', 'toeBox', 'club', 'ball'],
-      labels: ['{1 in} past the toe'],
+      labels: ['{1 in} gap'],
       caption: 'Miss the box',
     },
   },

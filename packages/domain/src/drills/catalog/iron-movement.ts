@@ -132,7 +132,7 @@ export const IRON_MOVEMENT_DRILLS: readonly Drill[] = [
     diagram: {
       scene: 'golfer',
       poses: ['crossedAddress', 'crossedBack'],
-      parts: ['footWedge'],
+      parts: ['footWedge', 'chestClub'],
       labels: ['Towel under the edge', 'Load the instep'],
       caption: 'Brace the trail foot',
     },

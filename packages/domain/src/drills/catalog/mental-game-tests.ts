@@ -155,7 +155,7 @@ export const MENTAL_GAME_TESTS: readonly Drill[] = [
     diagram: {
       scene: 'sheet',
       parts: ['threeColumns'],
-      labels: ['Shot', 'Clear target', 'Accepted'],
+      labels: ['Shot', 'Clear target', 'Accepted', 'Drive', 'Yes', 'No', '8-iron', 'Yes', 'Yes'],
       caption: 'Score the process',
     },
   },

@@ -51,7 +51,14 @@ export const MENTAL_PRESSURE_DRILLS: readonly Drill[] = [
     diagram: {
       scene: 'sheet',
       parts: ['twoColumns'],
-      labels: ['What I say', 'What a caddie says'],
+      labels: [
+        'What I say',
+        'What a caddie says',
+        'I always do that',
+        'That was one swing',
+        'Don’t go in the water',
+        'Start it at the tree',
+      ],
       caption: 'Rewrite the commentary',
     },
   },
@@ -103,7 +110,14 @@ export const MENTAL_PRESSURE_DRILLS: readonly Drill[] = [
     diagram: {
       scene: 'sheet',
       parts: ['twoColumns'],
-      labels: ['If…', 'Then I will…'],
+      labels: [
+        'If…',
+        'Then I will…',
+        'I three-putt',
+        'Breathe on the walk',
+        'The tee is backed up',
+        'Stay loose, and chat',
+      ],
       caption: 'Decide before it happens',
     },
   },
@@ -129,7 +143,7 @@ export const MENTAL_PRESSURE_DRILLS: readonly Drill[] = [
     diagram: {
       scene: 'sheet',
       parts: ['threeColumns'],
-      labels: ['Hole', 'Club', 'How it felt'],
+      labels: ['Hole', 'Club', 'How it felt', '7th', 'Driver', 'Unhurried', '12th', 'Wedge', 'Crisp'],
       caption: 'Keep your best shots handy',
     },
   },

@@ -16,7 +16,7 @@ export const PITCHING_AND_SAND_DRILLS: readonly Drill[] = [
     purpose: 'Three backswing lengths give you three distances that you can trust.',
     equipment: ['Sand wedge', '15 balls'],
     steps: [
-      'Picture your lead arm as a clock hand. Swing it back to hip, chest and shoulder height.',
+      'Picture your lead arm as a clock hand. Swing it back to hip, chest and head height.',
       'Hit five balls from each, at one tempo.',
       'Note each typical carry. Count the balls within {5 yd} of it.',
     ],
@@ -25,7 +25,7 @@ export const PITCHING_AND_SAND_DRILLS: readonly Drill[] = [
       scene: 'golfer',
       poses: ['hipBack', 'halfBack', 'top'],
       parts: [],
-      labels: ['Hip', 'Chest', 'Shoulder'],
+      labels: ['Hip', 'Chest', 'Head'],
       caption: 'Three lengths, one tempo',
     },
   },
@@ -195,7 +195,7 @@ export const PITCHING_AND_SAND_DRILLS: readonly Drill[] = [
     levelMin: 'regular',
     locations: ['shortGameArea'],
     contraindications: FULL_SWING_LOAD,
-    faultCodes: ['bunkerPlay', 'recoveryPlay'],
+    faultCodes: ['recoveryPlay', 'bunkerPlay'],
     purpose: 'A buried ball needs a digging club, the opposite of a normal splash.',
     equipment: ['Sand wedge', '8 balls', 'Rake'],
     steps: [

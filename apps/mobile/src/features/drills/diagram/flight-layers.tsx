@@ -202,8 +202,8 @@ export const FLIGHT_LAYERS: Record<FlightPart, Layer> = {
   bar: {
     drawing: (
       <>
-        <Fill d="M116 112h20l3 24h-26zM92 132h22l3 29H89z" color="chrome" />
-        <Stroke d="M97 135l35-28" color="aid" width={4} />
+        <Stroke d="M102 160v-38M132 134v-32" color="steel" width={4} />
+        <Stroke d="M96 125l42-28" color="aid" width={4} />
       </>
     ),
     labelPoints: [[112, LABEL_Y]],

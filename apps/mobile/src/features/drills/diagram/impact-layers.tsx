@@ -26,7 +26,7 @@ export const IMPACT_LAYERS: Record<ImpactPart, Layer> = {
   iron: {
     drawing: (
       <>
-        <Stroke d="M164 122L182 38" color="steel" width={4.5} />
+        <Stroke d="M161 132L182 38" color="steel" width={4.5} />
         <Fill d="M177 138l-25-34q-5-2-6 3l2 24q2 8 12 8z" color="steel" />
         <Stroke d="M175 135l-22-30" color="chrome" />
       </>

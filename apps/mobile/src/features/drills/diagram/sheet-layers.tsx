@@ -1,7 +1,7 @@
 import type { SheetPart } from '@golf/domain/drills';
 import { G } from 'react-native-svg';
 
-import { AimPoint, Arrow, Box, Fill, Landscape, Oval, Stroke, type Layer } from './shapes.tsx';
+import { AimPoint, Arrow, Box, Fill, Landscape, Oval, Stroke, type Layer, type Point } from './shapes.tsx';
 
 export const SHEET_BACKDROP = (
   <>
@@ -10,25 +10,16 @@ export const SHEET_BACKDROP = (
   </>
 );
 
-/** A page of notes with a column centered at each of `positions`. */
-function createTable(positions: number[], lineLength: number): Layer {
+/** A page of notes with a column centered at each of `positions`. Its labels are a header and two example rows. */
+function createTable(positions: number[]): Layer {
   return {
-    drawing: [96, 126, 156].map((y, rowIndex) => (
-      <G key={y}>
-        <Stroke d={`M36 ${y - 15}H317`} color="rule" width={1} />
-        <Oval x={46} y={y} radius={8} color={rowIndex < 2 ? 'highlight' : 'rule'} />
-        {rowIndex < 2 && <Stroke d={`M42 ${y}l3 3 5-6`} color="ink" />}
-        {positions.map((x, columnIndex) => (
-          <Stroke
-            key={x}
-            d={`M${x - lineLength / 2} ${y}h${lineLength - ((rowIndex + columnIndex) % 3) * 12}`}
-            color={rowIndex < 2 && columnIndex === positions.length - 1 ? 'line' : 'rule'}
-            width={6}
-          />
-        ))}
-      </G>
-    )),
-    labelPoints: positions.map((x) => [x, 61]),
+    drawing: (
+      <>
+        <Fill d="M22 86V56q0-16 16-16H315q16 0 16 16V86z" color="rough" />
+        <Stroke d="M36 133H317" color="rule" width={1} />
+      </>
+    ),
+    labelPoints: [63, 110, 156].flatMap((y) => positions.map((x): Point => [x, y])),
   };
 }
 
@@ -39,8 +30,8 @@ const FACE_LABEL_POINTS = [
 ] as const;
 
 export const SHEET_LAYERS: Record<SheetPart, Layer> = {
-  twoColumns: createTable([118, 250], 96),
-  threeColumns: createTable([92, 178, 274], 54),
+  twoColumns: createTable([102, 251]),
+  threeColumns: createTable([78, 176, 274]),
   ironFace: {
     drawing: (
       <>

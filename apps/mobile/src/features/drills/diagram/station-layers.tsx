@@ -117,7 +117,7 @@ export const STATION_LAYERS: Record<StationPart, Layer> = {
         <Arrow from={[244, 132]} to={[244, 164]} />
       </>
     ),
-    labelPoints: [[298, 150]],
+    labelPoints: [[298, 158]],
   },
   sideStep: {
     drawing: (
@@ -165,9 +165,9 @@ export const STATION_LAYERS: Record<StationPart, Layer> = {
     ),
     labelPoints: [[274, 52]],
   },
-  outsideCover: { drawing: <Headcover x={250} y={60} />, labelPoints: [[296, 34]] },
-  insideCover: { drawing: <Headcover x={268} y={116} />, labelPoints: [[292, 146]] },
-  exitCover: { drawing: <Headcover x={96} y={60} />, labelPoints: [[186, 50]] },
+  outsideCover: { drawing: <Headcover x={250} y={60} />, labelPoints: [[288, 36]] },
+  insideCover: { drawing: <Headcover x={268} y={116} />, labelPoints: [[290, 146]] },
+  exitCover: { drawing: <Headcover x={96} y={60} />, labelPoints: [[196, 50]] },
   insidePath: { drawing: <Arrow from={[306, 126]} via={[216, 74]} to={[96, 66]} /> },
   neutralPath: { drawing: <Arrow from={[312, 98]} via={[186, 56]} to={[76, 114]} /> },
   tracks: { drawing: <Stick d="M100 58H280M100 124H280" />, labelPoints: [[286, 102]] },
