@@ -16,6 +16,7 @@ import { LONG_GAME_WARM_UPS } from './catalog/long-game-warm-ups.ts';
 import { MENTAL_GAME_TESTS } from './catalog/mental-game-tests.ts';
 import { MENTAL_PRESSURE_DRILLS } from './catalog/mental-pressure.ts';
 import { MENTAL_ROUTINE_DRILLS } from './catalog/mental-routine.ts';
+import { ON_COURSE_DRILLS } from './catalog/on-course.ts';
 import { PITCHING_AND_SAND_DRILLS } from './catalog/pitching-and-sand.ts';
 import { PUTTING_PACE_DRILLS } from './catalog/putting-pace.ts';
 import { PUTTING_STROKE_DRILLS } from './catalog/putting-stroke.ts';
@@ -57,6 +58,7 @@ export const DRILLS: readonly Drill[] = [
   ...COURSE_PLANNING_DRILLS,
   ...COURSE_MANAGEMENT_TESTS,
   ...COURSE_DECISIONS_DRILLS,
+  ...ON_COURSE_DRILLS,
 ];
 
 const drillsById = new Map([...DRILLS, ...RECOVERY_ITEMS].map((drill) => [drill.id, drill]));

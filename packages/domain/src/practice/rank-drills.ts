@@ -1,7 +1,8 @@
 import { sortBy } from 'es-toolkit';
 
 import { listEligibleDrills, type Drill, type DrillConstraints } from '../drills/index.ts';
-import { LEVELS, type Category, type FaultCode, type PracticeLocation } from '../skills/index.ts';
+import { getItemAt } from '../primitives/index.ts';
+import { FAULTS, LEVELS, type Category, type FaultCode, type PracticeLocation } from '../skills/index.ts';
 
 export interface PlanPriority {
   category: Category;
@@ -23,6 +24,8 @@ export interface RankingRequest extends DrillConstraints {
 
 const PRIMARY_FAULT_SCORE = 6;
 const SECONDARY_FAULT_SCORE = 4;
+/** Favors the fundamentals of a category over its specialty shots. */
+const FUNDAMENTAL_SCORE = 1.5;
 const RECENCY_PENALTY = 4;
 const SUBSTITUTE_PENALTY = 3;
 const VENUE_SCORE = 2;
@@ -49,7 +52,8 @@ function scoreFaults(drill: Drill, priorities: readonly PlanPriority[]): number 
     if (!drill.faultCodes.includes(faultCode)) return 0;
     return (drill.faultCodes[0] === faultCode ? PRIMARY_FAULT_SCORE : SECONDARY_FAULT_SCORE) / (1 + rank / 2);
   });
-  return Math.max(0, ...scores);
+  const isFundamental = FAULTS[getItemAt(drill.faultCodes, 0)].category === drill.category;
+  return Math.max(0, ...scores) + (isFundamental ? FUNDAMENTAL_SCORE : 0);
 }
 
 function scoreDrill(

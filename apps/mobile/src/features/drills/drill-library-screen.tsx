@@ -192,7 +192,7 @@ export function DrillLibraryScreen(): ReactNode {
               onPress={() => updateFilters({ location: null, isEligibleOnly: false })}
             />
             <Button
-              label={`Show ${formatCount(drills.length, 'drill')}`}
+              label={`Show ${drills.length}`}
               style={{ flex: 1 }}
               onPress={() => setIsSheetOpen(false)}
             />

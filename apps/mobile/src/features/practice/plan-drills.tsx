@@ -29,7 +29,7 @@ function StepCard({ step: { item, drill, log }, onSwap }: { step: PlanStep; onSw
           <DrillRow
             drill={drill}
             leading={<SetupDiagram diagram={drill.diagram} isThumbnail />}
-            subtitle={`${DRILL_KIND_LABELS[drill.kind]} · ${item.minutes} min`}
+            subtitle={`${DRILL_KIND_LABELS[drill.kind]} · ${item.minutes}\u00A0min`}
           />
         </Touchable>
         {log ? (

@@ -68,13 +68,13 @@ export function PlanResults({
             {plan.title}
           </Text>
         </Column>
-        <Row gap={28} canWrap style={{ rowGap: 8 }}>
+        <Row gap={26} canWrap style={{ rowGap: 8 }}>
           <Figure value={sumMinutes(completedLogs)} label="Minutes" />
           <Figure value={`${completedLogs.length}/${steps.length}`} label="Drills" />
           {targetOutcomes.length > 0 && (
             <Figure
               value={`${targetOutcomes.filter(Boolean).length}/${targetOutcomes.length}`}
-              label="Targets met"
+              label="Targets"
             />
           )}
         </Row>

@@ -23,6 +23,7 @@ import {
 } from '../../ui/index.ts';
 import { useActiveLimitations } from '../limitations/use-active-limitations.ts';
 import { SyncNotice } from '../sync-status/sync-notice.tsx';
+import { TournamentCard } from '../tournaments/tournament-card.tsx';
 import { PlanRow } from './plan-row.tsx';
 import { PracticeWeekCard } from './practice-week-card.tsx';
 import { ProposedPlanHero, SavedPlanHero } from './today-hero.tsx';
@@ -103,6 +104,7 @@ export function PracticeScreen(): ReactNode {
           onPress={() => router.push('/limitations')}
         />
       </ListCard>
+      <TournamentCard />
       <PlanSection
         title="Planned"
         plans={openPlans.filter((plan) => plan !== currentPlan)}

@@ -24,7 +24,7 @@ export const APPROACH_TESTS: readonly Drill[] = [
     diagram: {
       scene: 'station',
       parts: ['targetLine', 'feet', 'ballRow', 'club', 'ball'],
-      labels: ['A tee marks each ball'],
+      labels: ['A tee by each ball'],
       caption: 'Check the turf after each',
     },
   },

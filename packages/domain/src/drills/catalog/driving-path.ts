@@ -50,7 +50,7 @@ export const DRIVING_PATH_DRILLS: readonly Drill[] = [
     diagram: {
       scene: 'station',
       parts: ['targetLine', 'closedFeet', 'insidePath', 'club', 'ball'],
-      labels: ['Back {12 in}'],
+      labels: ['{12 in}'],
       caption: 'Swing along your toes',
     },
   },

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Backdrop, Balls, Fill, Oval, Trajectory, type Point } from './shapes.tsx';
 
-export const GREEN_CENTER: Point = [190, 106];
+const GREEN_CENTER: Point = [190, 106];
 
 export const GREEN_BACKDROP = (
   <>
