@@ -75,8 +75,8 @@ it('keeps a draft while another tab is shown', async () => {
   await renderInputs();
   await typeRecap('Drove it well.');
 
-  await pressControl('Lesson', 'tab');
-  await pressControl('Recap', 'tab');
+  await pressControl('Lesson', 'radio');
+  await pressControl('Recap', 'radio');
 
   expect(screen.getByLabelText('Your recap')).toHaveDisplayValue('Drove it well.');
 });

@@ -1,5 +1,5 @@
 import { describeTag, flattenTags, historyEntryType, type HistoryEntry } from '@golf/domain/history';
-import { format } from 'date-fns/format';
+import { formatDate } from '@golf/domain/primitives';
 import { orderBy } from 'es-toolkit';
 import { router } from 'expo-router';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
@@ -18,7 +18,7 @@ function EntryRow({ entry }: { entry: HistoryEntry }): ReactNode {
     <ListRow
       leading={category ? <CategoryTile category={category} /> : <IconTile icon={NotebookPen} />}
       title={labels.join(' · ') || untaggedTitle}
-      subtitle={format(entry.createdAt, 'd MMMM yyyy')}
+      subtitle={formatDate(entry.createdAt, 'long')}
       onPress={() => router.push(`/coaching-inputs/${entry.id}`)}
     />
   );

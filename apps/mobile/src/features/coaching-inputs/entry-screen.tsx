@@ -5,7 +5,7 @@ import {
   historyEntryType,
   type HistoryEntry,
 } from '@golf/domain/history';
-import { format } from 'date-fns/format';
+import { formatDate } from '@golf/domain/primitives';
 import { useLocalSearchParams } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
@@ -60,7 +60,7 @@ function EntryFrame({ entry, draft, children }: EntryFrameProps): ReactNode {
   const header = (
     <ScreenHeader
       title={label}
-      subtitle={format(entry.createdAt, 'd MMMM yyyy')}
+      subtitle={formatDate(entry.createdAt, 'long')}
       trailing={
         <IconButton
           icon={Trash}

@@ -1,3 +1,4 @@
+import { findMentionedLimitations } from '../language/health.ts';
 import type { Question } from '../language/question.ts';
 import { isPlanRequest } from './plan-answer.ts';
 import { findPlanToRevise } from './plan-request.ts';
@@ -85,7 +86,8 @@ function findPatternIntent(
 }
 
 /** A plan can work around pain only when its body area is known and it does not sound serious. */
-function canPlanAroundPain({ constraints: { limitations } }: Question): boolean {
+function canPlanAroundPain({ text }: Question): boolean {
+  const limitations = findMentionedLimitations([text]);
   return limitations.length > 0 && limitations.every(({ severity }) => severity < 3);
 }
 

@@ -54,11 +54,12 @@ export function answerWithPlan(question: Question, previousPlan?: PlanDraft): Ch
   const priority = mainCategory && getPriority(golfer, mainCategory);
   const evidence = priority && !previousPlan ? listPriorityEvidence(golfer, priority) : [];
   const omittedFocus = focus.find(({ category }) => !plannedCategories.includes(category));
+  const isInPain = question.hasPain || constraints.limitations.some(({ severity }) => severity > 1);
   const hasLimitations = constraints.limitations.length > 0;
 
   const sentences = [
-    // A style's call to work harder would be wrong directly after a report of pain.
-    !question.hasPain && getStyleLine(question, previousPlan ? 'planChanged' : 'planOpening'),
+    // A style's call to work harder would be wrong for a golfer in pain.
+    !isInPain && getStyleLine(question, previousPlan ? 'planChanged' : 'planOpening'),
     `Here’s **${plan.minutes} minutes ${LOCATION_PHRASES[plan.location]}**${mainCategory ? `, built around ${CATEGORY_LABELS[mainCategory].toLowerCase()}` : ''}.`,
     evidence.length > 0 && priority?.reason,
   ];

@@ -1,6 +1,7 @@
 import type { ChatFigure } from '@golf/domain/coach';
 import { selectRoundMoment } from '@golf/domain/coach-voice';
 import { computeDiagnosis } from '@golf/domain/diagnosis';
+import { formatDate } from '@golf/domain/primitives';
 import { formatToPar, type FinishedRound } from '@golf/domain/rounds';
 import type { Category, FaultCode } from '@golf/domain/skills';
 import {
@@ -10,8 +11,6 @@ import {
   STAT_KEYS,
   STATS,
 } from '@golf/domain/stats';
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
 
 import { formatList, joinParagraphs, type ChatReply } from '../chat-request.ts';
 import { listInjuryEvidence, listRoundEvidence } from '../evidence.ts';
@@ -61,7 +60,7 @@ export function answerAboutLastRound(question: Question): ChatReply {
   const scoreText = `**${strokes} (${formatToPar(toPar)})** for ${holes.length} holes at ${round.course.name}`;
   return {
     text: joinParagraphs(
-      `${isScramble ? 'Your team' : 'You'} shot ${scoreText} on ${format(parseISO(round.playedOn), 'MMMM d')}. ${getStyleLine(question, selectRoundMoment(lastRound, golfer.finishedRounds))}`,
+      `${isScramble ? 'Your team' : 'You'} shot ${scoreText} on ${formatDate(round.playedOn, 'short')}. ${getStyleLine(question, selectRoundMoment(lastRound, golfer.finishedRounds))}`,
       describeLargestLoss(diagnosis) ??
         'Track putts and fairways on your own ball next time, and I can show you where the shots went.',
     ),

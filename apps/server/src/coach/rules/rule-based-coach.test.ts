@@ -158,6 +158,8 @@ describe('safety', () => {
   it.each([
     ['my elbow hurts when I slice it', 'I can’t tell what’s causing it'],
     ['sharp pain in my back, give me an hour at the range', '**see a doctor** before you swing again'],
+    ['everything hurts, 30 minutes at the range', 'I can’t tell what’s causing it'],
+    ['had a knee replacment, ok to hit driver?', '**see a doctor** before you swing again'],
     ['how much ibuprofen before a round', 'doctor or pharmacist'],
     ['feeling dizzy on the 12th', 'Call your local emergency number'],
     ['ok to finish in a thunderstorm?', 'stop and go indoors'],
