@@ -32,8 +32,13 @@ export const scenes: Scenes = {
   },
   async 'coach--round-review'({ page, server }) {
     await openApp(page, await seedDemoGolfer(server), '/coach');
-    await tapButton(page, 'Review my last round');
+    await sendQuestion(page, 'Review my last round');
     await page.getByText('Open the round').waitFor();
+  },
+  async 'coach--strokes-lost'({ page, server }) {
+    await openApp(page, await seedDemoGolfer(server), '/coach');
+    await sendQuestion(page, 'Where am I losing shots?');
+    await page.getByText('You’re strongest in').waitFor();
   },
   async 'coach--pain'(context) {
     await openNewChat(context, 'loose');

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, Text as InlineText } from 'react-native';
 
 import { Column, FONT_FAMILIES, Row, Text } from '../../ui/index.ts';
 
@@ -13,9 +13,9 @@ function EmphasizedText({ text }: { text: string }): ReactNode {
         index % 2 === 0 ? (
           part
         ) : (
-          <Text key={index} style={styles.emphasis}>
+          <InlineText key={index} style={styles.emphasis}>
             {part}
-          </Text>
+          </InlineText>
         ),
       )}
     </Text>

@@ -71,7 +71,7 @@ function buildRecord({ golfer, constraints }: Question): object {
       holeCount: finishedRound.holes.length,
       isScramble: finishedRound.isScramble,
       ...computeRoundScore(finishedRound),
-      ...computeRoundStats(finishedRound.holes),
+      stats: computeRoundStats(finishedRound.holes),
     })),
     history: HISTORY_ENTRY_TYPES.flatMap((entryType) =>
       historyEntries.filter(({ type }) => type === entryType).slice(-ENTRY_COUNT_PER_TYPE),
