@@ -19,7 +19,7 @@ const MAX_INTENSITY_BY_SEVERITY: Record<number, number> = { 1: 3, 2: 1, 3: 0 };
 
 /** Returns the `limitations` that exclude `drill`: by body area at any severity, and by intensity from severity 2. */
 export function findConflictingLimitations(
-  drill: Drill,
+  drill: Pick<Drill, 'contraindications' | 'intensity'>,
   limitations: readonly ActiveLimitation[],
 ): ActiveLimitation[] {
   return limitations.filter(

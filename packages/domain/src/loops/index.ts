@@ -1,0 +1,10 @@
+export * from './challenger-progress.ts';
+export * from './glossary.ts';
+export * from './loop.ts';
+export * from './milestone.ts';
+export * from './milestones.ts';
+export * from './mutations.ts';
+export * from './stage-attempt.ts';
+export type { StageTest } from './stage-tests.ts';
+export * from './stages.ts';
+export * from './starter-progress.ts';

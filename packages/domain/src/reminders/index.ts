@@ -1,0 +1,3 @@
+export * from './reminder.ts';
+export * from './reminder-schedule.ts';
+export * from './reminder-settings.ts';
