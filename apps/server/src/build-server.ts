@@ -20,6 +20,7 @@ import { registerHealthRoute } from './http/health.ts';
 import { registerMediaRoutes } from './media/routes.ts';
 import { registerMembershipRoutes } from './membership/routes.ts';
 import { registerPushRoutes } from './push/routes.ts';
+import { registerReminderRoutes } from './reminders/routes.ts';
 import { createRepositories } from './repositories.ts';
 import { registerStrategyRoutes } from './strategy/routes.ts';
 import { CHANGE_CHANNEL } from './sync/change-notifications.ts';
@@ -39,6 +40,7 @@ function registerRoutes(app: FastifyInstance, context: RouteContext): void {
   registerMediaRoutes(app, context);
   registerMembershipRoutes(app, context);
   registerPushRoutes(app, context);
+  registerReminderRoutes(app, context);
   registerStrategyRoutes(app, context);
   registerSyncRoutes(app, context);
 }

@@ -3,9 +3,11 @@ import type { ServerDependencies } from './context.ts';
 import { createCourseCardRepository } from './courses/repositories.ts';
 import { friendshipRepository } from './friends/friendship-repository.ts';
 import { createHistoryEntryRepository } from './history/repositories.ts';
+import { loopRepository, stageAttemptRepository } from './loops/repositories.ts';
 import { membershipRepository } from './membership/repositories.ts';
 import { drillLogRepository, practicePlanRepository } from './practice/repositories.ts';
 import { limitationRepository, profileRepository } from './profile/repositories.ts';
+import { reminderSettingsRepository } from './reminders/repositories.ts';
 import { bagRepository, courseLayoutRepository, gamePlanRepository } from './strategy/repositories.ts';
 import { createRoundRepositories } from './rounds/repositories.ts';
 import { createSwingAnalysisRepository } from './swings/repositories.ts';
@@ -24,9 +26,12 @@ export function createRepositories(dependencies: ServerDependencies): DocumentRe
     friendshipRepository,
     createHistoryEntryRepository(dependencies),
     limitationRepository,
+    loopRepository,
     membershipRepository,
     practicePlanRepository,
     profileRepository,
+    reminderSettingsRepository,
+    stageAttemptRepository,
     createSwingAnalysisRepository(dependencies),
     tournamentRepository,
     ...createRoundRepositories(dependencies),

@@ -4,6 +4,7 @@ import type { JobContext, ServerDependencies } from './context.ts';
 import { registerMediaJobs } from './media/jobs.ts';
 import { registerMembershipJobs } from './membership/jobs.ts';
 import { registerPushJobs } from './push/jobs.ts';
+import { registerReminderJobs } from './reminders/jobs.ts';
 import { createRepositories } from './repositories.ts';
 import { registerRoundJobs } from './rounds/score-push.ts';
 import { registerSwingJobs } from './swings/jobs.ts';
@@ -20,6 +21,7 @@ export async function startWorker(dependencies: ServerDependencies): Promise<voi
   await registerMediaJobs(context);
   await registerMembershipJobs(context);
   await registerPushJobs(context);
+  await registerReminderJobs(context);
   await registerRoundJobs(context);
   await registerSwingJobs(context);
 }

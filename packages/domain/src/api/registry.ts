@@ -3,9 +3,11 @@ import { courseCardType, courseMutations } from '../courses/index.ts';
 import { ruleSetMutations, ruleSetType } from '../formats/index.ts';
 import { friendMutations, friendshipType, roundInviteType } from '../friends/index.ts';
 import { historyEntryType, historyMutations } from '../history/index.ts';
+import { loopMutations, loopType, stageAttemptType } from '../loops/index.ts';
 import { membershipType } from '../membership/index.ts';
 import { drillLogType, practiceMutations, practicePlanType } from '../practice/index.ts';
 import { limitationType, profileMutations, profileType } from '../profile/index.ts';
+import { reminderSettingsType, updateReminderSettings } from '../reminders/index.ts';
 import { roundMutations, roundType } from '../rounds/index.ts';
 import { bagType, courseLayoutType, gamePlanType, strategyMutations } from '../strategy/index.ts';
 import { swingAnalysisType, swingMutations } from '../swings/index.ts';
@@ -23,11 +25,14 @@ export const DOCUMENT_TYPES: DocumentType[] = [
   friendshipType,
   historyEntryType,
   limitationType,
+  loopType,
   membershipType,
   practicePlanType,
   profileType,
+  reminderSettingsType,
   roundInviteType,
   roundType,
+  stageAttemptType,
   swingAnalysisType,
   tournamentType,
   ruleSetType,
@@ -38,6 +43,7 @@ export const MUTATIONS: Mutation[] = [
   ...courseMutations,
   ...friendMutations,
   ...historyMutations,
+  ...loopMutations,
   ...practiceMutations,
   ...profileMutations,
   ...roundMutations,
@@ -45,6 +51,7 @@ export const MUTATIONS: Mutation[] = [
   ...swingMutations,
   ...tournamentMutations,
   ...ruleSetMutations,
+  updateReminderSettings,
 ];
 
 const documentTypesByName = new Map(DOCUMENT_TYPES.map((documentType) => [documentType.name, documentType]));
