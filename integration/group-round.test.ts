@@ -20,7 +20,7 @@ const servers = [firstServer, await startServerInstance(firstServer.databaseUrl)
 const realFetch = fetch;
 afterEach(() => vi.restoreAllMocks());
 afterAll(async () => {
-  for (const server of servers.toReversed()) await server.stop();
+  for (const server of servers.toReversed()) await stopServer(server);
 });
 
 const stepArbitrary = fc.record({
@@ -89,8 +89,14 @@ function openUnreliablePhone(member, initialServerIndex) {
   };
 }
 
+/** Drops open connections first, as a crash would. */
+function stopServer(server) {
+  server.app.server.closeAllConnections();
+  return server.stop();
+}
+
 async function restartSecondServer() {
-  await servers[1].stop();
+  await stopServer(servers[1]);
   servers[1] = await startServerInstance(firstServer.databaseUrl);
 }
 

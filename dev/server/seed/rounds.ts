@@ -26,8 +26,6 @@ const STARTING_SKILL: SkillProfile = {
   threePuttRate: 0.2,
 };
 
-export { CURRENT_SKILL };
-
 /** Adds a season of 20 rounds on `cards`, most of them on the first. */
 export async function seedRounds(
   context: JobContext,

@@ -50,10 +50,9 @@ interface SummaryHeroProps extends OwnRound {
   /** The holes whose quick stats are totaled. */
   holes: PlayerHole[];
   isBestOnCourse: boolean;
-  trailing?: ReactNode;
 }
 
-export function SummaryHero({ round, player, holes, isBestOnCourse, trailing }: SummaryHeroProps): ReactNode {
+export function SummaryHero({ round, player, holes, isBestOnCourse }: SummaryHeroProps): ReactNode {
   const styles = useStyles();
   const { strokes, toPar, holeCount, hasPickup } = computePlayerTotals(round, player);
   const facts = [
@@ -75,7 +74,6 @@ export function SummaryHero({ round, player, holes, isBestOnCourse, trailing }: 
             {round.course.name}
           </Text>
         </Column>
-        {trailing}
       </Row>
       <Column>
         <Row justify="space-between" canWrap gap={0}>
