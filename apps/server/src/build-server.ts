@@ -29,6 +29,8 @@ import { registerSyncRoutes } from './sync/routes.ts';
 import { createSocketRegistry } from './sync/socket-registry.ts';
 import { MAX_SOCKET_MESSAGE_BYTES, registerSocketRoute } from './sync/socket-route.ts';
 
+const SHUTDOWN_TIMEOUT_MS = 10_000;
+
 function registerRoutes(app: FastifyInstance, context: RouteContext): void {
   registerAccountRoutes(app, context);
   registerAdminRoutes(app, context);
@@ -75,6 +77,10 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Fas
       authenticator.evictAllSessions();
       socketRegistry.closeAllSockets();
     },
+  });
+  // A connection that never sends a request would otherwise block `app.close`.
+  app.addHook('preClose', async () => {
+    setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS).unref();
   });
   app.addHook('onClose', stopListener);
   return app;
