@@ -39,7 +39,10 @@ export function BrowserVideoPlayer({
       playsInline
       preload="auto"
       style={{ position: 'absolute', width: '100%', height: '100%' }}
-      onLoadedData={onReady}
+      onLoadedMetadata={({ currentTarget }) => {
+        currentTarget.currentTime = (pausedPositionMs ?? 0) / 1000;
+      }}
+      onSeeked={onReady}
       onError={onError}
     />
   );

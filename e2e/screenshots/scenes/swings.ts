@@ -91,6 +91,10 @@ export const scenes: Scenes = {
   },
   'swing-result--no-fault': async (context) =>
     openSwing(context, { result: await measureSyntheticClip(buildSyntheticClip()) }),
+  async 'swing-result--borderline'(context) {
+    await openSwing(context, { result: await measureSyntheticClip(buildSyntheticClip({ hipThrust: 15 })) });
+    await context.page.getByText('Borderline', { exact: true }).scrollIntoViewIfNeeded();
+  },
   async 'swing-result--wrong-view'(context) {
     const result = await measureSyntheticClip({ ...buildSyntheticClip(), view: 'faceOn' });
     const opinion = { summary: 'A balanced finish, with the arms a little cramped at impact.', faults: [] };

@@ -1,4 +1,4 @@
-import { render } from '@testing-library/react-native';
+import { act, render } from '@testing-library/react-native';
 import { useVideoPlayer } from 'expo-video';
 
 import { NativeVideoPlayer } from './video-player.tsx';
@@ -50,7 +50,7 @@ it.each([
   const { player, callbacks } = await renderPlayer(0);
   const [[, emitStatusChange]] = player.addListener.mock.calls;
 
-  emitStatusChange({ status });
+  await act(() => emitStatusChange({ status }));
 
   expect(callbacks[callbackName]).toHaveBeenCalledTimes(1);
 });

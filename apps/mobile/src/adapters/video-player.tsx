@@ -1,6 +1,6 @@
 import { useEventListener } from 'expo';
 import { useVideoPlayer, type VideoPlayer, VideoView } from 'expo-video';
-import { type ReactNode, useEffect, useImperativeHandle } from 'react';
+import { type ReactNode, useEffect, useImperativeHandle, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { VideoPlayerProps } from '../services/video-player.ts';
@@ -32,14 +32,18 @@ export function NativeVideoPlayer({
   onError,
 }: VideoPlayerProps): ReactNode {
   const player = useVideoPlayer({ uri, contentType: 'progressive' }, configurePlayer);
+  // A seek can be lost while the source loads, so the playback state is applied again afterward.
+  const [hasLoaded, setHasLoaded] = useState(false);
   useImperativeHandle(ref, () => ({ getPositionMs: () => player.currentTime * 1000 }), [player]);
   useEffect(
     () => applyPlayback(player, pausedPositionMs, playbackRate),
-    [player, pausedPositionMs, playbackRate],
+    [player, pausedPositionMs, playbackRate, hasLoaded],
   );
   useEventListener(player, 'statusChange', ({ status }) => {
-    if (status === 'readyToPlay') onReady();
     if (status === 'error') onError();
+    if (status !== 'readyToPlay') return;
+    setHasLoaded(true);
+    onReady();
   });
 
   return (

@@ -9,8 +9,8 @@ const valueArbitrary = fc.double({ min: -100, max: 150, noNaN: true });
 
 it.each([
   ['earlyExtension', 14, 'inRange'],
-  ['earlyExtension', 16, 'outsideRange'],
-  ['earlyExtension', 16.1, 'fault'],
+  ['earlyExtension', 18, 'borderline'],
+  ['earlyExtension', 18.1, 'fault'],
   ['earlyExtension', -30, 'outsideRange'],
   ['hangingBack', 49, 'fault'],
   ['hangingBack', 95, 'outsideRange'],
@@ -23,7 +23,7 @@ it.each([
 describe('detectFaults', () => {
   it('lists the fault with the widest margin first', () => {
     const faults = detectFaults(
-      [buildMeasurement('sway', 13), buildMeasurement('hangingBack', 30)],
+      [buildMeasurement('sway', 15), buildMeasurement('hangingBack', 30)],
       EVENT_TIMES_MS,
     );
 
@@ -34,7 +34,7 @@ describe('detectFaults', () => {
   });
 
   it('gives even odds at the threshold', () => {
-    expect(detectFaults([buildMeasurement('sway', 12.01)], EVENT_TIMES_MS)[0].confidence).toBe(0.5);
+    expect(detectFaults([buildMeasurement('sway', 14.01)], EVENT_TIMES_MS)[0].confidence).toBe(0.5);
   });
 
   it('never has more confidence than the tracking quality', async () => {
@@ -57,7 +57,7 @@ it.each([
   [30, 18, 'better'],
   [18, 30, 'worse'],
   [22, 20, 'similar'],
-  [12, -4, 'similar'],
+  [12, -4, 'bothInRange'],
 ])('rates a change in hip travel from %d to %d as %s', (before, after, expectedTrend) => {
   expect(
     getMeasurementTrend(

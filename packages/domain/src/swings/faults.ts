@@ -22,14 +22,14 @@ export const REFERENCE_RANGES: Record<SwingFaultCode, ReferenceRange> = {
     event: 'impact',
     low: -5,
     high: 14,
-    threshold: 16,
+    threshold: 18,
     standardError: 3,
   },
-  lossOfPosture: { unit: 'degrees', event: 'impact', low: -1, high: 13, threshold: 16, standardError: 3 },
-  sway: { unit: 'torsoPercent', event: 'top', low: -9, high: 8, threshold: 12, standardError: 3 },
-  reverseSpineAngle: { unit: 'degrees', event: 'top', low: -13, high: 0, threshold: 3, standardError: 3 },
-  hangingBack: { unit: 'stancePercent', event: 'impact', low: 57, high: 78, threshold: 50, standardError: 4 },
-  quickTempo: { unit: 'ratio', event: 'top', low: 2.7, high: 4.5, threshold: 2, standardError: 0.4 },
+  lossOfPosture: { unit: 'degrees', event: 'impact', low: -4, high: 13, threshold: 17, standardError: 3 },
+  sway: { unit: 'torsoPercent', event: 'top', low: -9, high: 8, threshold: 14, standardError: 3 },
+  reverseSpineAngle: { unit: 'degrees', event: 'top', low: -13, high: 1, threshold: 5, standardError: 3 },
+  hangingBack: { unit: 'stancePercent', event: 'impact', low: 60, high: 83, threshold: 50, standardError: 4 },
+  quickTempo: { unit: 'ratio', event: 'top', low: 2.7, high: 4.5, threshold: 2, standardError: 0.5 },
 };
 
 /** Returns the distance of `value` beyond its threshold, in standard errors. It is positive for a fault. */
@@ -38,12 +38,23 @@ function getFaultMargin({ code, value }: Measurement): number {
   return (Math.sign(threshold - high) * (value - threshold)) / standardError;
 }
 
-export type MeasurementRating = 'inRange' | 'outsideRange' | 'fault';
+function getDistanceFromRange({ code, value }: Measurement): number {
+  const { low, high } = REFERENCE_RANGES[code];
+  return Math.max(low - value, value - high, 0);
+}
+
+/** `borderline` is between the range and the threshold. `outsideRange` is on the side that has no fault. */
+export type MeasurementRating = 'inRange' | 'outsideRange' | 'borderline' | 'fault';
 
 export function rateMeasurement(measurement: Measurement): MeasurementRating {
   if (getFaultMargin(measurement) > 0) return 'fault';
-  const { low, high } = REFERENCE_RANGES[measurement.code];
-  return measurement.value >= low && measurement.value <= high ? 'inRange' : 'outsideRange';
+  if (getDistanceFromRange(measurement) === 0) return 'inRange';
+  const { high, threshold } = REFERENCE_RANGES[measurement.code];
+  return Math.sign(measurement.value - high) === Math.sign(threshold - high) ? 'borderline' : 'outsideRange';
+}
+
+export function findBorderlineMeasurement(measurements: Measurement[]): Measurement | undefined {
+  return measurements.find((measurement) => rateMeasurement(measurement) === 'borderline');
 }
 
 /** The logistic approximation of the standard normal distribution function. */
@@ -74,16 +85,14 @@ export function getConfidenceLabel(confidence: number): string {
   return confidence >= 0.6 ? 'Medium confidence' : 'Low confidence';
 }
 
-export type MeasurementTrend = 'better' | 'similar' | 'worse';
-
-function getDistanceFromRange({ code, value }: Measurement): number {
-  const { low, high } = REFERENCE_RANGES[code];
-  return Math.max(low - value, value - high, 0);
-}
+export type MeasurementTrend = 'better' | 'similar' | 'worse' | 'bothInRange';
 
 /** Compares two measurements of one code by their distance from the reference range, ignoring measurement noise. */
 export function getMeasurementTrend(earlier: Measurement, later: Measurement): MeasurementTrend {
-  const improvement = getDistanceFromRange(earlier) - getDistanceFromRange(later);
-  if (Math.abs(improvement) <= Math.SQRT2 * REFERENCE_RANGES[later.code].standardError) return 'similar';
-  return improvement > 0 ? 'better' : 'worse';
+  const earlierDistance = getDistanceFromRange(earlier);
+  const laterDistance = getDistanceFromRange(later);
+  if (earlierDistance === 0 && laterDistance === 0) return 'bothInRange';
+  if (Math.abs(later.value - earlier.value) <= 2 * REFERENCE_RANGES[later.code].standardError)
+    return 'similar';
+  return laterDistance < earlierDistance ? 'better' : 'worse';
 }

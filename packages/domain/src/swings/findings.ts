@@ -52,9 +52,14 @@ export function buildSwingHistoryEntry({
   };
 }
 
-/** Returns what to practice after `swing`: its faults by category, or upkeep of its club when it has none. */
+/** Returns what to practice after `swing`: its faults, or else a borderline measurement, or else its club. */
 export function listSwingPriorities({ club, result }: AnalyzedSwing): PlanPriority[] {
   if (result.faults.length === 0) {
+    const borderline = findBorderlineMeasurement(result.measurements);
+    if (borderline) {
+      const reason = `Your swing video was borderline for ${formatFaultNames([borderline])}.`;
+      return [{ category: FAULTS[borderline.code].category, faultCodes: [borderline.code], reason }];
+    }
     const category = club === 'driver' || club === 'wood' ? 'teeShots' : 'approach';
     return [{ category, faultCodes: [], reason: 'Keeps the swing you filmed in shape.' }];
   }

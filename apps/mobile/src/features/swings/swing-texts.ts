@@ -63,7 +63,7 @@ export const MEASUREMENT_TEXTS: Record<SwingFaultCode, MeasurementTexts> = {
   },
   quickTempo: {
     name: 'Tempo',
-    definition: 'Backswing time to downswing time',
+    definition: 'Backswing to downswing, roughly',
     explanation: 'Your backswing is quick for your downswing, which leaves little time to finish the turn.',
     callout: 'Rushed',
   },

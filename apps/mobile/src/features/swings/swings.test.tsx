@@ -52,7 +52,7 @@ describe('Swing Result', () => {
   it('shows the reference range of a measurement without a fault', async () => {
     await renderSwing({ result: buildSwingResult([buildMeasurement('lossOfPosture', 5)]) });
 
-    expect(await screen.findByText('Pros: −1° to 13°')).toBeOnTheScreen();
+    expect(await screen.findByText('Pros: −4° to 13°')).toBeOnTheScreen();
   });
 
   it('does not call an unmeasured swing free of faults', async () => {

@@ -27,6 +27,7 @@ import { ComparisonPlayer, type SwingPair } from './comparison-player.tsx';
 const TREND_BADGES: Record<MeasurementTrend, { label: string; tone: Tone }> = {
   better: { label: 'Better', tone: 'positive' },
   similar: { label: 'Similar', tone: 'neutral' },
+  bothInRange: { label: 'Both in range', tone: 'neutral' },
   worse: { label: 'Worse', tone: 'error' },
 };
 

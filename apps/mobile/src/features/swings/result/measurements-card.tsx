@@ -25,7 +25,8 @@ import { FILMING_ADVICE, formatMeasurement, MEASUREMENT_TEXTS } from '../swing-t
 
 const RATING_STYLES: Record<MeasurementRating, { label: string; color: ColorName }> = {
   inRange: { label: 'In range', color: 'positive' },
-  outsideRange: { label: 'Outside range', color: 'onWarning' },
+  outsideRange: { label: 'No fault', color: 'textMuted' },
+  borderline: { label: 'Borderline', color: 'onWarning' },
   fault: { label: 'Fault', color: 'danger' },
 };
 /** The reference range fills the middle of the gauge. */

@@ -1,10 +1,17 @@
-import { type AnalyzedSwing, isBodyMeasured, rateMeasurement, type SwingView } from '@golf/domain/swings';
+import { FAULTS } from '@golf/domain/skills';
+import {
+  type AnalyzedSwing,
+  findBorderlineMeasurement,
+  isBodyMeasured,
+  type SwingView,
+} from '@golf/domain/swings';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Scan from 'lucide-react-native/icons/scan';
 import type { ReactNode } from 'react';
 
 import { Card, Icon, Row, Text } from '../../../ui/index.ts';
-import { FILMING_ADVICE, getResultTitle, MEASUREMENT_TEXTS } from '../swing-texts.ts';
+import { FILMING_ADVICE, getResultTitle } from '../swing-texts.ts';
+import { LinkedDrills } from './linked-drills.tsx';
 
 const OTHER_VIEW_ADVICE: Record<SwingView, string> = {
   faceOn: 'Film down the line to check your posture too.',
@@ -16,20 +23,17 @@ function describeResult({ result, view }: AnalyzedSwing): string {
   if (firstSkipped && !isBodyMeasured(result))
     return `We found your swing, but couldn’t measure your body. ${FILMING_ADVICE[firstSkipped.issue]}`;
 
-  const outsideNames = result.measurements
-    .filter((measurement) => rateMeasurement(measurement) === 'outsideRange')
-    .map(({ code }) => MEASUREMENT_TEXTS[code].name.toLowerCase());
-  const finding =
-    outsideNames.length === 0
-      ? 'Everything we measured is in the pros’ range.'
-      : `Outside the pros’ range, but no fault: ${outsideNames.join(', ')}.`;
-  return `${finding} ${OTHER_VIEW_ADVICE[view]}`;
+  const borderline = findBorderlineMeasurement(result.measurements);
+  return borderline
+    ? `You’re borderline for ${FAULTS[borderline.code].label.toLowerCase()}, so that’s the one to watch.`
+    : `Nothing we measured from this side needs fixing. ${OTHER_VIEW_ADVICE[view]}`;
 }
 
 export function NoFaultCard({ swing }: { swing: AnalyzedSwing }): ReactNode {
   const isMeasured = isBodyMeasured(swing.result);
+  const borderline = findBorderlineMeasurement(swing.result.measurements);
   return (
-    <Card variant={isMeasured ? 'tint' : 'surface'} gap={8}>
+    <Card gap={8}>
       <Row gap={8}>
         <Icon icon={isMeasured ? CircleCheck : Scan} size={22} color="primary" />
         <Text role="heading" variant="heading">
@@ -37,6 +41,7 @@ export function NoFaultCard({ swing }: { swing: AnalyzedSwing }): ReactNode {
         </Text>
       </Row>
       <Text color="textMuted">{describeResult(swing)}</Text>
+      {isMeasured && borderline && <LinkedDrills code={borderline.code} />}
     </Card>
   );
 }
