@@ -5,7 +5,7 @@ import type { HistoryEntry } from '../history/index.ts';
 import type { PlanPriority } from '../practice/index.ts';
 import { FAULTS } from '../skills/index.ts';
 import { SWING_CLUB_LABELS, SWING_VIEW_LABELS } from './clip.ts';
-import { getConfidenceLabel } from './faults.ts';
+import { findBorderlineMeasurement, getConfidenceLabel } from './faults.ts';
 import type { AnalyzedSwing } from './swing-analysis.ts';
 import type { SwingFaultCode, SwingResult } from './swing-result.ts';
 

@@ -95,7 +95,7 @@ function CaptureForm(): ReactNode {
 
   return (
     <Screen
-      header={<ScreenHeader title={TITLE} subtitle={`One full swing, up to ${MAX_CLIP_SECONDS} seconds`} />}
+      header={<ScreenHeader title={TITLE} subtitle={`Up to ${MAX_CLIP_SECONDS} seconds`} />}
       footer={footer}
     >
       {isOffline && (
