@@ -32,6 +32,7 @@ test('a long answer is shown from its first line', async ({ page, server }) => {
   await sendQuestion(page, 'why do i shank it');
 
   await expect(page.getByText('A shank comes off the hosel')).toBeInViewport({ ratio: 1 });
+  await expect(page.getByText('Put a headcover just outside the ball')).toBeInViewport();
 });
 
 test('a question asked offline can be retried after a restart', async ({ page, server }) => {

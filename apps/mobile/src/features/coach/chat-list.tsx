@@ -3,8 +3,9 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useCallback, useEffect, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import {
   Button,
@@ -65,26 +66,44 @@ function Exchange({ exchange, chat, onEdit }: ChatListProps & { exchange: ChatEx
 
 export function ChatList(props: ChatListProps): ReactNode {
   const styles = useStyles();
+  const isMotionReduced = useReducedMotion();
   const listRef = useRef<FlashListRef<ChatExchange>>(null);
   const { exchanges, activeIndex } = props.chat;
   const activeStatus = exchanges[activeIndex]?.status;
+  const isFollowingRef = useRef(true);
 
-  // An answer is read from its first line, so the list scrolls to its question and not to the end.
+  // An answer is read from its question down. The list holds that position through changes of layout, such as
+  // the keyboard opening, until the golfer scrolls.
+  const followActiveExchange = useCallback(() => {
+    if (!isFollowingRef.current) return;
+    requestAnimationFrame(() =>
+      listRef.current?.scrollToIndex({ index: activeIndex, animated: !isMotionReduced }),
+    );
+  }, [activeIndex, isMotionReduced]);
+
   useEffect(() => {
-    void listRef.current?.scrollToIndex({ index: activeIndex, animated: true });
-  }, [activeIndex, activeStatus]);
+    isFollowingRef.current = true;
+    followActiveExchange();
+  }, [followActiveExchange, activeStatus]);
 
   return (
-    <FlashList
-      ref={listRef}
-      data={exchanges}
-      initialScrollIndex={activeIndex}
-      keyExtractor={({ question }) => question.messageId}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      contentContainerStyle={styles.content}
-      renderItem={({ item }) => <Exchange exchange={item} {...props} />}
-    />
+    <Column flex={1} onLayout={followActiveExchange}>
+      <FlashList
+        ref={listRef}
+        data={exchanges}
+        initialScrollIndex={activeIndex}
+        keyExtractor={({ question }) => question.messageId}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={styles.content}
+        renderItem={({ item, index }) => (
+          <View onLayout={() => index === activeIndex && followActiveExchange()}>
+            <Exchange exchange={item} {...props} />
+          </View>
+        )}
+        onScrollBeginDrag={() => (isFollowingRef.current = false)}
+      />
+    </Column>
   );
 }
 

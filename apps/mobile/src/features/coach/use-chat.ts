@@ -86,6 +86,7 @@ export function useChat(): Chat {
   }
 
   const exchanges = [...answeredExchanges, ...unansweredQuestions.map(toUnansweredExchange)];
+  const isWaiting = exchanges.some(({ status }) => status === 'waiting');
   const sentIndex = exchanges.findIndex(
     ({ question }) => question.messageId === request.variables?.messageId,
   );
@@ -93,15 +94,15 @@ export function useChat(): Chat {
     exchanges,
     activeIndex: sentIndex >= 0 ? sentIndex : exchanges.length - 1,
     latestReply: messages.at(-1),
-    isWaiting: request.isPending,
+    isWaiting,
     askQuestion(text) {
       const question = { messageId: createId(), text };
-      const isStored = !request.isPending && setStoredQuestions([...unansweredQuestions, question]);
+      const isStored = !isWaiting && setStoredQuestions([...unansweredQuestions, question]);
       if (isStored) request.mutate(question);
       return isStored;
     },
     retryQuestion(question) {
-      if (!request.isPending) request.mutate(question);
+      if (!isWaiting) request.mutate(question);
     },
     removeQuestion: (question) =>
       void setStoredQuestions(unansweredQuestions.filter((other) => other !== question)),
