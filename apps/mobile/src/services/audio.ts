@@ -1,4 +1,4 @@
-export interface RecordingOptions {
+interface RecordingOptions {
   maxDurationMs: number;
   /** Called about ten times a second with the loudness, from 0 to 1. */
   onLevel(level: number): void;

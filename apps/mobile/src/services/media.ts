@@ -1,7 +1,7 @@
 export type MediaSource = 'camera' | 'library';
 
 /** An upright image: its pixels need no rotation. */
-export interface PickedPhoto {
+interface PickedPhoto {
   uri: string;
   width: number;
   height: number;

@@ -6,6 +6,7 @@ import { MOVEMENT_TOPICS } from './movement-topics.ts';
 import { PUTTING_TOPICS } from './putting-topics.ts';
 import { REFERENCES } from './references.ts';
 import { SHORT_GAME_TOPICS } from './short-game-topics.ts';
+import { STRATEGY_TOPICS } from './strategy-topics.ts';
 import { STRIKE_TOPICS } from './strike-topics.ts';
 import { TEE_TOPICS } from './tee-topics.ts';
 import type { Reference, Topic } from './topic.ts';
@@ -20,6 +21,7 @@ export const LIBRARY: LibraryEntry[] = [
   ...PUTTING_TOPICS,
   ...MENTAL_TOPICS,
   ...COURSE_TOPICS,
+  ...STRATEGY_TOPICS,
   ...REFERENCES,
 ];
 
