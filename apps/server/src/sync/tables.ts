@@ -1,7 +1,9 @@
 import { REJECTION_CODES } from '@golf/domain/sync';
+import { sql } from 'drizzle-orm';
 import {
   bigint,
   boolean,
+  index,
   integer,
   pgEnum,
   pgTable,
@@ -12,6 +14,7 @@ import {
 } from 'drizzle-orm/pg-core';
 
 import { users } from '../auth/tables.ts';
+import { instant } from '../database/columns.ts';
 
 export const userVersions = pgTable('user_versions', {
   userId: uuid()
@@ -55,6 +58,9 @@ export const mutationResults = pgTable(
     failureCount: integer().notNull().default(0),
     rejectionCode: rejectionCode(),
     rejectionMessage: text(),
+    createdAt: instant()
+      .notNull()
+      .default(sql`now()`),
   },
-  (table) => [primaryKey({ columns: [table.userId, table.mutationId] })],
+  (table) => [primaryKey({ columns: [table.userId, table.mutationId] }), index().on(table.createdAt)],
 );
