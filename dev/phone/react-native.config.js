@@ -1,0 +1,1 @@
+module.exports = require('@golf/mobile/react-native.config.js');
