@@ -25,7 +25,7 @@ import {
   SegmentedControl,
   Text,
 } from '../../ui/index.ts';
-import { useOpenHole } from '../rounds/current-hole.ts';
+import { useOpenHole } from '../rounds/use-open-hole.ts';
 import { Scorecard } from '../rounds/scorecard.tsx';
 import { useRouteRound, useRouteRoundId } from '../rounds/use-round.ts';
 import { SyncNotice } from '../sync-status/sync-notice.tsx';

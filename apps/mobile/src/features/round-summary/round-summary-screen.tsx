@@ -34,7 +34,7 @@ import { FORMAT_ICONS } from '../games/format-icons.ts';
 import { getGameTitle } from '../games/game-text.ts';
 import { RoundPlanButton, RoundPlanCard } from '../practice/round-plan-card.tsx';
 import { useProfile } from '../profile/use-profile.ts';
-import { useOpenHole } from '../rounds/current-hole.ts';
+import { useOpenHole } from '../rounds/use-open-hole.ts';
 import { Scorecard } from '../rounds/scorecard.tsx';
 import { useFinishedRounds } from '../rounds/use-finished-rounds.ts';
 import { useRouteRound, type OwnRound } from '../rounds/use-round.ts';

@@ -5,7 +5,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 
 import { ConfirmSheet, IconTile, ListCard, ListRow } from '../../ui/index.ts';
-import { useOpenHole } from '../rounds/current-hole.ts';
+import { useOpenHole } from '../rounds/use-open-hole.ts';
 import { describeDeletion, useDeleteRound } from '../rounds/delete-round.ts';
 import type { OwnRound } from '../rounds/use-round.ts';
 import { TotalSheet } from './total-sheet.tsx';

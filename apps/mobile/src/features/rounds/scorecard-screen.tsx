@@ -5,7 +5,7 @@ import { sumBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 
 import { ListCard, ListRow, NotFoundScreen, Screen, ScreenHeader, Text } from '../../ui/index.ts';
-import { useOpenHole } from './current-hole.ts';
+import { useOpenHole } from './use-open-hole.ts';
 import { SideAvatars } from './player-avatar.tsx';
 import { describeTees, getSideLabel } from './round-text.ts';
 import { Scorecard } from './scorecard.tsx';
