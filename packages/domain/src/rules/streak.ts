@@ -1,4 +1,4 @@
-import { addCalendarDays } from '../primitives/index.ts';
+import { addCalendarDays, compareStrings } from '../primitives/index.ts';
 import { sortAnswers, type RulesAnswer } from './answer.ts';
 
 /** Maps each date to the answer that counts for it: the first one given on any device. */
