@@ -4,6 +4,7 @@ import { useAccount } from '../../sync/account-context.ts';
 import { Screen } from '../../ui/index.ts';
 import { MembershipNotice } from '../membership/membership-notice.tsx';
 import { LiveRoundCards } from '../rounds/live-round-cards.tsx';
+import { DailyRuleCard } from '../rules/daily-rule-card.tsx';
 import { SyncNotice } from '../sync-status/sync-notice.tsx';
 import { TournamentCard } from '../tournaments/tournament-card.tsx';
 import { VitalityCard } from '../vitality/vitality-card.tsx';
@@ -21,6 +22,7 @@ export function HomeScreen(): ReactNode {
       <LiveRoundCards variant="tint" />
       <PriorityHero />
       <VitalityCard />
+      <DailyRuleCard />
       <TournamentCard />
       <NextSessionCard />
       <Shortcuts />

@@ -1,11 +1,13 @@
 import { DRILLS } from '@golf/domain/drills';
 import { formatBodyAreas, type PracticePlan } from '@golf/domain/practice';
 import { toCalendarDate } from '@golf/domain/primitives';
+import { RULES_QUESTIONS } from '@golf/domain/rules';
 import { router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
+import Scale from 'lucide-react-native/icons/scale';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
 
@@ -86,6 +88,12 @@ export function PracticeScreen(): ReactNode {
           subtitle={`${DRILLS.length} drills, each with a score to beat`}
           leading={<IconTile icon={BookOpen} />}
           onPress={() => router.push('/drills')}
+        />
+        <ListRow
+          title="Rules Range"
+          subtitle={`${RULES_QUESTIONS.length} scenarios to make the call on`}
+          leading={<IconTile icon={Scale} />}
+          onPress={() => router.push('/rules')}
         />
         <ListRow
           title="Pain points"

@@ -1,0 +1,1 @@
+export { DailyRuleScreen as default } from '../../../features/rules/daily-rule-screen.tsx';

@@ -1,0 +1,1 @@
+export { RulesRangeScreen as default } from '../../../features/rules/rules-range-screen.tsx';

@@ -1,0 +1,1 @@
+export { RulesPracticeScreen as default } from '../../../features/rules/rules-practice-screen.tsx';

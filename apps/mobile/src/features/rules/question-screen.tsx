@@ -1,0 +1,124 @@
+import {
+  FORM_OF_PLAY_LABELS,
+  RULES_TOPIC_LABELS,
+  type RulesAnswer,
+  type RulesQuestion,
+} from '@golf/domain/rules';
+import { useState, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, useWindowDimensions } from 'react-native';
+
+import { useServices } from '../../services/services.ts';
+import { Badge, Button, Column, RADIUS, Row, Screen, Text, type ButtonProps } from '../../ui/index.ts';
+import { GradedChoice, SelectableChoice } from './choice-row.tsx';
+import { TopicIllustration } from './illustrations/topic-illustration.tsx';
+import { describeVerdict, RulingCard } from './ruling-card.tsx';
+
+/** Below this window height the picture is a thumbnail, to keep the choices in view. */
+const SHORT_WINDOW_HEIGHT = 760;
+const BANNER_HEIGHT = 168;
+
+interface QuestionScreenProps {
+  header: ReactNode;
+  question: RulesQuestion;
+  answer: RulesAnswer | null;
+  /** The primary action once the question is answered. */
+  nextAction: ButtonProps;
+  /** Shown under the choices once the question is answered. */
+  children?: ReactNode;
+  /** Returns false when the answer could not be saved. */
+  onSubmit(chosenIndex: number): boolean;
+}
+
+/** One scenario with its choices. The ruling replaces the picture, so it is in view without scrolling. */
+export function QuestionScreen({
+  header,
+  question,
+  answer,
+  nextAction,
+  children,
+  onSubmit,
+}: QuestionScreenProps): ReactNode {
+  const { haptics } = useServices();
+  const hasBanner = useWindowDimensions().height >= SHORT_WINDOW_HEIGHT;
+  const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
+  const { topic, formOfPlay, choices, correctIndex } = question;
+
+  function submitChoice(): void {
+    if (selectedIndex === null || !onSubmit(selectedIndex)) return;
+    const isCorrect = selectedIndex === correctIndex;
+    if (isCorrect) haptics.playSuccess();
+    AccessibilityInfo.announceForAccessibility(
+      `${describeVerdict(isCorrect)}. ${choices[correctIndex]}. ${question.explanation}`,
+    );
+  }
+
+  const submitAction = { label: 'Check answer', isDisabled: selectedIndex === null, onPress: submitChoice };
+  return (
+    <Screen
+      header={header}
+      contentKey={answer?.id}
+      footer={<Button {...(answer ? nextAction : submitAction)} />}
+    >
+      {answer && (
+        <RulingCard
+          question={question}
+          isCorrect={answer.isCorrect}
+          minHeight={hasBanner ? BANNER_HEIGHT : 0}
+        />
+      )}
+      {!answer && hasBanner && <TopicIllustration topic={topic} style={styles.banner} />}
+      <Column gap={6} style={styles.prompt}>
+        <Row gap={12}>
+          {!hasBanner && <TopicIllustration topic={topic} style={styles.thumbnail} />}
+          <Column flex={1} gap={2}>
+            <Row justify="space-between" gap={4} canWrap>
+              <Text variant="overline" color="textMuted">
+                {RULES_TOPIC_LABELS[topic]}
+              </Text>
+              {formOfPlay && formOfPlay !== topic && (
+                <Badge tone="positive" label={FORM_OF_PLAY_LABELS[formOfPlay]} />
+              )}
+            </Row>
+            <Text role="heading" variant={hasBanner ? 'title' : 'heading'}>
+              {question.title}
+            </Text>
+          </Column>
+        </Row>
+        <Text style={styles.scenario}>{question.scenario}</Text>
+      </Column>
+      {answer ? (
+        <Column gap={8}>
+          {choices.map((label, index) => (
+            <GradedChoice
+              key={label}
+              index={index}
+              label={label}
+              isChosen={index === answer.chosenIndex}
+              isCorrect={index === correctIndex}
+            />
+          ))}
+        </Column>
+      ) : (
+        <Column role="radiogroup" aria-label="Choices" gap={8}>
+          {choices.map((label, index) => (
+            <SelectableChoice
+              key={label}
+              index={index}
+              label={label}
+              isChosen={index === selectedIndex}
+              onPress={() => setSelectedIndex(index)}
+            />
+          ))}
+        </Column>
+      )}
+      {answer && children}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { height: BANNER_HEIGHT, borderRadius: RADIUS.card },
+  thumbnail: { width: 76, height: 76, borderRadius: RADIUS.control },
+  prompt: { paddingVertical: 4 },
+  scenario: { fontSize: 17, lineHeight: 25 },
+});
