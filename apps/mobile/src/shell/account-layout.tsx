@@ -43,6 +43,9 @@ function AccountStack(): ReactNode {
         </Stack.Protected>
         <Stack.Protected guard={profile !== null} redirectTo="onboarding">
           <Stack.Screen name="paywall" options={{ animation: 'slide_from_bottom' }} />
+          <Stack.Screen name="rules/index" />
+          <Stack.Screen name="rules/daily" />
+          <Stack.Screen name="rules/practice" />
           <Stack.Screen name="settings" />
         </Stack.Protected>
       </Stack>

@@ -7,6 +7,7 @@ import { useNow } from '../../services/use-now.ts';
 import { useAccount } from '../../sync/account-context.ts';
 import { Button, Column, IconButton, Screen, TabHeader } from '../../ui/index.ts';
 import { useProfile } from '../profile/use-profile.ts';
+import { DailyRuleCard } from '../rules/daily-rule-card.tsx';
 import { SyncNotice } from '../sync-status/sync-notice.tsx';
 import { MembershipHero } from './membership-hero.tsx';
 
@@ -26,6 +27,7 @@ export function LimitedHomeScreen(): ReactNode {
       onRefresh={useAccount().syncClient.syncNow}
     >
       <SyncNotice />
+      <DailyRuleCard variant="featured" />
       <Column>
         <MembershipHero title="Ready when you are" />
       </Column>
