@@ -10,6 +10,7 @@ import { limitationRepository, profileRepository } from './profile/repositories.
 import { reminderSettingsRepository } from './reminders/repositories.ts';
 import { bagRepository, courseLayoutRepository, gamePlanRepository } from './strategy/repositories.ts';
 import { createRoundRepositories } from './rounds/repositories.ts';
+import { rulesAnswerRepository } from './rules/repositories.ts';
 import { createSwingAnalysisRepository } from './swings/repositories.ts';
 import type { DocumentRepository } from './sync/repository.ts';
 import { tournamentRepository } from './tournaments/repositories.ts';
@@ -30,6 +31,7 @@ export function createRepositories(dependencies: ServerDependencies): DocumentRe
     membershipRepository,
     practicePlanRepository,
     profileRepository,
+    rulesAnswerRepository,
     reminderSettingsRepository,
     stageAttemptRepository,
     createSwingAnalysisRepository(dependencies),

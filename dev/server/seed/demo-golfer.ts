@@ -5,6 +5,7 @@ import { seedCoach } from './coach.ts';
 import { seedCourses } from './courses.ts';
 import { seedPractice } from './practice.ts';
 import { seedRounds } from './rounds.ts';
+import { seedRules } from './rules.ts';
 import { seedSwings } from './swings.ts';
 import { seedStrategy } from './strategy.ts';
 
@@ -14,6 +15,7 @@ export async function seedDemoGolfer(context: JobContext, email?: string): Promi
   const courseCards = await seedCourses(context, golfer);
   await seedRounds(context, golfer, courseCards);
   await seedPractice(context, golfer);
+  await seedRules(context, golfer);
   await seedSwings(context, golfer);
   await seedStrategy(context, golfer, courseCards);
   await seedCoach(context, golfer);

@@ -9,6 +9,7 @@ import { drillLogType, practiceMutations, practicePlanType } from '../practice/i
 import { limitationType, profileMutations, profileType } from '../profile/index.ts';
 import { reminderSettingsType, updateReminderSettings } from '../reminders/index.ts';
 import { roundMutations, roundType } from '../rounds/index.ts';
+import { rulesAnswerMutations, rulesAnswerType } from '../rules/index.ts';
 import { bagType, courseLayoutType, gamePlanType, strategyMutations } from '../strategy/index.ts';
 import { swingAnalysisType, swingMutations } from '../swings/index.ts';
 import type { DocumentType, Mutation } from '../sync/index.ts';
@@ -32,6 +33,7 @@ export const DOCUMENT_TYPES: DocumentType[] = [
   reminderSettingsType,
   roundInviteType,
   roundType,
+  rulesAnswerType,
   stageAttemptType,
   swingAnalysisType,
   tournamentType,
@@ -47,6 +49,7 @@ export const MUTATIONS: Mutation[] = [
   ...practiceMutations,
   ...profileMutations,
   ...roundMutations,
+  ...rulesAnswerMutations,
   ...strategyMutations,
   ...swingMutations,
   ...tournamentMutations,
