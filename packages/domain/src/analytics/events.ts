@@ -39,6 +39,7 @@ export const countedMutationNameSchema = z.enum([
   'createRound',
   'finishPracticePlan',
   'finishRound',
+  'saveStageAttempt',
   'saveTournament',
   'submitCourseCard',
 ]);

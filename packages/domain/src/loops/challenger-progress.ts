@@ -55,3 +55,14 @@ export function listAttemptPriorities(stage: Stage, attempt: StageAttempt): Plan
     reason: `${result.name}: you made ${countSuccesses(result)} and needed ${result.passMark}.`,
   }));
 }
+
+/** Returns plan priorities that prepare for every test of `stage`. */
+export function listStagePriorities({ category, title, tests }: Stage): PlanPriority[] {
+  return [
+    {
+      category,
+      faultCodes: tests.flatMap((test) => test.faultCodes),
+      reason: `It prepares you for “${title}.”`,
+    },
+  ];
+}

@@ -14,7 +14,8 @@ export interface Milestone {
   title: string;
   summary: string;
   category: Category;
-  diagram: DrillDiagram;
+  /** `grip` is a close-up of the hands, which no drill scene can draw. */
+  diagram: DrillDiagram | 'grip';
   /** `text` can contain distance placeholders, and glossary terms in square brackets. */
   lesson: readonly { heading: string; text: string }[];
   /** Used when the golfer's usual location does not suit every drill. */

@@ -6,13 +6,7 @@ export const SKILL_MILESTONES: Milestone[] = [
     title: 'Hold the club',
     summary: 'Your hands are your only link to the club. Ten minutes here helps every shot after it.',
     category: 'approach',
-    diagram: {
-      scene: 'golfer',
-      poses: ['clubOut'],
-      parts: [],
-      labels: ['Face straight up and down'],
-      caption: 'Build the grip at waist height',
-    },
+    diagram: 'grip',
     lesson: [
       {
         heading: 'Fingers, not palm',

@@ -2,6 +2,12 @@ import { sumBy } from 'es-toolkit';
 
 import type { GolferRecord } from '../diagnosis/index.ts';
 import { findDrill } from '../drills/index.ts';
+import {
+  CHALLENGER_KINDS,
+  computeChallengerProgress,
+  LOOP_TITLES,
+  type StageAttempt,
+} from '../loops/index.ts';
 import { listPersonalBests, type DrillLog } from '../practice/index.ts';
 import { compareStrings } from '../primitives/index.ts';
 import type { FinishedRound } from '../rounds/index.ts';
@@ -10,7 +16,7 @@ import { CLEARING_ANALYSIS_COUNT, listClearedFaults } from './fault-history.ts';
 
 export interface Breakthrough {
   id: string;
-  kind: 'score' | 'putting' | 'drill' | 'fault';
+  kind: 'score' | 'putting' | 'drill' | 'fault' | 'stage';
   title: string;
   detail: string;
   occurredAt: string;
@@ -69,12 +75,26 @@ function listDrillBests(logs: readonly DrillLog[]): Breakthrough[] {
   });
 }
 
-/** Returns the golfer's personal bests and cleared faults, newest first. */
-export function listBreakthroughs({
-  finishedRounds,
-  drillLogs,
-  historyEntries,
-}: Omit<GolferRecord, 'profile'>): Breakthrough[] {
+function listPassedStages(attempts: readonly StageAttempt[]): Breakthrough[] {
+  return CHALLENGER_KINDS.flatMap((kind) => computeChallengerProgress(kind, attempts, [])).flatMap(
+    ({ stage, firstPass }) => {
+      if (!firstPass) return [];
+      return {
+        id: `stage:${firstPass.id}`,
+        kind: 'stage',
+        title: `${LOOP_TITLES[stage.kind]}: stage ${stage.stageNumber} passed`,
+        detail: stage.title,
+        occurredAt: firstPass.completedAt,
+      };
+    },
+  );
+}
+
+/** Returns the golfer's personal bests, passed stages and cleared faults, newest first. */
+export function listBreakthroughs(
+  { finishedRounds, drillLogs, historyEntries }: Omit<GolferRecord, 'profile'>,
+  stageAttempts: readonly StageAttempt[],
+): Breakthrough[] {
   // A pickup's score is assumed, so it cannot set a record.
   const holedRounds = finishedRounds.filter(
     ({ isScramble, holes }) => !isScramble && !holes.some(({ score }) => score.isPickedUp),
@@ -91,6 +111,7 @@ export function listBreakthroughs({
     ...listBestScores(holedRounds, 9),
     ...listFirstRoundWithoutThreePutt(holedRounds),
     ...listDrillBests(drillLogs),
+    ...listPassedStages(stageAttempts),
     ...clearedFaults,
   ].sort((first, second) => compareStrings(second.occurredAt, first.occurredAt));
 }

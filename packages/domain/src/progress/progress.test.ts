@@ -40,7 +40,7 @@ function measureDrills(drillLogs) {
 }
 
 function listTitles(overrides) {
-  return listBreakthroughs(buildGolferRecord(overrides)).map(({ title }) => title);
+  return listBreakthroughs(buildGolferRecord(overrides), []).map(({ title }) => title);
 }
 
 describe('listRecurringFaults', () => {

@@ -15,7 +15,7 @@ const PUSHED_RULE_INTERVAL_DAYS = 7;
 const DAILY_RULE_CONTENT: NotificationContent = {
   title: 'Today’s rule is ready',
   body: 'One situation, three choices. What’s the ruling?',
-  path: '/rules',
+  path: '/rules/daily',
 };
 
 export interface ReminderRequest {

@@ -9,7 +9,7 @@ export const LOCAL_DAY_COUNT = 14;
 /** Days covered by server pushes, after the local ones. */
 export const PUSH_DAY_COUNT = 42;
 
-const reminderSchema = z.object({
+export const reminderSchema = z.object({
   title: createTextSchema(120),
   body: createTextSchema(240),
   path: notificationContentSchema.shape.path.max(120),

@@ -39,7 +39,7 @@ export function BreakthroughsCard({
     return (
       <TitledCard
         title="Breakthroughs"
-        caption="Beat your best round or drill score, or clear a swing fault, and it shows here."
+        caption="Beat your best round or drill score, pass a loop stage or clear a swing fault, and it shows here."
       />
     );
   return (

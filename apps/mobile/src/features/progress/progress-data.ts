@@ -5,6 +5,7 @@ import {
   type DifferentialEntry,
   type HandicapEstimate,
 } from '@golf/domain/handicap';
+import type { StageAttempt } from '@golf/domain/loops';
 import type { PracticePlan } from '@golf/domain/practice';
 import {
   buildTimeline,
@@ -32,10 +33,14 @@ interface ProgressInsights {
   recurringFaults: RecurringFault[];
 }
 
-export function computeInsights(record: GolferRecord, now: Date): ProgressInsights {
+export function computeInsights(
+  record: GolferRecord,
+  stageAttempts: readonly StageAttempt[],
+  now: Date,
+): ProgressInsights {
   return {
     drillEffects: computeDrillEffects(record.drillLogs, getVitalityHistory(record), now),
-    breakthroughs: listBreakthroughs(record),
+    breakthroughs: listBreakthroughs(record, stageAttempts),
     recurringFaults: listRecurringFaults(record.historyEntries, now),
   };
 }
@@ -46,8 +51,12 @@ export function computeMetricTrends(finishedRounds: readonly FinishedRound[]): K
   return METRIC_KEYS.map((metricKey) => ({ metricKey, ...computeMetricTrend(metricKey, finishedRounds) }));
 }
 
-export function computeTimeline(record: GolferRecord, plans: readonly PracticePlan[]): TimelineItem[] {
-  return buildTimeline({ ...record, plans, breakthroughs: listBreakthroughs(record) });
+export function computeTimeline(
+  record: GolferRecord,
+  plans: readonly PracticePlan[],
+  stageAttempts: readonly StageAttempt[],
+): TimelineItem[] {
+  return buildTimeline({ ...record, plans, breakthroughs: listBreakthroughs(record, stageAttempts) });
 }
 
 export interface HandicapData extends HandicapEstimate {

@@ -1,4 +1,5 @@
 import type { HistoryEntry } from '@golf/domain/history';
+import { stageAttemptType } from '@golf/domain/loops';
 import { practicePlanType } from '@golf/domain/practice';
 import { formatDate } from '@golf/domain/primitives';
 import type { TimelineItem } from '@golf/domain/progress';
@@ -31,7 +32,11 @@ export function TimelineSection(): ReactNode {
   const plans = useDocuments(practicePlanType);
   const { filter: selectedType } = useLocalSearchParams<{ filter?: string }>();
   const [openEntry, setOpenEntry] = useState<HistoryEntry | null>(null);
-  const allItems = useMemo(() => computeTimeline(record, plans), [record, plans]);
+  const stageAttempts = useDocuments(stageAttemptType);
+  const allItems = useMemo(
+    () => computeTimeline(record, plans, stageAttempts),
+    [record, plans, stageAttempts],
+  );
   const filters = FILTERS.filter(({ type }) => allItems.some((item) => item.type === type));
   const activeFilter = filters.find(({ type }) => type === selectedType);
   const items = activeFilter ? allItems.filter((item) => item.type === activeFilter.type) : allItems;

@@ -1,8 +1,10 @@
+import { stageAttemptType } from '@golf/domain/loops';
 import { CATEGORIES } from '@golf/domain/skills';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useMemo, type ReactNode } from 'react';
 
 import { useNow } from '../../services/use-now.ts';
+import { useDocuments } from '../../sync/hooks.ts';
 import { useGolferRecord } from '../diagnosis/use-diagnosis.ts';
 import { BreakthroughsCard, RecurringFaultsCard } from './insight-cards.tsx';
 import { DrillEffectsCard } from './drill-effects-card.tsx';
@@ -12,13 +14,18 @@ import { VitalityChartCard } from './vitality-chart-card.tsx';
 
 export function VitalitySection(): ReactNode {
   const record = useGolferRecord();
+  const stageAttempts = useDocuments(stageAttemptType);
   const now = useNow();
   const params = useLocalSearchParams<{ category?: string }>();
   const { drillEffects, breakthroughs, recurringFaults } = useMemo(
-    () => computeInsights(record, now),
-    [record, now],
+    () => computeInsights(record, stageAttempts, now),
+    [record, stageAttempts, now],
   );
-  if (record.finishedRounds.length + record.drillLogs.length + record.historyEntries.length === 0) {
+  if (
+    [record.finishedRounds, record.drillLogs, record.historyEntries, breakthroughs].every(
+      (items) => items.length === 0,
+    )
+  ) {
     return (
       <NoRoundsState
         illustration="chart"
