@@ -7,6 +7,7 @@ import { useServices } from '../../services/services.ts';
 import { Button, IconButton, navigateBack, Screen, ScreenHeader } from '../../ui/index.ts';
 import { PlanResults } from '../practice/plan-results.tsx';
 import { useProfile } from '../profile/use-profile.ts';
+import { ReminderOffer } from '../reminders/reminder-offer.tsx';
 
 export function SessionComplete({
   plan,
@@ -39,6 +40,7 @@ export function SessionComplete({
             : 'No drills were rated, so your Vitality is unchanged.'
         }
       />
+      {hasRatedDrill && <ReminderOffer message="Want a nudge before this starts to fade?" />}
     </Screen>
   );
 }

@@ -2,6 +2,9 @@ import type { ReactNode } from 'react';
 
 import { useAccount } from '../../sync/account-context.ts';
 import { Screen } from '../../ui/index.ts';
+import { ActiveLoopCards } from '../loops/active-loop-cards.tsx';
+import { MilestoneHero } from '../loops/starter/milestone-hero.tsx';
+import { useLeadingMilestone } from '../loops/use-loops.ts';
 import { MembershipNotice } from '../membership/membership-notice.tsx';
 import { LiveRoundCards } from '../rounds/live-round-cards.tsx';
 import { DailyRuleCard } from '../rules/daily-rule-card.tsx';
@@ -15,14 +18,26 @@ import { Shortcuts } from './shortcuts.tsx';
 
 export function HomeScreen(): ReactNode {
   const { syncClient } = useAccount();
+  const leadingMilestone = useLeadingMilestone();
   return (
     <Screen header={<HomeHeader />} onRefresh={syncClient.syncNow}>
       <SyncNotice />
       <MembershipNotice />
       <LiveRoundCards variant="tint" />
-      <PriorityHero />
-      <VitalityCard />
-      <DailyRuleCard />
+      {leadingMilestone ? (
+        <>
+          <MilestoneHero {...leadingMilestone} />
+          <DailyRuleCard />
+          <VitalityCard />
+        </>
+      ) : (
+        <>
+          <PriorityHero />
+          <VitalityCard />
+          <DailyRuleCard />
+        </>
+      )}
+      <ActiveLoopCards />
       <TournamentCard />
       <NextSessionCard />
       <Shortcuts />

@@ -96,6 +96,11 @@ export function PlanResults({
               tone="accent"
               icon={Trophy}
               message={`Personal best: ${log.result} in ${drill.name}`}
+              action={{
+                label: 'Share',
+                accessibilityLabel: `Share your best in ${drill.name}`,
+                onPress: () => router.push(`/share/best/${log.id}`),
+              }}
             />
           ),
       )}

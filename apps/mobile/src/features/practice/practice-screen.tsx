@@ -6,6 +6,7 @@ import { router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import ListChecks from 'lucide-react-native/icons/list-checks';
+import Medal from 'lucide-react-native/icons/medal';
 import Plus from 'lucide-react-native/icons/plus';
 import Scale from 'lucide-react-native/icons/scale';
 import Search from 'lucide-react-native/icons/search';
@@ -83,6 +84,12 @@ export function PracticeScreen(): ReactNode {
       {currentPlan ? <SavedPlanHero plan={currentPlan} today={today} /> : <ProposedPlanHero />}
       <PracticeWeekCard today={today} />
       <ListCard>
+        <ListRow
+          title="Loops"
+          subtitle="From a first nine to breaking 80"
+          leading={<IconTile icon={Medal} />}
+          onPress={() => router.push('/loops')}
+        />
         <ListRow
           title="Drill library"
           subtitle={`${DRILLS.length} drills, each with a score to beat`}

@@ -9,6 +9,7 @@ import { useServices } from '../../services/services.ts';
 import { useNow } from '../../services/use-now.ts';
 import { useEnqueueMutation } from '../../sync/hooks.ts';
 import { Button, Chip, IconTile, ListCard, ListRow, Row, Sheet } from '../../ui/index.ts';
+import { ReminderOffer } from '../reminders/reminder-offer.tsx';
 import { formatDay } from './format-day.ts';
 
 /** Shows the day of `plan`, and opens a sheet to change it. */
@@ -34,6 +35,7 @@ export function ScheduleRow({ plan: { id, scheduledOn } }: { plan: PracticePlan 
           onPress={() => setIsOpen(true)}
         />
       </ListCard>
+      {scheduledOn !== null && <ReminderOffer message="Want a reminder on the day?" />}
       <Sheet
         isOpen={isOpen}
         title="Which day?"

@@ -1,7 +1,9 @@
 import { formatCount } from '@golf/domain/primitives';
 import { computePlayerTotals, formatToPar, type PlayerHole } from '@golf/domain/rounds';
 import { computeRoundStats, STATS } from '@golf/domain/stats';
+import { router } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import Share from 'lucide-react-native/icons/share';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -74,6 +76,14 @@ export function SummaryHero({ round, player, holes, isBestOnCourse }: SummaryHer
             {round.course.name}
           </Text>
         </Column>
+        {player.status === 'finished' && (
+          <IconButton
+            variant="onHero"
+            icon={Share}
+            label="Share this round"
+            onPress={() => router.push(`/share/round/${round.id}`)}
+          />
+        )}
       </Row>
       <Column>
         <Row justify="space-between" canWrap gap={0}>

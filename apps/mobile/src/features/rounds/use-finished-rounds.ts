@@ -19,7 +19,7 @@ interface Selection {
 const selectionsByStore = new WeakMap<LocalStore, Selection>();
 
 /** Returns the finished rounds of `userId`, oldest first. All callers share one array until one of them changes. */
-function selectFinishedRounds(store: LocalStore, userId: string): FinishedRound[] {
+export function selectFinishedRounds(store: LocalStore, userId: string): FinishedRound[] {
   const allRounds = store.getDocuments(roundType);
   const cached = selectionsByStore.get(store);
   if (cached?.allRounds === allRounds) return cached.finishedRounds;

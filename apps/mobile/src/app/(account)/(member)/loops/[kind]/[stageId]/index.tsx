@@ -1,0 +1,1 @@
+export { StageScreen as default } from '../../../../../../features/loops/challenger/stage-screen.tsx';

@@ -1,0 +1,1 @@
+export { ScoringScreen as default } from '../../../../../../features/loops/challenger/scoring-screen.tsx';

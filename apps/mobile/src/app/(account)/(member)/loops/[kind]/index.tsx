@@ -1,0 +1,1 @@
+export { ChallengerScreen as default } from '../../../../../features/loops/challenger/challenger-screen.tsx';

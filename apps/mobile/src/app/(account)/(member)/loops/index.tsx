@@ -1,0 +1,1 @@
+export { LoopsScreen as default } from '../../../../features/loops/loops-screen.tsx';

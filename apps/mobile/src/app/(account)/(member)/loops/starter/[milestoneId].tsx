@@ -1,0 +1,1 @@
+export { MilestoneScreen as default } from '../../../../../features/loops/starter/milestone-screen.tsx';

@@ -1,0 +1,1 @@
+export { BestShareScreen as default } from '../../../../../features/sharing/best-share-screen.tsx';

@@ -1,0 +1,1 @@
+export { LoopShareScreen as default } from '../../../../../features/sharing/loop-share-screen.tsx';

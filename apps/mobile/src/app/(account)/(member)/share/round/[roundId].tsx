@@ -1,0 +1,1 @@
+export { RoundShareScreen as default } from '../../../../../features/sharing/round-share-screen.tsx';

@@ -1,0 +1,1 @@
+export { StageShareScreen as default } from '../../../../../features/sharing/stage-share-screen.tsx';

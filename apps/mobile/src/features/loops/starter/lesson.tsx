@@ -1,0 +1,69 @@
+import { formatDrillText } from '@golf/domain/drills';
+import { parseLessonText, type GlossaryEntry, type Milestone } from '@golf/domain/loops';
+import { uniqBy, upperFirst } from 'es-toolkit';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Card, Chip, Column, Divider, Row, Sheet, Text } from '../../../ui/index.ts';
+import { useProfile } from '../../profile/use-profile.ts';
+
+/** The lesson of `milestone`. Each golf term opens its definition, from the text or from a full-size chip. */
+export function Lesson({ milestone }: { milestone: Milestone }): ReactNode {
+  const { distanceUnit } = useProfile();
+  const [selectedEntry, setSelectedEntry] = useState<GlossaryEntry | null>(null);
+  const sections = milestone.lesson.map(({ heading, text }) => ({
+    heading,
+    segments: parseLessonText(formatDrillText(text, distanceUnit)),
+  }));
+  const entries = uniqBy(
+    sections.flatMap(({ segments }) => segments.flatMap(({ entry }) => entry ?? [])),
+    ({ term }) => term,
+  );
+  return (
+    <Card gap={14}>
+      {sections.map(({ heading, segments }) => (
+        <Column key={heading} gap={2}>
+          <Text role="heading" variant="subheading">
+            {heading}
+          </Text>
+          <Text>
+            {segments.map(({ text, entry }, index) =>
+              entry ? (
+                <Text
+                  key={index}
+                  role="link"
+                  variant="bodyStrong"
+                  color="primary"
+                  style={styles.term}
+                  onPress={() => setSelectedEntry(entry)}
+                >
+                  {text}
+                </Text>
+              ) : (
+                text
+              ),
+            )}
+          </Text>
+        </Column>
+      ))}
+      <Divider />
+      <Text variant="overline" color="textMuted">
+        New words? Tap one
+      </Text>
+      <Row canWrap gap={6}>
+        {entries.map((entry) => (
+          <Chip key={entry.term} label={upperFirst(entry.term)} onPress={() => setSelectedEntry(entry)} />
+        ))}
+      </Row>
+      {selectedEntry && (
+        <Sheet isOpen title={upperFirst(selectedEntry.term)} onClose={() => setSelectedEntry(null)}>
+          <Text>{selectedEntry.definition}</Text>
+        </Sheet>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  term: { textDecorationLine: 'underline', textDecorationStyle: 'dotted' },
+});

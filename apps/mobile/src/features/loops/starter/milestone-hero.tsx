@@ -1,0 +1,39 @@
+import { MILESTONES, type MilestoneProgress } from '@golf/domain/loops';
+import { router } from 'expo-router';
+import Play from 'lucide-react-native/icons/play';
+import type { ReactNode } from 'react';
+
+import { Button, Card, Column, Row, Text } from '../../../ui/index.ts';
+import { StepBar } from '../step-bar.tsx';
+import { useStarterProgress } from '../use-loops.ts';
+import { LessonPicture } from './lesson-picture.tsx';
+
+/** Leads a beginner's Home. */
+export function MilestoneHero({ milestone }: MilestoneProgress): ReactNode {
+  const completions = useStarterProgress().map(({ isComplete }) => isComplete);
+  return (
+    <Card variant="hero">
+      <Text variant="overline" color="accent">
+        Starter Loop · Milestone {MILESTONES.indexOf(milestone) + 1} of {MILESTONES.length}
+      </Text>
+      <StepBar completions={completions} isOnHero />
+      <Column gap={4}>
+        <Text role="heading" variant="title" color="onHero">
+          {milestone.title}
+        </Text>
+        <Text color="onHeroMuted">{milestone.summary}</Text>
+      </Column>
+      <LessonPicture milestone={milestone} />
+      <Row canWrap>
+        <Button variant="onHero" label="Your path" onPress={() => router.push('/loops/starter')} />
+        <Button
+          variant="accent"
+          icon={Play}
+          label="Start lesson"
+          style={{ flexGrow: 1 }}
+          onPress={() => router.push(`/loops/starter/${milestone.id}`)}
+        />
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,91 @@
+import { AVERAGE_STROKES_OVER_INDEX, estimateHandicap } from '@golf/domain/diagnosis';
+import {
+  computeChallengerProgress,
+  computeStarterProgress,
+  findNextStage,
+  isLoopActive,
+  LOOP_KINDS,
+  loopType,
+  stageAttemptType,
+  suggestChallengerKind,
+  type ChallengerKind,
+  type LoopKind,
+  type MilestoneProgress,
+  type StageProgress,
+} from '@golf/domain/loops';
+import { drillLogType } from '@golf/domain/practice';
+import { useMemo } from 'react';
+
+import { useDocuments } from '../../sync/hooks.ts';
+import { useActiveLimitations } from '../limitations/use-active-limitations.ts';
+import { useProfile } from '../profile/use-profile.ts';
+import { useFinishedRounds } from '../rounds/use-finished-rounds.ts';
+
+const STANDARD_PAR = 72;
+
+export function useStarterProgress(): MilestoneProgress[] {
+  const loops = useDocuments(loopType);
+  const drillLogs = useDocuments(drillLogType);
+  const finishedRounds = useFinishedRounds();
+  return useMemo(
+    () => computeStarterProgress({ loops, drillLogs, finishedRounds }),
+    [loops, drillLogs, finishedRounds],
+  );
+}
+
+export function useChallengerProgress(kind: ChallengerKind): StageProgress[] {
+  const attempts = useDocuments(stageAttemptType);
+  const limitations = useActiveLimitations();
+  return useMemo(() => computeChallengerProgress(kind, attempts, limitations), [kind, attempts, limitations]);
+}
+
+export function useIsLoopActive(kind: LoopKind): boolean {
+  return isLoopActive(useDocuments(loopType), kind, useProfile().level);
+}
+
+/** Returns the milestone that leads Home: a beginner's next one, while the Starter Loop is active. */
+export function useLeadingMilestone(): MilestoneProgress | undefined {
+  const { level } = useProfile();
+  const isActive = useIsLoopActive('starter');
+  const progress = useStarterProgress();
+  return level === 'beginner' && isActive ? progress.find(({ isComplete }) => !isComplete) : undefined;
+}
+
+export interface LoopSummary {
+  kind: LoopKind;
+  isActive: boolean;
+  /** One entry per milestone or stage, true when it is complete. */
+  completions: boolean[];
+  /** Undefined once the loop is finished. */
+  nextTitle: string | undefined;
+}
+
+export function useLoopSummaries(): LoopSummary[] {
+  const { level } = useProfile();
+  const loops = useDocuments(loopType);
+  const attempts = useDocuments(stageAttemptType);
+  const limitations = useActiveLimitations();
+  const milestones = useStarterProgress();
+  return LOOP_KINDS.map((kind) => {
+    const isActive = isLoopActive(loops, kind, level);
+    if (kind === 'starter')
+      return {
+        kind,
+        isActive,
+        completions: milestones.map(({ isComplete }) => isComplete),
+        nextTitle: milestones.find(({ isComplete }) => !isComplete)?.milestone.title,
+      };
+    const stages = computeChallengerProgress(kind, attempts, limitations);
+    return {
+      kind,
+      isActive,
+      completions: stages.map(({ firstPass }) => firstPass !== undefined),
+      nextTitle: findNextStage(stages)?.stage.title,
+    };
+  });
+}
+
+export function useSuggestedChallengerKind(): ChallengerKind {
+  const handicap = estimateHandicap({ profile: useProfile(), finishedRounds: useFinishedRounds() });
+  return suggestChallengerKind(STANDARD_PAR + handicap + AVERAGE_STROKES_OVER_INDEX);
+}
