@@ -3,6 +3,7 @@ import { createTestMember, type TestAccount } from '@golf/server/test/test-accou
 
 import { seedCoach } from './coach.ts';
 import { seedCourses } from './courses.ts';
+import { seedLoops } from './loops.ts';
 import { seedPractice } from './practice.ts';
 import { seedRounds } from './rounds.ts';
 import { seedRules } from './rules.ts';
@@ -16,6 +17,7 @@ export async function seedDemoGolfer(context: JobContext, email?: string): Promi
   await seedRounds(context, golfer, courseCards);
   await seedPractice(context, golfer);
   await seedRules(context, golfer);
+  await seedLoops(context, golfer);
   await seedSwings(context, golfer);
   await seedStrategy(context, golfer, courseCards);
   await seedCoach(context, golfer);

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { LiveRoundReopener } from '../features/live-round/live-round-reopener.tsx';
 import { NotificationHandler } from '../features/notifications/notification-handler.tsx';
+import { ReminderScheduler } from '../features/reminders/reminder-scheduler.tsx';
 
 /** The stack of a current or lapsed member. Components that work on every screen mount beside it. */
 export function MemberLayout(): ReactNode {
@@ -11,6 +12,7 @@ export function MemberLayout(): ReactNode {
       <Stack screenOptions={{ headerShown: false }} />
       <LiveRoundReopener />
       <NotificationHandler />
+      <ReminderScheduler />
     </>
   );
 }
