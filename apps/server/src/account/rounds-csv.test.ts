@@ -9,7 +9,7 @@ function formatDataLines(round) {
 
 it('writes a hole with its inferred stats', () => {
   expect(formatDataLines(buildLiveRound([{ strokes: 4, putts: 1, fairway: 'left' }]))[0]).toBe(
-    '1,"2026-05-14","Pine Hollow","White","live",1,4,362,"yards",9,4,no,1,,"left",no,yes,',
+    '1,"2026-05-14","Pine Hollow","White","live",1,4,362,"yards",9,4,no,1,,"left",no,yes,,',
   );
 });
 
@@ -18,13 +18,23 @@ it('writes one row for a round entered as a total', () => {
 
   expect(
     formatDataLines({ ...round, players: [{ ...round.players[0], status: 'finished', totalStrokes: 91 }] }),
-  ).toEqual(['1,"2026-05-14","Pine Hollow","White","finished",,72,,,,91,,,,,,,']);
+  ).toEqual(['1,"2026-05-14","Pine Hollow","White","finished",,72,,,,91,,,,,,,,']);
 });
 
 it('keeps the distances of a card in meters', () => {
   const round = buildLiveRound([], { course: buildCourse({ distanceUnit: 'meters' }) });
 
   expect(formatDataLines(round)[0]).toContain(',362,"meters",');
+});
+
+it.each([
+  ['yards', 'medium', '"6–12 ft"'],
+  ['meters', 'medium', '"2–4 m"'],
+  ['meters', 'lag', '"9+ m"'],
+])('writes, for a card in %s, a %s first putt as %s', (distanceUnit, firstPuttLength, expectedCell) => {
+  const round = buildLiveRound([{ putts: 2, firstPuttLength }], { course: buildCourse({ distanceUnit }) });
+
+  expect(formatDataLines(round)[0].split(',').at(-1)).toBe(expectedCell);
 });
 
 it.each([

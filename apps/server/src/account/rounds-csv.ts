@@ -1,10 +1,13 @@
-import { convertDistance } from '@golf/domain/primitives';
+import { convertDistance, type DistanceUnit } from '@golf/domain/primitives';
 import {
   findAccountPlayer,
+  formatPuttLength,
+  getFirstPuttLength,
   getGreenInRegulation,
   getPlayerHoles,
   getPlayerTeeSet,
   getUpAndDown,
+  type HoleScore,
   type Player,
   type Round,
 } from '@golf/domain/rounds';
@@ -30,9 +33,15 @@ const COLUMN_HEADINGS = {
   greenInRegulation: 'Green in regulation',
   upAndDown: 'Up and down',
   sandSave: 'Sand save',
+  firstPuttLength: 'First putt',
 };
 
 type CsvRow = Partial<Record<keyof typeof COLUMN_HEADINGS, string | number | boolean | null>>;
+
+function formatFirstPutt(score: HoleScore, unit: DistanceUnit): string | null {
+  const puttLength = getFirstPuttLength(score);
+  return puttLength && formatPuttLength(puttLength, unit);
+}
 
 /** Returns one row per hole, or one row without a hole number for a round entered as a total. */
 function getScoreRows(round: Round, player: Player): CsvRow[] {
@@ -47,6 +56,7 @@ function getScoreRows(round: Round, player: Player): CsvRow[] {
     distanceUnit,
     greenInRegulation: getGreenInRegulation(hole),
     upAndDown: getUpAndDown(hole),
+    firstPuttLength: formatFirstPutt(hole.score, distanceUnit),
   }));
 }
 

@@ -7,6 +7,7 @@ import {
   MAX_PUTTS,
   MAX_STROKES,
   PLAYER_STATUSES,
+  PUTT_LENGTHS,
   type Game,
   type HoleScore,
   type RuleItem,
@@ -35,6 +36,7 @@ import { createRangeCheck, instant } from '../database/columns.ts';
 export const inviteStatus = pgEnum('invite_status', INVITE_STATUSES);
 export const playerStatus = pgEnum('player_status', PLAYER_STATUSES);
 export const fairwayResult = pgEnum('fairway_result', FAIRWAY_RESULTS);
+export const puttLength = pgEnum('putt_length', PUTT_LENGTHS);
 export const customBase = pgEnum('custom_base', CUSTOM_BASES);
 
 export const rounds = pgTable(
@@ -82,6 +84,7 @@ export const holeScores = pgTable(
     strokes: smallint(),
     isPickedUp: boolean().notNull(),
     putts: smallint(),
+    firstPuttLength: puttLength(),
     penalties: smallint(),
     fairway: fairwayResult(),
     greenInRegulation: boolean(),

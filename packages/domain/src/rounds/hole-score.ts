@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { idSchema, instantSchema } from '../primitives/index.ts';
+import { PUTT_LENGTHS } from './putt-length.ts';
 
 export const MAX_STROKES = 15;
 export const MAX_PUTTS = 10;
@@ -13,6 +14,7 @@ const holeScoreValuesSchema = z.object({
   strokes: z.int().min(1).max(MAX_STROKES).nullable(),
   isPickedUp: z.boolean(),
   putts: z.int().min(0).max(MAX_PUTTS).nullable(),
+  firstPuttLength: z.enum(PUTT_LENGTHS).nullable(),
   penalties: z
     .int()
     .min(0)
@@ -52,6 +54,7 @@ export function createUnplayedScore(playerId: string, playOrderIndex: number): H
     strokes: null,
     isPickedUp: false,
     putts: null,
+    firstPuttLength: null,
     penalties: null,
     fairway: null,
     greenInRegulation: null,

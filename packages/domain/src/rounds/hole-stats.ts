@@ -1,4 +1,6 @@
+import type { HoleScoreValues } from './hole-score.ts';
 import type { PlayerHole } from './player-card.ts';
+import type { PuttLength } from './putt-length.ts';
 
 type ScoredHole = Pick<PlayerHole, 'par' | 'score'>;
 
@@ -15,4 +17,9 @@ export function getUpAndDown(hole: ScoredHole): boolean | null {
   if (upAndDown !== null) return upAndDown;
   if (strokes === null || putts === null || getGreenInRegulation(hole) !== false) return null;
   return putts <= 1;
+}
+
+/** Returns the recorded length of the first putt, or null when `score` has no putt. */
+export function getFirstPuttLength({ putts, firstPuttLength }: HoleScoreValues): PuttLength | null {
+  return putts === 0 ? null : firstPuttLength;
 }

@@ -12,6 +12,7 @@ export * from './play-order.ts';
 export * from './player-card.ts';
 export * from './player-mutations.ts';
 export * from './player-names.ts';
+export * from './putt-length.ts';
 export * from './round-draft.ts';
 export * from './round-mutations.ts';
 export * from './round.ts';
