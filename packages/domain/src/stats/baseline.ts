@@ -3,7 +3,7 @@ import { clamp } from 'es-toolkit';
 import { getItemAt } from '../primitives/index.ts';
 import type { StatKey } from './round-stats.ts';
 
-const HANDICAP_STEP = 5;
+export const HANDICAP_STEP = 5;
 const MAX_BASELINE_HANDICAP = 25;
 
 /**

@@ -1,9 +1,11 @@
-import { sum } from 'es-toolkit';
+import { maxBy, sum } from 'es-toolkit';
 import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { buildCourse, buildTeeSet } from '../../test/builders.ts';
 import { buildScoredRound, toFinishedRounds } from '../../test/progress-builders.ts';
+import { PUTT_LENGTHS } from '../rounds/index.ts';
+import { computeExpectedPutts } from './expected-putts.ts';
 import {
   computeRoundScore,
   computeRoundStats,
@@ -12,6 +14,7 @@ import {
   getBaseline,
   getNextBaseline,
   roundStrokesLost,
+  SHOT_CATEGORIES,
 } from './index.ts';
 
 const UNRATED_COURSE = buildCourse({ teeSets: [buildTeeSet({ rating: null })] });
@@ -21,6 +24,7 @@ const holeEntries = fc
     fc.record({
       shotCount: fc.integer({ min: 1, max: 7 }),
       putts: fc.integer({ min: 0, max: 4 }),
+      firstPuttLength: fc.constantFrom(...PUTT_LENGTHS, null, null),
       penalties: fc.option(fc.integer({ min: 0, max: 2 })),
       fairway: fc.constantFrom('left', 'hit', 'right', null),
       greenInRegulation: fc.option(fc.boolean()),
@@ -87,6 +91,17 @@ describe('getNextBaseline', () => {
   });
 });
 
+describe('computeExpectedPutts', () => {
+  it.each([
+    [0, 'short', 1.13],
+    [0, 'lag', 2.06],
+    [10, 'medium', 1.7],
+    [25, 'long', 2.03],
+  ])('gives handicap %d from a %s putt %d putts', (handicap, puttLength, expected) => {
+    expect(computeExpectedPutts(puttLength, getBaseline(handicap))).toBeCloseTo(expected);
+  });
+});
+
 describe('computeStrokesLost', () => {
   it('splits the whole scoring gap', async () => {
     await fc.assert(
@@ -110,14 +125,58 @@ describe('computeStrokesLost', () => {
     );
   });
 
-  it('never credits putting for missed greens', async () => {
+  it('never credits putting on missed greens without a first putt length', async () => {
     await fc.assert(
       fc.property(holeEntries, (entries) => {
         const { byCategory } = compareWithTenHandicap((_par, index) => ({
           ...entries[index],
           greenInRegulation: false,
+          firstPuttLength: null,
         }));
         expect(byCategory.putting).toBeGreaterThanOrEqual(0);
+      }),
+    );
+  });
+
+  it('values putts of a recorded length equally on hit and missed greens', async () => {
+    await fc.assert(
+      fc.property(holeEntries, fc.constantFrom(...PUTT_LENGTHS), (entries, firstPuttLength) => {
+        const [onHitGreens, onMissedGreens] = [true, false].map((greenInRegulation) =>
+          compareWithTenHandicap((_par, index) => ({
+            ...entries[index],
+            firstPuttLength,
+            greenInRegulation,
+          })),
+        );
+        expect(onMissedGreens.byCategory.putting).toBeCloseTo(onHitGreens.byCategory.putting);
+      }),
+    );
+  });
+
+  it.each([
+    ['short', 'putting'],
+    ['lag', 'shortGame'],
+  ])('charges a chip and two putts from %s range mostly to %s', (firstPuttLength, expectedCategory) => {
+    const { byCategory } = compareWithTenHandicap((par) => ({ strokes: par + 1, putts: 2, firstPuttLength }));
+    expect(maxBy(SHOT_CATEGORIES, (category) => byCategory[category])).toBe(expectedCategory);
+  });
+
+  it('gives putting no credit for shots holed from off the green', () => {
+    const { byCategory } = compareWithTenHandicap((par) => ({
+      strokes: par - 2,
+      putts: 0,
+      firstPuttLength: 'lag',
+    }));
+    expect(byCategory.putting).toBeCloseTo(0);
+  });
+
+  it('charges nothing to driving on par 3s', async () => {
+    const holes = buildTeeSet().holes.map((hole) => ({ ...hole, par: 3, distance: 150 }));
+    const course = buildCourse({ teeSets: [buildTeeSet({ holes, rating: null })] });
+    await fc.assert(
+      fc.property(holeEntries, (entries) => {
+        const { byCategory } = compareWithTenHandicap((_par, index) => entries[index], course);
+        expect(byCategory.teeShots).toBeCloseTo(0);
       }),
     );
   });

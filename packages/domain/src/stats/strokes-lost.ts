@@ -1,8 +1,8 @@
-import { mapValues, sum } from 'es-toolkit';
+import { mapValues, sum, sumBy } from 'es-toolkit';
 
 import type { FinishedRound } from '../rounds/index.ts';
 import type { Baseline } from './baseline.ts';
-import { compareWithBaseline } from './score-gaps.ts';
+import { compareWithBaseline, type ScoreGaps } from './score-gaps.ts';
 
 /** In the order of play. */
 export const SHOT_CATEGORIES = ['teeShots', 'approach', 'shortGame', 'putting'] as const;
@@ -21,52 +21,51 @@ const MIN_HOLE_COUNT = 6;
 // A scorecard does not say which shot was at fault, so a gap with several possible causes is shared.
 // The shares were fitted to simulated rounds: see docs/progress.md.
 
-/** The rest come from the shots after the drive. */
-const TEE_SHARE_OF_PENALTIES = 0.65;
-/** Greens are also missed because the drive was short or badly placed. */
-const TEE_SHARE_OF_MISSED_GREENS = 0.35;
-const TEE_SHARE_OF_EXTRA_STROKES = 0.3;
-const SHORT_GAME_SHARE_OF_EXTRA_STROKES = 0.4;
-/** A failed up-and-down is mostly the chip. */
-const PUTTING_SHARE_OF_FAILED_SAVES = 0.25;
-/** What a missed fairway or a recovery adds to the later shots. It is charged to the tee shot instead. */
-const APPROACH_COST_OF_MISSED_FAIRWAY = 0.3;
-const SHORT_GAME_COST_OF_MISSED_FAIRWAY = 0.2;
-const SHORT_GAME_COST_OF_RECOVERY = 0.2;
+/** Each row adds up to 1. */
+const SHARES: Record<keyof ScoreGaps, Partial<Record<ShotCategory, number>>> = {
+  penaltiesAfterMissedFairways: { teeShots: 0.65, approach: 0.35 },
+  otherPenalties: { approach: 1 },
+  missedGreensAfterDrives: { teeShots: 0.5, approach: 0.5 },
+  missedGreensOnPar3s: { approach: 1 },
+  extraStrokesAfterMissedFairways: { teeShots: 0.35, approach: 0.3, shortGame: 0.35 },
+  otherExtraStrokes: { approach: 0.5, shortGame: 0.5 },
+  approachProximity: { approach: 1 },
+  chipProximity: { shortGame: 1 },
+  failedSaves: { shortGame: 0.8, putting: 0.2 },
+  threePuttsAfterChips: { putting: 1 },
+  putting: { putting: 1 },
+};
+const GAP_NAMES = Object.keys(SHARES) as (keyof ScoreGaps)[];
+
+/** Charges the tee shot with what a missed fairway adds to the later shots. The values add up to 0. */
+const STROKES_PER_MISSED_FAIRWAY: Record<ShotCategory, number> = {
+  teeShots: 0.4,
+  approach: -0.3,
+  shortGame: -0.1,
+  putting: 0,
+};
 
 /**
  * Splits the gap between the scores of `rounds` and `baseline` among the four kinds of shot. Returns null when
  * fewer than 6 holes have quick stats.
  */
 export function computeStrokesLost(rounds: readonly FinishedRound[], baseline: Baseline): StrokesLost | null {
-  const { holeCount, gaps, excessCounts } = compareWithBaseline(rounds, baseline);
-  if (holeCount < MIN_HOLE_COUNT) return null;
-  const scoringGap = sum(Object.values(gaps));
+  const holes = compareWithBaseline(rounds, baseline);
+  if (holes.length < MIN_HOLE_COUNT) return null;
+  const gaps = mapValues(SHARES, (_shares, gapName) => sumBy(holes, (hole) => hole.gaps[gapName] ?? 0));
+  const excessMissedFairways = sumBy(holes, (hole) => hole.excessMissedFairways);
+  const computeLoss = (category: ShotCategory): number =>
+    sumBy(GAP_NAMES, (gapName) => gaps[gapName] * (SHARES[gapName][category] ?? 0)) +
+    excessMissedFairways * STROKES_PER_MISSED_FAIRWAY[category];
 
-  // The lower bound keeps the short putts that follow missed greens from counting as good putting.
-  const failedSaves = gaps.puttsAfterChips - excessCounts.threePuttsAfterChips;
-  const puttingAfterChips = Math.max(
-    0,
-    excessCounts.threePuttsAfterChips + PUTTING_SHARE_OF_FAILED_SAVES * failedSaves,
-  );
-  const shortGameCostOfTeeShots =
-    SHORT_GAME_COST_OF_MISSED_FAIRWAY * excessCounts.missedFairways +
-    SHORT_GAME_COST_OF_RECOVERY * excessCounts.recoveries;
-
-  const putting = gaps.puttsOnGreensHit + puttingAfterChips;
-  const shortGame =
-    gaps.puttsAfterChips -
-    puttingAfterChips +
-    SHORT_GAME_SHARE_OF_EXTRA_STROKES * gaps.extraStrokes -
-    shortGameCostOfTeeShots;
-  const teeShots =
-    TEE_SHARE_OF_PENALTIES * gaps.penaltiesAfterMissedFairways +
-    TEE_SHARE_OF_MISSED_GREENS * gaps.missedGreens +
-    TEE_SHARE_OF_EXTRA_STROKES * gaps.extraStrokes +
-    APPROACH_COST_OF_MISSED_FAIRWAY * excessCounts.missedFairways +
-    shortGameCostOfTeeShots;
-  const approach = scoringGap - teeShots - shortGame - putting;
-  return { byCategory: { teeShots, approach, shortGame, putting }, scoringGap, holeCount };
+  // Without a recorded length, few putts after missed greens are credited to the chips, never to putting.
+  const putting = Math.max(computeLoss('putting'), gaps.putting);
+  const shortGame = computeLoss('shortGame') + computeLoss('putting') - putting;
+  return {
+    byCategory: { teeShots: computeLoss('teeShots'), approach: computeLoss('approach'), shortGame, putting },
+    scoringGap: sumBy(holes, (hole) => hole.scoringGap),
+    holeCount: holes.length,
+  };
 }
 
 /** Scales `strokesLost` to 18 holes. */
