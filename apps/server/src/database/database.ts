@@ -13,6 +13,8 @@ export type Queryable = PgDatabase<NodePgQueryResultHKT>;
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
 
+export const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
+
 /** Applies pending migrations. The advisory lock lets several instances start at once. */
 async function migrateDatabase(databaseUrl: string): Promise<void> {
   const client = new pg.Client({ connectionString: databaseUrl });
@@ -28,11 +30,20 @@ async function migrateDatabase(databaseUrl: string): Promise<void> {
 /** Migrates the database at `databaseUrl` and returns a connection pool for it. */
 export async function openDatabase(databaseUrl: string, logger: Logger): Promise<Database> {
   await migrateDatabase(databaseUrl);
-  const pool = new pg.Pool({ connectionString: databaseUrl, connectionTimeoutMillis: 10_000 });
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: 10_000,
+    // Without TCP keepalive, a query on a connection that the network dropped would wait forever.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+    // An unreachable instance must not hold a round's lock, and with it the other instances' connections.
+    onConnect: (client) =>
+      client.query(`set idle_in_transaction_session_timeout = '30s'; set lock_timeout = '10s'`),
+  });
   // A severed connection emits `error` on the pool when idle and on the client when in use.
   // Either would end the process without a listener.
   const logConnectionError = (error: Error): void => logger.warn({ err: error }, 'database connection lost');
   pool.on('error', logConnectionError);
   pool.on('connect', (client) => client.on('error', logConnectionError));
-  return drizzle(pool, { casing: 'snake_case' });
+  return drizzle(pool, DRIZZLE_OPTIONS);
 }

@@ -40,10 +40,19 @@ export async function startNotificationListener({
     );
   }
 
+  function handleNotification({ channel, payload = '' }: pg.Notification): void {
+    try {
+      handlersByChannel[channel]?.(payload);
+    } catch (error) {
+      // Uncaught, one malformed payload would end every server instance at once.
+      logger.error({ err: error, channel }, 'notification handler failed');
+    }
+  }
+
   async function connectClient(): Promise<void> {
-    client = new pg.Client({ ...database.$client.options, keepAlive: true });
+    client = new pg.Client(database.$client.options);
     client.on('error', scheduleReconnect);
-    client.on('notification', ({ channel, payload }) => handlersByChannel[channel]?.(payload ?? ''));
+    client.on('notification', handleNotification);
     await client.connect();
     for (const channel of Object.keys(handlersByChannel))
       await client.query(`listen ${pg.escapeIdentifier(channel)}`);

@@ -3,6 +3,7 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { z } from 'zod';
 
 import { HttpError } from './errors.ts';
+import { enforceJsonLimits } from './json-limits.ts';
 
 /** Serves `endpoint`. The response passes through its schema, which drops every undeclared field. */
 export function addEndpoint<RequestSchema extends z.ZodType, ResponseSchema extends z.ZodType>(
@@ -11,6 +12,7 @@ export function addEndpoint<RequestSchema extends z.ZodType, ResponseSchema exte
   handleRequest: (body: z.output<RequestSchema>, request: FastifyRequest) => Promise<z.input<ResponseSchema>>,
 ): void {
   app.post(endpoint.path, async (request) => {
+    enforceJsonLimits(request.body);
     const body = endpoint.requestSchema.safeParse(request.body);
     if (!body.success)
       throw new HttpError(

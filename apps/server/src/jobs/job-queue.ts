@@ -5,6 +5,10 @@ import type { z } from 'zod';
 
 import type { Queryable } from '../database/database.ts';
 
+/** A job is retried when its worker has sent no heartbeat for this long. */
+const HEARTBEAT_TIMEOUT_SECONDS = 30;
+const MONITOR_INTERVAL_SECONDS = 10;
+
 export interface Job<Data extends object> {
   name: string;
   dataSchema: z.ZodType<Data>;
@@ -26,14 +30,19 @@ export interface JobQueue {
 }
 
 export async function openJobQueue(databaseUrl: string, logger: Logger): Promise<JobQueue> {
-  const boss = new PgBoss({ connectionString: databaseUrl, max: 3 });
+  const boss = new PgBoss({
+    connectionString: databaseUrl,
+    max: 3,
+    superviseIntervalSeconds: MONITOR_INTERVAL_SECONDS,
+    monitorIntervalSeconds: MONITOR_INTERVAL_SECONDS,
+  });
   boss.on('error', (error) => logger.error({ err: error }, 'job queue failed'));
   await boss.start();
   const createdQueueNames = new Set<string>();
 
   async function ensureQueue({ name, queueOptions }: Job<object>): Promise<void> {
     if (createdQueueNames.has(name)) return;
-    await boss.createQueue(name, queueOptions);
+    await boss.createQueue(name, { heartbeatSeconds: HEARTBEAT_TIMEOUT_SECONDS, ...queueOptions });
     createdQueueNames.add(name);
   }
 
