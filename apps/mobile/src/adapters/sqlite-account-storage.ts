@@ -1,6 +1,7 @@
 import { deleteDatabaseSync, openDatabaseSync, type SQLiteDatabase } from 'expo-sqlite';
 
-import type { AccountStorage, StoredRow } from '../services/storage.ts';
+import type { AccountStorage } from '../services/storage.ts';
+import { createSqliteRowStorage } from '../sync/sqlite-row-storage.ts';
 
 function getFileName(userId: string): string {
   return `account-${userId}.db`;
@@ -13,24 +14,7 @@ export function createSqliteAccountStorage(): AccountStorage {
     openRowStorage(userId) {
       const database = databasesByUserId.get(userId) ?? openDatabaseSync(getFileName(userId));
       databasesByUserId.set(userId, database);
-      database.execSync(`
-        pragma journal_mode = wal;
-        create table if not exists stored_rows (
-          table_name text not null, id text not null, json text not null, primary key (table_name, id)
-        );`);
-      return {
-        readRows: () =>
-          database.getAllSync<StoredRow>('select table_name as "table", id, json from stored_rows'),
-        writeRows(changes) {
-          database.withTransactionSync(() => {
-            for (const { table, id, json } of changes) {
-              if (json === null)
-                database.runSync('delete from stored_rows where table_name = ? and id = ?', table, id);
-              else database.runSync('insert or replace into stored_rows values (?, ?, ?)', table, id, json);
-            }
-          });
-        },
-      };
+      return createSqliteRowStorage(database);
     },
     deleteRowStorage(userId) {
       databasesByUserId.get(userId)?.closeSync();

@@ -2,11 +2,15 @@ import type { SyncDocument } from '@golf/domain/sync';
 import { replaceEqualDeep } from '@tanstack/query-core';
 
 import { replayEntry, type OutboxEntry } from './outbox.ts';
-import type { RowStore } from './row-store.ts';
+import type { RowReader } from './row-store.ts';
 
 export interface DocumentKey {
   entityType: string;
   entityId: string;
+}
+
+export function serializeDocumentKey({ entityType, entityId }: DocumentKey): string {
+  return `${entityType}/${entityId}`;
 }
 
 /** What screens show: each server document with its pending mutations replayed. Unchanged values keep their identity. */
@@ -18,48 +22,58 @@ export interface DocumentViews {
   refreshDocument(key: DocumentKey): void;
 }
 
-export function readServerDocument(
-  rowStore: RowStore,
-  { entityType, entityId }: DocumentKey,
-): SyncDocument | null {
-  return rowStore.readValue(entityType, entityId) as SyncDocument | null;
-}
-
 export function createDocumentViews(
-  rowStore: RowStore,
+  rows: RowReader,
   getOutbox: () => readonly OutboxEntry[],
   userId: string,
 ): DocumentViews {
+  // A row is parsed when a screen first reads it, so Live Round parses one game plan and not all of them.
   const viewsByType = new Map<string, Map<string, SyncDocument | null>>();
+  const fullyLoadedTypes = new Set<string>();
   const listsByType = new Map<string, SyncDocument[]>();
 
-  function getPendingEntries(entityType: string): OutboxEntry[] {
-    return getOutbox().filter((entry) => entry.entityType === entityType && entry.rejection === null);
-  }
-
-  /** A type's rows are parsed when a screen first reads that type. */
-  function loadViews(entityType: string): Map<string, SyncDocument | null> {
-    const cachedViews = viewsByType.get(entityType);
-    if (cachedViews) return cachedViews;
-    const views = new Map(
-      rowStore
-        .getRowIds(entityType)
-        .map((entityId) => [entityId, readServerDocument(rowStore, { entityType, entityId })]),
-    );
-    for (const entry of getPendingEntries(entityType))
-      views.set(entry.entityId, replayEntry(views.get(entry.entityId) ?? null, entry, userId));
+  function getViews(entityType: string): Map<string, SyncDocument | null> {
+    const views = viewsByType.get(entityType) ?? new Map<string, SyncDocument | null>();
     viewsByType.set(entityType, views);
     return views;
   }
 
-  function getDocument({ entityType, entityId }: DocumentKey): SyncDocument | null {
-    return loadViews(entityType).get(entityId) ?? null;
+  function readServerDocument({ entityType, entityId }: DocumentKey): SyncDocument | null {
+    return rows.readValue(entityType, entityId) as SyncDocument | null;
   }
 
-  function setDocument(key: DocumentKey, document: SyncDocument | null): void {
-    if (document === getDocument(key)) return;
-    loadViews(key.entityType).set(key.entityId, document);
-    listsByType.delete(key.entityType);
+  function computeView(key: DocumentKey): SyncDocument | null {
+    return getOutbox()
+      .filter(
+        ({ entityId, entityType, rejection }) =>
+          entityId === key.entityId && entityType === key.entityType && rejection === null,
+      )
+      .reduce((document, entry) => replayEntry(document, entry, userId), readServerDocument(key));
+  }
+
+  function loadAllViews(entityType: string): Map<string, SyncDocument | null> {
+    const views = getViews(entityType);
+    if (fullyLoadedTypes.has(entityType)) return views;
+    for (const entry of getOutbox()) if (entry.entityType === entityType) getDocument(entry);
+    // The remaining documents have no outbox entry.
+    for (const entityId of rows.getRowIds(entityType)) {
+      if (!views.has(entityId)) views.set(entityId, readServerDocument({ entityType, entityId }));
+    }
+    fullyLoadedTypes.add(entityType);
+    return views;
+  }
+
+  function getDocument(key: DocumentKey): SyncDocument | null {
+    const views = getViews(key.entityType);
+    if (!views.has(key.entityId)) views.set(key.entityId, computeView(key));
+    return views.get(key.entityId) ?? null;
+  }
+
+  function setDocument({ entityType, entityId }: DocumentKey, document: SyncDocument | null): void {
+    const views = getViews(entityType);
+    if (document === views.get(entityId)) return;
+    views.set(entityId, document);
+    listsByType.delete(entityType);
   }
 
   return {
@@ -68,16 +82,14 @@ export function createDocumentViews(
     getDocuments(entityType) {
       const list =
         listsByType.get(entityType) ??
-        [...loadViews(entityType).values()].filter((document) => document !== null);
+        [...loadAllViews(entityType).values()].filter((document) => document !== null);
       listsByType.set(entityType, list);
       return list;
     },
     refreshDocument(key) {
-      if (!viewsByType.has(key.entityType)) return;
-      const document = getPendingEntries(key.entityType)
-        .filter((entry) => entry.entityId === key.entityId)
-        .reduce((current, entry) => replayEntry(current, entry, userId), readServerDocument(rowStore, key));
-      setDocument(key, replaceEqualDeep(getDocument(key), document));
+      const previousView = getViews(key.entityType).get(key.entityId);
+      if (previousView !== undefined || fullyLoadedTypes.has(key.entityType))
+        setDocument(key, replaceEqualDeep(previousView, computeView(key)));
     },
   };
 }

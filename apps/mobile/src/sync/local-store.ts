@@ -1,12 +1,26 @@
 import type { Clock } from '@golf/domain/primitives';
-import { parseMutationArgs, type DocumentType, type Mutation, type SyncDocument } from '@golf/domain/sync';
+import {
+  getEditInstant,
+  MutationRejection,
+  parseMutationArgs,
+  type DocumentType,
+  type Mutation,
+  type SyncDocument,
+} from '@golf/domain/sync';
 import { uniqBy } from 'es-toolkit';
 
 import type { RowStorage } from '../services/storage.ts';
-import { createDocumentViews, readServerDocument, type DocumentKey } from './document-views.ts';
+import { createDocumentViews, serializeDocumentKey, type DocumentKey } from './document-views.ts';
 import { createLocalValues, type LocalValues } from './local-values.ts';
-import { getOutboxWrites, readOutbox, type OutboxChange, type OutboxEntry } from './outbox.ts';
-import { openRowStore, type RowWrite } from './row-store.ts';
+import {
+  getNextSequenceNumber,
+  getOutboxWrites,
+  MAX_BATCH_CHARACTER_COUNT,
+  readOutbox,
+  type OutboxChange,
+  type OutboxEntry,
+} from './outbox.ts';
+import { openRowStore, type RowReader, type RowWrite } from './row-store.ts';
 
 const CHECKPOINT_KEY = { table: 'meta', id: 'checkpoint' };
 
@@ -17,8 +31,14 @@ export interface SyncCheckpoint {
   syncedAt: string | null;
 }
 
-export interface StoreChange extends OutboxChange {
-  serverDocuments?: (DocumentKey & { document: SyncDocument | null })[];
+export interface ServerDocument extends DocumentKey {
+  document: SyncDocument | null;
+}
+
+interface StoreChange extends OutboxChange {
+  serverDocuments?: ServerDocument[];
+  /** Rows that are neither documents nor outbox entries. */
+  rowWrites?: RowWrite[];
   checkpoint?: SyncCheckpoint;
 }
 
@@ -34,8 +54,8 @@ export interface LocalStore extends LocalValues {
   enqueueMutation<Args>(mutation: Mutation<Args>, args: NoInfer<Args>, occurredAt?: string): void;
   getOutbox(): readonly OutboxEntry[];
   getCheckpoint(): SyncCheckpoint;
-  getServerDocument(key: DocumentKey): SyncDocument | null;
-  getServerDocumentIds(entityType: string): string[];
+  /** The stored rows. Each document type is a table of the server's documents, without pending mutations. */
+  rows: RowReader;
   /** Stores every part of `change` in one transaction. */
   commitChange(change: StoreChange): void;
   subscribe(listener: () => void): () => void;
@@ -77,14 +97,19 @@ export function openLocalStore({ rowStorage, userId, clock, createId }: LocalSto
       views.getDocument({ entityType: name, entityId: id }) as Document | null,
     getDocuments: <Document extends SyncDocument>({ name }: DocumentType<Document>) =>
       views.getDocuments(name) as readonly Document[],
-    enqueueMutation(mutation, uncheckedArgs, occurredAt = clock.getNow().toISOString()) {
+    enqueueMutation(mutation, uncheckedArgs, givenInstant) {
       // The JSON round trip drops undefined fields, so this phone applies exactly what the server will receive.
       const args = parseMutationArgs(mutation, JSON.parse(JSON.stringify(uncheckedArgs)));
+      if (JSON.stringify(args).length > MAX_BATCH_CHARACTER_COUNT)
+        throw new MutationRejection('invalid', 'That’s too much to save at once.');
       const key = { entityType: mutation.documentType.name, entityId: mutation.getDocumentId(args, userId) };
-      const document = mutation.applyChange(views.getDocument(key), args, { userId, occurredAt });
+      const previousDocument = views.getDocument(key);
+      const occurredAt =
+        givenInstant ?? getEditInstant(mutation.documentType, previousDocument, clock.getNow());
+      const document = mutation.applyChange(previousDocument, args, { userId, occurredAt });
       const entry: OutboxEntry = {
         ...key,
-        sequenceNumber: (outbox.at(-1)?.sequenceNumber ?? 0) + 1,
+        sequenceNumber: getNextSequenceNumber(outbox),
         mutation: { mutationId: createId(), name: mutation.name, args, occurredAt },
         appliedVersion: null,
         rejection: null,
@@ -95,8 +120,7 @@ export function openLocalStore({ rowStorage, userId, clock, createId }: LocalSto
     },
     getOutbox: () => outbox,
     getCheckpoint: () => checkpoint,
-    getServerDocument: (key) => readServerDocument(rowStore, key),
-    getServerDocumentIds: rowStore.getRowIds,
+    rows: rowStore,
     commitChange(change) {
       const { serverDocuments = [], savedEntries = [], removedEntries = [] } = change;
       writeOutboxChange(change, [
@@ -105,12 +129,13 @@ export function openLocalStore({ rowStorage, userId, clock, createId }: LocalSto
           id: entityId,
           value: document,
         })),
+        ...(change.rowWrites ?? []),
         ...(change.checkpoint ? [{ ...CHECKPOINT_KEY, value: change.checkpoint }] : []),
       ]);
       checkpoint = change.checkpoint ?? checkpoint;
       const affectedKeys = uniqBy(
         [...serverDocuments, ...savedEntries, ...removedEntries],
-        (key) => key.entityType + key.entityId,
+        serializeDocumentKey,
       );
       for (const key of affectedKeys) views.refreshDocument(key);
       notifyListeners();

@@ -1,9 +1,12 @@
-import { findMutation, type QueuedMutation } from '@golf/domain/api';
+import { findMutation, MAX_REQUEST_BYTES, type QueuedMutation } from '@golf/domain/api';
 import { MutationRejection, type RejectionCode, type SyncDocument } from '@golf/domain/sync';
 
 import type { RowStore, RowWrite } from './row-store.ts';
 
 const OUTBOX_TABLE = 'outbox';
+
+/** A UTF-16 code unit takes at most 3 bytes in UTF-8; the rest is left for the envelope. */
+export const MAX_BATCH_CHARACTER_COUNT = MAX_REQUEST_BYTES / 4;
 
 export interface OutboxEntry {
   /** Orders the entries of this phone. */
@@ -25,6 +28,10 @@ export interface OutboxChange {
 
 export function isAwaitingPush(entry: OutboxEntry): boolean {
   return entry.appliedVersion === null && entry.rejection === null;
+}
+
+export function getNextSequenceNumber(outbox: readonly OutboxEntry[]): number {
+  return (outbox.at(-1)?.sequenceNumber ?? 0) + 1;
 }
 
 /** Returns the stored entries by `sequenceNumber`, in ascending order. */

@@ -17,10 +17,15 @@ export class StorageError extends Error {
   }
 }
 
-/** The in-memory copy of an account's rows. Values are validated before they are written, not when read. */
-export interface RowStore {
+export interface RowReader {
   getRowIds(table: string): string[];
+  hasRow(table: string, id: string): boolean;
+  /** Returns null for an absent row. */
   readValue(table: string, id: string): unknown;
+}
+
+/** The in-memory copy of an account's rows. Values are validated before they are written, not when read. */
+export interface RowStore extends RowReader {
   /** Writes to disk first and to memory second. Throws `StorageError`. */
   writeValues(writes: readonly RowWrite[]): void;
 }
@@ -34,6 +39,7 @@ export function openRowStore(rowStorage: RowStorage): RowStore {
 
   return {
     getRowIds: (table) => store.getRowIds(table),
+    hasRow: (table, id) => store.hasRow(table, id),
     readValue: (table, id) => JSON.parse(String(store.getCell(table, id, 'json') ?? null)),
     writeValues(writes) {
       const changes = writes.map(({ table, id, value }) => ({

@@ -1,14 +1,11 @@
-import {
-  DOCUMENT_TYPES,
-  findDocumentType,
-  type MutationResult,
-  type PullPage,
-  type ScoreChange,
-} from '@golf/domain/api';
+import { type MutationResult, type PullPage, type ScoreChange } from '@golf/domain/api';
 import { replaceHoleScore, roundType, type Round } from '@golf/domain/rounds';
 
 import type { LocalStore } from './local-store.ts';
+import { getJournalWrites } from './mutation-journal.ts';
 import type { OutboxEntry } from './outbox.ts';
+import { reconcileStaleDocuments } from './restore-recovery.ts';
+import { isDocumentUnreadable, parsePulledChanges } from './unreadable-documents.ts';
 
 function getEntriesAppliedBy(store: LocalStore, cursor: number): OutboxEntry[] {
   return store.getOutbox().filter((entry) => entry.appliedVersion !== null && entry.appliedVersion <= cursor);
@@ -29,48 +26,46 @@ export function commitPushResults(
   store.commitChange({ savedEntries });
 }
 
-/** Drops what came from a database that has since been restored, and queues its acknowledged entries again. */
-function resetServerState(store: LocalStore, syncEpoch: string): void {
+export function commitPullPage(store: LocalStore, page: PullPage, now: Date): void {
+  const { syncEpoch, cursor, hasMore } = page;
+  const reconciliation = reconcileStaleDocuments(store.rows, page);
+  const { serverDocuments, rowWrites } = parsePulledChanges(store.rows, [
+    ...page.changes,
+    ...reconciliation.deletions,
+  ]);
+  // Before the last page, an applied entry's document may be still to come.
+  const removedEntries = hasMore ? [] : getEntriesAppliedBy(store, cursor);
   store.commitChange({
-    serverDocuments: DOCUMENT_TYPES.flatMap(({ name }) =>
-      store.getServerDocumentIds(name).map((entityId) => ({ entityType: name, entityId, document: null })),
-    ),
-    savedEntries: getEntriesAppliedBy(store, Infinity).map((entry) => ({ ...entry, appliedVersion: null })),
-    checkpoint: { cursor: 0, syncEpoch, syncedAt: null },
-  });
-}
-
-export function commitPullPage(
-  store: LocalStore,
-  { syncEpoch, cursor, hasMore, changes }: PullPage,
-  now: Date,
-): void {
-  if (store.getCheckpoint().cursor > 0 && store.getCheckpoint().syncEpoch !== syncEpoch)
-    resetServerState(store, syncEpoch);
-  store.commitChange({
-    // A type from a newer release is skipped. That release's row migration resets the cursor to fetch it.
-    serverDocuments: changes.flatMap((change) => {
-      const schema = findDocumentType(change.entityType)?.schema;
-      return schema
-        ? { ...change, document: change.document === null ? null : schema.parse(change.document) }
-        : [];
-    }),
-    // Before the last page, an applied entry's document may be still to come.
-    removedEntries: hasMore ? [] : getEntriesAppliedBy(store, cursor),
+    serverDocuments,
+    removedEntries,
+    rowWrites: [
+      ...rowWrites,
+      ...reconciliation.rowWrites,
+      ...getJournalWrites(store.rows, removedEntries, cursor, now),
+    ],
     checkpoint: { cursor, syncEpoch, syncedAt: hasMore ? store.getCheckpoint().syncedAt : now.toISOString() },
   });
 }
 
-/** Stores a score from the socket. `version` must be the cursor plus 1. */
-export function commitScoreChange(store: LocalStore, version: number, { roundId, score }: ScoreChange): void {
+/** Stores a score from the socket. Returns false, and stores nothing, when only a pull can reach `version`. */
+export function commitScoreChange(
+  store: LocalStore,
+  version: number,
+  { roundId, score }: ScoreChange,
+  now: Date,
+): boolean {
   const key = { entityType: roundType.name, entityId: roundId };
-  const round = store.getServerDocument(key) as Round | null;
-  if (!round) throw new Error(`round ${roundId} is not stored, but version ${version} changes its score`);
+  if (version !== store.getCheckpoint().cursor + 1 || isDocumentUnreadable(store.rows, key)) return false;
+  const round = store.rows.readValue(roundType.name, roundId) as Round | null;
+  if (!round) return false;
+  const removedEntries = getEntriesAppliedBy(store, version);
   store.commitChange({
     serverDocuments: [{ ...key, document: replaceHoleScore(round, score) }],
-    removedEntries: getEntriesAppliedBy(store, version),
+    removedEntries,
+    rowWrites: getJournalWrites(store.rows, removedEntries, version, now),
     checkpoint: { ...store.getCheckpoint(), cursor: version },
   });
+  return true;
 }
 
 /** Queues rejected `entries` again. They get new ids, because the server repeats its answer to a known id. */

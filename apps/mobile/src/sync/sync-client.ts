@@ -1,21 +1,15 @@
-import {
-  MAX_PUSH_MUTATION_COUNT,
-  MAX_REQUEST_BYTES,
-  pullEndpoint,
-  pushEndpoint,
-  type SyncEvent,
-} from '@golf/domain/api';
+import { pullEndpoint, SYNC_EPOCH_CHANGED_CODE, type SyncEvent } from '@golf/domain/api';
 import type { Clock } from '@golf/domain/primitives';
 
 import { ApiError, ConnectionError, type ApiClient } from '../services/api-client.ts';
 import type { LocalStore } from './local-store.ts';
-import { isAwaitingPush, type OutboxEntry } from './outbox.ts';
+import type { OutboxEntry } from './outbox.ts';
+import { selectPushBatch, sendPushBatch } from './push-batch.ts';
+import { startRestoreRecovery } from './restore-recovery.ts';
 import { computeRetryDelayMs } from './retry-delay.ts';
 import { StorageError } from './row-store.ts';
 import { commitPullPage, commitPushResults, commitScoreChange } from './server-changes.ts';
-
-/** A UTF-16 code unit takes at most 3 bytes in UTF-8; the rest is left for the envelope. */
-const MAX_BATCH_CHARACTER_COUNT = MAX_REQUEST_BYTES / 4;
+import { reparseUnreadableDocuments } from './unreadable-documents.ts';
 
 /** The outcome of the latest attempt to sync. */
 export type SyncStatus = 'online' | 'offline' | 'unauthorized' | 'storageFull' | 'serverError';
@@ -35,17 +29,6 @@ function getFailureStatus(error: unknown): SyncStatus {
   if (error instanceof ConnectionError) return 'offline';
   if (error instanceof StorageError) return 'storageFull';
   return error instanceof ApiError && error.statusCode === 401 ? 'unauthorized' : 'serverError';
-}
-
-function selectPushBatch(outbox: readonly OutboxEntry[]): OutboxEntry[] {
-  const batch: OutboxEntry[] = [];
-  let characterCount = 0;
-  for (const entry of outbox.filter(isAwaitingPush).slice(0, MAX_PUSH_MUTATION_COUNT)) {
-    characterCount += JSON.stringify(entry.mutation).length;
-    if (batch.length > 0 && characterCount > MAX_BATCH_CHARACTER_COUNT) break;
-    batch.push(entry);
-  }
-  return batch;
 }
 
 /** Runs pushes, socket events and pulls for `store` in one serial loop. */
@@ -74,22 +57,22 @@ export function createSyncClient({
   }
 
   async function pushBatch(batch: OutboxEntry[]): Promise<void> {
-    const { results } = await apiClient.callEndpoint(pushEndpoint, {
-      mutations: batch.map((entry) => entry.mutation),
-    });
-    if (isStopped) return;
-    commitPushResults(store, batch, results);
-    isPullNeeded ||= results.some((result) => result.status === 'rejected');
-    if (results.length < batch.length)
-      throw new Error(`the server processed ${results.length} of ${batch.length} mutations`);
+    try {
+      const { sentEntries, results } = await sendPushBatch(apiClient, store.getCheckpoint(), batch);
+      if (isStopped) return;
+      commitPushResults(store, sentEntries, results);
+      isPullNeeded ||= results.some((result) => result.status === 'rejected');
+      if (results.length < sentEntries.length)
+        throw new Error(`the server processed ${results.length} of ${sentEntries.length} mutations`);
+    } catch (error) {
+      if (!(error instanceof ApiError && error.code === SYNC_EPOCH_CHANGED_CODE)) throw error;
+      await pullPage();
+    }
   }
 
   function applyEvent({ version, scoreChange }: SyncEvent): void {
-    const { cursor } = store.getCheckpoint();
-    if (version <= cursor) return;
-    if (scoreChange && version === cursor + 1 && !isPullNeeded)
-      commitScoreChange(store, version, scoreChange);
-    else isPullNeeded = true;
+    if (isPullNeeded || version <= store.getCheckpoint().cursor) return;
+    isPullNeeded = !scoreChange || !commitScoreChange(store, version, scoreChange, clock.getNow());
   }
 
   async function pullPage(): Promise<void> {
@@ -97,8 +80,11 @@ export function createSyncClient({
     const { cursor, syncEpoch } = store.getCheckpoint();
     const page = await apiClient.callEndpoint(pullEndpoint, { cursor, syncEpoch });
     if (isStopped) return;
-    commitPullPage(store, page, clock.getNow());
-    isPullNeeded ||= page.hasMore;
+    const isServerRestored = cursor > 0 && page.syncEpoch !== syncEpoch;
+    if (isServerRestored) startRestoreRecovery(store, page.syncEpoch, clock.getNow());
+    else commitPullPage(store, page, clock.getNow());
+    isPullNeeded ||= isServerRestored || page.hasMore;
+    if (!isPullNeeded) reparseUnreadableDocuments(store);
   }
 
   /** Performs the next unit of work. Returns false when there is none. */

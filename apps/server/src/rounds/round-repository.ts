@@ -14,7 +14,11 @@ async function loadRounds(database: Queryable, ids: string[]): Promise<Round[]> 
     .from(roundPlayers)
     .where(inArray(roundPlayers.roundId, ids))
     .orderBy(roundPlayers.playerIndex);
-  const scoreRows = await database.select().from(holeScores).where(inArray(holeScores.roundId, ids));
+  const scoreRows = await database
+    .select()
+    .from(holeScores)
+    .where(inArray(holeScores.roundId, ids))
+    .orderBy(holeScores.playOrderIndex, holeScores.playerId);
   const playersByRoundId = groupBy(playerRows, (row) => row.roundId);
   const scoresByRoundId = groupBy(scoreRows, (row) => row.roundId);
   return roundRows.map((round) => ({

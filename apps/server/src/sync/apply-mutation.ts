@@ -1,6 +1,6 @@
 import { findMutation, type QueuedMutation } from '@golf/domain/api';
 import { isWriteCovered, membershipType } from '@golf/domain/membership';
-import { MutationRejection, parseMutationArgs } from '@golf/domain/sync';
+import { getEditInstant, MutationRejection, parseMutationArgs } from '@golf/domain/sync';
 
 import type { JobContext } from '../context.ts';
 import type { SyncTransaction } from './repository.ts';
@@ -17,14 +17,14 @@ export async function applyMutation(
   const args = parseMutationArgs(mutation, queuedMutation.args);
 
   // A phone clock that runs ahead must not date a change in the future.
-  const now = clock.getNow().toISOString();
-  const occurredAt = queuedMutation.occurredAt < now ? queuedMutation.occurredAt : now;
+  const clampOccurredAt = (maxInstant: string): string =>
+    queuedMutation.occurredAt < maxInstant ? queuedMutation.occurredAt : maxInstant;
 
   if (mutation.requiresMembership) {
     const [membership = null] = await documentStore
       .getRepository(membershipType)
       .loadDocuments(transaction.database, [userId]);
-    if (!isWriteCovered(membership, occurredAt))
+    if (!isWriteCovered(membership, clampOccurredAt(clock.getNow().toISOString())))
       throw new MutationRejection('membershipRequired', 'This needs an active membership.');
   }
 
@@ -36,6 +36,9 @@ export async function applyMutation(
       if (previousDocument && !repository.getReaderIds(previousDocument).includes(userId)) {
         throw new MutationRejection('forbidden', 'You don’t have access to this.');
       }
+      const occurredAt = clampOccurredAt(
+        getEditInstant(mutation.documentType, previousDocument, clock.getNow()),
+      );
       const document = mutation.applyChange(previousDocument, args, { userId, occurredAt });
       return (
         repository.validateMutation?.(transaction.database, { previousDocument, document }, userId) ??

@@ -1,4 +1,4 @@
-import type { ScoreChange } from '@golf/domain/api';
+import type { PullRequest, ScoreChange } from '@golf/domain/api';
 import { getItemAt } from '@golf/domain/primitives';
 import { and, desc, eq, sql } from 'drizzle-orm';
 import { uniq } from 'es-toolkit';
@@ -28,6 +28,26 @@ export async function getUserVersion(
 ): Promise<{ version: number; syncEpoch: string }> {
   const [userVersion] = await database.select().from(userVersions).where(eq(userVersions.userId, userId));
   return userVersion ?? INITIAL_USER_VERSION;
+}
+
+/**
+ * Returns whether `checkpoint` belongs to the current change log of `userId`. A cursor beyond the log's end
+ * proves that the database lost commits, so it starts a new epoch for every phone of the account.
+ */
+export async function verifyCheckpoint(
+  database: Queryable,
+  userId: string,
+  checkpoint: PullRequest,
+): Promise<boolean> {
+  if (checkpoint.cursor === 0) return true;
+  const { version, syncEpoch } = await getUserVersion(database, userId);
+  if (checkpoint.syncEpoch !== syncEpoch) return false;
+  if (checkpoint.cursor <= version) return true;
+  await database
+    .update(userVersions)
+    .set({ syncEpoch: sql`default` })
+    .where(and(eq(userVersions.userId, userId), eq(userVersions.syncEpoch, syncEpoch)));
+  return false;
 }
 
 export async function listDocumentIds(

@@ -3,6 +3,7 @@ import { sql } from 'drizzle-orm';
 import type { Logger } from 'pino';
 
 import type { Database, Queryable } from '../database/database.ts';
+import { runDatabaseTransaction } from '../database/transaction.ts';
 import { listDocumentIds, recordChanges, type ChangeEntry } from './change-log.ts';
 import { publishChanges } from './change-notifications.ts';
 import { loadReadableDocuments, type DocumentRepository, type SyncTransaction } from './repository.ts';
@@ -87,7 +88,7 @@ export function createDocumentStore(
       return loadReadableDocuments(database, getRepository(documentType), ids, userId);
     },
     async runTransaction(writeDocuments) {
-      const { result, changes } = await database.transaction(async (transactionDatabase) => {
+      const { result, changes } = await runDatabaseTransaction(database, async (transactionDatabase) => {
         const entries: ChangeEntry[] = [];
         return {
           result: await writeDocuments(createSyncTransaction(transactionDatabase, entries)),

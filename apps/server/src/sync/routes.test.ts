@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { DOCUMENT_TYPES, pullEndpoint, pushEndpoint } from '@golf/domain/api';
+import { historyEntryType } from '@golf/domain/history';
 import { DAY_MS } from '@golf/domain/primitives';
 import {
   deleteLimitation,
@@ -11,11 +12,18 @@ import {
 } from '@golf/domain/profile';
 import { createRound, deleteRound, roundType, setHoleScore } from '@golf/domain/rounds';
 import { buildRoundArgs } from '@golf/domain/test/builders';
+import { buildDatedEntry } from '@golf/domain/test/progress-builders';
+import { eq } from 'drizzle-orm';
+import { range } from 'es-toolkit';
 import { afterAll, afterEach, describe, expect, it, vi } from 'vitest';
 
 import { createTestAccount, createTestMember, expireMembership } from '../../test/test-account.ts';
 import { startTestServer } from '../../test/test-server.ts';
+import { sendNotification } from '../database/notifications.ts';
+import { CHANGE_CHANNEL } from './change-notifications.ts';
+import { deleteOldMutationResults } from './jobs.ts';
 import { PULL_PAGE_SIZE } from './pull.ts';
+import { mutationResults } from './tables.ts';
 
 const server = await startTestServer();
 afterAll(server.stop);
@@ -219,10 +227,59 @@ describe('pull', () => {
     ]);
   });
 
+  it('ends a page at one megabyte', async () => {
+    const member = await createTestMember(server);
+    const checkpoint = await pullPage(member);
+    const entries = range(190).map(() =>
+      buildDatedEntry(0, { userId: member.userId, text: 'a'.repeat(6000) }),
+    );
+    await server.documentStore.runTransaction(async ({ updateDocument }) => {
+      for (const entry of entries) await updateDocument(historyEntryType, entry.id, () => entry);
+    });
+
+    const firstPage = await pullPage(member, checkpoint);
+    const secondPage = await pullPage(member, firstPage);
+
+    expect(JSON.stringify(firstPage).length).toBeLessThan(1_100_000);
+    expect([...firstPage.changes, ...secondPage.changes].map((change) => change.document)).toEqual(entries);
+  });
+
+  it('omits a stored document that fails its schema', async () => {
+    const member = await createTestMember(server);
+    await server.database.$client.query(`update profiles set display_name = '' where id = $1`, [
+      member.userId,
+    ]);
+
+    expect((await pullPage(member)).changes).toMatchObject([{ entityType: 'membership' }]);
+  });
+
   it('starts from version 0 for another syncEpoch', async () => {
     const account = await createTestAccount(server);
     await account.applyMutation(saveLimitation, buildLimitation());
 
     expect((await pullPage(account, { cursor: 40, syncEpoch: randomUUID() })).changes).toHaveLength(1);
   });
+});
+
+it.each([
+  [1, 89],
+  [0, 91],
+])('keeps %i mutation results that are %i days old', async (expectedCount, ageDays) => {
+  const { userId } = await createTestAccount(server);
+  const createdAt = new Date(server.clock.getNow() - ageDays * DAY_MS).toISOString();
+  await server.database
+    .insert(mutationResults)
+    .values({ userId, mutationId: randomUUID(), status: 'applied', createdAt });
+
+  await deleteOldMutationResults(server);
+
+  expect(await server.database.$count(mutationResults, eq(mutationResults.userId, userId))).toBe(
+    expectedCount,
+  );
+});
+
+it('logs a malformed change notification instead of exiting', async () => {
+  await sendNotification(server.database, CHANGE_CHANNEL, 'not JSON');
+
+  await expect.poll(() => server.logLines.join()).toContain('notification handler failed');
 });

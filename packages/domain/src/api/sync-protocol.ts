@@ -28,10 +28,22 @@ const mutationResultSchema = z.discriminatedUnion('status', [
 ]);
 export type MutationResult = z.infer<typeof mutationResultSchema>;
 
+/** How far a phone has pulled. */
+const checkpointSchema = z.object({ cursor: versionSchema, syncEpoch: idSchema.nullable() });
+
+/** Refuses a push whose `checkpoint` is from before a database restore. The phone must pull first. */
+export const SYNC_EPOCH_CHANGED_CODE = 'syncEpochChanged';
+
 /** `results` is shorter than `mutations` when the server stopped at a transient failure. */
 export const pushEndpoint = {
   path: '/v1/sync/push',
-  requestSchema: z.object({ mutations: z.array(queuedMutationSchema).min(1).max(MAX_PUSH_MUTATION_COUNT) }),
+  requestSchema: z.object({
+    mutations: z
+      .array(queuedMutationSchema)
+      .min(1)
+      .max(MAX_PUSH_MUTATION_COUNT, `Send at most ${MAX_PUSH_MUTATION_COUNT} changes at once.`),
+    checkpoint: checkpointSchema.default({ cursor: 0, syncEpoch: null }),
+  }),
   responseSchema: z.object({ results: z.array(mutationResultSchema) }),
 } satisfies Endpoint;
 
@@ -47,7 +59,7 @@ export type PullPage = z.infer<typeof pullPageSchema>;
 
 export const pullEndpoint = {
   path: '/v1/sync/pull',
-  requestSchema: z.object({ cursor: versionSchema, syncEpoch: idSchema.nullable() }),
+  requestSchema: checkpointSchema,
   responseSchema: pullPageSchema,
 } satisfies Endpoint;
 export type PullRequest = z.infer<typeof pullEndpoint.requestSchema>;

@@ -52,11 +52,27 @@ export const roundSchema = z.object({
     .refine((playOrder) => playOrder.length === 9 || playOrder.length === 18, 'A round has 9 or 18 holes.'),
   players: z.array(playerSchema).min(1).max(MAX_PLAYER_COUNT),
   games: z.array(gameSchema).max(MAX_GAME_COUNT),
+  /** Ordered by `playOrderIndex`, then `playerId`, so that a pulled round equals its local version. */
   scores: z.array(holeScoreSchema),
 });
 export type Round = z.infer<typeof roundSchema>;
 
-export const roundType: DocumentType<Round> = { name: 'round', label: 'Round', schema: roundSchema };
+function findLatestEditInstant(round: Round): string | null {
+  let latestInstant: string | null = null;
+  for (const { fieldEdits } of round.scores) {
+    for (const { occurredAt } of Object.values(fieldEdits)) {
+      if (latestInstant === null || occurredAt > latestInstant) latestInstant = occurredAt;
+    }
+  }
+  return latestInstant;
+}
+
+export const roundType: DocumentType<Round> = {
+  name: 'round',
+  label: 'Round',
+  schema: roundSchema,
+  findLatestEditInstant,
+};
 
 /** Returns the player of the account `userId`, once that account has accepted. */
 export function findAccountPlayer(round: Round, userId: string): Player | undefined {
@@ -106,10 +122,15 @@ export function getHoleScore(round: Round, playerId: string, playOrderIndex: num
   );
 }
 
+function isOrderedBefore(first: HoleScore, second: HoleScore): boolean {
+  return first.playOrderIndex === second.playOrderIndex
+    ? first.playerId < second.playerId
+    : first.playOrderIndex < second.playOrderIndex;
+}
+
 /** Returns `round` with `score` inserted or replaced. Every other score keeps its identity. */
 export function replaceHoleScore(round: Round, score: HoleScore): Round {
-  const otherScores = round.scores.filter(
-    (other) => other.playerId !== score.playerId || other.playOrderIndex !== score.playOrderIndex,
-  );
-  return { ...round, scores: [...otherScores, score] };
+  const earlierScores = round.scores.filter((other) => isOrderedBefore(other, score));
+  const laterScores = round.scores.filter((other) => isOrderedBefore(score, other));
+  return { ...round, scores: [...earlierScores, score, ...laterScores] };
 }

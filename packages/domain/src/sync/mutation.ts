@@ -13,6 +13,21 @@ export interface DocumentType<Document extends SyncDocument = SyncDocument> {
   /** What a golfer calls it, shown when a change is rejected. */
   label: string;
   schema: z.ZodType<Document>;
+  /** Returns the newest `occurredAt` in a document that resolves conflicts by time, or null without one. */
+  findLatestEditInstant?(document: Document): string | null;
+}
+
+/**
+ * Returns the instant for a new edit of `document`: `now`, but never before an edit that it already holds.
+ * A clock that was set back would otherwise make a correction lose to the value that it corrects.
+ */
+export function getEditInstant<Document extends SyncDocument>(
+  documentType: DocumentType<Document>,
+  document: Document | null,
+  now: Date,
+): string {
+  const latestInstant = document && documentType.findLatestEditInstant?.(document);
+  return latestInstant && latestInstant > now.toISOString() ? latestInstant : now.toISOString();
 }
 
 export interface MutationContext {

@@ -6,6 +6,7 @@ import { useState, type ReactNode } from 'react';
 import { useAccount } from '../../sync/account-context.ts';
 import { useStoreValue, useSyncStatus } from '../../sync/hooks.ts';
 import { isAwaitingPush } from '../../sync/outbox.ts';
+import { countUnreadableDocuments } from '../../sync/unreadable-documents.ts';
 import { Notice } from '../../ui/index.ts';
 import { useSession } from '../auth/session.tsx';
 import { RejectedChangesSheet } from './rejected-changes-sheet.tsx';
@@ -74,12 +75,18 @@ function RejectionNotice(): ReactNode {
   );
 }
 
+function UpdateNotice(): ReactNode {
+  if (useStoreValue(countUnreadableDocuments) === 0) return null;
+  return <Notice icon={CircleAlert} message="Some recent changes need a newer app. Update to see them." />;
+}
+
 /** Shows a sync problem or rejected changes, and nothing when all is well. It leads every tab and Live Round. */
 export function SyncNotice(props: SyncNoticeProps): ReactNode {
   return (
     <>
       <ConnectionNotice {...props} />
       <RejectionNotice />
+      <UpdateNotice />
     </>
   );
 }
