@@ -2,50 +2,21 @@ import { randomUUID } from 'node:crypto';
 
 import { signOutEndpoint } from '@golf/domain/api';
 import { DAY_MS } from '@golf/domain/primitives';
-import { createRound, roundType, setHoleScore } from '@golf/domain/rounds';
-import { buildRoundArgs } from '@golf/domain/test/builders';
 import { StorageError } from '@golf/mobile/src/sync/row-store.ts';
 import { retryRejectedEntries } from '@golf/mobile/src/sync/server-changes.ts';
 import { openSyncSocket } from '@golf/mobile/src/sync/sync-socket.ts';
-import { createMemoryAccountStorage } from '@golf/mobile/test/memory-storage.ts';
 import { grantMembership } from '@golf/server/test/grant-membership';
 import { createTestAccount, createTestMember, expireMembership } from '@golf/server/test/test-account';
 import { startTestServer } from '@golf/server/test/test-server';
 import { afterAll, afterEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { openTestPhone } from './test-phone.ts';
+import { startTestRound } from './test-round.ts';
 
 const server = await startTestServer();
 const realFetch = fetch;
 afterAll(server.stop);
 afterEach(() => vi.restoreAllMocks());
-
-/** Starts a round on a new member's phone. Nothing has been synced yet. */
-async function startRound() {
-  const member = await createTestMember(server);
-  const accountStorage = createMemoryAccountStorage();
-  const phone = openTestPhone(server, member, accountStorage);
-  const round = buildRoundArgs(member.userId);
-  phone.store.enqueueMutation(createRound, round);
-  return {
-    member,
-    phone,
-    rowStorage: accountStorage.openRowStorage(member.userId),
-    restartApp(session = member) {
-      phone.syncClient.stop();
-      return openTestPhone(server, session, accountStorage);
-    },
-    enterStrokes: (strokes, { store } = phone) =>
-      store.enqueueMutation(setHoleScore, {
-        roundId: round.id,
-        playerId: round.players[0].id,
-        playOrderIndex: 0,
-        changes: { strokes },
-      }),
-    getShownStrokes: ({ store } = phone) => store.getDocument(roundType, round.id)?.scores[0]?.strokes,
-    getServerStrokes: async () => (await member.listDocuments(roundType))[0]?.scores[0]?.strokes,
-  };
-}
 
 function loseNextResponse() {
   vi.spyOn(globalThis, 'fetch').mockImplementationOnce(async (...args) => {
@@ -69,7 +40,7 @@ async function connectSocket(phone) {
 
 describe('a score survives', () => {
   it('an app restart while offline', async () => {
-    const { phone, enterStrokes, restartApp, getShownStrokes } = await startRound();
+    const { phone, enterStrokes, restartApp, getShownStrokes } = await startTestRound(server);
     vi.spyOn(globalThis, 'fetch').mockRejectedValue(new TypeError('fetch failed'));
     enterStrokes(5);
     await phone.syncClient.syncNow();
@@ -78,7 +49,7 @@ describe('a score survives', () => {
   });
 
   it('an app restart before its push', async () => {
-    const { enterStrokes, restartApp, getServerStrokes } = await startRound();
+    const { enterStrokes, restartApp, getServerStrokes } = await startTestRound(server);
     enterStrokes(5);
 
     await restartApp().syncClient.syncNow();
@@ -87,7 +58,7 @@ describe('a score survives', () => {
   });
 
   it('a lost response', async () => {
-    const { phone, enterStrokes, getShownStrokes } = await startRound();
+    const { phone, enterStrokes, getShownStrokes } = await startTestRound(server);
     enterStrokes(5);
     loseNextResponse();
     await phone.syncClient.syncNow();
@@ -97,7 +68,7 @@ describe('a score survives', () => {
   });
 
   it('a 401', async () => {
-    const { member, phone, enterStrokes, restartApp, getServerStrokes } = await startRound();
+    const { member, phone, enterStrokes, restartApp, getServerStrokes } = await startTestRound(server);
     await server.callEndpoint(signOutEndpoint, {}, member);
     enterStrokes(5);
     await phone.syncClient.syncNow();
@@ -109,7 +80,7 @@ describe('a score survives', () => {
   });
 
   it('a failed disk write of its push result', async () => {
-    const { phone, rowStorage, enterStrokes, restartApp, getShownStrokes } = await startRound();
+    const { phone, rowStorage, enterStrokes, restartApp, getShownStrokes } = await startTestRound(server);
     enterStrokes(5);
     failNextDiskWrite(rowStorage);
     await phone.syncClient.syncNow();
@@ -119,7 +90,7 @@ describe('a score survives', () => {
   });
 
   it('a failed disk write of its correction', async () => {
-    const { rowStorage, enterStrokes, getShownStrokes } = await startRound();
+    const { rowStorage, enterStrokes, getShownStrokes } = await startTestRound(server);
     enterStrokes(5);
     failNextDiskWrite(rowStorage);
 
@@ -129,7 +100,7 @@ describe('a score survives', () => {
 });
 
 it('ends on 6 when 6 is entered while 5 is in flight', async () => {
-  const { phone, enterStrokes, getServerStrokes } = await startRound();
+  const { phone, enterStrokes, getServerStrokes } = await startTestRound(server);
   enterStrokes(5);
   const sync = phone.syncClient.syncNow();
 
@@ -140,7 +111,7 @@ it('ends on 6 when 6 is entered while 5 is in flight', async () => {
 });
 
 it('does not let a retry undo a later edit from another phone', async () => {
-  const { member, phone, enterStrokes, getShownStrokes } = await startRound();
+  const { member, phone, enterStrokes, getShownStrokes } = await startTestRound(server);
   enterStrokes(5);
   loseNextResponse();
   await phone.syncClient.syncNow();
@@ -155,7 +126,7 @@ it('does not let a retry undo a later edit from another phone', async () => {
 });
 
 it('pushes an outbox longer than one batch in order', async () => {
-  const { enterStrokes, restartApp, getServerStrokes } = await startRound();
+  const { enterStrokes, restartApp, getServerStrokes } = await startTestRound(server);
   for (let count = 0; count < 110; count += 1) enterStrokes(3);
   enterStrokes(7);
 
@@ -166,7 +137,7 @@ it('pushes an outbox longer than one batch in order', async () => {
 
 describe('a rejected round', () => {
   async function startRejectedRound() {
-    const scenario = await startRound();
+    const scenario = await startTestRound(server);
     scenario.enterStrokes(5);
     await expireMembership(server, scenario.member);
     await scenario.phone.syncClient.syncNow();
@@ -201,7 +172,7 @@ describe('a rejected round', () => {
 
 describe('the socket', () => {
   it('delivers a score to another phone without a pull', async () => {
-    const { member, phone, enterStrokes, getShownStrokes } = await startRound();
+    const { member, phone, enterStrokes, getShownStrokes } = await startTestRound(server);
     await phone.syncClient.syncNow();
     const secondPhone = openTestPhone(server, member);
     await connectSocket(secondPhone);
@@ -215,7 +186,7 @@ describe('the socket', () => {
   });
 
   it('reports a sign-out', async () => {
-    const { member, phone } = await startRound();
+    const { member, phone } = await startTestRound(server);
     await connectSocket(phone);
 
     await server.callEndpoint(signOutEndpoint, {}, member);
