@@ -9,6 +9,7 @@ import { createRepositories } from './repositories.ts';
 import { registerRoundJobs } from './rounds/score-push.ts';
 import { registerSwingJobs } from './swings/jobs.ts';
 import { createDocumentStore } from './sync/document-store.ts';
+import { registerSyncJobs } from './sync/jobs.ts';
 
 /** Starts handling background jobs. `closeDependencies` stops it. */
 export async function startWorker(dependencies: ServerDependencies): Promise<void> {
@@ -24,4 +25,5 @@ export async function startWorker(dependencies: ServerDependencies): Promise<voi
   await registerReminderJobs(context);
   await registerRoundJobs(context);
   await registerSwingJobs(context);
+  await registerSyncJobs(context);
 }
