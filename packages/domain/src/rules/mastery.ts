@@ -7,7 +7,7 @@ import type { RulesTopic } from './topics.ts';
 /** A missed question stays in review until it is answered correctly this many times in a row. */
 const REVIEW_ANSWER_COUNT = 2;
 
-export type QuestionStatus = 'mastered' | 'inReview';
+type QuestionStatus = 'mastered' | 'inReview';
 
 export interface Mastery {
   questionCount: number;

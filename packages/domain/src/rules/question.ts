@@ -6,7 +6,7 @@ export interface QuestionContent {
   /** Stored in answers. A question whose choices change meaning or order needs a new id. */
   id: string;
   title: string;
-  /** Absent when the ruling is the same in both forms. */
+  /** Required when the ruling differs between the two forms. */
   formOfPlay?: keyof typeof FORM_OF_PLAY_LABELS;
   scenario: string;
   choices: [string, string, string];

@@ -7,7 +7,7 @@ import { StyleSheet } from 'react-native';
 
 import { Card, Column, Icon, RADIUS, Row, Text } from '../../ui/index.ts';
 import { TopicIllustration } from './illustrations/topic-illustration.tsx';
-import { describeStreak, StreakBadge } from './streak-badge.tsx';
+import { StreakBadge } from './streak-badge.tsx';
 import { useDailyRule } from './use-daily-rule.ts';
 
 const STATUSES = {
@@ -22,11 +22,7 @@ export function DailyRuleCard({ variant = 'compact' }: { variant?: 'compact' | '
   const answeredStatus = answer?.isCorrect ? STATUSES.correct : STATUSES.wrong;
   const status = answer ? answeredStatus : STATUSES.unanswered;
   return (
-    <Card
-      gap={10}
-      accessibilityLabel={`Daily rule. ${question.scenario} ${status.label}. ${describeStreak(streak)}`}
-      onPress={() => router.push('/rules/daily')}
-    >
+    <Card gap={10} onPress={() => router.push('/rules/daily')}>
       {variant === 'featured' && <TopicIllustration topic={question.topic} style={styles.banner} />}
       <Row gap={12}>
         {variant === 'compact' && <TopicIllustration topic={question.topic} style={styles.thumbnail} />}

@@ -15,7 +15,6 @@ import { describeVerdict, RulingCard } from './ruling-card.tsx';
 
 /** Below this window height the picture is a thumbnail, to keep the choices in view. */
 const SHORT_WINDOW_HEIGHT = 760;
-const BANNER_HEIGHT = 168;
 
 interface QuestionScreenProps {
   header: ReactNode;
@@ -59,17 +58,11 @@ export function QuestionScreen({
       contentKey={answer?.id}
       footer={<Button {...(answer ? nextAction : submitAction)} />}
     >
-      {answer && (
-        <RulingCard
-          question={question}
-          isCorrect={answer.isCorrect}
-          minHeight={hasBanner ? BANNER_HEIGHT : 0}
-        />
-      )}
+      {answer && <RulingCard question={question} isCorrect={answer.isCorrect} />}
       {!answer && hasBanner && <TopicIllustration topic={topic} style={styles.banner} />}
       <Column gap={6} style={styles.prompt}>
         <Row gap={12}>
-          {!hasBanner && <TopicIllustration topic={topic} style={styles.thumbnail} />}
+          {!answer && !hasBanner && <TopicIllustration topic={topic} style={styles.thumbnail} />}
           <Column flex={1} gap={2}>
             <Row justify="space-between" gap={4} canWrap>
               <Text variant="overline" color="textMuted">
@@ -117,7 +110,7 @@ export function QuestionScreen({
 }
 
 const styles = StyleSheet.create({
-  banner: { height: BANNER_HEIGHT, borderRadius: RADIUS.card },
+  banner: { height: 168, borderRadius: RADIUS.card },
   thumbnail: { width: 76, height: 76, borderRadius: RADIUS.control },
   prompt: { paddingVertical: 4 },
   scenario: { fontSize: 17, lineHeight: 25 },

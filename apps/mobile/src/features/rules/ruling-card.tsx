@@ -13,13 +13,12 @@ export function describeVerdict(isCorrect: boolean): string {
 interface RulingCardProps {
   question: RulesQuestion;
   isCorrect: boolean;
-  minHeight: number;
 }
 
-export function RulingCard({ question, isCorrect, minHeight }: RulingCardProps): ReactNode {
+export function RulingCard({ question, isCorrect }: RulingCardProps): ReactNode {
   return (
     <Animated.View entering={FadeIn}>
-      <Card gap={10} style={{ minHeight, justifyContent: 'center' }}>
+      <Card gap={10}>
         <Row justify="space-between" canWrap>
           <Row>
             <OutcomeMark isCorrect={isCorrect} />

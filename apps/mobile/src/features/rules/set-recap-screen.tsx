@@ -24,34 +24,23 @@ interface Step {
   answer: RulesAnswer | null;
 }
 
-function RulingList({
-  title,
-  steps,
-  isCorrect,
-}: {
-  title: string;
-  steps: Step[];
-  isCorrect: boolean;
-}): ReactNode {
-  if (steps.length === 0) return null;
+function MissedQuestionCard({ question }: { question: RulesQuestion }): ReactNode {
   return (
-    <>
-      <SectionHeader title={title} />
-      <ListCard>
-        {steps.map(({ question }) => (
-          <ListRow
-            key={question.id}
-            title={question.title}
-            subtitle={
-              isCorrect
-                ? `Rule ${question.ruleNumber}`
-                : `${question.explanation} Rule ${question.ruleNumber}.`
-            }
-            leading={<OutcomeMark isCorrect={isCorrect} />}
-          />
-        ))}
-      </ListCard>
-    </>
+    <Card gap={8}>
+      <Row gap={12}>
+        <OutcomeMark isCorrect={false} />
+        <Text variant="subheading">{question.title}</Text>
+      </Row>
+      <Text>{question.scenario}</Text>
+      <Text
+        variant="bodyStrong"
+        color="positive"
+      >{`Answer: ${question.choices[question.correctIndex]}`}</Text>
+      <Text
+        variant="caption"
+        color="textMuted"
+      >{`${question.explanation} Rule ${question.ruleNumber}.`}</Text>
+    </Card>
   );
 }
 
@@ -93,8 +82,25 @@ export function SetRecapScreen({
             : 'What you missed comes back until you get it right twice in a row.'}
         </Text>
       </Card>
-      <RulingList title="Worth another look" steps={missedSteps} isCorrect={false} />
-      <RulingList title="You knew these" steps={correctSteps} isCorrect />
+      {missedSteps.length > 0 && <SectionHeader title="Worth another look" />}
+      {missedSteps.map(({ question }) => (
+        <MissedQuestionCard key={question.id} question={question} />
+      ))}
+      {correctSteps.length > 0 && (
+        <>
+          <SectionHeader title="You knew these" />
+          <ListCard>
+            {correctSteps.map(({ question }) => (
+              <ListRow
+                key={question.id}
+                title={question.title}
+                subtitle={`Rule ${question.ruleNumber}`}
+                leading={<OutcomeMark isCorrect />}
+              />
+            ))}
+          </ListCard>
+        </>
+      )}
     </Screen>
   );
 }

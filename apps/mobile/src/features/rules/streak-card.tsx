@@ -15,7 +15,9 @@ const WEEK_DAY_OFFSETS = range(-6, 1);
 
 function describeNextStep(answer: RulesAnswer | null, streak: number): string {
   if (answer) return answer.isCorrect ? 'A new question arrives tomorrow.' : 'Start a new streak tomorrow.';
-  return streak > 0 ? 'Get today’s rule right to keep it going.' : 'Get today’s rule right to start one.';
+  return streak > 0
+    ? 'Get today’s rule right to keep it going.'
+    : 'One question a day, the same for everyone.';
 }
 
 function describeOutcome(answer: RulesAnswer | undefined): string {
@@ -72,7 +74,9 @@ export function StreakCard(): ReactNode {
         <Row justify="space-between" canWrap>
           <Row gap={6}>
             <Icon icon={Flame} size={26} color={streak > 0 ? 'accent' : 'onHeroMuted'} />
-            <Text role="heading" variant="title" color="onHero">{`${streak}-day streak`}</Text>
+            <Text role="heading" variant="title" color="onHero">
+              {streak === 0 && !answer ? 'Start a streak' : `${streak}-day streak`}
+            </Text>
           </Row>
           {longestStreak > 0 && <Badge tone="onHero" icon={Trophy} label={`Best ${longestStreak}`} />}
         </Row>

@@ -30,7 +30,7 @@ export const BUNKERS_QUESTIONS: QuestionContent[] = [
     choices: ['There is no penalty', 'You lose the hole', 'You add one stroke'],
     correctIndex: 1,
     explanation:
-      'Touching the sand with a practice swing brings the general penalty, which is loss of hole in a match.',
+      'Touching the sand with a practice swing costs two strokes in stroke play, and the hole in a match.',
     ruleNumber: '12.2b(1)',
   },
   {

@@ -43,7 +43,8 @@ export const DROPPING_QUESTIONS: QuestionContent[] = [
       'Your first drop lands in the relief area and stops just outside it, no nearer the hole. What now?',
     choices: ['Drop a second time', 'Play it as it lies', 'Place it where it landed'],
     correctIndex: 0,
-    explanation: 'The ball has to land in the relief area and stay there.',
+    explanation:
+      'The ball has to land in the relief area and stay there. If the second drop rolls out too, you place it.',
     ruleNumber: '14.3c(2)',
   },
   {
@@ -114,7 +115,7 @@ export const DROPPING_QUESTIONS: QuestionContent[] = [
     choices: ['Replay it from the correct spot', 'It counts, plus two strokes', 'It counts, plus one stroke'],
     correctIndex: 1,
     explanation:
-      'You played from a wrong place. It isn’t a serious breach, so the putt stands with the general penalty.',
+      'You played from a wrong place. It isn’t a serious breach, so the putt stands with two strokes added.',
     ruleNumber: '14.7a',
   },
   {

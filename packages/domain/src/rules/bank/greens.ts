@@ -115,7 +115,8 @@ export const GREENS_QUESTIONS: QuestionContent[] = [
       'Drop clear of that green without any penalty',
     ],
     correctIndex: 2,
-    explanation: 'Relief from a wrong green is free and compulsory.',
+    explanation:
+      'You may not play from another hole’s green. Find the nearest spot where ball and feet are clear of it, and drop within one club-length.',
     ruleNumber: '13.1f',
   },
   {
@@ -164,7 +165,7 @@ export const GREENS_QUESTIONS: QuestionContent[] = [
     choices: [
       'No penalty, but replay the putt',
       'No penalty, and the putt stands',
-      'They get the general penalty',
+      'They are penalized for moving it',
     ],
     correctIndex: 1,
     explanation:
@@ -208,7 +209,7 @@ export const GREENS_QUESTIONS: QuestionContent[] = [
     choices: ['Yes, from off the green', 'No, you may only center it', 'Yes, if it stays in the hole'],
     correctIndex: 1,
     explanation:
-      'You may leave the flagstick as it is or center it. Tilting it for an advantage brings the general penalty if your ball hits it.',
+      'You may leave the flagstick as it is or center it. Tilting it for an advantage is a penalty if your ball then hits it.',
     ruleNumber: '13.2a(1)',
   },
 ];

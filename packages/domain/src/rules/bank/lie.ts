@@ -9,7 +9,7 @@ export const LIE_QUESTIONS: QuestionContent[] = [
     choices: ['None if it was already dead', 'One stroke', 'Two strokes'],
     correctIndex: 2,
     explanation:
-      'Breaking anything growing or attached to improve your area of swing brings the general penalty.',
+      'Breaking anything growing or attached to improve your area of swing costs two strokes, or the hole in a match.',
     ruleNumber: '8.1a',
   },
   {

@@ -58,7 +58,7 @@ export const LOST_BALL_QUESTIONS: QuestionContent[] = [
     choices: ['The second, lying three', 'The first, lying one', 'Whichever one you choose'],
     correctIndex: 0,
     explanation:
-      'You must make clear beforehand that a ball is provisional. Otherwise it is in play under stroke and distance.',
+      'You must make clear beforehand that a ball is provisional. Otherwise it replaces the first ball, and your drive and a penalty stroke both count.',
     ruleNumber: '18.3b',
   },
   {
@@ -200,7 +200,8 @@ export const LOST_BALL_QUESTIONS: QuestionContent[] = [
       'Only if the ball can’t be found',
     ],
     correctIndex: 0,
-    explanation: 'Stroke and distance is available at any time, wherever your ball lies.',
+    explanation:
+      'You can replay any shot by counting it and adding a penalty stroke. This is called stroke and distance.',
     ruleNumber: '18.1',
   },
   {

@@ -178,7 +178,8 @@ export const MOVED_BALL_QUESTIONS: QuestionContent[] = [
       'Drop for free where the ball hit the mower',
     ],
     correctIndex: 1,
-    explanation: 'An accidental deflection stands, for better or worse. The ball finished out of bounds.',
+    explanation:
+      'An accidental deflection stands, for better or worse. The ball is out, so add a stroke and replay the drive.',
     ruleNumber: '11.1b',
   },
 ];

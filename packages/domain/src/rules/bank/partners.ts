@@ -50,7 +50,8 @@ export const PARTNERS_QUESTIONS: QuestionContent[] = [
       'Your side loses the hole',
     ],
     correctIndex: 2,
-    explanation: 'Playing in the wrong order in foursomes brings the general penalty.',
+    explanation:
+      'Playing in the wrong order costs the hole in a match. Even a tap-in is your partner’s to make.',
     ruleNumber: '22.3',
   },
   {
@@ -129,7 +130,7 @@ export const PARTNERS_QUESTIONS: QuestionContent[] = [
     ],
     correctIndex: 2,
     explanation:
-      'Watching from behind your partner’s ball to learn about your own putt brings the general penalty. Step in after the stroke.',
+      'Watching from behind your partner’s ball to learn about your own putt is a breach. Step in after the stroke.',
     ruleNumber: '23.8',
   },
   {

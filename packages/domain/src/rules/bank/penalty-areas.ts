@@ -50,7 +50,7 @@ export const PENALTY_AREAS_QUESTIONS: QuestionContent[] = [
     ],
     correctIndex: 0,
     explanation:
-      'Penalty area relief needs you to be at least 95% sure that the ball is in it. Otherwise the ball is lost.',
+      'Penalty area relief needs you to be at least 95% sure that the ball is in it. Otherwise it is lost, so add a stroke and replay the shot.',
     ruleNumber: '17.1c',
   },
   {

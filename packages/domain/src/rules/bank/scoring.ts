@@ -81,7 +81,7 @@ export const SCORING_QUESTIONS: QuestionContent[] = [
     choices: ['One stroke', 'Two strokes', 'Disqualification'],
     correctIndex: 1,
     explanation:
-      'Up to five minutes late brings the general penalty on your first hole. Any later is disqualification.',
+      'Up to five minutes late costs two strokes on your first hole. Any later is disqualification.',
     ruleNumber: '5.3a',
   },
   {

@@ -113,7 +113,7 @@ export const STROKE_QUESTIONS: QuestionContent[] = [
     ],
     correctIndex: 1,
     explanation:
-      'The ball must be struck, with only momentary contact. Pushing, scraping or scooping brings the general penalty.',
+      'The ball must be struck, with only momentary contact. Pushing, scraping or scooping costs two strokes, or the hole in a match.',
     ruleNumber: '10.1a',
   },
   {

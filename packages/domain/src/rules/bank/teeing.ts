@@ -69,7 +69,7 @@ export const TEEING_QUESTIONS: QuestionContent[] = [
     choices: ['No penalty', 'One stroke', 'Two strokes'],
     correctIndex: 2,
     explanation:
-      'Tee markers must stay put for anyone playing from that teeing area. Moving one to improve your stance brings the general penalty.',
+      'Tee markers must stay put for anyone playing from that teeing area. Moving one to improve your stance costs two strokes, or the hole in a match.',
     ruleNumber: '6.2b(4)',
   },
   {
