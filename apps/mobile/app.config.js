@@ -1,3 +1,5 @@
+const { dirname } = require('node:path');
+
 const { version } = require('./package.json');
 
 const appId = process.env.APP_ID ?? 'com.golfimprovement.app';
@@ -93,6 +95,7 @@ module.exports = {
     ],
   },
   plugins: [
+    ['@bacons/apple-targets', { root: `${dirname(require.resolve('./package.json'))}/targets` }],
     '@react-native-community/datetimepicker',
     [
       '@siteed/audio-studio',

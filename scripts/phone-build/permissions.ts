@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
-import { cpSync, globSync, mkdirSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
-import { basename, join } from 'node:path';
+import { globSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
 
 import { difference, uniq } from 'es-toolkit';
 
 import appPackage from '../../apps/mobile/package.json' with { type: 'json' };
-import { ROOT_DIRECTORY, runExpo } from '../../dev/server/expo-process.ts';
+import { ROOT_DIRECTORY } from '../../dev/server/expo-process.ts';
 
 const EXPECTED_IOS_PERMISSIONS = [
   'NSCameraUsageDescription',
@@ -30,8 +30,6 @@ const EXPECTED_ANDROID_PERMISSIONS = [
   'com.android.vending.BILLING',
 ];
 
-const GENERATED_DIRECTORY_NAMES = ['.expo', 'android', 'dist', 'ios', 'node_modules'];
-
 /** Returns every match of `pattern` in the files that `globs` select. */
 function findMatches(globs: string[], pattern: RegExp): string[] {
   return globSync(globs, { cwd: ROOT_DIRECTORY }).flatMap(
@@ -53,35 +51,18 @@ function listAndroidPermissions(projectDirectory: string): string[] {
   return difference(uniq(elements.flatMap(getNames)), removals.flatMap(getNames)).sort();
 }
 
-/** Generates the native projects in a temporary copy of the app, and asserts that they declare exactly the expected permissions. */
-export async function checkPermissions(): Promise<void> {
-  // The copy is inside the repository, so that its plugins resolve from the root node_modules.
-  mkdirSync(join(ROOT_DIRECTORY, '.data'), { recursive: true });
-  const copyPath = mkdtempSync(join(ROOT_DIRECTORY, '.data/prebuild-'));
-  const projectDirectory = `.data/${basename(copyPath)}`;
-  try {
-    cpSync(join(ROOT_DIRECTORY, 'apps/mobile'), copyPath, {
-      recursive: true,
-      filter: (path) => !GENERATED_DIRECTORY_NAMES.includes(basename(path)),
-    });
-    await runExpo(projectDirectory, ['prebuild', '--no-install'], { CI: '1', EXPO_NO_GIT_STATUS: '1' });
-
-    const infoPlists = [`${projectDirectory}/ios/*/Info.plist`];
-    assert.deepEqual(findMatches(infoPlists, /NS\w+UsageDescription\w*/g).sort(), EXPECTED_IOS_PERMISSIONS);
-    const xcodeProjects = [`${projectDirectory}/ios/*/project.pbxproj`];
-    assert.notDeepEqual(findMatches(xcodeProjects, /Delete :NSLocalNetworkUsageDescription/g), []);
-    // A library's default permission text starts this way.
-    assert.deepEqual(findMatches(infoPlists, /Allow \$\(PRODUCT_NAME\)[^<]*/g), []);
-    assert.deepEqual(findMatches(infoPlists, /UIBackgroundModes<\/key>\s*<array>\s*<string>[^<]*/g), []);
-    assert.deepEqual(listAndroidPermissions(projectDirectory), EXPECTED_ANDROID_PERMISSIONS);
-    assert.equal(
-      findMatches([`${projectDirectory}/ios/*/PrivacyInfo.xcprivacy`], /DataTypeHealth/g).length,
-      1,
-    );
-    console.log(
-      `Permissions: ${EXPECTED_IOS_PERMISSIONS.length} on iOS and ${EXPECTED_ANDROID_PERMISSIONS.length} on Android, as expected`,
-    );
-  } finally {
-    rmSync(copyPath, { recursive: true });
-  }
+/** Asserts that the native projects in `projectDirectory` declare exactly the expected permissions. */
+export function checkPermissions(projectDirectory: string): void {
+  const infoPlists = [`${projectDirectory}/ios/*/Info.plist`];
+  assert.deepEqual(findMatches(infoPlists, /NS\w+UsageDescription\w*/g).sort(), EXPECTED_IOS_PERMISSIONS);
+  const xcodeProjects = [`${projectDirectory}/ios/*/project.pbxproj`];
+  assert.notDeepEqual(findMatches(xcodeProjects, /Delete :NSLocalNetworkUsageDescription/g), []);
+  // A library's default permission text starts this way.
+  assert.deepEqual(findMatches(infoPlists, /Allow \$\(PRODUCT_NAME\)[^<]*/g), []);
+  assert.deepEqual(findMatches(infoPlists, /UIBackgroundModes<\/key>\s*<array>\s*<string>[^<]*/g), []);
+  assert.deepEqual(listAndroidPermissions(projectDirectory), EXPECTED_ANDROID_PERMISSIONS);
+  assert.equal(findMatches([`${projectDirectory}/ios/*/PrivacyInfo.xcprivacy`], /DataTypeHealth/g).length, 1);
+  console.log(
+    `Permissions: ${EXPECTED_IOS_PERMISSIONS.length} on iOS and ${EXPECTED_ANDROID_PERMISSIONS.length} on Android, as expected`,
+  );
 }
