@@ -20,6 +20,7 @@ import { fakeAudio } from './fakes/fake-audio.ts';
 import { BrowserVideoPlayer } from './fakes/browser-video-player.tsx';
 import { fakeTextRecognizer } from './fakes/fake-text-recognizer.ts';
 import { fakeNotifications } from './fakes/fake-notifications.ts';
+import { mountFakeWatch } from './fakes/watch/watch-panel.tsx';
 
 // `npm run dev` sets the address. End-to-end tests serve the exported preview from the server itself.
 const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL ?? window.location.origin;
@@ -46,4 +47,5 @@ registerApp({
   sessionStorage: browserSessionStorage,
   textRecognizer: fakeTextRecognizer,
   VideoPlayer: BrowserVideoPlayer,
+  watchBridge: mountFakeWatch(),
 });

@@ -51,5 +51,6 @@ export function createTestServices() {
     },
     textRecognizer: { recognizeText: jest.fn() },
     VideoPlayer: jest.fn(() => null),
+    watchBridge: null,
   };
 }

@@ -36,5 +36,9 @@
   </head>
   <body>
     <div id="root"></div>
+    <script>
+      // react-native-web reads the window's width here. Screens must get the phone's, also in a wide window.
+      Object.defineProperty(visualViewport, 'width', { get: () => document.body.clientWidth });
+    </script>
   </body>
 </html>

@@ -19,6 +19,7 @@ import { createSqliteAccountStorage } from './sqlite-account-storage.ts';
 import { storeMembershipClient } from './store-membership-client.ts';
 import { nativeTextRecognizer } from './text-recognizer.ts';
 import { NativeVideoPlayer } from './video-player.tsx';
+import { createNativeWatchBridge } from './watch-bridge.ts';
 
 export function createNativeServices(serverUrl: string): Services {
   return {
@@ -46,5 +47,6 @@ export function createNativeServices(serverUrl: string): Services {
     sessionStorage: keychainSessionStorage,
     textRecognizer: nativeTextRecognizer,
     VideoPlayer: NativeVideoPlayer,
+    watchBridge: createNativeWatchBridge(),
   };
 }

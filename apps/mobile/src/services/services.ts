@@ -14,6 +14,7 @@ import type { Notifications } from './notifications.ts';
 import type { AccountStorage, SessionStorage } from './storage.ts';
 import type { TextRecognizer } from './text-recognizer.ts';
 import type { VideoPlayer } from './video-player.ts';
+import type { WatchBridge } from './watch-bridge.ts';
 
 /** Everything that the app receives from its entry point, in alphabetical order. */
 export interface Services {
@@ -38,6 +39,8 @@ export interface Services {
   sessionStorage: SessionStorage;
   textRecognizer: TextRecognizer;
   VideoPlayer: VideoPlayer;
+  /** Null on a platform that has no watch app. */
+  watchBridge: WatchBridge | null;
 }
 
 export const ServicesContext = createContext<Services | null>(null);
