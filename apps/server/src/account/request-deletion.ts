@@ -3,6 +3,7 @@ import { eq, sql } from 'drizzle-orm';
 import { revokeSessions } from '../auth/sessions.ts';
 import { sessions, signInCodes, users } from '../auth/tables.ts';
 import type { ServerDependencies } from '../context.ts';
+import { runDatabaseTransaction } from '../database/transaction.ts';
 import { eraseAccountsJob } from './jobs.ts';
 import { accountDeletions } from './tables.ts';
 
@@ -11,7 +12,7 @@ export async function requestDeletion(
   { database, jobQueue, clock, analytics }: ServerDependencies,
   email: string,
 ): Promise<boolean> {
-  const userId = await database.transaction(async (transaction) => {
+  const userId = await runDatabaseTransaction(database, async (transaction) => {
     // Releasing the address makes the next sign-in create a new account, even before the worker has run.
     const [user] = await transaction
       .update(users)
