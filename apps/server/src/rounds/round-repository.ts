@@ -1,30 +1,54 @@
 import type { ScoreChange } from '@golf/domain/api';
-import { getRoundMemberIds, roundType, type Round } from '@golf/domain/rounds';
-import { and, eq, inArray, notInArray } from 'drizzle-orm';
+import { getRoundMemberIds, roundType, type HoleScore, type Round } from '@golf/domain/rounds';
+import { and, eq, getTableColumns, notInArray, sql, type SQL } from 'drizzle-orm';
 import { difference, groupBy, isEqual, omit } from 'es-toolkit';
 
 import type { Queryable } from '../database/database.ts';
+import { definePreparedQuery, getExcludedValues, selectJsonRows } from '../database/prepared-query.ts';
 import type { DocumentChange, DocumentRepository } from '../sync/repository.ts';
 import { holeScores, roundPlayers, rounds } from './tables.ts';
 
-async function loadRounds(database: Queryable, ids: string[]): Promise<Round[]> {
-  const roundRows = await database.select().from(rounds).where(inArray(rounds.id, ids));
-  const playerRows = await database
+/** Selects a round's scores as one JSON value, which Node parses several times faster than as rows. */
+function selectScores(): SQL<HoleScore[]> {
+  const fields = Object.entries(omit(getTableColumns(holeScores), ['roundId'])).map(
+    ([key, column]) => sql`${column} as ${sql.identifier(key)}`,
+  );
+  const scoreRows = sql`select ${sql.join(fields, sql`, `)} from ${holeScores} where ${eq(holeScores.roundId, rounds.id)}`;
+  return sql`(select coalesce(json_agg(score order by "playOrderIndex", "playerId"), '[]') from (${scoreRows}) as score)`;
+}
+
+const getRoundsQuery = definePreparedQuery((database) =>
+  database
+    .select({ ...getTableColumns(rounds), scores: selectScores() })
+    .from(rounds)
+    .where(sql`${rounds.id} = any(${sql.placeholder('ids')})`)
+    .prepare('select_rounds'),
+);
+
+const getPlayersQuery = definePreparedQuery((database) =>
+  database
     .select()
     .from(roundPlayers)
-    .where(inArray(roundPlayers.roundId, ids))
-    .orderBy(roundPlayers.playerIndex);
-  const scoreRows = await database
-    .select()
-    .from(holeScores)
-    .where(inArray(holeScores.roundId, ids))
-    .orderBy(holeScores.playOrderIndex, holeScores.playerId);
-  const playersByRoundId = groupBy(playerRows, (row) => row.roundId);
-  const scoresByRoundId = groupBy(scoreRows, (row) => row.roundId);
+    .where(sql`${roundPlayers.roundId} = any(${sql.placeholder('ids')})`)
+    .orderBy(roundPlayers.playerIndex)
+    .prepare('select_round_players'),
+);
+
+const getUpsertScoresQuery = definePreparedQuery((database) => {
+  const { roundId, playerId, playOrderIndex, ...valueColumns } = getTableColumns(holeScores);
+  return database
+    .insert(holeScores)
+    .select(selectJsonRows(holeScores))
+    .onConflictDoUpdate({ target: [roundId, playerId, playOrderIndex], set: getExcludedValues(valueColumns) })
+    .prepare('upsert_hole_scores');
+});
+
+async function loadRounds(database: Queryable, ids: string[]): Promise<Round[]> {
+  const roundRows = await getRoundsQuery(database).execute({ ids });
+  const playersByRoundId = groupBy(await getPlayersQuery(database).execute({ ids }), (row) => row.roundId);
   return roundRows.map((round) => ({
     ...round,
     players: (playersByRoundId[round.id] ?? []).map((row) => omit(row, ['roundId', 'playerIndex'])),
-    scores: (scoresByRoundId[round.id] ?? []).map((row) => omit(row, ['roundId'])),
   }));
 }
 
@@ -49,15 +73,12 @@ async function saveRound(database: Queryable, round: Round, previousRound: Round
     await database.insert(rounds).values(row).onConflictDoUpdate({ target: rounds.id, set: row });
   }
   if (round.players !== previousRound?.players) await savePlayers(database, round);
-  for (const score of difference(round.scores, previousRound?.scores ?? [])) {
-    await database
-      .insert(holeScores)
-      .values({ ...score, roundId: round.id })
-      .onConflictDoUpdate({
-        target: [holeScores.roundId, holeScores.playerId, holeScores.playOrderIndex],
-        set: score,
-      });
-  }
+  const scoreRows = difference(round.scores, previousRound?.scores ?? []).map((score) => ({
+    ...score,
+    roundId: round.id,
+  }));
+  if (scoreRows.length > 0)
+    await getUpsertScoresQuery(database).execute({ rowsJson: JSON.stringify(scoreRows) });
 }
 
 function findScoreChange({ previousDocument, document }: DocumentChange<Round>): ScoreChange | null {

@@ -1,9 +1,9 @@
 import type { PullRequest, ScoreChange } from '@golf/domain/api';
-import { getItemAt } from '@golf/domain/primitives';
 import { and, desc, eq, sql } from 'drizzle-orm';
-import { uniq } from 'es-toolkit';
+import { union, uniqBy } from 'es-toolkit';
 
 import type { Queryable } from '../database/database.ts';
+import { definePreparedQuery, getExcludedValues, selectJsonRows } from '../database/prepared-query.ts';
 import { documentChanges, userVersions } from './tables.ts';
 
 export interface ChangeEntry {
@@ -22,11 +22,47 @@ export interface RecordedChange {
 /** The state of an account that has no change yet. */
 const INITIAL_USER_VERSION = { version: 0, syncEpoch: '00000000-0000-0000-0000-000000000000' };
 
+const getVersionQuery = definePreparedQuery((database) =>
+  database
+    .select()
+    .from(userVersions)
+    .where(eq(userVersions.userId, sql.placeholder('userId')))
+    .prepare('select_user_version'),
+);
+
+/** Adds 1 for each occurrence in `userIds`. Rows are locked in userId order to prevent deadlocks. */
+const getIncrementQuery = definePreparedQuery((database) =>
+  database
+    .insert(userVersions)
+    .select(
+      sql`select user_id, count(*), gen_random_uuid()
+        from unnest(${sql.placeholder('userIds')}::uuid[]) as user_id group by user_id order by user_id`,
+    )
+    .onConflictDoUpdate({
+      target: userVersions.userId,
+      set: { version: sql`${userVersions.version} + excluded.version` },
+    })
+    .returning({ userId: userVersions.userId, version: userVersions.version })
+    .prepare('increment_user_versions'),
+);
+
+const getUpsertChangesQuery = definePreparedQuery((database) => {
+  const { userId, entityType, entityId, isRemoved, version } = documentChanges;
+  return database
+    .insert(documentChanges)
+    .select(selectJsonRows(documentChanges))
+    .onConflictDoUpdate({
+      target: [userId, entityType, entityId],
+      set: getExcludedValues({ isRemoved, version }),
+    })
+    .prepare('upsert_document_changes');
+});
+
 export async function getUserVersion(
   database: Queryable,
   userId: string,
 ): Promise<{ version: number; syncEpoch: string }> {
-  const [userVersion] = await database.select().from(userVersions).where(eq(userVersions.userId, userId));
+  const [userVersion] = await getVersionQuery(database).execute({ userId });
   return userVersion ?? INITIAL_USER_VERSION;
 }
 
@@ -70,37 +106,28 @@ export async function listDocumentIds(
 }
 
 function getAffectedUserIds(entry: ChangeEntry): string[] {
-  return [...entry.previousReaderIds, ...entry.readerIds];
-}
-
-async function recordChange(
-  database: Queryable,
-  userId: string,
-  { entityType, entityId, readerIds }: ChangeEntry,
-): Promise<number> {
-  const { rows } = await database.execute<{ version: string }>(sql`
-    with incremented as (
-      insert into ${userVersions} (user_id, version) values (${userId}, 1)
-      on conflict (user_id) do update set version = ${userVersions.version} + 1
-      returning user_id, version
-    )
-    insert into ${documentChanges} (user_id, entity_type, entity_id, is_removed, version)
-    select user_id, ${entityType}, ${entityId}, ${!readerIds.includes(userId)}, version from incremented
-    on conflict (user_id, entity_type, entity_id)
-    do update set version = excluded.version, is_removed = excluded.is_removed
-    returning version`);
-  return Number(getItemAt(rows, 0).version);
+  return union(entry.previousReaderIds, entry.readerIds);
 }
 
 /** Gives each of `entries` the next version of every affected user. Must be a transaction's last write. */
 export async function recordChanges(database: Queryable, entries: ChangeEntry[]): Promise<RecordedChange[]> {
-  const changes = entries.map(({ scoreChange }): RecordedChange => ({ versionsByUserId: {}, scoreChange }));
-  // Lock version rows in userId order to prevent deadlocks between concurrent transactions.
-  for (const userId of uniq(entries.flatMap(getAffectedUserIds)).sort()) {
-    for (const [index, entry] of entries.entries()) {
-      if (getAffectedUserIds(entry).includes(userId))
-        getItemAt(changes, index).versionsByUserId[userId] = await recordChange(database, userId, entry);
+  if (entries.length === 0) return [];
+  const lastVersions = await getIncrementQuery(database).execute({
+    userIds: entries.flatMap(getAffectedUserIds),
+  });
+  const changes = entries.map((entry): ChangeEntry & RecordedChange => ({ ...entry, versionsByUserId: {} }));
+
+  const rows: (typeof documentChanges.$inferInsert)[] = [];
+  for (const { userId, version: lastVersion } of lastVersions) {
+    const newestFirst = changes.filter((change) => getAffectedUserIds(change).includes(userId)).reverse();
+    for (const [offset, { entityType, entityId, readerIds, versionsByUserId }] of newestFirst.entries()) {
+      const version = lastVersion - offset;
+      versionsByUserId[userId] = version;
+      rows.push({ userId, entityType, entityId, version, isRemoved: !readerIds.includes(userId) });
     }
   }
-  return changes;
+  // A document that changed twice keeps its newest row.
+  const newestRows = uniqBy(rows, (row) => row.userId + row.entityType + row.entityId);
+  await getUpsertChangesQuery(database).execute({ rowsJson: JSON.stringify(newestRows) });
+  return changes.map(({ versionsByUserId, scoreChange }) => ({ versionsByUserId, scoreChange }));
 }

@@ -3,6 +3,7 @@ import { MutationRejection } from '@golf/domain/sync';
 import { and, eq, sql } from 'drizzle-orm';
 
 import type { Queryable } from '../database/database.ts';
+import { definePreparedQuery, getExcludedValues } from '../database/prepared-query.ts';
 import { mutationResults } from './tables.ts';
 
 interface MutationKey {
@@ -11,6 +12,23 @@ interface MutationKey {
 }
 
 const keyColumns = [mutationResults.userId, mutationResults.mutationId];
+
+const getRecordResultQuery = definePreparedQuery((database) => {
+  const result = {
+    status: sql.placeholder('status'),
+    rejectionCode: sql.placeholder('rejectionCode'),
+    rejectionMessage: sql.placeholder('rejectionMessage'),
+  };
+  return database
+    .insert(mutationResults)
+    .values({ userId: sql.placeholder('userId'), mutationId: sql.placeholder('mutationId'), ...result })
+    .onConflictDoUpdate({
+      target: keyColumns,
+      set: getExcludedValues(result),
+      setWhere: eq(mutationResults.status, 'failed'),
+    })
+    .prepare('record_mutation_result');
+});
 
 /**
  * Records the mutation as rejected, or as applied when `rejection` is null.
@@ -21,13 +39,12 @@ export async function recordFinalResult(
   key: MutationKey,
   rejection: MutationRejection | null,
 ): Promise<boolean> {
-  const result = rejection
-    ? { status: 'rejected' as const, rejectionCode: rejection.code, rejectionMessage: rejection.message }
-    : { status: 'applied' as const };
-  const { rowCount } = await database
-    .insert(mutationResults)
-    .values({ ...key, ...result })
-    .onConflictDoUpdate({ target: keyColumns, set: result, setWhere: eq(mutationResults.status, 'failed') });
+  const { rowCount } = await getRecordResultQuery(database).execute({
+    ...key,
+    status: rejection ? 'rejected' : 'applied',
+    rejectionCode: rejection?.code ?? null,
+    rejectionMessage: rejection?.message ?? null,
+  });
   return rowCount === 1;
 }
 

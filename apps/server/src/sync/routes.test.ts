@@ -227,6 +227,17 @@ describe('pull', () => {
     ]);
   });
 
+  it('reports the last of several changes to a document in one transaction', async () => {
+    const account = await createTestAccount(server);
+    const limitation = { ...buildLimitation(), userId: account.userId, endedOn: null };
+    await server.documentStore.runTransaction(async ({ updateDocument }) => {
+      for (const document of [limitation, null, limitation])
+        await updateDocument(limitationType, limitation.id, () => document);
+    });
+
+    expect(await pullPage(account)).toMatchObject({ cursor: 3, changes: [{ document: limitation }] });
+  });
+
   it('ends a page at one megabyte', async () => {
     const member = await createTestMember(server);
     const checkpoint = await pullPage(member);
