@@ -6,6 +6,7 @@ import { createInterface } from 'node:readline';
 
 import { pickBy } from 'es-toolkit';
 
+import packageJson from '../../../package.json' with { type: 'json' };
 import { startSmtpInbox } from './smtp-inbox.ts';
 import { getMediaDirectory } from './test-dependencies.ts';
 
@@ -25,14 +26,16 @@ export interface ApiProcess extends ServerProcess {
   url: string;
 }
 
-/** Runs the production entry point `fileName`, and resolves at its first log line that contains `readyText`. */
+/** Runs the command of the npm script `scriptName`, and resolves at its first log line that contains `readyText`. */
 async function startProcess(
-  fileName: string,
+  scriptName: 'start' | 'start:worker',
   databaseUrl: string,
   readyText: string,
 ): Promise<ServerProcess & { readyLine: string }> {
   const inbox = await startSmtpInbox();
-  const child = spawn(process.execPath, [join(import.meta.dirname, '../src', fileName)], {
+  const nodeArgs = packageJson.scripts[scriptName].split(' ').slice(1);
+  const child = spawn(process.execPath, nodeArgs, {
+    cwd: join(import.meta.dirname, '../../..'),
     stdio: ['ignore', 'pipe', 'inherit'],
     env: {
       ...INHERITED_VARIABLES,
@@ -57,7 +60,7 @@ async function startProcess(
 
   const readyLine = await findLine(child.stdout, readyText);
   if (readyLine === null || child.pid === undefined)
-    throw new Error(`${fileName} exited before it logged "${readyText}"`);
+    throw new Error(`${scriptName} exited before it logged "${readyText}"`);
   child.stdout.resume();
   return { processId: child.pid, readyLine, kill };
 }
@@ -70,10 +73,10 @@ async function findLine(input: NodeJS.ReadableStream, text: string): Promise<str
 
 /** Starts the production API on a free loopback port. */
 export async function startApiProcess(databaseUrl: string): Promise<ApiProcess> {
-  const apiProcess = await startProcess('main.ts', databaseUrl, 'listening at');
+  const apiProcess = await startProcess('start', databaseUrl, 'listening at');
   return { ...apiProcess, url: apiProcess.readyLine.replace(/.*listening at ([^"]+).*/, '$1') };
 }
 
 export function startWorkerProcess(databaseUrl: string): Promise<ServerProcess> {
-  return startProcess('worker.ts', databaseUrl, 'worker started');
+  return startProcess('start:worker', databaseUrl, 'worker started');
 }
