@@ -98,6 +98,19 @@ export default defineConfig(
       ],
     },
   },
+  {
+    files: ['apps/server/src/**'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        {
+          object: 'database',
+          property: 'transaction',
+          message: 'It leaks a connection when begin fails. Use runDatabaseTransaction.',
+        },
+      ],
+    },
+  },
   restrictImports(['packages/domain/src/**'], [developmentCode, otherApps, runtimeModules]),
   restrictImports(['apps/server/src/**'], [developmentCode, otherApps]),
   restrictImports(['apps/mobile/**'], [developmentCode, otherApps, iconBarrel, deviceLibraries]),
