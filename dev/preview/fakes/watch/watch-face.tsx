@@ -17,7 +17,7 @@ function sumHoles(holes: WatchHole[]): { holeCount: number; strokes: number; toP
 
 function HolePage({ hole, watch }: { hole: WatchHole; watch: FakeWatch }): ReactNode {
   const scoreName = hole.scoreOptions.find((option) => option.strokes === hole.strokes)?.name;
-  const maxPutts = getMaxPutts(hole) ?? 0;
+  const maxPutts = getMaxPutts(hole) ?? DEFAULT_PUTTS;
   return (
     <>
       <div className="watch-hero">
