@@ -10,6 +10,7 @@ import { useMembership } from '../features/membership/use-membership.ts';
 import { ProfileContext } from '../features/profile/use-profile.ts';
 import { useRemoteDeletion } from '../features/settings/use-remote-deletion.ts';
 import { FirstSyncScreen } from '../features/sync-status/first-sync-screen.tsx';
+import { WatchConnector } from '../features/watch/watch-connector.tsx';
 import { useAccount } from '../sync/account-context.ts';
 import { AccountProvider } from '../sync/account-provider.tsx';
 import { useDocument, useStoreValue } from '../sync/hooks.ts';
@@ -60,6 +61,7 @@ export function AccountLayout(): ReactNode {
   return (
     <AccountProvider key={session.token} session={session}>
       <AccountStack />
+      <WatchConnector />
     </AccountProvider>
   );
 }

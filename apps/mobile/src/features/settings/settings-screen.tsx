@@ -17,6 +17,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 
+import { useServices } from '../../services/services.ts';
 import { useEnqueueMutation } from '../../sync/hooks.ts';
 import {
   Card,
@@ -31,6 +32,7 @@ import {
 import { useMembership } from '../membership/use-membership.ts';
 import { DistanceUnitPicker, HANDEDNESS_LABELS } from '../profile/profile-pickers.tsx';
 import { useProfile } from '../profile/use-profile.ts';
+import { WatchRow } from '../watch/watch-row.tsx';
 import { AccountCard } from './account-card.tsx';
 import { AiConsentRow } from './ai-consent-row.tsx';
 import { useAppearance } from './appearance.tsx';
@@ -63,6 +65,7 @@ function LinkRow({ icon, href, ...textProps }: LinkRowProps): ReactNode {
 }
 
 export function SettingsScreen(): ReactNode {
+  const { watchBridge } = useServices();
   const profile = useProfile();
   const hasBeenMember = useMembership() !== null;
   const { appearance, changeAppearance } = useAppearance();
@@ -94,6 +97,7 @@ export function SettingsScreen(): ReactNode {
         {hasBeenMember && (
           <LinkRow icon={Bell} title="Notifications" subtitle="Reminders and alerts" href="/reminders" />
         )}
+        {watchBridge && <WatchRow watchBridge={watchBridge} tileSize={TILE_SIZE} />}
       </ListCard>
 
       <SectionHeader title="Units and appearance" />
