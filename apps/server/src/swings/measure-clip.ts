@@ -10,6 +10,7 @@ import { getSwingPositions, selectAroundEvent } from './measurements/swing-posit
 import type { PoseModels } from './pose/models.ts';
 import { createPoseTrack } from './pose/pose-track.ts';
 import { scaleRegion } from './pose/region.ts';
+import { skipStillFrames } from './pose/skip-still-frames.ts';
 import type { SwingRequest } from './swing-analyzer.ts';
 import { getSwingWindow, trackSwing } from './track-swing.ts';
 import type { FrameSelection, VideoFrame } from './video/decode-frames.ts';
@@ -33,7 +34,8 @@ export async function measureClip(
   const isMirrored = handedness === 'left';
 
   onStage('finding');
-  const { pattern, region } = await findSwing(await readFrames(SEARCH_FRAMES, isMirrored), models);
+  const searchModels = { ...models, estimatePose: skipStillFrames(models.estimatePose) };
+  const { pattern, region } = await findSwing(await readFrames(SEARCH_FRAMES, isMirrored), searchModels);
 
   onStage('measuring');
   const frames = await readFrames(getSwingWindow(pattern), isMirrored);

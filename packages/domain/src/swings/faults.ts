@@ -25,9 +25,9 @@ export const REFERENCE_RANGES: Record<SwingFaultCode, ReferenceRange> = {
     threshold: 18,
     standardError: 3,
   },
-  lossOfPosture: { unit: 'degrees', event: 'impact', low: -4, high: 13, threshold: 17, standardError: 3 },
+  lossOfPosture: { unit: 'degrees', event: 'impact', low: -4, high: 13, threshold: 17, standardError: 2 },
   sway: { unit: 'torsoPercent', event: 'top', low: -9, high: 8, threshold: 14, standardError: 3 },
-  reverseSpineAngle: { unit: 'degrees', event: 'top', low: -13, high: 1, threshold: 5, standardError: 3 },
+  reverseSpineAngle: { unit: 'degrees', event: 'top', low: -13, high: 1, threshold: 5, standardError: 2 },
   hangingBack: { unit: 'stancePercent', event: 'impact', low: 60, high: 83, threshold: 50, standardError: 4 },
   quickTempo: { unit: 'ratio', event: 'top', low: 2.7, high: 4.5, threshold: 2, standardError: 0.5 },
 };

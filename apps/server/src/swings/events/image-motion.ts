@@ -16,7 +16,8 @@ export interface Box {
 // Brightness changes up to this, out of 255, are sensor and compression noise.
 const NOISE_LEVEL = 8;
 
-function sumDifferences(first: VideoFrame, second: VideoFrame, box: Box): number {
+/** Sums the brightness change of each pixel in `box`, less the noise level. */
+export function sumDifferences(first: VideoFrame, second: VideoFrame, box: Box): number {
   const left = clamp(Math.round(box.left), 0, first.width);
   const right = clamp(Math.round(box.right), 0, first.width);
   const top = clamp(Math.round(box.top), 0, first.height);

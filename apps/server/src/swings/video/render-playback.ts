@@ -54,7 +54,7 @@ export async function renderPlayback(
   const outputPath = join(directory.path, 'playback.mp4');
   const { startMs, endMs } = getTrackBounds(result.track);
   const options = [
-    ['-v', 'error', '-threads', '4'],
+    ['-v', 'error', '-threads', '2'],
     getSeekArguments(Math.max(0, startMs - 2), endMs + 2),
     getInputArguments(video.path),
     ['-map', '0:V:0', '-map_metadata', '-1', '-fps_mode', 'passthrough', '-enc_time_base', '1:90000'],
