@@ -1,4 +1,4 @@
-import type { AccountStorage, RowChange, RowStorage, StoredRow } from '../src/services/storage.ts';
+import type { AccountStorage, RowChange, RowFilter, RowStorage, StoredRow } from '../src/services/storage.ts';
 
 export type RowsByKey = Record<string, StoredRow | undefined>;
 
@@ -8,14 +8,16 @@ export function applyRowChanges(rowsByKey: RowsByKey, changes: readonly RowChang
   return rowsByKey;
 }
 
-export function listRows(rowsByKey: RowsByKey): StoredRow[] {
-  return Object.values(rowsByKey).filter((row) => row !== undefined);
+export function listRows(rowsByKey: RowsByKey, filter?: RowFilter): StoredRow[] {
+  return Object.values(rowsByKey)
+    .filter((row) => row !== undefined)
+    .filter(({ table, id }) => table === (filter?.table ?? table) && id === (filter?.id ?? id));
 }
 
 export function createMemoryRowStorage(): RowStorage {
   const rowsByKey: RowsByKey = {};
   return {
-    readRows: () => listRows(rowsByKey),
+    readRows: (filter) => listRows(rowsByKey, filter),
     writeRows: (changes) => void applyRowChanges(rowsByKey, changes),
   };
 }

@@ -7,7 +7,7 @@ import { createSqliteRowStorage } from '../src/sync/sqlite-row-storage.ts';
 export function createNodeSqliteStorage(database: DatabaseSync): RowStorage {
   return createSqliteRowStorage({
     execSync: (source) => database.exec(source),
-    getAllSync: (source) => database.prepare(source).all(),
+    getAllSync: (source, ...parameters) => database.prepare(source).all(...parameters),
     runSync: (source, ...parameters) => database.prepare(source).run(...parameters),
     withTransactionSync(runTask) {
       try {

@@ -9,7 +9,7 @@ function readAccountRows(userId: string): RowsByKey {
 /** One localStorage item per account, so each write is atomic. */
 export const browserAccountStorage: AccountStorage = {
   openRowStorage: (userId) => ({
-    readRows: () => listRows(readAccountRows(userId)),
+    readRows: (filter) => listRows(readAccountRows(userId), filter),
     writeRows: (changes) =>
       localStorage.setItem(userId, JSON.stringify(applyRowChanges(readAccountRows(userId), changes))),
   }),

@@ -8,7 +8,7 @@ jest.mock('expo-sqlite', () => ({
     return {
       execSync: (source) => database.exec(source),
       runSync: (source, ...parameters) => database.prepare(source).run(...parameters),
-      getAllSync: (source) => database.prepare(source).all(),
+      getAllSync: (source, ...parameters) => database.prepare(source).all(...parameters),
       closeSync: () => database.close(),
       withTransactionSync(runTask) {
         database.exec('begin');
@@ -32,6 +32,18 @@ it('reads the latest value of a row', () => {
   rowStorage.writeRows([{ ...row, json: '1' }, row]);
 
   expect(rowStorage.readRows()).toEqual([row]);
+});
+
+it.each([
+  [{ table: 'round' }, ['a', 'b']],
+  [{ table: 'round', id: 'b' }, ['b']],
+  [{ table: 'round', id: 'c' }, []],
+])('reads the rows that match %j', (filter, expectedIds) => {
+  const rowStorage = createSqliteAccountStorage().openRowStorage('user');
+
+  rowStorage.writeRows([row, { ...row, id: 'b' }, { ...row, table: 'bag', id: 'c' }]);
+
+  expect(rowStorage.readRows(filter).map(({ id }) => id)).toEqual(expectedIds);
 });
 
 it('deletes a row whose json is null', () => {

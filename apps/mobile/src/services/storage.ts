@@ -11,8 +11,14 @@ export interface RowChange extends Omit<StoredRow, 'json'> {
   json: string | null;
 }
 
+export interface RowFilter {
+  table: string;
+  id?: string;
+}
+
 export interface RowStorage {
-  readRows(): StoredRow[];
+  /** Returns the rows that match `filter`, or every row without one. */
+  readRows(filter?: RowFilter): StoredRow[];
   /** Applies `changes` in order in one durable transaction, or throws and applies none. */
   writeRows(changes: readonly RowChange[]): void;
 }

@@ -1,5 +1,5 @@
 import { createMemoryRowStorage } from '../../test/memory-storage.ts';
-import { readMigratedRows } from './row-migrations.ts';
+import { migrateRowStorage } from './row-migrations.ts';
 
 const createCounter = () => [{ table: 'counter', id: 'a', json: '1' }];
 const appendZero = (rows) =>
@@ -7,21 +7,19 @@ const appendZero = (rows) =>
 
 it('runs each pending migration once', () => {
   const rowStorage = createMemoryRowStorage();
-  readMigratedRows(rowStorage, [createCounter]);
-  readMigratedRows(rowStorage, [createCounter, appendZero]);
+  migrateRowStorage(rowStorage, [createCounter]);
+  migrateRowStorage(rowStorage, [createCounter, appendZero]);
 
-  expect(readMigratedRows(rowStorage, [createCounter, appendZero])).toContainEqual({
-    table: 'counter',
-    id: 'a',
-    json: '10',
-  });
+  migrateRowStorage(rowStorage, [createCounter, appendZero]);
+
+  expect(rowStorage.readRows({ table: 'counter' })).toEqual([{ table: 'counter', id: 'a', json: '10' }]);
 });
 
 it('refuses the data of a newer release', () => {
   const rowStorage = createMemoryRowStorage();
-  readMigratedRows(rowStorage, [createCounter, appendZero]);
+  migrateRowStorage(rowStorage, [createCounter, appendZero]);
 
-  expect(() => readMigratedRows(rowStorage, [createCounter])).toThrow(
+  expect(() => migrateRowStorage(rowStorage, [createCounter])).toThrow(
     'formatVersion must be at most 1, received 2',
   );
 });

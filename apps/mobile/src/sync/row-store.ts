@@ -1,7 +1,7 @@
-import { createStore, type Tables } from 'tinybase/store';
+import { createStore } from 'tinybase/store';
 
 import type { RowStorage } from '../services/storage.ts';
-import { readMigratedRows, ROW_MIGRATIONS } from './row-migrations.ts';
+import { migrateRowStorage, ROW_MIGRATIONS } from './row-migrations.ts';
 
 /** A null `value` deletes the row. */
 export interface RowWrite {
@@ -24,7 +24,10 @@ export interface RowReader {
   readValue(table: string, id: string): unknown;
 }
 
-/** The in-memory copy of an account's rows. Values are validated before they are written, not when read. */
+/**
+ * An account's rows. A table stays on disk until its ids are needed, so neither a launch nor a first sync holds
+ * the whole history in memory. Values are validated before they are written, not when read.
+ */
 export interface RowStore extends RowReader {
   /** Writes to disk first and to memory second. Throws `StorageError`. */
   writeValues(writes: readonly RowWrite[]): void;
@@ -32,15 +35,32 @@ export interface RowStore extends RowReader {
 
 // tinybase's persisters are not used: they report a failed save as a success.
 export function openRowStore(rowStorage: RowStorage): RowStore {
-  const tables: Tables = {};
-  for (const { table, id, json } of readMigratedRows(rowStorage, ROW_MIGRATIONS))
-    (tables[table] ??= {})[id] = { json };
-  const store = createStore().setTables(tables);
+  migrateRowStorage(rowStorage, ROW_MIGRATIONS);
+  const store = createStore();
+  const loadedTables = new Set<string>();
+
+  function loadTable(table: string): void {
+    if (loadedTables.has(table)) return;
+    const rows = rowStorage.readRows({ table });
+    store.setTable(table, Object.fromEntries(rows.map(({ id, json }) => [id, { json }])));
+    loadedTables.add(table);
+  }
 
   return {
-    getRowIds: (table) => store.getRowIds(table),
-    hasRow: (table, id) => store.hasRow(table, id),
-    readValue: (table, id) => JSON.parse(String(store.getCell(table, id, 'json') ?? null)),
+    getRowIds(table) {
+      loadTable(table);
+      return store.getRowIds(table);
+    },
+    hasRow(table, id) {
+      loadTable(table);
+      return store.hasRow(table, id);
+    },
+    readValue(table, id) {
+      const json = loadedTables.has(table)
+        ? store.getCell(table, id, 'json')
+        : rowStorage.readRows({ table, id })[0]?.json;
+      return JSON.parse(String(json ?? null));
+    },
     writeValues(writes) {
       const changes = writes.map(({ table, id, value }) => ({
         table,
@@ -53,7 +73,7 @@ export function openRowStore(rowStorage: RowStorage): RowStore {
         throw new StorageError(error);
       }
       store.transaction(() => {
-        for (const { table, id, json } of changes) {
+        for (const { table, id, json } of changes.filter((change) => loadedTables.has(change.table))) {
           if (json === null) store.delRow(table, id);
           else store.setCell(table, id, 'json', json);
         }

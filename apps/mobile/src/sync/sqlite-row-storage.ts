@@ -3,7 +3,7 @@ import type { RowStorage, StoredRow } from '../services/storage.ts';
 /** The part of expo-sqlite's `SQLiteDatabase` that row storage calls. */
 interface SqliteDatabase {
   execSync(source: string): void;
-  getAllSync(source: string): unknown[];
+  getAllSync(source: string, ...parameters: string[]): unknown[];
   runSync(source: string, ...parameters: string[]): unknown;
   withTransactionSync(runTask: () => void): void;
 }
@@ -16,9 +16,18 @@ export function createSqliteRowStorage(database: SqliteDatabase): RowStorage {
     create table if not exists stored_rows (
       table_name text not null, id text not null, json text not null, primary key (table_name, id)
     );`);
+
+  function selectRows(condition: string, ...parameters: string[]): StoredRow[] {
+    const source = `select table_name as "table", id, json from stored_rows where ${condition}`;
+    return database.getAllSync(source, ...parameters) as StoredRow[];
+  }
+
   return {
-    readRows: () =>
-      database.getAllSync('select table_name as "table", id, json from stored_rows') as StoredRow[],
+    readRows(filter) {
+      if (!filter) return selectRows('true');
+      if (filter.id === undefined) return selectRows('table_name = ?', filter.table);
+      return selectRows('table_name = ? and id = ?', filter.table, filter.id);
+    },
     writeRows(changes) {
       database.withTransactionSync(() => {
         for (const { table, id, json } of changes) {

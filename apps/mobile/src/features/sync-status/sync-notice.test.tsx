@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { openStoredAccount, renderApp } from '../../../test/render-app.tsx';
 import { createTestServices } from '../../../test/test-services.ts';
+import { commitPullPage } from '../../sync/server-changes.ts';
 
 async function reviewRejectedChange() {
   const services = createTestServices();
@@ -19,6 +20,20 @@ async function reviewRejectedChange() {
   await fireEvent.press(await screen.findByRole('button', { name: 'Review' }));
   return services;
 }
+
+it('asks for an update when a pulled document is unreadable', async () => {
+  const services = createTestServices();
+  const changes = [{ entityType: 'newerType', entityId: 'a', document: { id: 'a' } }];
+  commitPullPage(
+    openStoredAccount(services),
+    { cursor: 1, syncEpoch: 'a', hasMore: false, changes },
+    services.clock.getNow(),
+  );
+
+  await renderApp({ services });
+
+  expect(await screen.findByText(/need a newer app/)).toBeOnTheScreen();
+});
 
 it('shows the reason for a rejection', async () => {
   await reviewRejectedChange();
