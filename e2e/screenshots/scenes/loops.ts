@@ -5,11 +5,11 @@ import {
   saveStageAttempt,
   type ChallengerKind,
 } from '@golf/domain/loops';
-import { drillLogType, listPersonalBests } from '@golf/domain/practice';
+import { drillLogType, listPersonalBests, saveDrillLog } from '@golf/domain/practice';
 import { saveLimitation } from '@golf/domain/profile';
 import { getFinishedRounds, roundType } from '@golf/domain/rounds';
 import { buildAttemptArgs } from '@golf/domain/test/loop-builders';
-import { buildLimitation } from '@golf/domain/test/practice-builders';
+import { buildDrillLog, buildLimitation } from '@golf/domain/test/practice-builders';
 import { createTestMember, expireMembership } from '@golf/server/test/test-account';
 
 import { openApp, tapButton } from '../../support/device.ts';
@@ -76,6 +76,7 @@ export const scenes: Scenes = {
   'starter--lesson': (context) => openBeginner(context, '/loops/starter/grip'),
   'starter--complete': (context) => openBeginner(context, '/loops/starter/tee-shots', 7),
   'starter--first-nine': (context) => openBeginner(context, '/loops/starter/first-nine'),
+  'starter--etiquette': (context) => openBeginner(context, '/', 8),
   async 'starter--plan'(context) {
     await openBeginner(context, '/loops/starter/first-putts');
     await scrollToText(context, 'Your practice plan');
@@ -134,6 +135,15 @@ export const scenes: Scenes = {
     const log = listPersonalBests(await golfer.listDocuments(drillLogType)).at(-1);
     await openApp(page, golfer, `/share/best/${log?.id}`);
     await tapRadio(page, 'Sunset');
+  },
+  async 'reminders--offer'({ page, server }) {
+    const golfer = await createTestMember(server);
+    await golfer.applyMutation(saveDrillLog, buildDrillLog({ result: 0 }));
+    await openApp(page, golfer, '/drills/clock-drill');
+    for (const name of ['Practice this drill', /^Increase/, /^Increase/]) await tapButton(page, name);
+    await tapRadio(page, '4');
+    await tapButton(page, 'Finish');
+    await page.getByText('Remind me').scrollIntoViewIfNeeded();
   },
   'reminders--undetermined': (context) => openReminders(context, 'undetermined'),
   'reminders--granted': (context) => openReminders(context, 'granted'),

@@ -40,10 +40,9 @@ export function computeChallengerProgress(
   return entries.map((entry) => ({ ...entry, isLocked: entry === entries.at(-1) && !isQualified }));
 }
 
-/** Returns the first open stage of `progress` that is safe to take, else the first open one. Undefined once all are passed. */
+/** Returns the first stage of `progress` without a pass. */
 export function findNextStage(progress: readonly StageProgress[]): StageProgress | undefined {
-  const openStages = progress.filter(({ firstPass, isLocked }) => !firstPass && !isLocked);
-  return openStages.find(({ conflicts }) => conflicts.length === 0) ?? openStages[0];
+  return progress.find(({ firstPass }) => !firstPass);
 }
 
 /** Returns a plan priority for each test of `attempt` that fell short, the largest shortfall first. */

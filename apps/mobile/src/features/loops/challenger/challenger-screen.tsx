@@ -16,7 +16,7 @@ import { getStageRoute, useRouteKind } from './use-stage.ts';
 
 function describeStage({ stage, attempts, firstPass, isLocked, conflicts }: StageProgress): string {
   if (firstPass) return `Passed ${formatDate(firstPass.completedAt, 'short')}`;
-  if (isLocked) return 'Pass the rest to unlock';
+  if (isLocked) return 'Unlocks last';
   if (conflicts.length > 0) return 'On hold: injury';
   if (attempts.length > 0) return `${formatCount(attempts.length, 'attempt')} so far`;
   return PRACTICE_LOCATION_LABELS[stage.location];

@@ -34,10 +34,13 @@ function PassHero({ stage }: Pick<AttemptWithStage, 'stage'>): ReactNode {
           {isLastStage ? 'Loop finished' : 'Stage passed'}
         </Text>
         <Text color="onHeroMuted" align="center">
-          {stage.title} · {describeCompletions(stage.kind, completions)}
+          {stage.title}
         </Text>
       </Column>
       <StepBar completions={completions} isOnHero />
+      <Text variant="caption" color="onHeroMuted" align="center">
+        {describeCompletions(stage.kind, completions)} passed
+      </Text>
     </Card>
   );
 }

@@ -87,7 +87,6 @@ export function LoopPath({ steps }: { steps: readonly PathStep[] }): ReactNode {
         return (
           <Touchable
             key={step.route}
-            aria-label={`${index + 1}. ${step.title}. ${step.status === 'next' ? 'Up next. ' : ''}${step.caption}`}
             style={[
               styles.row,
               x < width / 2

@@ -7,8 +7,8 @@ export function describeGoal({
 }: MilestoneProgress): string {
   if (isComplete) return 'Done';
   if (goal.type === 'round') return 'Score nine holes';
-  if (goal.type === 'quiz') return `Lesson and ${goal.questions.length} questions`;
+  if (goal.type === 'quiz') return 'Lesson and quiz';
   return loggedDrillIds.length > 0
     ? `${loggedDrillIds.length} of ${drillIds.length} drills done`
-    : `Lesson and ${drillIds.length} drills`;
+    : 'Lesson and drills';
 }

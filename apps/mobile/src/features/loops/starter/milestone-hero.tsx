@@ -1,9 +1,10 @@
 import { MILESTONES, type MilestoneProgress } from '@golf/domain/loops';
 import { router } from 'expo-router';
 import Play from 'lucide-react-native/icons/play';
+import Route from 'lucide-react-native/icons/route';
 import type { ReactNode } from 'react';
 
-import { Button, Card, Column, Row, Text } from '../../../ui/index.ts';
+import { Button, Card, Column, IconButton, Row, Text } from '../../../ui/index.ts';
 import { StepBar } from '../step-bar.tsx';
 import { useStarterProgress } from '../use-loops.ts';
 import { LessonPicture } from './lesson-picture.tsx';
@@ -14,7 +15,7 @@ export function MilestoneHero({ milestone }: MilestoneProgress): ReactNode {
   return (
     <Card variant="hero">
       <Text variant="overline" color="accent">
-        Starter Loop · Milestone {MILESTONES.indexOf(milestone) + 1} of {MILESTONES.length}
+        Starter Loop · {MILESTONES.indexOf(milestone) + 1} of {MILESTONES.length}
       </Text>
       <StepBar completions={completions} isOnHero />
       <Column gap={4}>
@@ -24,13 +25,19 @@ export function MilestoneHero({ milestone }: MilestoneProgress): ReactNode {
         <Text color="onHeroMuted">{milestone.summary}</Text>
       </Column>
       <LessonPicture milestone={milestone} />
-      <Row canWrap>
-        <Button variant="onHero" label="Your path" onPress={() => router.push('/loops/starter')} />
+      <Row>
+        <IconButton
+          variant="onHero"
+          icon={Route}
+          size={56}
+          label="See your path"
+          onPress={() => router.push('/loops/starter')}
+        />
         <Button
           variant="accent"
           icon={Play}
           label="Start lesson"
-          style={{ flexGrow: 1 }}
+          style={{ flex: 1 }}
           onPress={() => router.push(`/loops/starter/${milestone.id}`)}
         />
       </Row>

@@ -37,7 +37,7 @@ function CompletionFooter({ milestone }: { milestone: Milestone }): ReactNode {
   return (
     <>
       <Animated.View entering={ZoomIn}>
-        <Notice tone="accent" icon={Sparkles} message="Milestone complete" />
+        <Notice tone="positive" icon={Sparkles} message="Milestone complete" />
       </Animated.View>
       <Button
         label={next ? `Next: ${next.title}` : 'See your medal'}
