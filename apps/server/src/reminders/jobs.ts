@@ -3,6 +3,7 @@ import { lte } from 'drizzle-orm';
 import { z } from 'zod';
 
 import type { JobContext } from '../context.ts';
+import { runDatabaseTransaction } from '../database/transaction.ts';
 import type { Job } from '../jobs/job-queue.ts';
 import { enqueuePush } from '../push/enqueue-push.ts';
 import { pushReminders } from './tables.ts';
@@ -19,7 +20,7 @@ const sendDueRemindersJob: Job<object> = {
 /** Moves each due reminder to the push queue in one transaction, so that it is queued exactly once. */
 export async function sendDueReminders({ database, jobQueue, clock }: JobContext): Promise<void> {
   const now = clock.getNow();
-  await database.transaction(async (transaction) => {
+  await runDatabaseTransaction(database, async (transaction) => {
     const dueRows = await transaction
       .delete(pushReminders)
       .where(lte(pushReminders.dueAt, now.toISOString()))
