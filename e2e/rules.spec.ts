@@ -18,9 +18,7 @@ test('acceptance check 11: a wrong daily answer shows the ruling and resets the 
 
   const { choices, correctIndex, explanation } = await answerQuestion(page, 'wrong');
 
-  await expect(
-    page.getByRole('group', { name: `Correct answer: ${choices[correctIndex]}` }),
-  ).toBeInViewport();
+  await expect(page.getByText(`Answer: ${choices[correctIndex]}`, { exact: true })).toBeInViewport();
   await expect(page.getByText(explanation)).toBeInViewport();
   await expect(page.getByRole('img', { name: 'Streak: 0 days' })).toBeInViewport();
 });

@@ -33,7 +33,8 @@ export const scenes: Scenes = {
     openApp(page, await createTestMember(server), '/rules'),
   'rules-range--populated': async ({ page, getDemoGolfer }) => openApp(page, await getDemoGolfer(), '/rules'),
   'rules-range--first-topics': (context) => openDemoAtButton(context, '/rules', /^Clubs and gear/),
-  'rules-range--last-topics': (context) => openDemoAtButton(context, '/rules', /^Penalty areas/),
+  'rules-range--middle-topics': (context) => openDemoAtButton(context, '/rules', /^Shots and advice/),
+  'rules-range--last-topics': (context) => openDemoAtButton(context, '/rules', /^Match play/),
   'rules-range--non-member': async ({ page, server }) =>
     openApp(page, await createNonMember(server), '/rules'),
   async 'daily-rule--selected'(context) {
@@ -42,6 +43,10 @@ export const scenes: Scenes = {
   },
   'daily-rule--correct': (context) => answerDailyRule(context, 'correct'),
   'daily-rule--wrong': (context) => answerDailyRule(context, 'wrong'),
+  async 'daily-rule--reminder-offer'(context) {
+    await answerDailyRule(context, 'correct');
+    await context.page.getByRole('button', { name: 'Remind me' }).scrollIntoViewIfNeeded();
+  },
   async 'rules-practice--question'(context) {
     await openWithStreak(context, '/rules/practice?scope=bunkers');
     await answerPracticeSet(context.page, ['correct', 'wrong', 'correct']);

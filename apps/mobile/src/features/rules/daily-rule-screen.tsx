@@ -7,6 +7,8 @@ import type { ReactNode } from 'react';
 import { useServices } from '../../services/services.ts';
 import { useEnqueueMutation } from '../../sync/hooks.ts';
 import { ScreenHeader } from '../../ui/index.ts';
+import { useMembership } from '../membership/use-membership.ts';
+import { ReminderOffer } from '../reminders/reminder-offer.tsx';
 import { QuestionScreen } from './question-screen.tsx';
 import { StreakBadge } from './streak-badge.tsx';
 import { StreakCard } from './streak-card.tsx';
@@ -15,6 +17,7 @@ import { useDailyRule } from './use-daily-rule.ts';
 export function DailyRuleScreen(): ReactNode {
   const { createId } = useServices();
   const enqueueMutation = useEnqueueMutation();
+  const hasBeenMember = useMembership() !== null;
   const { today, question, answer, streak } = useDailyRule();
   return (
     <QuestionScreen
@@ -43,6 +46,7 @@ export function DailyRuleScreen(): ReactNode {
       }
     >
       <StreakCard />
+      {hasBeenMember && <ReminderOffer message="Want a nudge for tomorrow’s rule?" />}
     </QuestionScreen>
   );
 }

@@ -60,7 +60,7 @@ export function QuestionScreen({
     >
       {answer && <RulingCard question={question} isCorrect={answer.isCorrect} />}
       {!answer && hasBanner && <TopicIllustration topic={topic} style={styles.banner} />}
-      <Column gap={6} style={styles.prompt}>
+      <Column gap={8} style={styles.prompt}>
         <Row gap={12}>
           {!answer && !hasBanner && <TopicIllustration topic={topic} style={styles.thumbnail} />}
           <Column flex={1} gap={2}>

@@ -64,7 +64,7 @@ export function RulesRangeScreen(): ReactNode {
           onPress={() => startPractice('all')}
         />
       )}
-      <Button label="Today’s rule" style={{ flex: 1 }} onPress={() => router.push('/rules/daily')} />
+      <Button label="Daily rule" style={{ flex: 1 }} onPress={() => router.push('/rules/daily')} />
     </Row>
   );
   return (

@@ -10,6 +10,12 @@ export function describeVerdict(isCorrect: boolean): string {
   return isCorrect ? 'Good call' : 'Not quite';
 }
 
+export function AnswerLine({ question }: { question: RulesQuestion }): ReactNode {
+  return (
+    <Text variant="bodyStrong" color="positive">{`Answer: ${question.choices[question.correctIndex]}`}</Text>
+  );
+}
+
 interface RulingCardProps {
   question: RulesQuestion;
   isCorrect: boolean;
@@ -28,6 +34,7 @@ export function RulingCard({ question, isCorrect }: RulingCardProps): ReactNode 
           </Row>
           <Badge icon={BookOpen} label={`Rule ${question.ruleNumber}`} />
         </Row>
+        {!isCorrect && <AnswerLine question={question} />}
         <Text>{question.explanation}</Text>
       </Card>
     </Animated.View>

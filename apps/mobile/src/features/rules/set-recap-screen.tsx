@@ -18,6 +18,7 @@ import {
 } from '../../ui/index.ts';
 import { useProfile } from '../profile/use-profile.ts';
 import { OutcomeMark } from './choice-row.tsx';
+import { AnswerLine } from './ruling-card.tsx';
 
 interface Step {
   question: RulesQuestion;
@@ -32,10 +33,7 @@ function MissedQuestionCard({ question }: { question: RulesQuestion }): ReactNod
         <Text variant="subheading">{question.title}</Text>
       </Row>
       <Text>{question.scenario}</Text>
-      <Text
-        variant="bodyStrong"
-        color="positive"
-      >{`Answer: ${question.choices[question.correctIndex]}`}</Text>
+      <AnswerLine question={question} />
       <Text
         variant="caption"
         color="textMuted"

@@ -9,7 +9,7 @@ export const PAINT = {
   paper: '#FFFDF6',
   dimple: '#D5DDD6',
   steel: '#93A3A6',
-  graphite: '#33424A',
+  graphite: '#4B5E6E',
   wood: '#94623A',
   soil: '#6B4528',
   skin: '#E3A97E',

@@ -57,16 +57,17 @@ export const TopicIllustration = memo(function TopicIllustration({
   topic,
   style,
 }: TopicIllustrationProps): ReactNode {
-  const { sceneColors } = useTheme();
+  const { colorScheme, sceneColors } = useTheme();
   const Subject = SUBJECTS[topic];
   return (
     <View aria-hidden style={[{ overflow: 'hidden' }, style]}>
       <Svg width="100%" height="100%" viewBox="0 0 353 160" preserveAspectRatio="xMidYMid slice">
         <Rect width={353} height={160} fill={sceneColors.sky} />
-        <Circle cx={290} cy={36} r={15} fill={sceneColors.sun} />
+        {/* A pale moon would read as a second ball. */}
+        {colorScheme === 'light' && <Circle cx={290} cy={36} r={15} fill={sceneColors.sun} />}
         <Path d="M0 84q70-36 160-10t193-10v96H0" fill={sceneColors.farHill} />
         <Path
-          d="M16 54l8 15h-4l7 14H5l7-14H8zM32 42l9 19h-4l7 18H20l7-18h-4zM330 50l8 15h-4l7 14h-22l7-14h-4z"
+          d="M13 54l8 15h-4l7 14H2l7-14H5zM28 42l9 19h-4l7 18H16l7-18h-4zM330 50l8 15h-4l7 14h-22l7-14h-4z"
           fill={sceneColors.tree}
         />
         <Path d="M0 102q110-22 210-8t143 0v66H0" fill={sceneColors.fairway} />
