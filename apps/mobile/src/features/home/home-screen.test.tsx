@@ -10,6 +10,12 @@ import { AppState } from 'react-native';
 
 import { openStoredAccount, renderApp } from '../../../test/render-app.tsx';
 
+it('shows the AI notice with the proposed plan', async () => {
+  await renderApp({ documents: [] });
+
+  expect(await screen.findByText('AI may be wrong. Practice safely.')).toBeOnTheScreen();
+});
+
 describe.each([
   [
     'swing fault',

@@ -9,7 +9,7 @@ import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 
 import { useNow } from '../../services/use-now.ts';
-import { Button, Card, CoachAvatar, Column, Row, Text } from '../../ui/index.ts';
+import { AiNotice, Button, Card, CoachAvatar, Column, Row, Text } from '../../ui/index.ts';
 import { useDiagnosis } from '../diagnosis/use-diagnosis.ts';
 import { useOpenPlans, usePlanActions, usePlanProposal } from '../practice/use-plans.ts';
 import { useProfile } from '../profile/use-profile.ts';
@@ -53,51 +53,54 @@ export function PriorityHero(): ReactNode {
   }
 
   return (
-    <Card variant="hero">
-      <Row>
-        <CoachAvatar coachStyle={coachStyle} size={42} />
-        <Column flex={1}>
-          <Text variant="overline" color="accent">
-            Work on this next
+    <Column gap={8}>
+      <Card variant="hero">
+        <Row>
+          <CoachAvatar coachStyle={coachStyle} size={42} />
+          <Column flex={1}>
+            <Text variant="overline" color="accent">
+              Work on this next
+            </Text>
+            <Text variant="caption" color="onHeroMuted">
+              {describeBasis(diagnosis)}
+            </Text>
+          </Column>
+          <Button
+            variant="onHero"
+            size="small"
+            label="Why?"
+            accessibilityLabel="Why this advice?"
+            onPress={() => router.push('/diagnosis')}
+          />
+        </Row>
+        <Column gap={6}>
+          <Text role="heading" variant="title" color="onHero">
+            {headline}
           </Text>
-          <Text variant="caption" color="onHeroMuted">
-            {describeBasis(diagnosis)}
-          </Text>
-        </Column>
-        <Button
-          variant="onHero"
-          size="small"
-          label="Why?"
-          accessibilityLabel="Why this advice?"
-          onPress={() => router.push('/diagnosis')}
-        />
-      </Row>
-      <Column gap={6}>
-        <Text role="heading" variant="title" color="onHero">
-          {headline}
-        </Text>
-        <Text color="onHeroMuted" style={{ fontSize: 14, lineHeight: 20 }}>
-          {reason} {getCoachLine(coachStyle, hasData ? 'priority' : 'noData', today)}
-        </Text>
-      </Column>
-      <Row>
-        <Column flex={1}>
-          <Text variant="bodyStrong" color="onHero">
-            {proposal.title}
-          </Text>
-          <Text variant="caption" color="onHeroMuted">
-            {sumMinutes(proposal.items)} min · {PRACTICE_LOCATION_LABELS[proposal.location]}
+          <Text color="onHeroMuted" style={{ fontSize: 14, lineHeight: 20 }}>
+            {reason} {getCoachLine(coachStyle, hasData ? 'priority' : 'noData', today)}
           </Text>
         </Column>
-        <Button
-          variant="accent"
-          icon={Play}
-          label="Start"
-          accessibilityLabel="Start practice"
-          style={{ minHeight: 48 }}
-          onPress={startPractice}
-        />
-      </Row>
-    </Card>
+        <Row>
+          <Column flex={1}>
+            <Text variant="bodyStrong" color="onHero">
+              {proposal.title}
+            </Text>
+            <Text variant="caption" color="onHeroMuted">
+              {sumMinutes(proposal.items)} min · {PRACTICE_LOCATION_LABELS[proposal.location]}
+            </Text>
+          </Column>
+          <Button
+            variant="accent"
+            icon={Play}
+            label="Start"
+            accessibilityLabel="Start practice"
+            style={{ minHeight: 48 }}
+            onPress={startPractice}
+          />
+        </Row>
+      </Card>
+      <AiNotice />
+    </Column>
   );
 }
