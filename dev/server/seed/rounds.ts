@@ -8,7 +8,13 @@ import type { TestAccount } from '@golf/server/test/test-account';
 import { mapValues } from 'es-toolkit';
 
 import { seedGroupRound } from './group-round.ts';
-import { createRandomGenerator, CURRENT_SKILL, simulateHole, type SkillProfile } from './simulate-hole.ts';
+import {
+  addFirstPuttLength,
+  createRandomGenerator,
+  CURRENT_SKILL,
+  simulateHole,
+  type SkillProfile,
+} from './simulate-hole.ts';
 
 const RANDOM_SEED = 2;
 const ROUND_AGES_IN_DAYS = [
@@ -60,7 +66,10 @@ export async function seedRounds(
       teeSetId: teeSet.id,
       handicapIndex: null,
     };
-    const holeScores = teeSet.holes.slice(0, holeCount).map(({ par }) => simulateHole(par, skill, getRandom));
+    const getPuttRandom = createRandomGenerator(roundIndex);
+    const holeScores = teeSet.holes
+      .slice(0, holeCount)
+      .map(({ par }) => addFirstPuttLength(simulateHole(par, skill, getRandom), getPuttRandom));
     if (roundIndex === GROUP_ROUND_INDEX)
       await seedGroupRound(context, golfer, { details, player, holeScores });
     else await golfer.applyMutation(addPastRound, { ...details, player, totalStrokes: null, holeScores });

@@ -1,4 +1,5 @@
-import type { FairwayResult, HoleScoreChanges } from '@golf/domain/rounds';
+import { getItemAt } from '@golf/domain/primitives';
+import type { FairwayResult, HoleScoreChanges, PuttLength } from '@golf/domain/rounds';
 
 /** The probability of each outcome on a hole. */
 export interface SkillProfile {
@@ -54,4 +55,18 @@ export function simulateHole(par: number, skill: SkillProfile, getRandom: () => 
     fairway,
     sandSave: isInBunker ? isUpAndDown : null,
   };
+}
+
+/** Equally likely first putts, by the number of putts taken. */
+const FIRST_PUTT_LENGTHS: Record<number, PuttLength[]> = {
+  1: ['short', 'short', 'medium', 'long'],
+  2: ['medium', 'long', 'long', 'lag'],
+  3: ['long', 'lag', 'lag'],
+};
+
+/** Returns `score` with a first putt length that is plausible for its putts. */
+export function addFirstPuttLength(score: HoleScoreChanges, getRandom: () => number): HoleScoreChanges {
+  const puttLengths = FIRST_PUTT_LENGTHS[score.putts ?? 0];
+  if (!puttLengths) return score;
+  return { ...score, firstPuttLength: getItemAt(puttLengths, Math.floor(getRandom() * puttLengths.length)) };
 }

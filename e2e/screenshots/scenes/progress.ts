@@ -58,6 +58,7 @@ export const scenes: Scenes = {
   'home--first-use': (context) => openAsNewMember(context, '/'),
   'home--fading': (context) => openAfterOneRound(context, '/'),
   'diagnosis--populated': (context) => openDemo(context, '/diagnosis'),
+  'diagnosis--one-round': (context) => openAfterOneRound(context, '/diagnosis'),
   'diagnosis--first-use': (context) => openAsNewMember(context, '/diagnosis'),
   'progress--vitality': (context) => openDemo(context, '/progress'),
   async 'progress--scrubbing'(context) {

@@ -75,6 +75,15 @@ export const scenes: Scenes = {
     await scoreSeventhHole(context);
     await tapButton(context.page, /Penalties/);
   },
+  async 'live-round--first-putt'(context) {
+    await scoreSeventhHole(context);
+    await tapButton(context.page, /first putt/);
+  },
+  async 'live-round--first-putt-recorded'(context) {
+    await scoreSeventhHole(context);
+    await tapButton(context.page, /first putt/);
+    await tapRadio(context.page, '12–30 ft');
+  },
   async 'live-round--menu'(context) {
     await openLiveRound(context, {});
     for (const name of ['Pick up', 'Round menu']) await tapButton(context.page, name);

@@ -57,13 +57,20 @@ function PriorityCard({ priority, rank }: { priority: Priority; rank: number }):
 }
 
 export function DiagnosisScreen(): ReactNode {
-  const { priorities, topPriority, sampleNote, hasFewRounds } = useDiagnosis();
+  const { priorities, topPriority, sampleNote, hasFewRounds, strokesLost, sampleRounds } = useDiagnosis();
+  const hasPuttLengths = sampleRounds.some(({ holes }) => holes.some(({ score }) => score.firstPuttLength));
   return (
     <Screen
       header={<ScreenHeader title="What to work on" />}
       footer={<Button label="Build a plan" onPress={() => openPlanner(topPriority.category)} />}
     >
       <Notice message={sampleNote} tone={hasFewRounds ? 'warning' : 'neutral'} />
+      {strokesLost && !hasPuttLengths && (
+        <Text variant="caption" color="textMuted">
+          Tap “+ Length” under Putts as you score. Your first putt’s length tells a poor chip from a missed
+          putt.
+        </Text>
+      )}
       {priorities.map((priority, index) => (
         <PriorityCard key={priority.category} priority={priority} rank={index + 1} />
       ))}

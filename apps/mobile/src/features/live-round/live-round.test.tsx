@@ -63,6 +63,14 @@ describe('a solo round', () => {
     expect(screen.getByLabelText('Green: Missed')).toBeOnTheScreen();
   });
 
+  it('records the length of the first putt', async () => {
+    await openRound(buildLiveRound([{ putts: 2, firstPuttLength: 'lag' }]));
+
+    await pressControls('Putts: 30+ ft first putt', '6–12 ft');
+
+    expect(screen.getByLabelText('Putts: 6–12 ft first putt')).toBeOnTheScreen();
+  });
+
   it('keeps a nine from a round stopped after eleven holes', async () => {
     await openRound(buildLiveRound(Array(11).fill({ strokes: 5 })));
 

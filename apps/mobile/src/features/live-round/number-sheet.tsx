@@ -4,27 +4,29 @@ import type { ReactNode } from 'react';
 import { Button, Column, Row, Sheet } from '../../ui/index.ts';
 import { ScoreKey } from './score-key.tsx';
 
-interface NumberSheetProps {
+interface NumberSheetProps<Value> {
   title: string;
-  options: number[];
+  options: readonly Value[];
   columnCount?: number;
-  value: number | null;
+  value: Value | null;
   /** Other answers, such as Clear. */
   actions?: { label: string; onPress(): void }[];
-  onSelect(value: number): void;
+  formatOption?(option: Value): string;
+  onSelect(value: NoInfer<Value>): void;
   onClose(): void;
 }
 
-/** Picks one of `options` in a single tap. */
-export function NumberSheet({
+/** Picks one of `options`, each a number or a numeric range, in a single tap. */
+export function NumberSheet<Value extends string | number>({
   title,
   options,
   columnCount = 5,
   value,
   actions = [],
+  formatOption = String,
   onSelect,
   onClose,
-}: NumberSheetProps): ReactNode {
+}: NumberSheetProps<Value>): ReactNode {
   function closeAndRun(runAction: () => void): void {
     onClose();
     runAction();
@@ -38,8 +40,8 @@ export function NumberSheet({
             {rowOptions.map((option) => (
               <ScoreKey
                 key={option}
-                text={String(option)}
-                label={String(option)}
+                text={formatOption(option)}
+                label={formatOption(option)}
                 isSelected={option === value}
                 onPress={() => closeAndRun(() => onSelect(option))}
               />

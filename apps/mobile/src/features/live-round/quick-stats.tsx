@@ -7,6 +7,7 @@ import Check from 'lucide-react-native/icons/check';
 import { useState, type ReactNode } from 'react';
 
 import { Row } from '../../ui/index.ts';
+import { FirstPuttButton } from './first-putt-button.tsx';
 import { useHoleScore, useLiveRound } from './live-round-context.ts';
 import { NumberSheet } from './number-sheet.tsx';
 import { StatSelector, StatTile } from './stat-controls.tsx';
@@ -59,6 +60,14 @@ export function QuickStats({ playOrderIndex }: { playOrderIndex: number }): Reac
     <>
       <StatSelector
         label="Putts"
+        labelControl={
+          score.putts === 0 ? null : (
+            <FirstPuttButton
+              value={score.firstPuttLength}
+              onChange={(firstPuttLength) => changeScore({ firstPuttLength })}
+            />
+          )
+        }
         options={puttOptions}
         value={score.putts && Math.min(score.putts, MANY_PUTTS)}
         onChange={(putts) => (putts === MANY_PUTTS ? setEditedStat('putts') : changeScore({ putts }))}

@@ -5,8 +5,19 @@ import { View } from 'react-native';
 import { createThemedStyles, Icon, RADIUS, Row, Text, Touchable } from '../../ui/index.ts';
 import { MAX_CONTROL_TEXT_SCALE, SCORING_CONTROL_SIZE } from './layout-metrics.ts';
 
+export function StatLabel({ text }: { text: string }): ReactNode {
+  const styles = useStyles();
+  return (
+    <Text variant="bodyStrong" maxFontSizeMultiplier={1.1} style={styles.selectorLabel}>
+      {text}
+    </Text>
+  );
+}
+
 interface StatSelectorProps<Value> {
   label: string;
+  /** Replaces the visible `label`. */
+  labelControl?: ReactNode;
   options: readonly { value: Value; label: string; icon?: LucideIcon; isDisabled?: boolean }[];
   value: NoInfer<Value> | null;
   onChange(value: Value | null): void;
@@ -15,6 +26,7 @@ interface StatSelectorProps<Value> {
 /** An optional stat. Pressing the selected option makes it untracked again. */
 export function StatSelector<Value extends string | number>({
   label,
+  labelControl,
   options,
   value,
   onChange,
@@ -22,9 +34,7 @@ export function StatSelector<Value extends string | number>({
   const styles = useStyles();
   return (
     <Row gap={0}>
-      <Text variant="bodyStrong" maxFontSizeMultiplier={1.1} style={styles.selectorLabel}>
-        {label}
-      </Text>
+      {labelControl ?? <StatLabel text={label} />}
       <View role="radiogroup" aria-label={label} style={styles.track}>
         {options.map((option) => {
           const isSelected = option.value === value;
