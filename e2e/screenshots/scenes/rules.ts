@@ -45,7 +45,9 @@ export const scenes: Scenes = {
   'daily-rule--wrong': (context) => answerDailyRule(context, 'wrong'),
   async 'daily-rule--reminder-offer'(context) {
     await answerDailyRule(context, 'correct');
-    await context.page.getByRole('button', { name: 'Remind me' }).scrollIntoViewIfNeeded();
+    await context.page
+      .getByRole('button', { name: 'Remind me' })
+      .evaluate((button) => button.scrollIntoView());
   },
   async 'rules-practice--question'(context) {
     await openWithStreak(context, '/rules/practice?scope=bunkers');
