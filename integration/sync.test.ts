@@ -6,7 +6,7 @@ import { StorageError } from '@golf/mobile/src/sync/row-store.ts';
 import { retryRejectedEntries } from '@golf/mobile/src/sync/server-changes.ts';
 import { openSyncSocket } from '@golf/mobile/src/sync/sync-socket.ts';
 import { grantMembership } from '@golf/server/test/grant-membership';
-import { createTestAccount, createTestMember, expireMembership } from '@golf/server/test/test-account';
+import { createTestAccount, expireMembership } from '@golf/server/test/test-account';
 import { startTestServer } from '@golf/server/test/test-server';
 import { afterAll, afterEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 

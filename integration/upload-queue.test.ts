@@ -100,6 +100,17 @@ it('requests another URL after one expires', async () => {
   await expect.poll(() => phone.isOnServer(mediaKey)).toBe(true);
 });
 
+it('sends a file again after the server disk was full', async () => {
+  const phone = await createPhone();
+  const saveFile = vi.spyOn(server.mediaStore, 'saveFile');
+  saveFile.mockRejectedValueOnce(Object.assign(new Error('no space left on device'), { code: 'ENOSPC' }));
+  onTestFinished(() => saveFile.mockRestore());
+
+  const mediaKey = await phone.startQueue().enqueueUpload(PHOTO);
+
+  await expect.poll(() => phone.isOnServer(mediaKey)).toBe(true);
+});
+
 it('does not take a captive portal page for a confirmation', async () => {
   const phone = await createPhone();
   phone.uploadFile.mockResolvedValue({ status: 200, body: '<html>Clubhouse Wi-Fi</html>' });

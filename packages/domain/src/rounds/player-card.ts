@@ -61,14 +61,19 @@ export function findCompleteHoles(holes: PlayerHole[]): PlayerHole[] | null {
   );
 }
 
+/** Rounds are immutable, so finishing one round does not rebuild the cards of all the others. */
+const finishedCardsByRound = new WeakMap<Round, FinishedRound>();
+
 /** Returns the finished card of the account `userId` in `round`, or null when there is none. */
 export function findFinishedRound(round: Round, userId: string): FinishedRound | null {
+  const cachedCard = finishedCardsByRound.get(round);
+  if (cachedCard?.player.userId === userId) return cachedCard;
   const player = findAccountPlayer(round, userId);
   if (player?.status !== 'finished' || player.finishedAt === null) return null;
   const playerHoles = getPlayerHoles(round, player);
   const holes = player.totalStrokes === null ? findCompleteHoles(playerHoles) : playerHoles;
   if (holes === null) return null;
-  return {
+  const card: FinishedRound = {
     round,
     player,
     teeSet: getPlayerTeeSet(round, player),
@@ -76,6 +81,8 @@ export function findFinishedRound(round: Round, userId: string): FinishedRound |
     holes,
     isScramble: findScrambleTeam(round.games, player.id) !== undefined,
   };
+  finishedCardsByRound.set(round, card);
+  return card;
 }
 
 /** Returns the finished rounds of the account `userId`, oldest first. */
