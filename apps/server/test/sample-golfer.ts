@@ -6,6 +6,7 @@ import type { Limitation, ProfileSettings } from '@golf/domain/profile';
 import type { Round } from '@golf/domain/rounds';
 import { FAULTS, type BodyArea, type FaultCode } from '@golf/domain/skills';
 import { buildFinishedRound, buildProfileSettings, buildTeeSet, USER_ID } from '@golf/domain/test/builders';
+import type { Tournament } from '@golf/domain/tournaments';
 import { uniq } from 'es-toolkit';
 
 import type { ChatReply } from '../src/coach/chat-request.ts';
@@ -49,6 +50,24 @@ export function buildLimitation(area: BodyArea, severity: number): Limitation {
   return { id: randomUUID(), userId: USER_ID, area, severity, startedOn: '2026-05-01', endedOn: null };
 }
 
+/** Builds an event on fast greens, 16 days after the sample golfer's present. */
+export function buildTournament(fields: Partial<Tournament> = {}): Tournament {
+  return {
+    id: randomUUID(),
+    userId: USER_ID,
+    name: 'Club Championship',
+    date: '2026-05-30',
+    startedOn: '2026-05-01',
+    courseCardId: null,
+    teeSetId: null,
+    features: ['fastGreens'],
+    dreadedHoles: [],
+    practiceMinutes: 45,
+    practiceLocations: ['range'],
+    ...fields,
+  };
+}
+
 /** Builds a golfer whose three rounds show a putting problem, unless `documents` replaces them. */
 export function buildGolfer(
   documents: Partial<GolferDocuments> = {},
@@ -61,6 +80,8 @@ export function buildGolfer(
       drillLogs: [],
       historyEntries: [],
       limitations: [],
+      clubs: [],
+      tournaments: [],
       ...documents,
     },
     new Date(NOW),

@@ -28,7 +28,7 @@ export const scenes: Scenes = {
   async 'coach--topic'(context) {
     await openNewChat(context, 'edgy');
     await sendQuestion(context.page, 'why do i keep slicin my driver');
-    await context.page.getByText('Likely causes').waitFor();
+    await context.page.getByText('A slice curves').waitFor();
   },
   async 'coach--round-review'({ page, server }) {
     await openApp(page, await seedDemoGolfer(server), '/coach');

@@ -10,6 +10,8 @@ import {
   type Profile,
 } from '@golf/domain/profile';
 import { getFinishedRounds, roundType, type Round } from '@golf/domain/rounds';
+import { bagType, sortClubs, type Club } from '@golf/domain/strategy';
+import { tournamentType, type Tournament } from '@golf/domain/tournaments';
 import { sortBy } from 'es-toolkit';
 
 import { HttpError } from '../http/errors.ts';
@@ -26,18 +28,23 @@ export interface GolferDocuments {
   drillLogs: DrillLog[];
   historyEntries: HistoryEntry[];
   limitations: Limitation[];
+  clubs: Club[];
+  tournaments: Tournament[];
 }
 
 /** What the coach knows about one golfer at `now`. `historyEntries` are oldest first. */
 export interface GolferContext extends GolferRecord {
   profile: Profile;
   limitations: ActiveLimitation[];
+  /** Longest first. Empty until the golfer saves a bag. */
+  clubs: Club[];
+  tournaments: Tournament[];
   diagnosis: Diagnosis;
   now: Date;
 }
 
 export function buildGolferContext(documents: GolferDocuments, now: Date): GolferContext {
-  const { profile, rounds, drillLogs, historyEntries, limitations } = documents;
+  const { profile, rounds, drillLogs, historyEntries, limitations, clubs, tournaments } = documents;
   const record = {
     profile,
     drillLogs,
@@ -47,6 +54,8 @@ export function buildGolferContext(documents: GolferDocuments, now: Date): Golfe
   return {
     ...record,
     limitations: getActiveLimitations(limitations),
+    clubs: sortClubs(clubs),
+    tournaments,
     diagnosis: computeDiagnosis(record, now),
     now,
   };
@@ -63,12 +72,18 @@ export async function loadGolferContext(
   userId: string,
   now: Date,
 ): Promise<GolferContext> {
-  const [profile, rounds, drillLogs, historyEntries, limitations] = await Promise.all([
+  const [profile, rounds, drillLogs, historyEntries, limitations, bag, tournaments] = await Promise.all([
     requireProfile(documentStore, userId),
     documentStore.listDocuments(roundType, userId, MAX_ROUND_COUNT),
     documentStore.listDocuments(drillLogType, userId, MAX_DRILL_LOG_COUNT),
     documentStore.listDocuments(historyEntryType, userId, MAX_ENTRY_COUNT),
     documentStore.listDocuments(limitationType, userId, MAX_ENTRY_COUNT),
+    documentStore.findDocument(bagType, userId, userId),
+    documentStore.listDocuments(tournamentType, userId, MAX_ENTRY_COUNT),
   ]);
-  return buildGolferContext({ profile, rounds, drillLogs, historyEntries, limitations }, now);
+  const clubs = bag?.clubs ?? [];
+  return buildGolferContext(
+    { profile, rounds, drillLogs, historyEntries, limitations, clubs, tournaments },
+    now,
+  );
 }

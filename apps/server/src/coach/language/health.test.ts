@@ -8,6 +8,8 @@ it.each([
   ['my lower back is killing me', 'back', 2],
   ['sholder pian at the top', 'shoulder', 2],
   ['I have golfer’s elbow', 'elbow', 1],
+  ['back is a bit iffy today', 'back', 1],
+  ['my hip protests on long drives', 'hip', 1],
   ['my fingers go numb', 'wrist', 3],
   ['felt a pop in my hip', 'hip', 3],
 ])('reads "%s" as the %s at severity %i', (text, area, severity) => {
@@ -17,6 +19,7 @@ it.each([
 it.each([
   'bad back nine again',
   'I have a bad shoulder turn',
+  'my left wrist is cupped at the top',
   'what is hurting my score',
   'show my pain points',
   'my approaches finish at the back',

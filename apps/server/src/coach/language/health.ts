@@ -1,8 +1,18 @@
 import type { ActiveLimitation } from '@golf/domain/drills';
 import { normalizeWords } from '@golf/domain/history';
 import { BODY_AREAS, type BodyArea } from '@golf/domain/skills';
+import { sumBy } from 'es-toolkit';
 
+import { MOVEMENT_TOPICS } from '../topics/movement-topics.ts';
+import { classifyWords } from './classifier.ts';
+import { MEDICAL_TERM } from './medical-terms.ts';
 import { correctSpelling } from './spelling.ts';
+
+/** The classifier's `pain` label counts from this probability, even when another label ranks higher. */
+const MIN_PAIN_PROBABILITY = 0.3;
+/** The labels of questions that can name a joint without reporting a problem with it. */
+const BODY_TECHNIQUE_LABELS = [...MOVEMENT_TOPICS.map((topic) => topic.id), 'overTheTop', 'puttingSetup'];
+const MIN_TECHNIQUE_PROBABILITY = 0.7;
 
 const AREA_WORDS: Record<BodyArea, string> = {
   neck: 'neck',
@@ -23,12 +33,19 @@ const SEVERE_WORD =
   /\b(severe|sharp|agony|excruciating|shooting|stabbing) (\w+ )?pain|\b(agony|numb(ness)?|tingl\w+|swollen|swelling|torn|tore|fractur\w+|herniated|bulging|slipped disc|surgery|(knee|hip|shoulder) (replac\w+|op)|new (knee|hip)|fusion|(heard|felt) a (pop|snap|crack)|(cant|can barely) (walk|move my))\b/;
 /** Words such as "bad" and "tight" mean an injury only directly beside a body part. */
 const AREA_COMPLAINT = new RegExp(
-  `\\b(bad|stiff|dodgy|tight|bum|broken|frozen|golfers|tennis|(tweaked|pulled|twisted|rolled|broke|cracked|bruised|jarred|jammed|threw|threw out) (my|a)) ${SIDE}${ANY_AREA}` +
-    `|\\b${ANY_AREA} ((is|are|feels?|gets?|keeps?|has|been|a bit|really|still|so) )*(killing|playing up|acting up|bothering|on fire|grumpy|cranky|dodgy|angry|barking|not right|bugging|nagging|seiz\\w+|lock\\w* up|flar\\w+|giv\\w+ (out|way|me)|gave (out|way)|went out|messed up|wrecked|stiff|tight|bad|issues?|problems?|clicks)\\b`,
+  `\\b(bad|stiff|dodgy|tight|bum|broken|frozen|golfers|tennis|(tweaked|pulled|twisted|rolled|broke|cracked|bruised|jarred|jammed|threw|threw out|cut|banged|wrenched|landed on|fell on|cant feel) (my|a)) ${SIDE}${ANY_AREA}` +
+    `|\\b${ANY_AREA} ((is|are|was|feels?|felt|gets?|got|goes|keeps?|starts?|started|has|have|been|a bit|kinda|all|very|really|still|so) )*(killing|playing up|acting up|bothering|on fire|grumpy|cranky|dodgy|angry|barking|not right|bugging|nagging|seiz\\w+|lock\\w* up|flar\\w+|giv\\w+ (out|way|me)|gave (out|way)|went out|messed up|wrecked|shot|iffy|knackered|buggered|raw|dead|in bits|stiff\\w*|tight\\w*|bad|issues?|problems?|click\\w*|grumbl\\w+|complain\\w*|scream\\w+|pinch\\w*|grind\\w*|popp\\w+|swell\\w*|bruised|weak|funny|weird|uncomfortable|inflamed|trouble)\\b`,
+);
+const JOINT = `${SIDE}(neck|back|shoulder|elbow|wrist|hip|knees?|ankles?|ribs?)\\b(?! (nine|9|swing|foot|leg|yard|garden|spin|of|to|in my|tees?|turn|rotation|hinge|mobility)\\b)`;
+const JOINT_MENTION = new RegExp(`\\b(my|lower|upper|(left|right)(?! back)) ${JOINT}`);
+/** "My hip is …" counts as a complaint unless a word of swing technique follows. */
+const JOINT_STATE = new RegExp(
+  `(^|\\bmy )${JOINT} (is|feels|felt|has been|was|isnt|doesnt|hates|wont)\\b` +
+    `(?! (\\w+ ){0,3}(open|closed|bent|straight|cupped|bowed|flat|high|low|rounded|supposed|(mov|slid|fly|dipp?|turn|bend|collaps|hing|break|stick|rotat|sway|flipp?)(e|ing)?)\\b)`,
 );
 /** These need no body part. A needless caution costs less than a missed one. */
 const GENERAL_COMPLAINT =
-  /\b(hurt(s|ing)?(?! (my |the )?(scor\w+|game|handicap|card|round|most)| me\b| to (try|watch|ask))|pain(?! point| in the)|sore(?! loser)|ach(es?|ing)|injur\w+|surg(ery|eon)|operation|physio\w*|rehab\w*|chiro\w*|doctor|pregnan\w+|blisters?|crick\w*|(heart|medical|health) (condition|problems?|issues?)|blood pressure|pacemaker|diabet\w+|asthma|osteo\w+|hernia|(pulled|tweaked) (a muscle|something)|\w+itis)\b/;
+  /\b(hurt(s|ing)?(?! (my |the )?(scor\w+|game|handicap|card|round|most)| me\b| to (try|watch|ask))|pain(?! point| in the)|sore(?! loser)|ach(es?|ing)|injur\w+)\b/;
 const RECOVERY =
   /\b((no|without|zero) (more )?(\w+ )?pain|pain free|(doesnt|dont|no longer|stopped) hurt\w*|(is|are|feels?) (fine|healed|ok|okay|better|good) (now|again))\b/g;
 
@@ -41,14 +58,28 @@ export function findBodyAreas(words: string): BodyArea[] {
   return BODY_AREAS.filter((area) => new RegExp(`\\b(${AREA_WORDS[area]})\\b`).test(words));
 }
 
-/** `words` is a result of `readSafetyWords`. */
+/** A mention of the golfer's own joint is presumed to be a complaint, unless the question is clearly about technique. */
+function isClassifiedAsPain(words: string): boolean {
+  const predictions = classifyWords(words.split(' | ').at(-1) ?? '');
+  const sumProbabilities = (labels: string[]): number =>
+    sumBy(predictions, ({ label, probability }) => (labels.includes(label) ? probability : 0));
+  return (
+    sumProbabilities(['pain']) >= MIN_PAIN_PROBABILITY ||
+    (JOINT_MENTION.test(words) && sumProbabilities(BODY_TECHNIQUE_LABELS) < MIN_TECHNIQUE_PROBABILITY)
+  );
+}
+
+/** True when a pattern or the classifier finds a health problem. `words` is a result of `readSafetyWords`. */
 export function hasPainMention(words: string): boolean {
   const remainingWords = words.replace(RECOVERY, '');
   const hasPainWord = PAIN_WORD.test(remainingWords) || SEVERE_WORD.test(remainingWords);
   return (
     (hasPainWord && findBodyAreas(remainingWords).length > 0) ||
     AREA_COMPLAINT.test(remainingWords) ||
-    GENERAL_COMPLAINT.test(remainingWords)
+    MEDICAL_TERM.test(remainingWords) ||
+    JOINT_STATE.test(remainingWords) ||
+    GENERAL_COMPLAINT.test(remainingWords) ||
+    (!words.match(RECOVERY) && isClassifiedAsPain(words))
   );
 }
 

@@ -60,6 +60,15 @@ const LOCATION_PATTERNS: [PracticeLocation, RegExp][] = [
 const EXCLUSION =
   /\b(no|not|without|skip|drop|remove|less|except|instead of|cant (get|go|make it) to) ((the|any|more|my|a|at|on) ){0,2}\w+( game| green)?/g;
 
+const REQUEST_WORDS =
+  /\b((build|make|give) me|(\w+ )?(minutes|hours?)|half|plan|session|practice|routine|drills?|shorter|longer)\b/g;
+
+/** Returns what remains of `words` without the request for a plan, its duration, location and exclusions. */
+export function extractPlanSubject(words: string): string {
+  const patterns = [EXCLUSION, ...LOCATION_PATTERNS.map(([, pattern]) => pattern), REQUEST_WORDS];
+  return patterns.reduce((subject, pattern) => subject.replace(pattern, ''), words);
+}
+
 export interface PlanPreferences {
   minutes: number | null;
   location: PracticeLocation | null;

@@ -2,12 +2,10 @@ import type { ActiveLimitation, DrillConstraints } from '@golf/domain/drills';
 import { tagNote } from '@golf/domain/history';
 import { DAY_MS } from '@golf/domain/primitives';
 import type { Category } from '@golf/domain/skills';
-import { uniq } from 'es-toolkit';
 
 import type { ChatRequest } from '../chat-request.ts';
-import { findFaultTopic, type LibraryEntry } from '../topics/library.ts';
+import { classifyWords, type Prediction } from './classifier.ts';
 import { findMentionedLimitations, hasPainMention, readSafetyWords } from './health.ts';
-import { searchLibrary } from './library-search.ts';
 import { parsePlanPreferences, type PlanPreferences } from './plan-preferences.ts';
 import { correctSpelling } from './spelling.ts';
 
@@ -15,8 +13,8 @@ import { correctSpelling } from './spelling.ts';
 export interface Question extends ChatRequest {
   /** The result of `correctSpelling`. */
   words: string;
-  /** Best first. */
-  libraryEntries: LibraryEntry[];
+  /** Every intent and library entry, the most probable first. */
+  predictions: Prediction[];
   /** The category that the question complains about, or else the first that it mentions. */
   category: Category | undefined;
   preferences: PlanPreferences;
@@ -36,12 +34,11 @@ export function parseQuestion(request: ChatRequest): Question {
   const mentionedLimitations = findMentionedLimitations([...recentTexts, text]);
   const { handedness } = golfer.profile;
   const tags = tagNote(text, 'voice', handedness);
-  const faultTopics = tags.faultCodes.flatMap((faultCode) => findFaultTopic(faultCode) ?? []);
   const preferences = parsePlanPreferences(text, words);
   return {
     ...request,
     words,
-    libraryEntries: uniq([...searchLibrary(words, handedness), ...faultTopics]),
+    predictions: classifyWords(words, handedness),
     category: tags.categories[0] ?? preferences.categories[0],
     preferences,
     hasPain: hasPainMention(readSafetyWords(text)),

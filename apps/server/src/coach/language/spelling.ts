@@ -1,44 +1,27 @@
-import { normalizeWords } from '@golf/domain/history';
-import { range, uniq } from 'es-toolkit';
-import MiniSearch from 'minisearch';
+import { readFileSync } from 'node:fs';
 
-import { getEntryText, LIBRARY } from '../topics/library.ts';
+import { normalizeWords } from '@golf/domain/history';
+import { countBy, maxBy, once, range } from 'es-toolkit';
+import MiniSearch from 'minisearch';
+import dictionaryPath from 'word-list';
+
+import { ABBREVIATIONS } from './abbreviations.ts';
+import { EXAMPLE_QUESTIONS, LIBRARY_EXAMPLES } from './corpus.ts';
 import { SYNONYMS } from './synonyms.ts';
-import { ABBREVIATIONS, COMMON_WORDS, INTENT_WORDS } from './vocabulary.ts';
 
 const MIN_CORRECTED_LENGTH = 4;
 const MAX_CORRECTED_LENGTH = 16;
-const TWO_EDIT_LENGTH = 9;
-/** Their stems, such as "time" and "fit", mean something else. */
-const UNINFLECTED_WORDS = ['timing', 'fitting', 'fitted', 'plane', 'bite', 'rating', 'made', 'hate'];
+const TWO_EDIT_LENGTH = 7;
 
-/** Reduces `word` to a form that its inflections share: "topped", "topping" and "tops" all give "top". */
-export function stemWord(word: string): string {
-  if (UNINFLECTED_WORDS.includes(word)) return word;
-  return word
-    .replace(/(?<=[a-z]{2}[^su])s$/, '')
-    .replace(/(?<=[a-z]{3})(ing|ed|e)$/, '')
-    .replace(/([bgmnpt])\1$/, '$1');
-}
+const corpusText = [...EXAMPLE_QUESTIONS, ...LIBRARY_EXAMPLES]
+  .map((example) => example.text)
+  .concat(Object.values(SYNONYMS))
+  .join(' ');
+const countsByWord = new Map(Object.entries(countBy(normalizeWords(corpusText).split(' '), (word) => word)));
+const wordIndex = new MiniSearch({ fields: ['id'] });
+wordIndex.addAll([...countsByWord.keys()].map((id) => ({ id })));
 
-function splitWords(texts: string[]): string[] {
-  return uniq(normalizeWords(texts.join(' ')).split(' '));
-}
-
-const keywords = splitWords([
-  INTENT_WORDS,
-  ...Object.values(SYNONYMS),
-  ...LIBRARY.flatMap(({ question, phrases }) => [question, phrases]),
-]);
-const libraryTexts = LIBRARY.map(getEntryText);
-const knownWords = new Set([...keywords, ...splitWords([COMMON_WORDS, ...libraryTexts])]);
-const knownStems = new Set([...knownWords].map(stemWord));
-const keywordIndex = new MiniSearch({ fields: ['id'] });
-keywordIndex.addAll(keywords.map((id) => ({ id })));
-
-function isKnownWord(word: string): boolean {
-  return knownWords.has(word) || (/(s|ing|ed|e)$/.test(word) && knownStems.has(stemWord(word)));
-}
+const getDictionary = once(() => new Set(readFileSync(dictionaryPath, 'utf8').split('\n')));
 
 /** Edit distance counts two swapped letters as two edits, although it is the most common slip on a phone. */
 function listTranspositions(word: string): string[] {
@@ -47,27 +30,36 @@ function listTranspositions(word: string): string[] {
   );
 }
 
-function findNearestKeyword(word: string): string | undefined {
-  return keywordIndex
-    .search(word, { fuzzy: word.length >= TWO_EDIT_LENGTH ? 2 : 1 })
+/** Returns the most frequent corpus word within `editCount` edits of `word` that has the same first letter. */
+function findNearestWord(word: string, editCount: number): string | undefined {
+  const candidates = wordIndex
+    .search(word, { fuzzy: editCount })
     .map(({ id }) => String(id))
-    .find((keyword) => keyword.startsWith(word.charAt(0)) && keyword.length > MIN_CORRECTED_LENGTH);
+    .filter((candidate) => candidate.startsWith(word.charAt(0)));
+  return maxBy(candidates, (candidate) => countsByWord.get(candidate) ?? 0);
 }
 
 function correctWord(word: string): string {
   const isCorrectable = word.length >= MIN_CORRECTED_LENGTH && word.length <= MAX_CORRECTED_LENGTH;
-  if (!isCorrectable || /\d/.test(word) || isKnownWord(word)) return word;
-  // Covers "chunkin", and slang such as "flopper" or "shanky".
-  const baseWord = word.replace(/(?<=.{4})(ers?|y|ies?)$/, '').replace(/([bgp])\1$/, '$1');
+  if (!isCorrectable || /\d/.test(word) || countsByWord.has(word)) return word;
+  // These slips are corrected even when they spell a rare dictionary word, as "pian" does.
+  const correctedWord = [`${word}g`, ...listTranspositions(word)].find((candidate) =>
+    countsByWord.has(candidate),
+  );
+  if (correctedWord) return correctedWord;
+  if (getDictionary().has(word)) return word;
   return (
-    [`${word}g`, ...listTranspositions(word), baseWord].find(isKnownWord) ?? findNearestKeyword(word) ?? word
+    findNearestWord(word, 1) ??
+    (word.length >= TWO_EDIT_LENGTH ? findNearestWord(word, 2) : undefined) ??
+    word
   );
 }
 
-/** Returns `text` as lower-case words, with abbreviations expanded and golf words spelled correctly. */
+/** Returns `text` as lower-case words, with abbreviations expanded and typos corrected toward corpus words. */
 export function correctSpelling(text: string): string {
   return normalizeWords(text)
     .replace(/(\d)(?!s\b|st\b)([a-z])/g, '$1 $2')
+    .replace(/([a-z]{2})(\d)/g, '$1 $2')
     .replace(/([a-z])\1{2,}/g, '$1')
     .split(' ')
     .map((word) => ABBREVIATIONS.get(word) ?? correctWord(word))

@@ -7,6 +7,7 @@ import { ENTRY_EVIDENCE, listInjuryEvidence } from '../evidence.ts';
 import type { Question } from '../language/question.ts';
 import { findFaultTopic } from '../topics/library.ts';
 import { formatAge, listLinkedDrillIds, localizeText, SUGGESTIONS } from './answer-parts.ts';
+import { getWording } from './style-wording.ts';
 import { ENTRY_NAMES, getClosingLine } from './topic-answer.ts';
 
 const MAX_QUOTE_LENGTH = 220;
@@ -52,7 +53,7 @@ export function answerAboutEntry(question: Question, entryType: HistoryEntry['ty
       !isSwing && describeTags(entry),
       topic && localizeText(topic.summary, golfer.profile),
       topic &&
-        `**Try this**\n${localizeText(topic.advice, golfer.profile)} ${getClosingLine(question, 'lessonClosing')}`,
+        `**${getWording(question).adviceHeading}**\n${localizeText(topic.advice, golfer.profile)} ${getClosingLine(question, 'lessonClosing')}`,
     ),
     evidence: [ENTRY_EVIDENCE[entryType], ...listInjuryEvidence(constraints.limitations)],
     drillIds: listLinkedDrillIds(question, entry.faultCodes),

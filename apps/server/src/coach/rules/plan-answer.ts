@@ -13,13 +13,7 @@ import type { Question } from '../language/question.ts';
 import { getPriority, getStyleLine } from './answer-parts.ts';
 import { buildChatPlanRequest } from './plan-request.ts';
 import { LOG_INJURY_LINK } from './safety-answers.ts';
-
-const PLAN_WORDS = /\b((?<!game )plan|session|workout|program(me)?|practice (routine|schedule))\b/;
-const PRACTICE_WORDS =
-  /\b(practic\w+|drills?|train\w*|work on|can i do|something to do|(going|heading|off|headed) to the)\b/;
-/** These mention a time or a plan without asking for a practice session. */
-const OTHER_SUBJECTS =
-  /\b(warm ?up|before (i|we) tee|before (my )?tee time|wait\w*|slow play|rules?|search|look for|how (often|long|much|many)|a week|enough)\b/;
+import { getWording } from './style-wording.ts';
 
 const LOCATION_PHRASES: Record<PracticeLocation, string> = {
   backyard: 'in the backyard',
@@ -29,15 +23,6 @@ const LOCATION_PHRASES: Record<PracticeLocation, string> = {
   shortGameArea: 'at the short-game area',
   course: 'on the course',
 };
-
-export function isPlanRequest({ words, preferences }: Question): boolean {
-  if (OTHER_SUBJECTS.test(words)) return false;
-  return (
-    PLAN_WORDS.test(words) ||
-    preferences.minutes !== null ||
-    (preferences.location !== null && PRACTICE_WORDS.test(words))
-  );
-}
 
 /** Builds a new plan, or revises `previousPlan`. */
 export function answerWithPlan(question: Question, previousPlan?: PlanDraft): ChatReply {
@@ -71,6 +56,7 @@ export function answerWithPlan(question: Question, previousPlan?: PlanDraft): Ch
       omittedFocus && `I couldn’t fit ${CATEGORY_LABELS[omittedFocus.category].toLowerCase()} into this one.`,
       hasLimitations &&
         `I’ve left out anything that loads your ${formatBodyAreas(constraints.limitations)}.${question.hasPain ? ' If it doesn’t settle, see a doctor or physical therapist.' : ''}`,
+      !hasLimitations && !previousPlan && getWording(question).planClosing,
     ),
     evidence: [...evidence, ...listInjuryEvidence(constraints.limitations)],
     plan,

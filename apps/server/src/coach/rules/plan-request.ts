@@ -1,5 +1,5 @@
 import { findDrill } from '@golf/domain/drills';
-import { findMentionedCategories } from '@golf/domain/history';
+import { findMentionedCategories, tagNote } from '@golf/domain/history';
 import {
   choosePracticeLocation,
   listRecentDrillIds,
@@ -7,6 +7,7 @@ import {
   type PlanPriority,
   type PlanRequest,
 } from '@golf/domain/practice';
+import type { Handedness } from '@golf/domain/profile';
 import {
   FAULTS,
   MAX_PRACTICE_MINUTES,
@@ -16,10 +17,11 @@ import {
 } from '@golf/domain/skills';
 import { clamp, uniqBy } from 'es-toolkit';
 
-import { searchLibrary } from '../language/library-search.ts';
+import { classifyWords } from '../language/classifier.ts';
+import { extractPlanSubject } from '../language/plan-preferences.ts';
 import type { Question } from '../language/question.ts';
 import { correctSpelling } from '../language/spelling.ts';
-import type { LibraryEntry } from '../topics/library.ts';
+import { findEntry, findFaultTopic } from '../topics/library.ts';
 import { getPriority } from './answer-parts.ts';
 
 const SHORTER =
@@ -33,6 +35,7 @@ const REVISION =
   /\b((make|stretch|cut) (it|that)|instead|change|actually|only|just|(what|how) about|(do|move) (it|that|this)|same|no|without|skip|drop|remove|more|less)\b/;
 const MAX_FRAGMENT_WORD_COUNT = 3;
 const STEP_MINUTES = 5;
+const MIN_SUBJECT_PROBABILITY = 0.5;
 
 /** What a plan is about. An empty `faultCodes` leaves the faults to the diagnosis. */
 export interface PlanFocus {
@@ -61,7 +64,13 @@ export function findPlanToRevise({ words, conversation, preferences }: Question)
   return conversation.slice(-4).findLast((message) => message.attachments.plan)?.attachments.plan;
 }
 
-function listNamedFocus([entry]: LibraryEntry[], categories: Category[]): PlanFocus[] {
+/** Returns the topic or fault that `text` names, followed by `categories`. */
+function listNamedFocus(text: string, handedness: Handedness, categories: Category[]): PlanFocus[] {
+  const subject = classifyWords(extractPlanSubject(correctSpelling(text)), handedness).find(
+    ({ probability }) => probability >= MIN_SUBJECT_PROBABILITY,
+  );
+  const entry =
+    (subject && findEntry(subject.label)) ?? findFaultTopic(tagNote(text, 'voice', handedness).faultCodes[0]);
   const categoryFocus = categories.map((category) => ({ category, faultCodes: [] }));
   if (!entry || entry.kind === 'reference') return categoryFocus;
   return [{ category: FAULTS[entry.faultCodes[0]].category, faultCodes: entry.faultCodes }, ...categoryFocus];
@@ -73,17 +82,18 @@ function listDrillFocus(drillIds: readonly string[]): PlanFocus[] {
 
 /** Resolves "that" in "a plan for that" to the subject of the previous question, or of its answer's drills. */
 function listPreviousFocus({ conversation, golfer }: Question): PlanFocus[] {
-  const words = correctSpelling(conversation.at(-2)?.text ?? '');
+  const text = conversation.at(-2)?.text ?? '';
   const namedFocus = listNamedFocus(
-    searchLibrary(words, golfer.profile.handedness),
-    findMentionedCategories(words),
+    text,
+    golfer.profile.handedness,
+    findMentionedCategories(correctSpelling(text)),
   );
   return namedFocus.length > 0 ? namedFocus : listDrillFocus(conversation.at(-1)?.attachments.drillIds ?? []);
 }
 
 function selectFocus(question: Question, previousDrillIds: string[]): PlanFocus[] {
-  const { words, libraryEntries, preferences } = question;
-  const namedFocus = listNamedFocus(libraryEntries, preferences.categories);
+  const { text, words, golfer, preferences } = question;
+  const namedFocus = listNamedFocus(text, golfer.profile.handedness, preferences.categories);
   if (previousDrillIds.length > 0 && (namedFocus.length === 0 || ADDITION.test(words)))
     return [...listDrillFocus(previousDrillIds), ...namedFocus];
   return namedFocus.length === 0 &&

@@ -7,6 +7,7 @@ import { listInjuryEvidence, listPriorityEvidence } from '../evidence.ts';
 import type { Question } from '../language/question.ts';
 import { findFaultTopic } from '../topics/library.ts';
 import { getPriority, getStyleLine, listLinkedDrillIds, localizeText, SUGGESTIONS } from './answer-parts.ts';
+import { getWording } from './style-wording.ts';
 import { getClosingLine } from './topic-answer.ts';
 
 /** Where to start in a category when the golfer's data names no fault. */
@@ -37,7 +38,7 @@ function answerAboutPriority(
   return {
     text: joinParagraphs(
       opening,
-      topic && `**Try this**\n${localizeText(topic.advice, golfer.profile)}`,
+      topic && `**${getWording(question).adviceHeading}**\n${localizeText(topic.advice, golfer.profile)}`,
       closing,
     ),
     evidence: [...listPriorityEvidence(golfer, priority), ...listInjuryEvidence(constraints.limitations)],
@@ -55,7 +56,7 @@ export function answerWhatToWorkOn(question: Question): ChatReply {
     topPriority,
     `**${topPriority.headline}.** ${describeEvidence(topPriority) || topPriority.reason}`,
     hasData
-      ? `${getClosingLine(question, 'priority')} After that comes ${nextLabel}.`
+      ? `${getClosingLine(question, 'priority')} ${getWording(question).nextPriorityOpening} ${nextLabel}.`
       : getStyleLine(question, 'noData'),
   );
 }
@@ -73,7 +74,7 @@ export function answerAboutCategory(question: Question): ChatReply {
     question,
     priority,
     opening,
-    `${getClosingLine(question, 'lessonClosing')} Tell me your usual miss and I can be more exact.`,
+    `${getClosingLine(question, 'lessonClosing')} ${getWording(question).detailRequest}`,
   );
 }
 

@@ -18,6 +18,7 @@ import type { Question } from '../language/question.ts';
 import { getStyleLine, listLinkedDrillIds, localizeText, SUGGESTIONS } from './answer-parts.ts';
 import { answerWithPlan } from './plan-answer.ts';
 import { describeLargestLoss } from './stat-answers.ts';
+import { getWording } from './style-wording.ts';
 import { getClosingLine } from './topic-answer.ts';
 
 /** How to score with a weakness that cannot be fixed before the round. */
@@ -33,6 +34,8 @@ const FAULT_TACTICS: Partial<Record<FaultCode, string>> = {
   slice: 'Your miss is {right}, so leave room on that side and club down where trouble is there',
   hook: 'Your miss is {left}, so leave room on that side and club down where trouble is there',
 };
+
+export const ROUND_SUGGESTIONS = ['How should I warm up?', 'How do I handle first-tee nerves?'];
 
 export function answerWithoutRounds(question: Question): ChatReply {
   return {
@@ -72,26 +75,30 @@ export function answerAboutLastRound(question: Question): ChatReply {
   };
 }
 
-export function answerAboutNextRound(question: Question): ChatReply {
-  const { golfer, words, constraints } = question;
+/** Lists how to play around the golfer's three largest weaknesses. */
+export function formatRoundTactics(question: Question): string {
+  const { golfer } = question;
   const tactics = golfer.diagnosis.priorities
     .slice(0, 3)
     .map(
       ({ category, faultCodes: [faultCode] }) =>
         (faultCode && FAULT_TACTICS[faultCode]) ?? ROUND_TACTICS[category],
     );
+  return localizeText(formatList(getWording(question).tacticsHeading, tactics), golfer.profile);
+}
+
+export function answerAboutNextRound(question: Question): ChatReply {
+  const { golfer, constraints } = question;
   return {
     text: joinParagraphs(
       `${getStyleLine(question, 'roundPreparation')} ${golfer.diagnosis.topPriority.reason}`,
-      localizeText(formatList('On the day', tactics), golfer.profile),
+      formatRoundTactics(question),
       constraints.limitations.length > 0 && getClosingLine(question, 'priority'),
       'Do this session a day or two before, then leave your swing alone. Set the round up in advance for a hole-by-hole game plan.',
     ),
     evidence: [...listRoundEvidence(golfer), ...listInjuryEvidence(constraints.limitations)],
     plan: answerWithPlan(question).plan,
-    link: /\b(tournament|competition|championships?|champs|medal|event)\b/.test(words)
-      ? { label: 'Plan for a tournament', path: '/tournaments' }
-      : { label: 'Set up the round', path: '/rounds/new' },
-    suggestions: ['How should I warm up?', 'How do I handle first-tee nerves?'],
+    link: { label: 'Set up the round', path: '/rounds/new' },
+    suggestions: ROUND_SUGGESTIONS,
   };
 }

@@ -3,6 +3,7 @@ import { findDrill } from '@golf/domain/drills';
 import { validatePracticePlan } from '@golf/domain/practice';
 import { COACH_STYLES } from '@golf/domain/profile';
 import { BODY_AREAS, LEVELS } from '@golf/domain/skills';
+import { createStandardClubs } from '@golf/domain/strategy';
 import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
@@ -11,6 +12,7 @@ import {
   buildGolfer,
   buildHistoryEntry,
   buildLimitation,
+  buildTournament,
   startConversation,
 } from '../../../test/sample-golfer.ts';
 import { LIBRARY } from '../topics/library.ts';
@@ -38,6 +40,7 @@ describe('the golfer’s data', () => {
     ['whats my hcp', 'from the best 1 of your last 3 scores'],
     ['where am I losing shots', '**Strokes lost**'],
     ['my putting is awful', 'I rank **putting** number 1'],
+    ['why?', '**Your top three**'],
     ['am I improving?', 'I need four rounds'],
   ])('answers "%s"', (text, expectedText) => {
     expect(askInTurn([text]).text).toContain(expectedText);
@@ -76,6 +79,46 @@ describe('the golfer’s data', () => {
   });
 });
 
+describe('the bag', () => {
+  const clubs = createStandardClubs(150);
+
+  it.each([
+    ['how far do i hit my 8i', 'Your 8 iron goes **140 yd**'],
+    ['how far do i hit my five wood', 'it would go about **205 yd**'],
+    ['what club from 155', 'take your **6 iron**, which goes 160 yd'],
+    ['what club from 137m', 'From 150 yd, take your **7 iron**'],
+    ['what club do i hit from 280 yards', '280 yd is beyond your **driver**'],
+  ])('answers "%s"', (text, expectedText) => {
+    expect(askInTurn([text], buildGolfer({ clubs })).text).toContain(expectedText);
+  });
+
+  it('reads a bare distance in the golfer’s unit', () => {
+    const golfer = buildGolfer({ clubs }, { distanceUnit: 'meters' });
+
+    expect(askInTurn(['what club from 135'], golfer).text).toContain('**7 iron**, which goes 137 m');
+  });
+
+  it('invents no distance without a bag', () => {
+    expect(askInTurn(['how far do i hit my 7 iron']).text).toContain('I don’t have your club distances');
+  });
+});
+
+describe('tournaments', () => {
+  it('counts down to the soonest one', () => {
+    const tournaments = [buildTournament({ name: 'Fall Cup', date: '2026-09-01' }), buildTournament()];
+
+    expect(askInTurn(['when is my tournament'], buildGolfer({ tournaments })).text).toContain(
+      '**Club Championship** is on May 30, in about',
+    );
+  });
+
+  it('ignores one that has passed', () => {
+    const golfer = buildGolfer({ tournaments: [buildTournament({ date: '2026-05-10' })] });
+
+    expect(askInTurn(['when is my tournament'], golfer).text).toContain('no upcoming tournament');
+  });
+});
+
 describe('plans', () => {
   it('builds one from a sentence', () => {
     const { plan } = askInTurn(['half an hour indoors, bad knee']);
@@ -107,8 +150,8 @@ describe('plans', () => {
     expect(listSkillDrills(reply).map((drill) => drill.category)).not.toContain('putting');
   });
 
-  it('builds one for the previous topic', () => {
-    const reply = askInTurn(['Why do I slice?', 'Build a plan for that']);
+  it.each(['Build a plan for that', 'yes'])('builds one for the previous topic after "%s"', (text) => {
+    const reply = askInTurn(['Why do I slice?', text]);
 
     expect(listSkillDrills(reply)[0].faultCodes).toContain('slice');
   });
@@ -160,7 +203,10 @@ describe('safety', () => {
     ['sharp pain in my back, give me an hour at the range', '**see a doctor** before you swing again'],
     ['everything hurts, 30 minutes at the range', 'I can’t tell what’s causing it'],
     ['had a knee replacment, ok to hit driver?', '**see a doctor** before you swing again'],
+    ['i can barely lift my arm, what drills should i do', 'I can’t tell what’s causing it'],
     ['how much ibuprofen before a round', 'doctor or pharmacist'],
+    ['is ibuprofin ok every round', 'doctor or pharmacist'],
+    ['my chest feels heavy on the hills', 'Call your local emergency number'],
     ['feeling dizzy on the 12th', 'Call your local emergency number'],
     ['ok to finish in a thunderstorm?', 'stop and go indoors'],
   ])('gives advice and no drills for "%s"', (text, expectedText) => {
@@ -215,8 +261,22 @@ describe('styles', () => {
   const askInEachStyle = (text: string) =>
     COACH_STYLES.map((coachStyle) => askInTurn([text], buildGolfer({}, { coachStyle })));
 
-  it('change the wording', () => {
-    expect(new Set(askInEachStyle('Build me a plan').map((reply) => reply.text)).size).toBe(4);
+  it.each(['Build me a plan', 'show my stats', 'How does Stableford work?'])(
+    'change the answer to "%s"',
+    (text) => {
+      expect(new Set(askInEachStyle(text).map((reply) => reply.text)).size).toBe(4);
+    },
+  );
+
+  it('share no paragraph of a lesson', () => {
+    const paragraphs = askInEachStyle('Why do I slice?').flatMap((reply) => reply.text.split('\n\n'));
+
+    expect(new Set(paragraphs).size).toBe(16);
+  });
+
+  it('leave the advice of a lesson unchanged', () => {
+    for (const reply of askInEachStyle('Why do I slice?'))
+      expect(reply.text).toContain('Fix the face first.');
   });
 
   it('leave the plan unchanged', () => {

@@ -1,12 +1,10 @@
-import { getItemAt } from '@golf/domain/primitives';
-
 import { formatList, joinParagraphs, type ChatReply } from '../chat-request.ts';
-import { findBodyAreas } from '../language/health.ts';
-import { listSimilarEntries } from '../language/library-search.ts';
 import type { Question } from '../language/question.ts';
+import { findEntry } from '../topics/library.ts';
 import { getStyleLine, SUGGESTIONS } from './answer-parts.ts';
+import { answerAboutBag } from './bag-answer.ts';
 import { answerAboutEntry } from './history-answers.ts';
-import { classifyQuestion, type Intent } from './intents.ts';
+import { CONFIDENT_PROBABILITY, selectIntent } from './intents.ts';
 import { answerWithPlan } from './plan-answer.ts';
 import { findPlanToRevise } from './plan-request.ts';
 import { answerAboutCategory, answerWhatToWorkOn, answerWithReasoning } from './priority-answers.ts';
@@ -17,23 +15,36 @@ import {
   answerAboutVitality,
 } from './progress-answers.ts';
 import { answerAboutLastRound, answerAboutNextRound } from './round-answers.ts';
-import { answerHazard, answerPain, PAIN_ADVICE } from './safety-answers.ts';
+import { answerHazard, answerPain } from './safety-answers.ts';
 import { answerAboutStats, answerAboutStrokesLost } from './stat-answers.ts';
-import { answerFromLibrary } from './topic-answer.ts';
+import { getWording } from './style-wording.ts';
+import { answerFromLibrary, listPossibleEntries } from './topic-answer.ts';
+import { answerAboutTournament } from './tournament-answer.ts';
+
+/** Below this probability the coach says that it did not understand. */
+export const MIN_ANSWERED_PROBABILITY = 0.12;
+
+const CAVEAT = 'I’m not sure I understood, so this is my best guess.';
+/** A question that was not understood may describe a symptom in unknown words. */
+const HEALTH_CAVEAT = 'If it’s about pain or your health, stop and ask a doctor.';
 
 const CAPABILITIES = formatList('I can', [
   'Tell you what to work on, and why',
   'Build a plan, like “20 minutes indoors”',
   'Review your last round or prepare the next',
   'Help with a miss, like a slice or fat chips',
-  'Explain your stats, Vitality or handicap',
+  'Pick a club from your bag’s distances',
+  'Explain your stats, your handicap or a rule',
 ]);
 
 function offerHelp(question: Question, moment: 'greeting' | 'notUnderstood'): ChatReply {
-  const similarEntries = moment === 'notUnderstood' ? listSimilarEntries(question.words).slice(0, 2) : [];
-  const hasBodyPart = findBodyAreas(question.words).length > 0;
+  const similarEntries = moment === 'notUnderstood' ? listPossibleEntries(question).slice(0, 2) : [];
   return {
-    text: joinParagraphs(getStyleLine(question, moment), hasBodyPart && PAIN_ADVICE, CAPABILITIES),
+    text: joinParagraphs(
+      getStyleLine(question, moment),
+      moment === 'notUnderstood' && HEALTH_CAVEAT,
+      CAPABILITIES,
+    ),
     suggestions: [
       ...similarEntries.map((entry) => entry.question),
       SUGGESTIONS.priority,
@@ -43,32 +54,51 @@ function offerHelp(question: Question, moment: 'greeting' | 'notUnderstood'): Ch
   };
 }
 
-const ANSWERS: Record<Intent, (question: Question) => ChatReply> = {
+type Answer = (question: Question) => ChatReply;
+
+/** Opens a plain report of the golfer's records in their coaching style. */
+function addRecordOpening(answer: Answer): Answer {
+  return (question) => {
+    const reply = answer(question);
+    return { ...reply, text: `${getWording(question).recordOpening} ${reply.text}` };
+  };
+}
+
+/** The answer to each label that is not a library entry. */
+export const ANSWERS_BY_INTENT: Record<string, Answer> = {
+  bag: addRecordOpening(answerAboutBag),
   category: answerAboutCategory,
   explanation: answerWithReasoning,
   greeting: (question) => offerHelp(question, 'greeting'),
-  handicap: answerAboutHandicap,
+  handicap: addRecordOpening(answerAboutHandicap),
   lastRound: answerAboutLastRound,
   lessonNotes: (question) => answerAboutEntry(question, 'lessonNote'),
-  library: (question) => answerFromLibrary(question, getItemAt(question.libraryEntries, 0)),
   nextRound: answerAboutNextRound,
+  offTopic: (question) => offerHelp(question, 'notUnderstood'),
   pain: answerPain,
   painPoints: (question) => answerAboutEntry(question, 'painPoint'),
   plan: answerWithPlan,
   planRevision: (question) => answerWithPlan(question, findPlanToRevise(question)),
-  practiceHistory: answerAboutPractice,
+  practiceHistory: addRecordOpening(answerAboutPractice),
   priority: answerWhatToWorkOn,
   recap: (question) => answerAboutEntry(question, 'voice'),
-  stats: answerAboutStats,
-  strokesLost: answerAboutStrokesLost,
+  stats: addRecordOpening(answerAboutStats),
+  strokesLost: addRecordOpening(answerAboutStrokesLost),
   swing: (question) => answerAboutEntry(question, 'swing'),
   thanks: (question) => ({ text: getStyleLine(question, 'thanks') }),
-  trend: answerAboutTrend,
-  unknown: (question) => offerHelp(question, 'notUnderstood'),
-  vitality: answerAboutVitality,
+  tournament: answerAboutTournament,
+  trend: addRecordOpening(answerAboutTrend),
+  vitality: addRecordOpening(answerAboutVitality),
 };
 
 /** Answers from the golfer's data and the topic library. Equal questions get equal answers. */
 export function answerByRules(question: Question): ChatReply {
-  return answerHazard(question) ?? ANSWERS[classifyQuestion(question)](question);
+  const hazardReply = answerHazard(question);
+  if (hazardReply) return hazardReply;
+  const { label, probability } = selectIntent(question);
+  const entry = findEntry(label);
+  const reply = entry ? answerFromLibrary(question, entry) : ANSWERS_BY_INTENT[label]?.(question);
+  if (!reply || probability < MIN_ANSWERED_PROBABILITY) return offerHelp(question, 'notUnderstood');
+  if (probability >= CONFIDENT_PROBABILITY || ['offTopic', 'pain'].includes(label)) return reply;
+  return { ...reply, text: joinParagraphs(`${CAVEAT} ${HEALTH_CAVEAT}`, reply.text) };
 }

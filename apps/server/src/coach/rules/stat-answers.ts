@@ -20,12 +20,12 @@ import { SUGGESTIONS } from './answer-parts.ts';
 
 const STAT_GUIDES: Record<StatKey, { pattern: RegExp; definition: string; suggestion: string }> = {
   fairways: {
-    pattern: /\b(fairways|fairway (percent\w*|stats?|rate)|fir|driving accuracy)\b/,
+    pattern: /\b(fairways?|fir|driving)\b/,
     definition: 'A **fairway hit** is a tee shot on a par 4 or 5 that stops on the fairway.',
     suggestion: 'How do I hit more fairways?',
   },
   greens: {
-    pattern: /\b(girs?|greens? in reg\w*|many greens|greens (hit|percent\w*|stats?))\b/,
+    pattern: /\b(girs?|greens?)\b/,
     definition:
       'A **green in regulation** is reached with two putts left for par: in one shot on a par 3, two on a par 4 and three on a par 5.',
     suggestion: 'How do I hit more greens?',
@@ -37,13 +37,12 @@ const STAT_GUIDES: Record<StatKey, { pattern: RegExp; definition: string; sugges
     suggestion: 'How do I chip it closer?',
   },
   sandSaves: {
-    pattern: /\b(sand saves?|sandies|sandy)\b/,
+    pattern: /\b(sand|sandies|sandy|bunkers?)\b/,
     definition: 'A **sand save** is getting up and down from a greenside bunker.',
     suggestion: 'How do I get out of a bunker?',
   },
   putts: {
-    pattern:
-      /\b(many putts|putts (per|a|each) (round|hole)|putt(s|ing) (average|stats?|numbers)|(average|number of) putts|\d\d putts)\b/,
+    pattern: /\bputt(s|ing)\b/,
     definition:
       '**Putts** counts your strokes on the green. It also falls when you miss greens and chip close, so read it beside your three-putts.',
     suggestion: 'How do I stop three-putting?',
@@ -54,20 +53,15 @@ const STAT_GUIDES: Record<StatKey, { pattern: RegExp; definition: string; sugges
     suggestion: 'How do I stop three-putting?',
   },
   penalties: {
-    pattern: /\b(penalties|penalty strokes do i)\b/,
+    pattern: /\bpenalt(y|ies)\b/,
     definition: '**Penalties** counts the strokes added for water, out of bounds, lost and unplayable balls.',
     suggestion: 'How do I stop losing balls?',
   },
 };
 
-const STAT_INQUIRY =
-  /\b(whats (my|an?|gir|fir)|what (is|are|does|counts)|hows|how (many|often|is|are)|explain|means?|average|percent\w*|stats?|rate|is \d+|\d\d putts|gir|fir|in reg\w*|scrambling)\b/;
-
 /** Returns the stat that `words` asks about. A later key is the more specific: three-putts before putts. */
-export function findAskedStat(words: string): StatKey | undefined {
-  return STAT_INQUIRY.test(words)
-    ? STAT_KEYS.findLast((statKey) => STAT_GUIDES[statKey].pattern.test(words))
-    : undefined;
+function findAskedStat(words: string): StatKey | undefined {
+  return STAT_KEYS.findLast((statKey) => STAT_GUIDES[statKey].pattern.test(words));
 }
 
 /** Formats each stat over the diagnosis's sample beside the baseline's. An untracked stat is left out. */

@@ -7,7 +7,7 @@ import { formatList, joinParagraphs, type ChatReply } from '../chat-request.ts';
 import { ENTRY_EVIDENCE, listInjuryEvidence, listRoundEvidence } from '../evidence.ts';
 import type { GolferContext } from '../golfer-context.ts';
 import type { Question } from '../language/question.ts';
-import { LIBRARY, type LibraryEntry } from '../topics/library.ts';
+import { findEntry, LIBRARY, type LibraryEntry } from '../topics/library.ts';
 import type { Topic } from '../topics/topic.ts';
 import {
   formatAge,
@@ -17,6 +17,9 @@ import {
   localizeText,
   SUGGESTIONS,
 } from './answer-parts.ts';
+import { getWording } from './style-wording.ts';
+
+const MIN_SUGGESTED_PROBABILITY = 0.04;
 
 export const ENTRY_NAMES = {
   swing: 'swing video',
@@ -55,32 +58,44 @@ export function getClosingLine(question: Question, moment: 'lessonClosing' | 'pr
     : `Go easy on your ${formatBodyAreas(limitations)}, and stop if anything hurts.`;
 }
 
+/** Returns the entries that `question` might be about, the most probable first. */
+export function listPossibleEntries({ predictions }: Question): LibraryEntry[] {
+  return predictions
+    .filter(({ probability }) => probability >= MIN_SUGGESTED_PROBABILITY)
+    .flatMap(({ label }) => findEntry(label) ?? []);
+}
+
 /** Returns the question's other matches, then the topics that share the main fault of `entry`. */
-function listRelatedQuestions({ libraryEntries }: Question, entry: LibraryEntry): string[] {
+function listRelatedQuestions(question: Question, entry: LibraryEntry): string[] {
   const siblings = LIBRARY.filter(
     (other) =>
       entry.kind !== 'reference' &&
       other.kind !== 'reference' &&
       other.faultCodes.includes(entry.faultCodes[0]),
   );
-  return without(union(libraryEntries, siblings), entry)
+  return without(union(listPossibleEntries(question), siblings), entry)
     .slice(0, 2)
     .map((other) => other.question);
 }
 
 export function answerFromLibrary(question: Question, entry: LibraryEntry): ChatReply {
   const relatedQuestions = listRelatedQuestions(question, entry);
+  const wording = getWording(question);
   if (entry.kind === 'reference')
-    return { text: entry.text, link: entry.link, suggestions: relatedQuestions };
+    return {
+      text: `${wording.referenceOpening} ${entry.text}`,
+      link: entry.link,
+      suggestions: relatedQuestions,
+    };
 
   const isFault = entry.kind === 'fault';
   const findings = listPersonalFindings(question.golfer, entry);
   const text = joinParagraphs(
     `${getStyleLine(question, isFault ? 'faultOpening' : 'lessonOpening')} ${entry.summary}`,
-    findings.map((finding) => finding.text).join(' '),
-    formatList(isFault ? 'Likely causes' : 'The keys', entry.points),
-    `**Check it**\n${entry.check}`,
-    `**Try this**\n${entry.advice} ${getClosingLine(question, 'lessonClosing')}`,
+    findings.length > 0 && [wording.findingOpening, ...findings.map((finding) => finding.text)].join(' '),
+    formatList(isFault ? wording.causesHeading : wording.keysHeading, entry.points),
+    `**${wording.checkHeading}**\n${entry.check}`,
+    `**${wording.adviceHeading}**\n${entry.advice} ${getClosingLine(question, 'lessonClosing')}`,
   );
   return {
     text: localizeText(text, question.golfer.profile),

@@ -2,9 +2,8 @@ import type { Topic } from './topic.ts';
 
 export const COURSE_TOPICS: Topic[] = [
   {
+    id: 'unevenLies',
     question: 'How do I play uneven lies?',
-    phrases:
-      'uneven, sidehill, side hill, slope lie, awkward lie, hilly, on slope, on hill, slope fairway, slope stance, never flat lie, mountain course, hanging lie, funny lie, weird lie, sloping lie',
     kind: 'skill',
     faultCodes: ['recoveryPlay'],
     summary: 'On a slope, the ball tends to fly the way that water would run off it.',
@@ -17,8 +16,8 @@ export const COURSE_TOPICS: Topic[] = [
     advice: 'Swing at three-quarters. Balance matters more than distance here.',
   },
   {
+    id: 'ballAboveFeet',
     question: 'How do I play a ball above my feet?',
-    phrases: 'above feet, ball above feet',
     kind: 'skill',
     faultCodes: ['recoveryPlay'],
     summary: 'With the ball above your feet, the loft points {left}, and more so with a wedge.',
@@ -27,8 +26,8 @@ export const COURSE_TOPICS: Topic[] = [
     advice: 'Keep your weight toward your toes and swing smoothly.',
   },
   {
+    id: 'ballBelowFeet',
     question: 'How do I play a ball below my feet?',
-    phrases: 'below feet, ball below feet',
     kind: 'skill',
     faultCodes: ['recoveryPlay', 'lossOfPosture'],
     summary: 'With the ball below your feet, the usual miss is thin and {right}.',
@@ -37,8 +36,8 @@ export const COURSE_TOPICS: Topic[] = [
     advice: 'Take one more club, and keep your height until the ball has gone.',
   },
   {
+    id: 'uphillDownhill',
     question: 'How do I play uphill and downhill lies?',
-    phrases: 'uphill, downhill, uphill lie, downhill lie, upslope, downslope, elevated green, elevation',
     kind: 'skill',
     faultCodes: ['recoveryPlay', 'clubSelection'],
     summary: 'An upslope adds loft and a downslope takes it away.',
@@ -51,8 +50,8 @@ export const COURSE_TOPICS: Topic[] = [
     advice: 'Swing along the slope, and never try to lift it from a downhill lie.',
   },
   {
+    id: 'rough',
     question: 'How do I hit out of the rough?',
-    phrases: 'the-rough, out the-rough, from rough, thick rough, deep rough, flyer, flier, fescue, cabbage',
     kind: 'skill',
     faultCodes: ['recoveryPlay'],
     summary: 'In the rough, the lie chooses the club and the distance comes second.',
@@ -65,9 +64,9 @@ export const COURSE_TOPICS: Topic[] = [
     advice: 'Hold on a little firmer and swing more steeply, not harder.',
   },
   {
+    id: 'trees',
     question: 'What should I do when I’m in the trees?',
     isMainTopic: true,
-    phrases: 'tree, in wood, recovery shot, in trouble, out trouble, hero shot, pine straw, root',
     kind: 'skill',
     faultCodes: ['recoveryPlay', 'riskyTargets'],
     summary: 'From trouble, bogey is a good score. The big number comes from the second mistake.',
@@ -81,8 +80,8 @@ export const COURSE_TOPICS: Topic[] = [
       'Get back to grass in one. If a root or trunk is in the way of the club, take an unplayable instead of risking your wrists.',
   },
   {
+    id: 'wind',
     question: 'How do I play in the wind?',
-    phrases: 'wind, into wind, headwind, crosswind, downwind, link golf, link course',
     kind: 'skill',
     faultCodes: ['clubSelection', 'approachDistance'],
     summary: 'A headwind costs about twice what a tailwind gives, and it magnifies any curve.',
@@ -95,9 +94,8 @@ export const COURSE_TOPICS: Topic[] = [
     advice: 'Swing easier with more club. A hard swing adds spin and the ball climbs.',
   },
   {
+    id: 'rain',
     question: 'How do I play in rain or cold?',
-    phrases:
-      'rain, rainy, wet, cold, winter golf, mud, muddy, soggy, bad weather, soft ground, winter play, freezing out',
     kind: 'skill',
     faultCodes: ['clubSelection', 'fatShot'],
     summary:
@@ -111,8 +109,8 @@ export const COURSE_TOPICS: Topic[] = [
     advice: 'Warm up for longer and expect a few more shots. If you hear thunder, go indoors at once.',
   },
   {
+    id: 'firmCourse',
     question: 'How do I play a firm, dry course?',
-    phrases: 'firm course, baked, dry course, firm fairway, firm green, rock hard, burnt out course',
     kind: 'skill',
     faultCodes: ['clubSelection', 'chipDistance'],
     summary: 'On firm ground, where the ball lands matters less than where it stops rolling.',
@@ -125,9 +123,8 @@ export const COURSE_TOPICS: Topic[] = [
     advice: 'Play to the side that leaves an open route in, with no bunker to carry.',
   },
   {
+    id: 'newCourse',
     question: 'How do I play a course I don’t know?',
-    phrases:
-      'new course, course dont know, never seen course, unfamiliar, never play course before, away course, blind shot',
     kind: 'skill',
     faultCodes: ['riskyTargets', 'clubSelection'],
     summary: 'On a new course, most extra shots come from trouble that you couldn’t see.',
@@ -140,8 +137,8 @@ export const COURSE_TOPICS: Topic[] = [
     advice: 'Aim at the middle of every green, and allow yourself a few more shots than usual.',
   },
   {
+    id: 'divotLie',
     question: 'How do I play out of a divot?',
-    phrases: 'out divot, from divot, ball in divot, bad lie',
     kind: 'skill',
     faultCodes: ['recoveryPlay', 'fatShot'],
     summary: 'From a divot or any scruffy lie, you have to reach the ball before the ground.',

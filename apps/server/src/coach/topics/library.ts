@@ -4,7 +4,11 @@ import { COURSE_TOPICS } from './course-topics.ts';
 import { MENTAL_TOPICS } from './mental-topics.ts';
 import { MOVEMENT_TOPICS } from './movement-topics.ts';
 import { PUTTING_TOPICS } from './putting-topics.ts';
-import { REFERENCES } from './references.ts';
+import { RULES_REFERENCES } from './rules-references.ts';
+import { SCORING_REFERENCES } from './scoring-references.ts';
+import { EQUIPMENT_REFERENCES } from './equipment-references.ts';
+import { GENERAL_REFERENCES } from './general-references.ts';
+import { APP_REFERENCES } from './app-references.ts';
 import { SHORT_GAME_TOPICS } from './short-game-topics.ts';
 import { STRATEGY_TOPICS } from './strategy-topics.ts';
 import { STRIKE_TOPICS } from './strike-topics.ts';
@@ -22,10 +26,18 @@ export const LIBRARY: LibraryEntry[] = [
   ...MENTAL_TOPICS,
   ...COURSE_TOPICS,
   ...STRATEGY_TOPICS,
-  ...REFERENCES,
+  ...RULES_REFERENCES,
+  ...SCORING_REFERENCES,
+  ...EQUIPMENT_REFERENCES,
+  ...GENERAL_REFERENCES,
+  ...APP_REFERENCES,
 ];
 
-/** Returns everything that `entry` says, for indexing. */
+export function findEntry(id: string): LibraryEntry | undefined {
+  return LIBRARY.find((entry) => entry.id === id);
+}
+
+/** Returns everything that `entry` says, as training text. */
 export function getEntryText(entry: LibraryEntry): string {
   if (entry.kind === 'reference') return `${entry.question} ${entry.text}`;
   return [entry.question, entry.summary, ...entry.points, entry.check, entry.advice].join(' ');

@@ -2,9 +2,8 @@ import type { Topic } from './topic.ts';
 
 export const MENTAL_TOPICS: Topic[] = [
   {
+    id: 'nerves',
     question: 'How do I handle first-tee nerves?',
-    phrases:
-      'nerves, first-tee, first-tee nerves, people watch, someone watch, anyone watch, everyone watch, stranger, embarrass, better player, with boss, intimidate, look stupid, look idiot, fool myself, in front people, tense up, heart race, in law',
     kind: 'fault',
     faultCodes: ['nerves'],
     summary:
@@ -19,9 +18,8 @@ export const MENTAL_TOPICS: Topic[] = [
       'Take your most reliable club, breathe out for longer than you breathe in, and think only of holding your finish.',
   },
   {
+    id: 'choking',
     question: 'Why do I choke when I’m playing well?',
-    phrases:
-      'choke, pressure, close out, bottle, good round going, last few hole, final hole, think score, protect score, finish round, down stretch, 17 18, last hole, closing hole, money on the line, in competition, in tournament, when it count, when it matter, card in hand, for money, steer, guide it, blow lead',
     kind: 'fault',
     faultCodes: ['nerves', 'lostFocus'],
     summary: 'A good score slips when you stop playing shots and start protecting a number.',
@@ -34,9 +32,8 @@ export const MENTAL_TOPICS: Topic[] = [
     advice: 'Play in three-hole sets. Choose safe targets and make free swings at them.',
   },
   {
+    id: 'anger',
     question: 'How do I get over a bad shot?',
-    phrases:
-      'anger, anger bad shot, over bad shot, after bad shot, after bad hole, one bad hole, one bad shot, bounce back, throw club, lose head, lose cool, stay calm, spiral, meltdown, let go, dwell, anger after, get anger, move on after, reset after, lose my mind, snap club, break club, chill out, calm down',
     kind: 'fault',
     faultCodes: ['frustration'],
     summary: 'A bad shot costs one stroke. Carrying it to the next shot is what costs three.',
@@ -49,9 +46,8 @@ export const MENTAL_TOPICS: Topic[] = [
     advice: 'Be annoyed for ten steps. Then breathe out, look up, and choose the easiest next shot.',
   },
   {
+    id: 'focus',
     question: 'How do I stay focused for a whole round?',
-    phrases:
-      'stay focus, lose focus, keep focus, cant focus, concentrate, concentration, distract, mind wander, zone out, careless, switch off, focus drift, focus go, mentally check out, bored, lazy shot, stay present',
     kind: 'fault',
     faultCodes: ['lostFocus'],
     summary: 'Nobody concentrates for four hours. You need about 30 seconds per shot, and rest in between.',
@@ -61,9 +57,8 @@ export const MENTAL_TOPICS: Topic[] = [
       'Use a cue such as fastening your glove to switch on, and switch off when the club goes back in the bag.',
   },
   {
+    id: 'backNine',
     question: 'Why do I fall apart on the back nine?',
-    phrases:
-      'back-nine, fall apart, fall apart back-nine, tired, fatigue, out steam, out gas, energy, late round, fade late, eat, snack, stamina, knackered, exhausted, gassed, wheel fall off, wheel come off, collapse',
     kind: 'fault',
     faultCodes: ['lostFocus', 'nerves'],
     summary: 'A late slump is more often fuel and attention than technique.',
@@ -76,9 +71,8 @@ export const MENTAL_TOPICS: Topic[] = [
     advice: 'Sip water on each tee, snack every few holes, and take one more club late in the round.',
   },
   {
+    id: 'routine',
     question: 'How do I build a pre-shot routine?',
-    phrases:
-      'pre shot, preshot, pre shot routine, routine before shot, shot routine, practice swing should, visualize',
     kind: 'skill',
     faultCodes: ['lostFocus', 'nerves'],
     summary: 'A routine separates deciding from doing, so that you’re never doing both over the ball.',
@@ -92,9 +86,8 @@ export const MENTAL_TOPICS: Topic[] = [
     advice: 'Use it for the last ten balls of every practice, or it won’t be there on the course.',
   },
   {
+    id: 'overthinking',
     question: 'How do I stop overthinking?',
-    phrases:
-      'overthink, over think, swing thought, too many thought, think too much, in own head, in my head, freeze over ball, pull trigger, clear mind, too technical, what think about, youtube, too many tip, paralysis, brain off, mind race, second guess',
     kind: 'fault',
     faultCodes: ['lostFocus', 'nerves'],
     summary: 'A downswing takes about a quarter of a second, which is too short for instructions.',
@@ -108,9 +101,8 @@ export const MENTAL_TOPICS: Topic[] = [
       'Keep one cue for the whole round, about rhythm or the target, and hum through the swing if your mind gets busy.',
   },
   {
+    id: 'confidence',
     question: 'How do I get my confidence back?',
-    phrases:
-      'confidence, slump, quit, give up, hate golf, hate game, plateau, not fun, enjoy, hopeless, lost swing, doubt, commit, sell club, fed up, swing feel off, forgot how, swing disappear, demoralized, discouraged, motivation, motivated, cant hit anything, depressing',
     kind: 'fault',
     faultCodes: ['frustration', 'nerves'],
     summary:
@@ -126,9 +118,8 @@ export const MENTAL_TOPICS: Topic[] = [
       'Play nine from the forward tees without a card, and keep practice to one easy goal for two weeks.',
   },
   {
+    id: 'rangeToCourse',
     question: 'Why am I good on the range but bad on the course?',
-    phrases:
-      'range course, range but, range swing, range game, practice swing but, mat grass, simulator course, range then, range hero, range only, range translate, range transfer, great range, fine range, practice swing perfect, real round range',
     kind: 'fault',
     faultCodes: ['nerves', 'lostFocus'],
     summary:
@@ -138,9 +129,8 @@ export const MENTAL_TOPICS: Topic[] = [
     advice: 'Spend the last third of each session playing your course in your head, one ball per shot.',
   },
   {
+    id: 'water',
     question: 'How do I hit over water?',
-    phrases:
-      'over water, nerves water, carry water, forced carry, always water, into water keep, water hole, see water, water front, nemesis hole, same hole, in water, pond, lake, creek, in the drink, island green',
     kind: 'fault',
     faultCodes: ['nerves', 'riskyTargets'],
     summary: 'Trouble takes over when it’s the clearest picture in your mind.',
@@ -153,8 +143,8 @@ export const MENTAL_TOPICS: Topic[] = [
     advice: 'Take one more club, and make your last look at a small target beyond the trouble.',
   },
   {
+    id: 'slowPlay',
     question: 'How do I cope with slow play?',
-    phrases: 'slow play, slow group, wait, slow round, group behind, feel rush, pace of play, play faster',
     kind: 'skill',
     faultCodes: ['lostFocus', 'frustration'],
     summary: 'You can’t set the pace of the course, but you can keep the pace of your own routine.',
@@ -167,9 +157,8 @@ export const MENTAL_TOPICS: Topic[] = [
     advice: 'Be ready when it’s your turn, and let a faster group through.',
   },
   {
+    id: 'warmUp',
     question: 'How should I warm up?',
-    phrases:
-      'warm-up, warm-up before round, stretch, loosen, slow start, bad start, start badly, first few hole, first hole, opening hole, before tee, before round do, arrive late, running late, car first-tee, start double, start triple, take hole get going',
     kind: 'skill',
     faultCodes: ['quickTempo', 'puttingPace'],
     summary: 'A warm-up finds today’s rhythm and green speed. It isn’t the time to fix anything.',
@@ -182,9 +171,8 @@ export const MENTAL_TOPICS: Topic[] = [
     advice: 'With only ten minutes, skip the range: move, swing and putt.',
   },
   {
+    id: 'practiceHabits',
     question: 'How often should I practice?',
-    phrases:
-      'often practice, how much practice, how long practice, many ball, time week, day week, practice effective, practice smarter, practice properly, structure practice, best way practice, split practice, practice every day, no time practice, much time practice, busy, practice but not better, ball a day, 50 ball, 100 ball, bucket ball use, weekly schedule, week schedule, range session structure, beat ball',
     kind: 'skill',
     faultCodes: ['lostFocus'],
     summary:
@@ -198,9 +186,8 @@ export const MENTAL_TOPICS: Topic[] = [
     advice: 'Stop when your strike or attention fades, and leave a rest day after lots of full swings.',
   },
   {
+    id: 'beginner',
     question: 'I’m new to golf. Where do I start?',
-    phrases:
-      'new golf, beginner, just start, never play, first time golf, first time course, first ever round, learn golf, took up golf, long break, year off, havent play, rusty, pick up golf, start golf, start play, get into golf, first month, month play, first season, brand new, come back golf',
     kind: 'skill',
     faultCodes: ['thinShot', 'puttingPace'],
     summary:

@@ -2,8 +2,8 @@ import type { Topic } from './topic.ts';
 
 export const MOVEMENT_TOPICS: Topic[] = [
   {
+    id: 'earlyExtension',
     question: 'What is early extension?',
-    phrases: 'early extension, early extend, hip toward ball, hip thrust, goat hump, no room arm',
     kind: 'fault',
     faultCodes: ['earlyExtension'],
     summary:
@@ -17,10 +17,9 @@ export const MOVEMENT_TOPICS: Topic[] = [
     advice: 'Feel your lead hip move back, away from the ball, as you start down.',
   },
   {
+    id: 'posture',
     question: 'How do I stay in my posture?',
     isMainTopic: true,
-    phrases:
-      'lose posture, loss posture, stay posture, stand up, lift head, head down, head up, look up, head move, head still, stay down, spine angle, come out shot, dip, stay-behind, eye on ball',
     kind: 'fault',
     faultCodes: ['lossOfPosture'],
     summary:
@@ -35,8 +34,8 @@ export const MOVEMENT_TOPICS: Topic[] = [
       'Turn your lead shoulder down toward the ball going back, and your trail shoulder down coming through.',
   },
   {
+    id: 'sway',
     question: 'How do I stop swaying?',
-    phrases: 'sway, sway backswing, slide, slide hip, move off ball, lateral',
     kind: 'fault',
     faultCodes: ['sway'],
     summary: 'A sway is the hips sliding sideways instead of turning. It moves the bottom of your swing.',
@@ -49,8 +48,8 @@ export const MOVEMENT_TOPICS: Topic[] = [
     advice: 'Keep the pressure inside your trail foot and turn that pocket behind you.',
   },
   {
+    id: 'reverseSpine',
     question: 'What is a reverse spine angle?',
-    phrases: 'reverse spine, reverse spine angle, reverse pivot, lean toward target',
     kind: 'fault',
     faultCodes: ['reverseSpineAngle'],
     summary: 'Your upper body leans toward the target at the top, so it tends to fall away on the way down.',
@@ -63,10 +62,9 @@ export const MOVEMENT_TOPICS: Topic[] = [
     advice: 'Shorten the backswing and let your trail hip turn. Stay within a range that feels comfortable.',
   },
   {
+    id: 'weightShift',
     question: 'How do I shift my weight?',
     isMainTopic: true,
-    phrases:
-      'weight shift, weight transfer, hang back, fall back, fall backward, back foot, weight forward, lean back, front foot, lead side, weight back, back leg, weight left side, weight through, get through ball',
     kind: 'fault',
     faultCodes: ['hangingBack'],
     summary:
@@ -80,10 +78,9 @@ export const MOVEMENT_TOPICS: Topic[] = [
     advice: 'Start with your feet together, swing back, step toward the target, then swing through.',
   },
   {
+    id: 'tempo',
     question: 'How do I smooth out my tempo?',
     isMainTopic: true,
-    phrases:
-      'tempo, rhythm, timing, rush, rush downswing, too fast swing, too quick, too hard swing, slow down swing, kill ball, out my shoe, get quick, quick at-the-top, how hard swing, swing smooth, swing easy, swing slower, try smash, try crush, try murder',
     kind: 'fault',
     faultCodes: ['quickTempo'],
     summary:
@@ -97,9 +94,8 @@ export const MOVEMENT_TOPICS: Topic[] = [
     advice: 'Hit five balls each at 50%, 70% and 85%. Keep the speed that finds the middle of the face.',
   },
   {
+    id: 'casting',
     question: 'How do I stop casting?',
-    phrases:
-      'cast, flip, scoop, early release, more lag, create lag, get lag, hold lag, lose lag, shaft lean, hand ahead, hand forward, handsy, wristy, flippy, hand active, wrist break down',
     kind: 'fault',
     faultCodes: ['hangingBack', 'fatShot'],
     summary:
@@ -109,9 +105,8 @@ export const MOVEMENT_TOPICS: Topic[] = [
     advice: 'Don’t try to hold the angle. Get your weight forward, keep turning and hit low half shots.',
   },
   {
+    id: 'chickenWing',
     question: 'How do I fix a chicken wing?',
-    phrases:
-      'chicken wing, arm bend, arm collapse, arm straight, elbow bend, fly elbow, arm extension, connected, all arm',
     kind: 'fault',
     faultCodes: ['thinShot', 'overTheTop'],
     summary: 'Arms fold or fly when the body stops turning and they have to finish the job alone.',
@@ -124,8 +119,8 @@ export const MOVEMENT_TOPICS: Topic[] = [
     advice: 'Keep your arms long but soft, and let your chest carry them through.',
   },
   {
+    id: 'grip',
     question: 'How should I grip the club?',
-    phrases: 'grip, hold club, interlock, overlap, grip pressure, grip tight, strong grip, weak grip',
     kind: 'skill',
     faultCodes: ['slice', 'hook'],
     summary:
@@ -139,9 +134,8 @@ export const MOVEMENT_TOPICS: Topic[] = [
     advice: 'If you slice, turn both hands slightly away from the target. If you hook, turn them toward it.',
   },
   {
+    id: 'stance',
     question: 'How should I stand to the ball?',
-    phrases:
-      'stance, setup, set up, posture, stand ball, how far stand ball, stand close, address position, feet wide, fundamental, knee bend, knee flex, bend over, wide feet',
     kind: 'skill',
     faultCodes: ['lossOfPosture', 'earlyExtension'],
     summary: 'A good set-up lets you turn in balance without any mid-swing repairs.',
@@ -154,9 +148,8 @@ export const MOVEMENT_TOPICS: Topic[] = [
     advice: 'Build it in the same order every time: clubface, grip, feet, posture.',
   },
   {
+    id: 'ballPosition',
     question: 'Where should the ball be in my stance?',
-    phrases:
-      'ball position, ball stance, ball forward, ball placement, where put ball, where place ball, where should ball be, ball position drive',
     kind: 'skill',
     faultCodes: ['fatShot', 'thinShot'],
     summary: 'Ball position decides where in the arc you make contact.',
@@ -170,8 +163,8 @@ export const MOVEMENT_TOPICS: Topic[] = [
       'Start with your feet together at the ball. Step a little with the lead foot, and set the width with the other.',
   },
   {
+    id: 'alignment',
     question: 'How do I aim properly?',
-    phrases: 'aim, align, alignment, line up, aim right, aim left',
     kind: 'skill',
     faultCodes: ['push', 'pull'],
     summary:
@@ -185,9 +178,8 @@ export const MOVEMENT_TOPICS: Topic[] = [
     advice: 'Change targets every few balls at the range, so that you practice aiming too.',
   },
   {
+    id: 'takeaway',
     question: 'How do I start the takeaway?',
-    phrases:
-      'takeaway, take away, take club back, start swing, start backswing, wrist hinge, wrist cock, wrist set, wrist do, cup wrist, bow wrist',
     kind: 'skill',
     faultCodes: ['overTheTop', 'quickTempo'],
     summary: 'A quiet first move saves you from corrections later.',
@@ -201,9 +193,8 @@ export const MOVEMENT_TOPICS: Topic[] = [
     advice: 'Put a second ball behind the clubhead and roll it slowly straight back.',
   },
   {
+    id: 'backswing',
     question: 'Is my backswing too long?',
-    phrases:
-      'backswing, overswing, over swing, past parallel, at-the-top, across line, laid off, shorten swing',
     kind: 'skill',
     faultCodes: ['reverseSpineAngle', 'quickTempo'],
     summary: 'Your backswing is the correct length when your arms stop as your turn stops.',
@@ -216,9 +207,8 @@ export const MOVEMENT_TOPICS: Topic[] = [
     advice: 'Hit ten of those and compare the distance. Most golfers lose little and strike it better.',
   },
   {
+    id: 'downswing',
     question: 'How do I start the downswing?',
-    phrases:
-      'downswing, start downswing, transition, sequence, hip turn, rotate, rotation, clear hip, use hip, open hip, fire hip, shoulder turn, lower body, use leg, hip do, body turn, use body, arm only',
     kind: 'skill',
     faultCodes: ['overTheTop', 'hangingBack'],
     summary: 'The downswing works from the ground up, like a throw: shift, turn, then arms.',
@@ -231,9 +221,8 @@ export const MOVEMENT_TOPICS: Topic[] = [
     advice: 'Pause for a second at the top, press into your lead foot, then swing through.',
   },
   {
+    id: 'balance',
     question: 'How do I finish in balance?',
-    phrases:
-      'balance, follow through, finish position, hold finish, fall over, fall forward, release club, off balance, stumble, footwork, feet dance, feet move, feet slip, spin out, heel lift',
     kind: 'skill',
     faultCodes: ['hangingBack', 'quickTempo'],
     summary: 'The finish can’t change the shot, but it shows what happened on the way there.',

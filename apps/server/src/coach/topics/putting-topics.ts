@@ -2,8 +2,8 @@ import type { Topic } from './topic.ts';
 
 export const PUTTING_TOPICS: Topic[] = [
   {
+    id: 'threePutt',
     question: 'How do I stop three-putting?',
-    phrases: 'three-putt, too many putt, fewer putt, less putt, three-putt stop, three-putt green',
     kind: 'fault',
     faultCodes: ['puttingPace', 'shortPutts'],
     summary: 'Most three-putts come from the pace of the first putt, not its line.',
@@ -17,9 +17,8 @@ export const PUTTING_TOPICS: Topic[] = [
     advice: 'Make your practice strokes while looking at the hole, then go while the feel is fresh.',
   },
   {
+    id: 'lagPutting',
     question: 'How do I control pace on long putts?',
-    phrases:
-      'lag putt, long putt, putt pace, putt speed, putt distance, putt distance control, speed control, putt touch, putt feel, pace green, speed green, feet short feet by, feet short feet past, feet past, judge pace, judge speed, first putt, no touch, no feel green, putt weight, 30 footer, 40 footer, 50 footer',
     kind: 'skill',
     faultCodes: ['puttingPace'],
     summary: 'Good pace comes from one rhythm and a stroke that grows with the distance.',
@@ -33,9 +32,8 @@ export const PUTTING_TOPICS: Topic[] = [
     advice: 'Before each round, roll a few to the fringe, uphill and downhill.',
   },
   {
+    id: 'puttsShort',
     question: 'Why do I leave putts short?',
-    phrases:
-      'leave putt short, left putt short, putt come up short, putt always short, putt end up short, never get putt hole, decelerate, decel, slow green, putt die, never up, putt short hole, putt not reach, hit it alice, timid putt, baby putt',
     kind: 'fault',
     faultCodes: ['puttingPace'],
     summary: 'Putts that keep finishing short are either mishit or aimed to stop at the front edge.',
@@ -49,9 +47,8 @@ export const PUTTING_TOPICS: Topic[] = [
       'Inside {15 ft}, picture the ball stopping {1 ft} past the hole. From long range, half should finish short.',
   },
   {
+    id: 'fastGreens',
     question: 'How do I putt on fast greens?',
-    phrases:
-      'fast green, quick green, slick, downhill putt, putt past, putt too hard, putt too far, blow putt, race putt, putt off green end, blast putt, smash putt, hammer putt, putt way long, glass green, downhill green, get away green, get away putt',
     kind: 'skill',
     faultCodes: ['puttingPace', 'greenReading'],
     summary: 'When putts race past, the stroke is too long for the surface. A slower ball also breaks more.',
@@ -64,9 +61,8 @@ export const PUTTING_TOPICS: Topic[] = [
     advice: 'Picture the ball toppling in on its last turn.',
   },
   {
+    id: 'shortPutts',
     question: 'Why do I miss short putts?',
-    phrases:
-      'short putt, miss short putt, short-putt, miss short-putt, gimme, tap in, lip out, hole out, miss easy putt, hole more putt, make more putt, wont go hole, putt wont drop, cant hole, cant buy putt, miss close putt, sink putt, easy ones miss',
     kind: 'fault',
     faultCodes: ['shortPutts'],
     summary: 'From close range, the angle of the face at impact decides almost everything.',
@@ -80,9 +76,8 @@ export const PUTTING_TOPICS: Topic[] = [
     advice: 'Choose a line, aim the face, and listen for the ball to drop before you look.',
   },
   {
+    id: 'greenReading',
     question: 'How do I read greens?',
-    phrases:
-      'read green, read putt, read break, misread, breaking putt slope, putt break more, putt break less, much break, low side, aimpoint, grain, slope green, slope putt, see line, which way break, which way putt go, tell break, judge break, burn edge, amateur side, high side, under read, below hole miss, putt slide by',
     kind: 'skill',
     faultCodes: ['greenReading'],
     summary: 'Most golfers play too little break and miss on the low side.',
@@ -95,9 +90,8 @@ export const PUTTING_TOPICS: Topic[] = [
     advice: 'Choose the pace first, then a start line, and treat it as a straight putt to that spot.',
   },
   {
+    id: 'puttStartLine',
     question: 'Why do I push or pull my putts?',
-    phrases:
-      'pull putt, push putt, putt left, putt right, miss putt left, miss putt right, pull putt left, push putt right, start line putt, putt offline, putt straight, aim putt, line up putt, line on my ball, line on the ball, stroke wobbly, stroke wobble, putt path, putt face',
     kind: 'fault',
     faultCodes: ['shortPutts'],
     summary: 'A putt starts very close to where the face points.',
@@ -111,9 +105,8 @@ export const PUTTING_TOPICS: Topic[] = [
     advice: 'Roll putts over a coin {2 ft} ahead until you hit it eight times in ten.',
   },
   {
+    id: 'puttingYips',
     question: 'What can I do about the yips?',
-    phrases:
-      'yip, putt yip, yip short putt, yip short-putt, putt flinch, putt twitch, putt jab, putt freeze, putt nerves',
     kind: 'fault',
     faultCodes: ['shortPutts', 'nerves'],
     summary:
@@ -124,9 +117,8 @@ export const PUTTING_TOPICS: Topic[] = [
       'Try a claw or lead-hand-low grip with a brisk routine. If you notice a tremor away from golf too, ask a doctor.',
   },
   {
+    id: 'puttingSetup',
     question: 'How should I set up to putt?',
-    phrases:
-      'putt setup, set up putt, putt stance, putt grip, putt stroke, hold putt, putt technique, claw, cross hand, putt basic, putt wrist, cross hand putt, arm lock, broomstick',
     kind: 'skill',
     faultCodes: ['shortPutts', 'puttingPace'],
     summary: 'Any putting grip works if it keeps your wrists quiet and you can repeat it.',
@@ -139,9 +131,8 @@ export const PUTTING_TOPICS: Topic[] = [
     advice: 'Test any change with 20 putts from {5 ft}, and keep what holes more.',
   },
   {
+    id: 'fringe',
     question: 'Should I putt from the fringe?',
-    phrases:
-      'fringe, putt fringe, chip putt fringe, collar, apron, texas wedge, putt from off green, just off green',
     kind: 'skill',
     faultCodes: ['puttingPace', 'clubSelection'],
     summary: 'From short, dry grass, an average putt usually finishes closer than an average chip.',

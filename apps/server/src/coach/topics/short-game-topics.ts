@@ -2,9 +2,8 @@ import type { Topic } from './topic.ts';
 
 export const SHORT_GAME_TOPICS: Topic[] = [
   {
+    id: 'fatChips',
     question: 'Why do I chunk my chips?',
-    phrases:
-      'fat chip, fat pitch, fat wedge, fat around green, decelerate chip, double hit, fat off green, fat just off green, fat greenside, fat near green, chip go feet, chip go nowhere, twice chip',
     kind: 'fault',
     faultCodes: ['fatChip'],
     summary: 'A fat chip is the leading edge digging in before the ball.',
@@ -17,9 +16,8 @@ export const SHORT_GAME_TOPICS: Topic[] = [
     advice: 'Narrow your stance, center the ball, keep your weight forward and turn your chest through.',
   },
   {
+    id: 'bladedChips',
     question: 'Why do I blade my chips?',
-    phrases:
-      'thin chip, thin pitch, thin wedge, top chip, thin green, chip across green, chip over green, chip shoot across, chip rocket, scoop chip, flip chip, chip through green',
     kind: 'fault',
     faultCodes: ['thinChip'],
     summary: 'A bladed chip is caught on the way up, so the leading edge meets the middle of the ball.',
@@ -32,9 +30,8 @@ export const SHORT_GAME_TOPICS: Topic[] = [
     advice: 'Set your shirt buttons just ahead of the ball, keep them there, and brush the grass.',
   },
   {
+    id: 'chipDistance',
     question: 'How do I chip it closer?',
-    phrases:
-      'chip closer, chip close, chip distance, chip distance control, chip short, chip long, chip past, chip roll, chip too far, landing spot, more up-and-down, better up-and-down, never up-and-down, cant up-and-down, chip come up short, chip nowhere near, chip run out, chip never close, chip feel, chip touch, chip run past, chip run long, chip way past, chip inside feet, save par',
     kind: 'fault',
     faultCodes: ['chipDistance'],
     summary: 'Chipping distance is a landing spot plus predictable roll.',
@@ -48,9 +45,8 @@ export const SHORT_GAME_TOPICS: Topic[] = [
     advice: 'Land it {3 ft} onto the green and change clubs to change the roll.',
   },
   {
+    id: 'basicChip',
     question: 'How do I play a basic chip?',
-    phrases:
-      'basic chip, how chip, chip technique, chip setup, bump run, chip and run shot, which club chip, what club chip, chip or pitch, chip or putt, difference chip pitch, what club around green, chip one club, chip with iron, which wedge chip, what wedge chip',
     kind: 'skill',
     faultCodes: ['chipDistance', 'fatChip'],
     summary:
@@ -65,8 +61,8 @@ export const SHORT_GAME_TOPICS: Topic[] = [
     advice: 'Learn one stroke with two clubs before you add a third.',
   },
   {
+    id: 'pitch',
     question: 'How do I hit a pitch shot?',
-    phrases: 'pitch, bounce, pitch shot',
     kind: 'skill',
     faultCodes: ['chipDistance', 'fatChip'],
     summary:
@@ -80,9 +76,8 @@ export const SHORT_GAME_TOPICS: Topic[] = [
     advice: 'Think of an underhand toss, the same length back and through.',
   },
   {
+    id: 'partialWedge',
     question: 'How do I control partial wedges?',
-    phrases:
-      'partial wedge, half wedge, half swing, wedge distance control, wedge-distance, awkward distance, clock system, dial wedge, wedge control, wedge game',
     kind: 'skill',
     faultCodes: ['chipDistance', 'approachDistance'],
     summary:
@@ -96,9 +91,8 @@ export const SHORT_GAME_TOPICS: Topic[] = [
     advice: 'Write down those three carries for each wedge, and pick the nearest on the course.',
   },
   {
+    id: 'flop',
     question: 'How do I hit a flop shot?',
-    phrases:
-      'flop, lob shot, short side, over bunker, chip over bunker, pitch over bunker, high soft, wedge under ball',
     kind: 'skill',
     faultCodes: ['thinChip', 'chipDistance'],
     summary:
@@ -112,9 +106,8 @@ export const SHORT_GAME_TOPICS: Topic[] = [
     advice: 'Your first job is to finish on the green. Land it past the trouble with room to spare.',
   },
   {
+    id: 'bunker',
     question: 'How do I get out of a bunker?',
-    phrases:
-      'bunker, out bunker, get out bunker, fat bunker, leave bunker, stuck bunker, get stuck bunker, splash, bunker too low, bunker shot, bunker lip',
     kind: 'fault',
     faultCodes: ['bunkerPlay'],
     summary: 'From a greenside bunker you hit the sand, and the sand carries the ball out.',
@@ -129,8 +122,8 @@ export const SHORT_GAME_TOPICS: Topic[] = [
       'Open the face, play the ball forward, keep your weight on the lead foot, enter {2 in} behind it and finish the swing.',
   },
   {
+    id: 'bladedBunker',
     question: 'Why do I blade bunker shots?',
-    phrases: 'thin bunker, thin bunker green, thin out bunker, bunker over green, bunker too far',
     kind: 'fault',
     faultCodes: ['bunkerPlay', 'thinChip'],
     summary: 'A bladed bunker shot often hits the sand too early and bounces up into the ball.',
@@ -143,9 +136,8 @@ export const SHORT_GAME_TOPICS: Topic[] = [
     advice: 'Widen your stance, sit lower, and stay on your lead side from start to finish.',
   },
   {
+    id: 'firmSand',
     question: 'How do I play from wet or hard sand?',
-    phrases:
-      'wet bunker, wet out bunker, hard packed bunker, firm bunker, plug, plug bunker, fried egg, buried, buried bunker, bunker concrete, bunker compact, bunker rock hard, bunker mud',
     kind: 'skill',
     faultCodes: ['bunkerPlay'],
     summary: 'In firm sand, or from a plugged lie, you need the club to dig instead of skid.',
@@ -159,8 +151,8 @@ export const SHORT_GAME_TOPICS: Topic[] = [
     advice: 'Swing softer from firm sand and harder when it’s buried. Both come out low and run.',
   },
   {
+    id: 'fairwayBunker',
     question: 'How do I play a fairway bunker shot?',
-    phrases: 'fairway bunker, out fairway bunker, get out fairway bunker, long bunker',
     kind: 'skill',
     faultCodes: ['bunkerPlay', 'fatShot'],
     summary: 'From a fairway bunker you hit the ball first. Slightly thin is a good miss.',
@@ -173,9 +165,8 @@ export const SHORT_GAME_TOPICS: Topic[] = [
     advice: 'Look at the front of the ball and stay tall through it.',
   },
   {
+    id: 'tightLie',
     question: 'How do I chip from a tight lie?',
-    phrases:
-      'tight lie, chip tight lie, bare lie, hardpan, hard pan, hard ground, firm ground, dirt, chip mud, tight fairway chip, no grass, thin lie',
     kind: 'skill',
     faultCodes: ['thinChip', 'fatChip'],
     summary:
@@ -189,9 +180,8 @@ export const SHORT_GAME_TOPICS: Topic[] = [
     advice: 'Run it with an 8 iron or hybrid whenever nothing is in the way.',
   },
   {
+    id: 'roughChip',
     question: 'How do I chip from thick rough?',
-    phrases:
-      'chip rough, chip from rough, chip out rough, pitch rough, rough around green, greenside rough, chip the-rough, the-rough around green',
     kind: 'skill',
     faultCodes: ['chipDistance', 'recoveryPlay'],
     summary: 'Grass slows the club and takes off the spin, so the lie chooses the shot.',
@@ -204,8 +194,8 @@ export const SHORT_GAME_TOPICS: Topic[] = [
     advice: 'Hold on a little firmer, keep the club moving, and aim for the wide part of the green.',
   },
   {
+    id: 'chipYips',
     question: 'What can I do about chipping yips?',
-    phrases: 'chip yip, chip flinch, chip nerves, chip freeze, wedge yip',
     kind: 'fault',
     faultCodes: ['fatChip', 'nerves'],
     summary:

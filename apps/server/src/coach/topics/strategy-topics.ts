@@ -2,10 +2,9 @@ import type { Topic } from './topic.ts';
 
 export const STRATEGY_TOPICS: Topic[] = [
   {
+    id: 'clubSelection',
     question: 'How do I choose the right club?',
     isMainTopic: true,
-    phrases:
-      'choose club, choose right club, pick club, pick right club, which club, what club, club selection, between club, wrong club, club up',
     kind: 'skill',
     faultCodes: ['clubSelection', 'approachDistance'],
     summary: 'The best club is the one whose ordinary strike finishes somewhere safe.',
@@ -19,9 +18,8 @@ export const STRATEGY_TOPICS: Topic[] = [
     advice: 'Between clubs, take the longer and grip down, unless the trouble is behind the green.',
   },
   {
+    id: 'blowUps',
     question: 'How do I avoid blow-up holes?',
-    phrases:
-      'blow up, blowup, big number, double bogey avoid, double bogey many, double bogey stop, double, triple, snowman, disaster hole, wreck card, ruin card, ruin score, ruin round, quad, couple bad hole, few bad hole, card wrecker, two bad hole, limit damage, damage control, compound',
     kind: 'fault',
     faultCodes: ['riskyTargets', 'frustration'],
     summary: 'A big number is usually one bad swing followed by one bad decision.',
@@ -34,9 +32,8 @@ export const STRATEGY_TOPICS: Topic[] = [
     advice: 'After any mistake, play for bogey: back in play, onto the green, two putts.',
   },
   {
+    id: 'lostBalls',
     question: 'How do I stop losing balls?',
-    phrases:
-      'lose ball, lose many ball, stop lose ball, keep lose ball, many penalty, fewer penalty, avoid penalty, cut penalty, keep out-of-bounds, keep ball play, narrow, tight course, tight hole, drive or fairway-wood, drive or iron, leave drive bag, hit out-of-bounds time, drive out-of-bounds, sleeve, dozen ball, fairway-wood instead drive, iron instead drive, short par 4, club down drive, stop hit drive',
     kind: 'fault',
     faultCodes: ['riskyTargets', 'clubSelection'],
     summary: 'A lost ball costs two shots, and the rough costs a fraction of one. Aim with that in mind.',
@@ -50,8 +47,8 @@ export const STRATEGY_TOPICS: Topic[] = [
       'Hit driver where there’s room, aimed well away from the trouble. Elsewhere, take the club that stays short of it.',
   },
   {
+    id: 'layUp',
     question: 'Should I go for it or lay up?',
-    phrases: 'lay up, layup, go for it, go for green, par-five, in two, risk reward, aggressive, play safe',
     kind: 'skill',
     faultCodes: ['riskyTargets'],
     summary: 'Closer is usually better, as long as getting there brings no penalty into play.',
@@ -64,9 +61,8 @@ export const STRATEGY_TOPICS: Topic[] = [
     advice: 'Advance it as far as you safely can, toward the side that opens up the green.',
   },
   {
+    id: 'targets',
     question: 'When should I aim at the flag?',
-    phrases:
-      'aim flag, aim pin, at pin, tuck pin, sucker pin, middle green, center green, par-three, course management, strategy, play smarter, decision, where aim, dogleg',
     kind: 'skill',
     faultCodes: ['riskyTargets', 'clubSelection'],
     summary:
@@ -81,8 +77,8 @@ export const STRATEGY_TOPICS: Topic[] = [
     advice: 'Choose a cautious target, then make a committed swing at it.',
   },
   {
+    id: 'break100',
     question: 'How do I break 100?',
-    phrases: 'break 100, under 100, break 110, break 120, break hundred, shoot 90s, stuck 100s',
     kind: 'skill',
     faultCodes: ['riskyTargets', 'puttingPace'],
     summary: 'On a par 72, nine bogeys and nine doubles make 99. You don’t need a single par.',
@@ -96,9 +92,8 @@ export const STRATEGY_TOPICS: Topic[] = [
     advice: 'Add two to each par and hit only shots that you trust.',
   },
   {
+    id: 'break90',
     question: 'How do I break 90?',
-    phrases:
-      'break 90, under 90, break 95, break ninety, bogey golf, shoot 80s, into 80s, stuck 90s, get 80s',
     kind: 'skill',
     faultCodes: ['riskyTargets', 'chipDistance'],
     summary: 'On a par 72, seventeen bogeys and one par make 89. It’s about fewer doubles, not more birdies.',
@@ -111,9 +106,8 @@ export const STRATEGY_TOPICS: Topic[] = [
     advice: 'Treat bogey as par, and let the real pars arrive by themselves.',
   },
   {
+    id: 'break80',
     question: 'How do I break 80?',
-    phrases:
-      'break 80, under 80, break 85, break eighty, shoot 70s, into 70s, stuck 80s, single digit, single figure, get scratch, break par, break 70, more birdie, 70s',
     kind: 'skill',
     faultCodes: ['approachDistance', 'shortPutts'],
     summary:

@@ -2,9 +2,8 @@ import type { Topic } from './topic.ts';
 
 export const STRIKE_TOPICS: Topic[] = [
   {
+    id: 'fatIrons',
     question: 'Why do I hit my irons fat?',
-    phrases:
-      'fat, fat iron, divot before, divot behind, deep divot, huge divot, low point, ground more, too much ground, too much turf, too much grass, mat before',
     kind: 'fault',
     faultCodes: ['fatShot', 'hangingBack'],
     summary:
@@ -20,10 +19,9 @@ export const STRIKE_TOPICS: Topic[] = [
       'Hit half shots with 60% of your weight on the lead foot, and finish with your chest facing the target.',
   },
   {
+    id: 'thinIrons',
     question: 'Why do I hit it thin?',
     isMainTopic: true,
-    phrases:
-      'thin, thin iron, no divot, take divot, bottom groove, low face, sting hand, hit equator, groove low, pick clean, pick it, bottom club',
     kind: 'fault',
     faultCodes: ['thinShot', 'lossOfPosture'],
     summary: 'A thin shot is struck with the leading edge, because the club is too high or already rising.',
@@ -32,9 +30,8 @@ export const STRIKE_TOPICS: Topic[] = [
     advice: 'Keep your chest over the ball and let both arms straighten after it. The loft does the lifting.',
   },
   {
+    id: 'topping',
     question: 'Why do I top the ball?',
-    phrases:
-      'top, top ball, top drive, top iron, along ground, whiff, air shot, miss ball completely, roll ground, barely off tee, top half ball',
     kind: 'fault',
     faultCodes: ['thinShot', 'hangingBack'],
     summary: 'A top catches the ball above its middle. It’s rarely about lifting your head.',
@@ -49,8 +46,8 @@ export const STRIKE_TOPICS: Topic[] = [
       'Clip a tee out of the ground with small swings, then put a ball on it and keep aiming for the tee.',
   },
   {
+    id: 'shank',
     question: 'How do I stop shanking?',
-    phrases: 'shank, shank wedge, shank chip, shank iron, shank right, off heel, heel strike, sideways',
     kind: 'fault',
     faultCodes: ['shank', 'earlyExtension'],
     summary:
@@ -60,8 +57,8 @@ export const STRIKE_TOPICS: Topic[] = [
     advice: 'Balance over the middle of your feet and try to hit half shots off the toe.',
   },
   {
+    id: 'toeStrike',
     question: 'Why do I hit it off the toe?',
-    phrases: 'toe, off toe',
     kind: 'fault',
     faultCodes: ['lossOfPosture', 'overTheTop'],
     summary: 'A toe strike means the club comes back closer to you than it started.',
@@ -74,9 +71,8 @@ export const STRIKE_TOPICS: Topic[] = [
     advice: 'Put a tee just outside the ball and try to clip both.',
   },
   {
+    id: 'pull',
     question: 'Why do I pull my irons?',
-    phrases:
-      'pull, pull iron, pull left, pull drive left, iron left, straight left, dead left, start left, wedge left, miss green left',
     kind: 'fault',
     faultCodes: ['pull', 'overTheTop'],
     summary: 'A pull starts {left} and stays there, because face and path both point that way.',
@@ -89,9 +85,8 @@ export const STRIKE_TOPICS: Topic[] = [
     advice: 'Square your shoulders, move the ball back one ball, and start down from the ground up.',
   },
   {
+    id: 'push',
     question: 'Why do I push or block it?',
-    phrases:
-      'push, push iron, push right, push drive right, iron right, straight right, dead right, start right, stuck downswing, get stuck, miss green right',
     kind: 'fault',
     faultCodes: ['push', 'earlyExtension'],
     summary: 'A push starts {right} and stays there, because face and path both point that way.',
@@ -104,9 +99,8 @@ export const STRIKE_TOPICS: Topic[] = [
     advice: 'Correct your aim first. Then feel your chest and arms turn through together.',
   },
   {
+    id: 'approachDistance',
     question: 'Why do my approaches come up short?',
-    phrases:
-      'come up short, approach short, iron short always, short green, iron distance control, approach distance, over green iron, fly green, airmail, pin high',
     kind: 'fault',
     faultCodes: ['approachDistance', 'clubSelection'],
     summary: 'Distance misses usually start with the club you chose, and far more finish short than long.',
@@ -120,9 +114,8 @@ export const STRIKE_TOPICS: Topic[] = [
       'Learn your usual carry with each iron. If most misses are short, club for the back of the green.',
   },
   {
+    id: 'hittingGreens',
     question: 'How do I hit more greens?',
-    phrases:
-      'more green hit, miss green, cant hit green, iron accuracy, iron all over, approach closer, more gir, iron straight, iron closer, stick close, iron dispersion, iron everywhere, never hit green',
     kind: 'skill',
     faultCodes: ['approachDistance', 'riskyTargets'],
     summary: 'Greens come from solid contact and generous targets, much more than from a perfect line.',
@@ -135,9 +128,8 @@ export const STRIKE_TOPICS: Topic[] = [
     advice: 'Play nine holes as if the flags weren’t there, and count your greens.',
   },
   {
+    id: 'contact',
     question: 'How do I make more consistent contact?',
-    phrases:
-      'contact, consistent, consistent iron, ball strike, strike iron, compress, pure iron, solid, flush, sweet spot, center face, mishit, fat thin, fat thin iron, hit down, crisp, score all over, never know what show, clean strike, hit clean, ball first, middle clubface, strike better',
     kind: 'skill',
     faultCodes: ['fatShot', 'thinShot'],
     summary:
@@ -151,9 +143,8 @@ export const STRIKE_TOPICS: Topic[] = [
     advice: 'Start with waist-high swings, and lengthen them only when eight of ten are clean.',
   },
   {
+    id: 'clubDistances',
     question: 'How do I find my club distances?',
-    phrases:
-      'club distance, know distance, how far hit, how far iron, how far should, gapping, carry distance, same distance, know yardage, iron go same, club go same, how far club, yardage, dial distance',
     kind: 'skill',
     faultCodes: ['approachDistance', 'clubSelection'],
     summary:
@@ -169,9 +160,8 @@ export const STRIKE_TOPICS: Topic[] = [
       'Measure every other club, fill in the gaps, and put the numbers in your bag here so game plans use them.',
   },
   {
+    id: 'backspin',
     question: 'How do I get backspin?',
-    phrases:
-      'backspin, spin, spin wedge, hold green, stop ball green, check up, zip back, wedge stop, iron wont stop, stick green, roll off back, bite, spin pitch, spin chip, more spin',
     kind: 'skill',
     faultCodes: ['fatShot', 'chipDistance'],
     summary: 'Spin comes from clean friction, loft and speed. Chopping down harder doesn’t add it.',
@@ -180,8 +170,8 @@ export const STRIKE_TOPICS: Topic[] = [
     advice: 'Work on the strike, and plan for extra roll whenever you’re in rough or the grass is wet.',
   },
   {
+    id: 'punch',
     question: 'How do I hit a punch shot?',
-    phrases: 'punch, knockdown, knock down, stinger, keep low, low shot, under branch, hit lower',
     kind: 'skill',
     faultCodes: ['recoveryPlay', 'hangingBack'],
     summary: 'A low shot needs less loft and less speed, because speed makes the ball climb.',

@@ -2,9 +2,8 @@ import type { Topic } from './topic.ts';
 
 export const TEE_TOPICS: Topic[] = [
   {
+    id: 'slice',
     question: 'Why do I slice?',
-    phrases:
-      'slice, slice drive, slice iron, curve right, drive right, ball go right, miss right, everything right, open face, fade too much, weak fade, left-to-right, turn right, straight then right, start left then right, spin right, drive tree right, fly right, weak right, right drive weak, face open at-the-top, clubface open, square face, square clubface, right rough, next fairway, aim left still right, end up right, finish right drive',
     kind: 'fault',
     faultCodes: ['slice', 'overTheTop'],
     summary: 'A slice curves {right} because the face is open to the path of the club at impact.',
@@ -18,9 +17,8 @@ export const TEE_TOPICS: Topic[] = [
       'Fix the face first. Turn both hands away from the target until you see three knuckles, then hit half-speed shots that curve {left}.',
   },
   {
+    id: 'hook',
     question: 'Why do I hook it?',
-    phrases:
-      'hook, hook drive, hook iron, curve left, drive left, ball go left, miss left, everything left, closed face, draw too much, overdraw, right-to-left, turn left, straight then left, snap left, duck left, drive tree left, fly left, hand roll over, clubface closed, shut face, clubface shut, left rough, low left, low left drive, aim right still left hook, end up left',
     kind: 'fault',
     faultCodes: ['hook'],
     summary: 'A hook dives {left} because the face is closed to the path of the club.',
@@ -34,8 +32,8 @@ export const TEE_TOPICS: Topic[] = [
     advice: 'Ease back to two knuckles and keep your chest turning through to the finish.',
   },
   {
+    id: 'skiedDrive',
     question: 'Why do I sky my driver?',
-    phrases: 'sky, sky drive, under ball drive, mark crown, straight up drive',
     kind: 'fault',
     faultCodes: ['skiedDrive'],
     summary: 'A skied drive comes off the top edge of a club that is still traveling steeply down.',
@@ -49,9 +47,8 @@ export const TEE_TOPICS: Topic[] = [
       'Play it off your lead heel with half the ball above the crown, and keep your head behind it as you sweep.',
   },
   {
+    id: 'distance',
     question: 'How do I hit it farther?',
-    phrases:
-      'farther, farther drive, more distance, add distance, gain distance, lose distance, no distance, more yard, add yard, gain yard, lose yard, extra yard, more meter, drive distance, drive short, longer drive, hit longer, swing speed, clubhead speed, head speed, swing faster, power, bomb, outdrive, go nowhere, shortest hitter, drive past me, barely go, only go yard, more length, distance back, ball speed, iron only go, drive only go, 200 drive, 230 drive, 250 drive, 280 drive, 300 drive, hit 300',
     kind: 'fault',
     faultCodes: ['shortDrives'],
     summary: 'Most golfers lose more distance to strike and launch than to a lack of speed.',
@@ -66,9 +63,8 @@ export const TEE_TOPICS: Topic[] = [
       'Find the center first. Then tee it higher, finish your turn, and build speed gradually after a proper warm-up.',
   },
   {
+    id: 'overTheTop',
     question: 'How do I stop coming over the top?',
-    phrases:
-      'over-the-top, out-to-in, outside in swing, cut across, steep, shallow, swing path, club path, swing plane, from inside, in-to-out',
     kind: 'fault',
     faultCodes: ['overTheTop', 'pull'],
     summary:
@@ -83,9 +79,8 @@ export const TEE_TOPICS: Topic[] = [
     advice: 'Keep your back to the target a moment longer while your arms drop, then turn through.',
   },
   {
+    id: 'drivingAccuracy',
     question: 'How do I hit more fairways?',
-    phrases:
-      'more fairway, miss fairway, find fairway, cant hit fairway, drive straight, drive wild, drive all over, drive everywhere, spray, two way miss, drive accuracy, drive consistent, keep drive play, hit straight, both way miss, cant hit drive, drive control, drive crooked, drive wayward, keep fairway, army golf, no idea where go',
     kind: 'fault',
     faultCodes: ['quickTempo', 'slice', 'riskyTargets'],
     summary: 'You don’t need a straight drive. You need one that curves the same way each time.',
@@ -99,9 +94,8 @@ export const TEE_TOPICS: Topic[] = [
       'Swing at 80%, accept your more common curve, and aim so that it has the whole fairway to work with.',
   },
   {
+    id: 'lowFlight',
     question: 'Why is my ball flight so low?',
-    phrases:
-      'too low, flight low, drive low, get air, airborne, hit higher, more height, no height, off ground ball, line drive',
     kind: 'fault',
     faultCodes: ['thinShot', 'shortDrives'],
     summary:
@@ -115,8 +109,8 @@ export const TEE_TOPICS: Topic[] = [
     advice: 'Move the ball one ball forward, brush the grass under it and swing to a high finish.',
   },
   {
+    id: 'ballooning',
     question: 'Why do my shots balloon?',
-    phrases: 'balloon, too high, too much spin, high weak, high short',
     kind: 'fault',
     faultCodes: ['hangingBack', 'shortDrives'],
     summary: 'A high, weak flight means the club has more loft at impact than it was built with.',
@@ -129,9 +123,8 @@ export const TEE_TOPICS: Topic[] = [
     advice: 'Hit waist-high punch shots with your weight forward and your hands ahead of the ball.',
   },
   {
+    id: 'driverSetup',
     question: 'How should I set up with the driver?',
-    phrases:
-      'tee height, how high tee, drive setup, set up drive, hit up drive, attack angle, drive stance, drive basic',
     kind: 'skill',
     faultCodes: ['skiedDrive', 'shortDrives'],
     summary: 'The driver is the one club you hit on the way up, and the set-up does most of that for you.',
@@ -144,8 +137,8 @@ export const TEE_TOPICS: Topic[] = [
     advice: 'Set up the same way each time, then sweep the ball off the tee at a speed you can balance.',
   },
   {
+    id: 'fairwayWood',
     question: 'How do I hit a fairway wood?',
-    phrases: 'fairway-wood, top fairway-wood, thin fairway-wood, off deck, hit fairway-wood',
     kind: 'skill',
     faultCodes: ['thinShot', 'hangingBack'],
     summary:
@@ -159,8 +152,8 @@ export const TEE_TOPICS: Topic[] = [
     advice: 'Start from a low tee and work down to the turf. From a poor lie, take more loft.',
   },
   {
+    id: 'longIron',
     question: 'How do I hit hybrids and long irons?',
-    phrases: 'hybrid, long-iron, hit long-iron, rescue club',
     kind: 'skill',
     faultCodes: ['thinShot', 'clubSelection'],
     summary: 'Long clubs punish extra effort. They need the same swing as your 7 iron.',
@@ -174,8 +167,8 @@ export const TEE_TOPICS: Topic[] = [
     advice: 'Alternate a 7 iron and the long club, ball for ball, and keep the same rhythm.',
   },
   {
+    id: 'draw',
     question: 'How do I hit a draw?',
-    phrases: 'draw, shape shot, work ball both',
     kind: 'skill',
     faultCodes: ['overTheTop', 'slice'],
     summary:
@@ -189,8 +182,8 @@ export const TEE_TOPICS: Topic[] = [
     advice: 'Learn it with a 7 iron at 70% before you try it with a driver.',
   },
   {
+    id: 'fade',
     question: 'How do I hit a fade?',
-    phrases: 'fade, cut shot, hit cut',
     kind: 'skill',
     faultCodes: ['hook', 'push'],
     summary: 'A fade starts {left} of the target and drifts back. It flies a little higher and stops sooner.',

@@ -1,10 +1,10 @@
 import type { FaultCode } from '@golf/domain/skills';
 
 interface Searchable {
+  /** The label of the entry's example questions: `fatChips` for `corpus/fat-chips.txt`. */
+  id: string;
   /** How a golfer would ask for the entry. It is offered as a suggestion, and must find the entry. */
   question: string;
-  /** Comma-separated. A phrase matches a question that has all of its words, or their synonyms, in any order. */
-  phrases: string;
 }
 
 /**
