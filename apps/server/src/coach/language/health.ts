@@ -54,7 +54,7 @@ export function readSafetyWords(text: string): string {
   return `${normalizeWords(text)} | ${correctSpelling(text)}`;
 }
 
-export function findBodyAreas(words: string): BodyArea[] {
+function findBodyAreas(words: string): BodyArea[] {
   return BODY_AREAS.filter((area) => new RegExp(`\\b(${AREA_WORDS[area]})\\b`).test(words));
 }
 

@@ -37,7 +37,7 @@ const FAULT_TACTICS: Partial<Record<FaultCode, string>> = {
 
 export const ROUND_SUGGESTIONS = ['How should I warm up?', 'How do I handle first-tee nerves?'];
 
-export function answerWithoutRounds(question: Question): ChatReply {
+function answerWithoutRounds(question: Question): ChatReply {
   return {
     text: `You haven’t finished a round here yet. ${getStyleLine(question, 'noData')}`,
     link: { label: 'Add a past round', path: '/past-round' },
