@@ -26,12 +26,12 @@ afterAll(async () => {
 const stepArbitrary = fc.record({
   action: fc.constantFrom(
     ...Array(5).fill('enterScore'),
-    'sync',
+    'syncNow',
     'loseResponse',
     'loseResponse',
     'deliverEvents',
     'reorderEvents',
-    'restart',
+    'restartApp',
   ),
   phoneIndex: fc.nat(3),
   isForGuest: fc.boolean(),
@@ -60,7 +60,7 @@ function openUnreliablePhone(member, initialServerIndex) {
   let account;
   let closeSocket = noop;
 
-  function restart() {
+  function restartApp() {
     account?.syncClient.stop();
     closeSocket();
     serverIndex = (serverIndex + 1) % servers.length;
@@ -71,12 +71,12 @@ function openUnreliablePhone(member, initialServerIndex) {
     });
   }
 
-  restart();
+  restartApp();
   onTestFinished(() => closeSocket());
   return {
-    restart,
+    restartApp,
     getStore: () => account.store,
-    sync: () => account.syncClient.syncNow(),
+    syncNow: () => account.syncClient.syncNow(),
     deliverEvents: () => heldEvents.splice(0).forEach(account.syncClient.handleEvent),
     reorderEvents: () => heldEvents.reverse(),
     loseResponse() {
@@ -107,7 +107,7 @@ function getStrokesByPlayer(round) {
 it('converges four phones on two instances with each score applied exactly once', async () => {
   const { members, roundId } = await startFoursome();
   const phones = members.map(openUnreliablePhone);
-  const syncPhones = () => Promise.all(phones.map((phone) => phone.sync()));
+  const syncPhones = () => Promise.all(phones.map((phone) => phone.syncNow()));
   const getVersion = async () => (await getUserVersion(firstServer.database, members[0].userId)).version;
   await syncPhones();
   const expectedStrokes = range(5).map(() => Array(18).fill(null));
@@ -129,7 +129,7 @@ it('converges four phones on two instances with each score applied exactly once'
     expectedVersion += 1;
   }
   vi.restoreAllMocks();
-  for (const phone of phones) phone.restart();
+  for (const phone of phones) phone.restartApp();
   // The first pass pushes every outbox, and the second pulls what the other phones pushed.
   await syncPhones();
   await syncPhones();
