@@ -121,6 +121,15 @@ describe('an invitee', () => {
     expect(await friend.listDocuments(roundType)).toMatchObject([{ players: [{}, { handicapIndex: 9.4 }] }]);
   });
 
+  it('joins with their own handicap after the group has scored for them', async () => {
+    const { friend, roundId } = await inviteFriend();
+    await pushStrokes(organizer, roundId, 1, 4);
+
+    await acceptRoundInvite(friend, roundId, 9.4);
+
+    expect((await getInvitedPlayer(roundId)).handicapIndex).toBe(9.4);
+  });
+
   it('needs a membership to accept', async () => {
     const { friend, invite } = await inviteFriend();
     await expireMembership(server, friend);

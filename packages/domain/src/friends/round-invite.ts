@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { calendarDateSchema, idSchema } from '../primitives/index.ts';
 import { handicapIndexSchema } from '../profile/index.ts';
-import { hasPlayerScored, INVITE_STATUSES, replacePlayer, type Round } from '../rounds/index.ts';
+import { INVITE_STATUSES, replacePlayer, type Round } from '../rounds/index.ts';
 import { defineMutation, MutationRejection, type DocumentType } from '../sync/index.ts';
 
 /** All that an invitee sees of a round before accepting. */
@@ -55,14 +55,13 @@ export const declineInvite = defineMutation({
   applyChange: (invite): RoundInvite | null => invite && { ...invite, status: 'declined' },
 });
 
-/** Records the answer to `invite` on `round`. The invitee's index applies when they have none and have not started. */
+/** Records the answer to `invite` on `round`. The invitee's index applies when the organizer gave none. */
 export function applyInviteAnswer(round: Round, invite: RoundInvite): Round {
   const player = round.players.find(({ userId }) => userId === invite.userId);
   if (player?.inviteStatus !== 'invited') return round;
-  const ownHandicapIndex = hasPlayerScored(round, player.id) ? null : invite.handicapIndex;
   return replacePlayer(round, {
     ...player,
     inviteStatus: invite.status,
-    handicapIndex: player.handicapIndex ?? ownHandicapIndex,
+    handicapIndex: player.handicapIndex ?? invite.handicapIndex,
   });
 }

@@ -23,11 +23,21 @@ const players = [{}, { userId: FRIEND_USER_ID }];
 
 describe('players', () => {
   it('freezes a handicap once the player has scored', () => {
-    const round = buildGroupRound({ holes: [[4, 5]] });
+    const round = buildGroupRound({ players: [{}, { handicapIndex: 12 }], holes: [[4, 5]] });
 
     expect(() =>
       applyToRound(round, savePlayer, { player: { ...round.players[1], handicapIndex: 30 } }),
     ).toThrow('Bob has started');
+  });
+
+  it('takes a missing handicap after the player has scored', () => {
+    const round = buildGroupRound({ holes: [[4, 5]] });
+
+    const editedRound = applyToRound(round, savePlayer, {
+      player: { ...round.players[1], handicapIndex: 30 },
+    });
+
+    expect(editedRound.players[1].handicapIndex).toBe(30);
   });
 
   it('gives a player who joins a Scramble the team’s scores', () => {

@@ -30,7 +30,8 @@ function addPlayer(round: Round, player: Player): Round {
 }
 
 function editPlayer(round: Round, player: Player, { name, teeSetId, handicapIndex }: PlayerSetup): Round {
-  const isSetupChanged = teeSetId !== player.teeSetId || handicapIndex !== player.handicapIndex;
+  const isHandicapChanged = player.handicapIndex !== null && handicapIndex !== player.handicapIndex;
+  const isSetupChanged = teeSetId !== player.teeSetId || isHandicapChanged;
   if (isSetupChanged && (hasPlayerScored(round, player.id) || player.status === 'finished'))
     throw new MutationRejection(
       'conflict',
@@ -44,7 +45,7 @@ function editPlayer(round: Round, player: Player, { name, teeSetId, handicapInde
   });
 }
 
-/** Adds `player` to the round and its open games, or edits them before their first score. */
+/** Adds `player` to the round and its open games, or edits them. After their first score only a missing `handicapIndex` can be set. */
 export const savePlayer = defineMutation({
   name: 'savePlayer',
   documentType: roundType,

@@ -10,7 +10,7 @@ export function requireAccountPlayer(round: Round, userId: string): Player {
 export function requireOrganizer(round: Round, userId: string): void {
   requireAccountPlayer(round, userId);
   if (!canOrganizeRound(round, userId))
-    throw new MutationRejection('forbidden', 'Only the organizer can change players and games.');
+    throw new MutationRejection('forbidden', 'Only the organizer can change the players, games or date.');
 }
 
 export function requirePlayer(round: Round, playerId: string): Player {

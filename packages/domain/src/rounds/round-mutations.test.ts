@@ -11,6 +11,7 @@ import {
   finishRound,
   getGreenInRegulation,
   getUpAndDown,
+  setRoundDate,
   setTotalStrokes,
 } from './index.ts';
 
@@ -82,6 +83,30 @@ describe('finishRound', () => {
     });
 
     expect(findFinishedRound(round, USER_ID)).toBeNull();
+  });
+});
+
+describe('setRoundDate', () => {
+  const finishedRound = buildFinishedRound(Array(9).fill({ strokes: 5 }));
+
+  it('counts a finished round on its corrected day', () => {
+    const round = applyToRound(finishedRound, setRoundDate, { playedOn: '2026-05-09' });
+
+    expect(findFinishedRound(round, USER_ID).finishedAt).toBe('2026-05-09T15:00:00.000Z');
+  });
+
+  it('never moves finishedAt past the time of the correction', () => {
+    const round = applyToRound(finishedRound, setRoundDate, { playedOn: '2026-06-01' });
+
+    expect(findFinishedRound(round, USER_ID).finishedAt).toBe('2026-05-14T09:00:00.000Z');
+  });
+
+  it('refuses anyone but the organizer', () => {
+    const round = buildGroupRound({ players: [{}, { userId: FRIEND_USER_ID }] });
+
+    expect(() => applyToRound(round, setRoundDate, { playedOn: '2026-05-09' }, FRIEND_USER_ID)).toThrow(
+      'Only the organizer',
+    );
   });
 });
 

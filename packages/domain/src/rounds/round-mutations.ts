@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
-import { HOUR_MS, idSchema } from '../primitives/index.ts';
+import { calendarDateSchema, countCalendarDays, DAY_MS, HOUR_MS, idSchema } from '../primitives/index.ts';
 import { defineMutation, MutationRejection, requireDocument } from '../sync/index.ts';
 import { findCompleteHoles, getPlayerHoles } from './player-card.ts';
-import { requireAccountPlayer } from './round-access.ts';
+import { requireAccountPlayer, requireOrganizer } from './round-access.ts';
 import {
   createPlayer,
   getRoundMemberIds,
@@ -18,6 +18,12 @@ import { validateRound } from './validate-round.ts';
 
 /** A round entered or closed later than this after its start still counts at the time it was played. */
 const MAX_ROUND_DURATION_MS = 6 * HOUR_MS;
+
+function computeFinishedAt(startedAt: string, occurredAt: string): string {
+  return new Date(
+    Math.min(Date.parse(occurredAt), Date.parse(startedAt) + MAX_ROUND_DURATION_MS),
+  ).toISOString();
+}
 
 export const createRound = defineMutation({
   name: 'createRound',
@@ -48,12 +54,32 @@ export const finishRound = defineMutation({
     if (status === 'finished' && findCompleteHoles(getPlayerHoles(round, player)) === null) {
       throw new MutationRejection('invalid', 'Score a full nine before you finish.');
     }
-    const finishTime = Math.min(Date.parse(occurredAt), Date.parse(round.startedAt) + MAX_ROUND_DURATION_MS);
     return replacePlayer(round, {
       ...player,
       status,
-      finishedAt: player.finishedAt ?? new Date(finishTime).toISOString(),
+      finishedAt: player.finishedAt ?? computeFinishedAt(round.startedAt, occurredAt),
     });
+  },
+});
+
+/** Moves a round to the day `playedOn`. Its start and finishes follow, because Vitality and the handicap use them. */
+export const setRoundDate = defineMutation({
+  name: 'setRoundDate',
+  documentType: roundType,
+  argsSchema: z.object({ roundId: idSchema, playedOn: calendarDateSchema }),
+  requiresMembership: false,
+  getDocumentId: ({ roundId }) => roundId,
+  applyChange(document, { playedOn }, { userId, occurredAt }) {
+    const round = requireDocument(document);
+    requireOrganizer(round, userId);
+    if (playedOn === round.playedOn) return round;
+    const offsetMs = countCalendarDays(round.playedOn, playedOn) * DAY_MS;
+    const startedAt = new Date(Date.parse(round.startedAt) + offsetMs).toISOString();
+    const players = round.players.map((player) => ({
+      ...player,
+      finishedAt: player.finishedAt && computeFinishedAt(startedAt, occurredAt),
+    }));
+    return { ...round, playedOn, startedAt, players };
   },
 });
 

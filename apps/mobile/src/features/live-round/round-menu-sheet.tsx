@@ -1,3 +1,4 @@
+import { canOrganizeRound } from '@golf/domain/rounds';
 import { router } from 'expo-router';
 import Flag from 'lucide-react-native/icons/flag';
 import Route from 'lucide-react-native/icons/route';
@@ -6,8 +7,10 @@ import Trash from 'lucide-react-native/icons/trash';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 
+import { useAccount } from '../../sync/account-context.ts';
 import { Button, IconTile, ListCard, ListRow, Sheet, Text } from '../../ui/index.ts';
 import { describeDeletion, useDeleteRound } from '../rounds/delete-round.ts';
+import { RoundDateRow } from '../rounds/round-date-row.tsx';
 import { FinishOptions } from './finish-options.tsx';
 import { useLiveRound } from './live-round-context.ts';
 
@@ -29,6 +32,7 @@ interface RoundMenuSheetProps {
 
 export function RoundMenuSheet({ step, onChangeStep, onSelectHole }: RoundMenuSheetProps): ReactNode {
   const { blankRound, player } = useLiveRound();
+  const { userId } = useAccount();
   const deleteRound = useDeleteRound(blankRound.id);
   const closeSheet = (): void => onChangeStep(null);
 
@@ -56,6 +60,7 @@ export function RoundMenuSheet({ step, onChangeStep, onSelectHole }: RoundMenuSh
               onPress={() => onChangeStep('finish')}
             />
           )}
+          {canOrganizeRound(blankRound, userId) && <RoundDateRow round={blankRound} player={player} />}
           <ListRow
             title="Delete round"
             leading={<IconTile icon={Trash} size={40} color="danger" backgroundColor="dangerSurface" />}
