@@ -67,7 +67,7 @@ test('saves a card scanned from two photos after its highlighted cells are check
   await scanSampleCard(page, 'front', 'Photograph the other nine');
   for (const label of ['Check 2 numbers', 'Looks right']) await tapButton(page, label);
   await typeDigits(page, '127');
-  for (const label of ['Continue', 'Save card']) await tapButton(page, label);
+  for (const label of ['Continue', 'They match', 'Save card']) await tapButton(page, label);
 
   const teeSets = [SAMPLE_CARD.blue, SAMPLE_CARD.white, SAMPLE_CARD.red].map((distances) => ({
     holes: distances.map((distance) => ({ distance })),

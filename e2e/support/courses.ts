@@ -29,7 +29,7 @@ export async function scanSampleCard(
 
 export async function saveScannedCard(page: Page): Promise<void> {
   await scanSampleCard(page);
-  for (const label of ['Skip the check', 'Save card']) await tapButton(page, label);
+  for (const label of ['Skip the check', 'They match', 'Save card']) await tapButton(page, label);
 }
 
 /** Opens the review queue, already signed in as the reviewer. */

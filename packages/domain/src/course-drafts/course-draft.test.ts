@@ -13,11 +13,13 @@ import {
   createDraftFromCourse,
   createDraftFromScan,
   findBlockingCell,
+  findTeeProblem,
   getRow,
   listUncertainCells,
   separatePars,
   setCellValue,
   UNRATED_TEE,
+  updateTee,
 } from './index.ts';
 
 const FIRST_PAR = { teeIndex: 0, field: 'par', holeIndex: 0 } as const;
@@ -154,4 +156,13 @@ describe('a scanned card', () => {
       holes: expect.arrayContaining([{ par: 5, distance: 364, strokeIndex: 7 }]),
     });
   });
+});
+
+it.each([
+  [{}, null],
+  [{ name: 'Tee 1' }, 'We couldn’t read this name.'],
+  [UNRATED_TEE, 'Add them to count toward your handicap.'],
+  [{ rating: { courseRating: 60.8, slopeRating: 125 } }, 'That’s unusual for this length.'],
+])('reports for a scanned tee with %j: %s', (changes, expectedProblem) => {
+  expect(findTeeProblem(updateTee(buildDraft(), 0, changes), 0)).toBe(expectedProblem);
 });

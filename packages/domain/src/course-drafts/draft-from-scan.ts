@@ -2,6 +2,8 @@ import { meanBy } from 'es-toolkit';
 
 import {
   estimateCourseRatings,
+  isRatingLikely,
+  isWomensTee,
   MAX_TEE_COUNT,
   MIN_EIGHTEEN_HOLE_RATING,
   type TeeRating,
@@ -14,8 +16,8 @@ import {
   type ScannedRow,
   type ScannedTee,
 } from '../scorecards/index.ts';
-import { createRow, UNRATED_TEE, type CourseDraft, type TeeDraft } from './course-draft.ts';
-import { isWomensTee, WOMENS_TEE_SUFFIX } from './edit-tees.ts';
+import { createRow, getRow, UNRATED_TEE, type CourseDraft, type TeeDraft } from './course-draft.ts';
+import { WOMENS_TEE_SUFFIX } from './edit-tees.ts';
 import { expandNineHoleRating } from './tee-form.ts';
 
 /** Extends `row` to 18 cells. A row with no value at all is not on the card, so it needs no checking. */
@@ -28,11 +30,14 @@ function padRow(row: ScannedRow): ScannedRow {
   };
 }
 
+/** Returns the length of 18 holes from the distances that were read in `cells`. */
+function estimateTotalYards({ cells }: ScannedRow, distanceUnit: DistanceUnit): number {
+  return 18 * meanBy(getReadValues(cells), (distance) => convertDistance(distance, distanceUnit, 'yards'));
+}
+
 /** Cards often print one rating without saying whose it is. The length of the tee tells. */
 function isWomensRating({ courseRating }: TeeRating, tee: ScannedTee, distanceUnit: DistanceUnit): boolean {
-  const totalYards =
-    18 * meanBy(getReadValues(tee.cells), (distance) => convertDistance(distance, distanceUnit, 'yards'));
-  const { men, women } = estimateCourseRatings(totalYards);
+  const { men, women } = estimateCourseRatings(estimateTotalYards(tee, distanceUnit));
   // On a short course the two ratings are too close to tell apart.
   return women - men > 3 && courseRating >= women;
 }
@@ -93,4 +98,16 @@ export function createDraftFromScan(
   }
   const tees = [...mainTees, ...womensTees].slice(0, MAX_TEE_COUNT);
   return { name, holeCount, distanceUnit, position: null, townName: null, tees, rows: rows.map(padRow) };
+}
+
+/** Describes what was probably misread in the name or rating of the tee at `teeIndex`, or returns null. */
+export function findTeeProblem(draft: CourseDraft, teeIndex: number): string | null {
+  const { name, rating } = getItemAt(draft.tees, teeIndex);
+  if (/^Tee \d/.test(name)) return 'We couldn’t read this name.';
+  if (rating === null) return 'Add them to count toward your handicap.';
+  const distanceRow = getRow(draft, { teeIndex, field: 'distance' });
+  if (getReadValues(distanceRow.cells).length === 0) return null;
+  return isRatingLikely(rating.courseRating, estimateTotalYards(distanceRow, draft.distanceUnit))
+    ? null
+    : 'That’s unusual for this length.';
 }

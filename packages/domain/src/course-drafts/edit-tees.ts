@@ -1,3 +1,4 @@
+import { isWomensTee } from '../courses/index.ts';
 import { getItemAt } from '../primitives/index.ts';
 import { createRow, UNRATED_TEE, type CourseDraft, type TeeDetails, type TeeDraft } from './course-draft.ts';
 
@@ -5,10 +6,6 @@ export const WOMENS_TEE_SUFFIX = ' (women)';
 /** Leaves room for the suffix in a name of 30 characters. */
 const MAX_BASE_NAME_LENGTH = 22;
 export const COMMON_TEE_NAMES = ['White', 'Blue', 'Red', 'Yellow', 'Gold', 'Black', 'Green'];
-
-export function isWomensTee({ name }: { name: string }): boolean {
-  return /women|ladies/i.test(name);
-}
 
 export function updateTee(draft: CourseDraft, teeIndex: number, changes: Partial<TeeDraft>): CourseDraft {
   return {

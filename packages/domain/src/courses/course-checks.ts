@@ -23,6 +23,12 @@ export function estimateCourseRatings(totalYards: number): { men: number; women:
   return { men: totalYards / 220 + 40.9, women: totalYards / 180 + 40.1 };
 }
 
+/** Whether the 18-hole `courseRating` suits a course that is `totalYards` long, for men or for women. */
+export function isRatingLikely(courseRating: number, totalYards: number): boolean {
+  const { men, women } = estimateCourseRatings(totalYards);
+  return courseRating > men - RATING_TOLERANCE && courseRating < women + RATING_TOLERANCE;
+}
+
 function findGaps({ holes, rating }: TeeSet): string[] {
   const missingItems = [
     holes.some((hole) => hole.distance === null) && 'distances',
@@ -52,12 +58,8 @@ function findUnlikelyPars({ holes }: TeeSet, { distanceUnit }: Course): string[]
 function findUnlikelyRating({ holes, rating }: TeeSet, { distanceUnit }: Course): string[] {
   const totalDistance = computeTotalDistance(holes);
   if (rating === null || totalDistance === null) return [];
-  const { men, women } = estimateCourseRatings(
-    (convertDistance(totalDistance, distanceUnit, 'yards') * 18) / holes.length,
-  );
-  const isLikely =
-    rating.courseRating > men - RATING_TOLERANCE && rating.courseRating < women + RATING_TOLERANCE;
-  return isLikely
+  const totalYards = (convertDistance(totalDistance, distanceUnit, 'yards') * 18) / holes.length;
+  return isRatingLikely(rating.courseRating, totalYards)
     ? []
     : [`${rating.courseRating.toFixed(1)} is an unusual rating for ${totalDistance} ${distanceUnit}`];
 }

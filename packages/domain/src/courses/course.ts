@@ -82,6 +82,10 @@ export const courseSchema = z.object({
 });
 export type Course = z.infer<typeof courseSchema>;
 
+export function isWomensTee({ name }: { name: string }): boolean {
+  return /women|ladies/i.test(name);
+}
+
 export function getCourseHoleCount(course: Course): number {
   return course.teeSets[0]?.holes.length ?? 0;
 }

@@ -9,6 +9,7 @@ import {
   getPlayerTeeSet,
   getRecentPartners,
   getRoundDates,
+  selectTeeSetId,
 } from './index.ts';
 
 const context = {
@@ -37,6 +38,18 @@ it('starts from the tees last played on that course', () => {
   const draft = createRoundDraft(card, [pastRound], context);
 
   expect(getPlayerTeeSet(draft, draft.players[0]).name).toBe('Red');
+});
+
+it.each([
+  [null, 'White'],
+  ['Gold', 'White'],
+  ['Gold (women)', 'Blue (women)'],
+])('selects tees with the same kind of rating as %s', (teeName, expectedName) => {
+  const mixedTees = ['Blue', 'Blue (women)', 'White'].map((name) => buildTeeSet({ name }));
+
+  const teeSetId = selectTeeSetId(buildCourse({ teeSets: mixedTees }), teeName);
+
+  expect(mixedTees.find(({ id }) => id === teeSetId).name).toBe(expectedName);
 });
 
 it('keeps tees of the same name on another course', () => {

@@ -1,6 +1,6 @@
 import { orderBy, uniqBy } from 'es-toolkit';
 
-import { getCourseHoleCount, type Course, type CourseCard } from '../courses/index.ts';
+import { getCourseHoleCount, isWomensTee, type Course, type CourseCard } from '../courses/index.ts';
 import { countCalendarDays, DAY_MS, getItemAt, toCalendarDate } from '../primitives/index.ts';
 import { clearGameRecords } from './game.ts';
 import { createPlayOrder } from './play-order.ts';
@@ -23,11 +23,14 @@ export function sortNewestFirst(rounds: readonly Round[]): Round[] {
   return orderBy(rounds, ['playedOn', 'startedAt'], ['desc', 'desc']);
 }
 
-/** Returns the id of the tees of `course` called `teeName`, otherwise of its middle tees. */
+/** Returns the id of the tees called `teeName`, otherwise of the middle tees rated, like those, for men or for women. */
 export function selectTeeSetId({ teeSets }: Course, teeName: string | null): string {
-  return (
-    teeSets.find(({ name }) => name === teeName) ?? getItemAt(teeSets, Math.floor((teeSets.length - 1) / 2))
-  ).id;
+  const similarTees = teeSets.filter(
+    (teeSet) => isWomensTee(teeSet) === isWomensTee({ name: teeName ?? '' }),
+  );
+  const candidates = similarTees.length > 0 ? similarTees : teeSets;
+  const middleTees = getItemAt(candidates, Math.floor(candidates.length / 2));
+  return (teeSets.find(({ name }) => name === teeName) ?? middleTees).id;
 }
 
 function createFullPlayOrder(course: Course): number[] {
@@ -44,13 +47,14 @@ export function getRoundDates(
   return { playedOn, startedAt: new Date(now.getTime() + offsetMs).toISOString() };
 }
 
-/** Creates an unsaved solo round on `card`, from the tees that the organizer last played there in `pastRounds`. */
+/** Creates an unsaved solo round on `card`, from the tees that the organizer last played in `pastRounds`, there if ever. */
 export function createRoundDraft(
   card: DraftCard,
   pastRounds: readonly Round[],
   { organizer, now, createId }: DraftContext,
 ): Round {
-  const [lastRound] = sortNewestFirst(pastRounds.filter(({ courseCardId }) => courseCardId === card.id));
+  const recentRounds = sortNewestFirst(pastRounds);
+  const lastRound = recentRounds.find(({ courseCardId }) => courseCardId === card.id) ?? recentRounds[0];
   const lastPlayer = lastRound && findAccountPlayer(lastRound, organizer.userId);
   const teeSetId = selectTeeSetId(
     card.course,

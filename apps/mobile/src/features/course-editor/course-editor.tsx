@@ -6,9 +6,15 @@ import { IconButton, ScreenHeader, useAndroidBack, useDiscardGuard, useToast } f
 import { DetailsStep } from './details-step.tsx';
 import { HolesStep } from './holes-step.tsx';
 import type { EditorPhoto } from './photo-viewer.tsx';
+import { TeesStep } from './tees-step.tsx';
 import { useSaveDraft, type DraftSource } from './use-save-draft.ts';
 
 const TITLES = { blank: 'New course', scan: 'Check the card', card: 'Edit card' };
+const STEPS = {
+  blank: ['details', 'holes'],
+  scan: ['holes', 'tees', 'details'],
+  card: ['holes', 'details'],
+} as const;
 
 interface CourseEditorProps {
   source: DraftSource;
@@ -16,22 +22,23 @@ interface CourseEditorProps {
   photos: EditorPhoto[];
 }
 
-/** Edits and saves a Course Card in two steps. A blank card starts with its name, and any other with its holes. */
+/** Edits and saves a Course Card in the `STEPS` of its `source`. */
 export function CourseEditor({ source, initialDraft, photos }: CourseEditorProps): ReactNode {
   const showToast = useToast();
   const [editedDraft, setEditedDraft] = useState<CourseDraft | null>(null);
-  const [isLastStep, setIsLastStep] = useState(false);
+  const [stepIndex, setStepIndex] = useState(0);
+  const steps = STEPS[source.kind];
   const draft = editedDraft ?? initialDraft;
   const { discardSheet, disableGuard } = useDiscardGuard(editedDraft !== null || source.kind === 'scan');
   const { saveDraft, isSaving } = useSaveDraft(source, disableGuard);
-  const returnToFirstStep = (): void => setIsLastStep(false);
-  useAndroidBack(isLastStep ? returnToFirstStep : null);
+  const showPreviousStep = (): void => setStepIndex(stepIndex - 1);
+  useAndroidBack(stepIndex > 0 ? showPreviousStep : null);
 
   function finishEditing(): void {
     if (findBlockingCell(draft) === null) return saveDraft(draft);
     // The details step changed the card from 9 holes to 18.
     showToast({ message: 'Add the pars of the back nine first.', tone: 'warning' });
-    returnToFirstStep();
+    setStepIndex(0);
   }
 
   const stepProps = {
@@ -39,30 +46,32 @@ export function CourseEditor({ source, initialDraft, photos }: CourseEditorProps
     header: (
       <ScreenHeader
         title={TITLES[source.kind]}
-        subtitle={`Step ${isLastStep ? 2 : 1} of 2`}
+        subtitle={`Step ${stepIndex + 1} of ${steps.length}`}
         leading={
-          isLastStep ? <IconButton icon={ChevronLeft} label="Back" onPress={returnToFirstStep} /> : undefined
+          stepIndex > 0 ? (
+            <IconButton icon={ChevronLeft} label="Back" onPress={showPreviousStep} />
+          ) : undefined
         }
       />
     ),
-    finishButton: isLastStep
-      ? { label: 'Save card', isLoading: isSaving, onPress: finishEditing }
-      : { label: 'Continue', onPress: () => setIsLastStep(true) },
+    finishButton:
+      stepIndex === steps.length - 1
+        ? { label: 'Save card', isLoading: isSaving, onPress: finishEditing }
+        : { label: 'Continue', onPress: () => setStepIndex(stepIndex + 1) },
     onChange: (changes: Partial<CourseDraft>) =>
       setEditedDraft((current) => ({ ...(current ?? initialDraft), ...changes })),
   };
   const isBlank = source.kind === 'blank';
-  const isDetailsStep = isBlank ? !isLastStep : isLastStep;
   return (
     <>
-      {isDetailsStep ? (
+      {steps[stepIndex] === 'details' && (
         <DetailsStep
           {...stepProps}
           message={isBlank ? 'A name and the pars are enough to tee off.' : 'Save it and it’s ready to play.'}
         />
-      ) : (
-        <HolesStep {...stepProps} photos={photos} />
       )}
+      {steps[stepIndex] === 'holes' && <HolesStep {...stepProps} photos={photos} />}
+      {steps[stepIndex] === 'tees' && <TeesStep {...stepProps} photos={photos} />}
       {discardSheet}
     </>
   );

@@ -5,7 +5,6 @@ import {
   createTeeFormSchema,
   createTeeFormValues,
   hasSharedPars,
-  isWomensTee,
   removeTee,
   separatePars,
   UNRATED_TEE,
@@ -14,7 +13,7 @@ import {
   type RatingField,
   type TeeDetails,
 } from '@golf/domain/course-drafts';
-import { MAX_TEE_COUNT } from '@golf/domain/courses';
+import { isWomensTee, MAX_TEE_COUNT } from '@golf/domain/courses';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';

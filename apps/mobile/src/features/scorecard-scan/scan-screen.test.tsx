@@ -30,7 +30,7 @@ it('saves a scanned card offline even when its photo cannot be stored', async ()
   const services = await photographWords(buildSampleWords());
   services.mediaFiles.copyFile.mockRejectedValue(new Error('ENOSPC'));
 
-  await pressButtons('Continue', 'Save card');
+  await pressButtons('Continue', 'They match', 'Save card');
   await screen.findByRole('button', { name: 'Play this course' });
 
   expect(openStoredAccount(services).getDocuments(courseCardType)).toMatchObject([
@@ -51,7 +51,7 @@ it('offers the nearest town when location is denied', async () => {
   const services = await photographWords(buildSampleWords());
   services.locator.findPosition.mockResolvedValue({ status: 'denied' });
 
-  await pressButtons('Continue', 'I’m at this course');
+  await pressButtons('Continue', 'They match', 'I’m at this course');
 
   expect(
     await screen.findByText('Location access is off. Choose the nearest town instead.'),
