@@ -89,6 +89,10 @@ export const scenes: Scenes = {
     await tapRadio(getScoreRow(context.page, 'Jordan'), /Par/);
   },
   'group-scorecard--wolf': (context) => openFoursome(context, ['wolf']),
+  async 'group-scorecard--wolf-pick'(context) {
+    await openFoursome(context, ['wolf']);
+    await context.page.getByRole('button', { name: 'Priya picks' }).last().click();
+  },
   'group-scorecard--scramble': (context) => openFoursome(context, ['scramble']),
   async 'group-scorecard--awards'(context) {
     await openFoursome(context, ['custom']);

@@ -1,9 +1,10 @@
 export * from './catalog.ts';
 export { buildGameCard } from './game-card.ts';
 export * from './handicap-strokes.ts';
+export * from './head-to-head.ts';
 export * from './leaderboard.ts';
 export { computeNassauBets, describeBet, findPressingSide } from './nassau.ts';
 export * from './rule-set.ts';
 export { getScoringSides } from './scramble.ts';
 export { sumValues, type Leaderboard, type Standing, type StandingUnit } from './standings.ts';
-export { findWolfChoice, getWolfTeeOrder } from './wolf.ts';
+export { findUnpickedWolfGame, findWolfChoice, getWolfTeeOrder } from './wolf.ts';

@@ -1,7 +1,7 @@
 import { minBy, partition, range, sumBy } from 'es-toolkit';
 
 import { formatCount, getItemAt } from '../primitives/index.ts';
-import type { GameOfFormat, WolfChoice } from '../rounds/index.ts';
+import type { Game, GameOfFormat, Player, WolfChoice } from '../rounds/index.ts';
 import { findContestedStrokes, type GameCard } from './game-card.ts';
 import { buildFieldLeaderboard, describeThru, sumValues, type Leaderboard } from './standings.ts';
 
@@ -13,6 +13,18 @@ export function findWolfChoice(game: WolfGame, playOrderIndex: number): WolfChoi
   return game.choices.find(
     (choice) => choice.playOrderIndex === playOrderIndex && playerIds.includes(choice.wolfId),
   );
+}
+
+/** Returns the one of `games` that `player` is still playing and that has no Wolf's pick at `playOrderIndex`. */
+export function findUnpickedWolfGame(
+  games: readonly Game[],
+  player: Player,
+  playOrderIndex: number,
+): WolfGame | undefined {
+  if (player.status !== 'live') return undefined;
+  return games
+    .filter((game) => game.format === 'wolf')
+    .find((game) => game.sides.flat().includes(player.id) && !findWolfChoice(game, playOrderIndex));
 }
 
 /** Returns the players of the hole at `playOrderIndex` in rotation order, without those who have left. */

@@ -33,7 +33,15 @@ export function GamePanel({ game, ...holeProps }: GameControlsProps): ReactNode 
         <Icon icon={ChevronRight} size={18} color="textMuted" />
       </Touchable>
       {game.format === 'nassau' && <PressControl {...holeProps} game={game} />}
-      {game.format === 'wolf' && <WolfControls {...holeProps} game={game} />}
+      {game.format === 'wolf' && (
+        <WolfControls
+          {...holeProps}
+          game={game}
+          variant="secondary"
+          size="small"
+          style={{ marginBottom: 4 }}
+        />
+      )}
       {game.format === 'custom' && <CustomControls {...holeProps} game={game} />}
     </Card>
   );

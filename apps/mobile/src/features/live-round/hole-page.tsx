@@ -1,7 +1,5 @@
-import { findWolfChoice, getScoringSides } from '@golf/domain/formats';
+import { getScoringSides } from '@golf/domain/formats';
 import { formatDistance, getItemAt } from '@golf/domain/primitives';
-import type { Game } from '@golf/domain/rounds';
-import { partition } from 'es-toolkit';
 import { memo, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -59,20 +57,9 @@ function HoleHero({ playOrderIndex, isGroupView }: HolePageProps): ReactNode {
 export const HolePage = memo(function HolePage({ playOrderIndex, isGroupView }: HolePageProps): ReactNode {
   const { blankRound } = useLiveRound();
   const gap = useIsCompact() ? 6 : 10;
-  // The Wolf picks on the tee, so that game comes before the scores until the pick is made.
-  const [teeGames, otherGames] = partition(
-    blankRound.games,
-    (game) => game.format === 'wolf' && !findWolfChoice(game, playOrderIndex),
-  );
-
-  function renderGamePanel(game: Game): ReactNode {
-    return <GamePanel key={game.id} blankRound={blankRound} game={game} playOrderIndex={playOrderIndex} />;
-  }
-
   return (
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={[styles.page, { gap, paddingTop: gap }]}>
       <HoleHero playOrderIndex={playOrderIndex} isGroupView={isGroupView} />
-      {teeGames.map(renderGamePanel)}
       {isGroupView ? (
         getScoringSides(blankRound).map((playerIds) => (
           <GroupScoreRow key={playerIds.join()} playerIds={playerIds} playOrderIndex={playOrderIndex} />
@@ -83,7 +70,9 @@ export const HolePage = memo(function HolePage({ playOrderIndex, isGroupView }: 
           <QuickStats playOrderIndex={playOrderIndex} />
         </>
       )}
-      {otherGames.map(renderGamePanel)}
+      {blankRound.games.map((game) => (
+        <GamePanel key={game.id} blankRound={blankRound} game={game} playOrderIndex={playOrderIndex} />
+      ))}
     </ScrollView>
   );
 });

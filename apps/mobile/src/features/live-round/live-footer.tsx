@@ -1,3 +1,4 @@
+import { findUnpickedWolfGame } from '@golf/domain/formats';
 import { getPlayerHoles, isHoleScored } from '@golf/domain/rounds';
 import { router } from 'expo-router';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
@@ -8,6 +9,7 @@ import { StyleSheet } from 'react-native';
 
 import { useSyncStatus } from '../../sync/hooks.ts';
 import { Button, Icon, IconButton, Row, Text, type ButtonProps } from '../../ui/index.ts';
+import { WolfControls } from '../games/wolf-controls.tsx';
 import { useRoundValue } from '../rounds/use-round.ts';
 import { SyncNotice } from '../sync-status/sync-notice.tsx';
 import { SCORING_CONTROL_SIZE } from './layout-metrics.ts';
@@ -60,6 +62,8 @@ export function LiveFooter({
   const isCardComplete = useRoundValue(blankRound.id, (round) =>
     getPlayerHoles(round, player).every(({ score }) => isHoleScored(score)),
   );
+  // The Wolf picks on the tee, so the pick is the primary action until it is made.
+  const wolfGame = findUnpickedWolfGame(blankRound.games, player, currentIndex);
 
   function getPrimaryAction(): ButtonProps {
     if (player.status !== 'live')
@@ -91,7 +95,16 @@ export function LiveFooter({
           />
         )}
         {!isGroupView && <PickupButton playOrderIndex={currentIndex} />}
-        <Button {...getPrimaryAction()} style={styles.primaryButton} />
+        {wolfGame ? (
+          <WolfControls
+            blankRound={blankRound}
+            game={wolfGame}
+            playOrderIndex={currentIndex}
+            style={styles.primaryButton}
+          />
+        ) : (
+          <Button {...getPrimaryAction()} style={styles.primaryButton} />
+        )}
       </Row>
     </>
   );

@@ -82,7 +82,7 @@ describe('a solo round', () => {
   it('corrects a finished round from its scorecard', async () => {
     await openRound(buildFinishedRound(Array(18).fill({ strokes: 5 })), '/summary');
 
-    await pressControls(/^Hole 3\./, '4, Bogey', 'Done');
+    await pressControls('Change a score', '3', '4, Bogey', 'Done');
 
     expect(screen.getByText('89')).toBeOnTheScreen();
   });
@@ -113,6 +113,16 @@ describe('a group round', () => {
     ]);
   });
 
+  it('keeps a typed guest when their sheet is closed', async () => {
+    await openRound(buildGroupRound(), '/group');
+    await pressControls('Add a player', 'New guest');
+    await fireEvent.changeText(screen.getByLabelText('Name'), 'Dee');
+
+    await pressControls('Close');
+
+    expect(await screen.findByText('Dee')).toBeOnTheScreen();
+  });
+
   it('lists a press on the leaderboard', async () => {
     await openRound(buildGroupRound({ game: { format: 'nassau' }, holes: [[5, 4]] }));
 
@@ -124,9 +134,20 @@ describe('a group round', () => {
   it('scores the Wolf’s pick', async () => {
     await openRound(buildGroupRound({ game: { format: 'wolf' }, holes: [[3, 4, 4]] }));
 
-    await pressControls(/^Hole 1:/, 'Lone Wolf ×2');
+    await pressControls(/^Hole 1:/);
+    await fireEvent.press(screen.getAllByLabelText('Ann picks').at(-1));
+    await pressControls('Lone Wolf ×2');
 
     expect(screen.getByText('Ann leads by 6')).toBeOnTheScreen();
+  });
+
+  it('offers the next hole once the Wolf has picked', async () => {
+    await openRound(buildGroupRound({ playerCount: 3, game: { format: 'wolf' } }));
+
+    await fireEvent.press(screen.getAllByLabelText('Ann picks').at(-1));
+    await pressControls('With Bob');
+
+    expect(screen.getByLabelText('Next hole')).toBeOnTheScreen();
   });
 
   it('adds an award to the leaderboard', async () => {

@@ -1,17 +1,19 @@
+import { canOrganizeRound } from '@golf/domain/rounds';
 import { router } from 'expo-router';
 import Mic from 'lucide-react-native/icons/mic';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 
+import { useAccount } from '../../sync/account-context.ts';
 import { ConfirmSheet, IconTile, ListCard, ListRow } from '../../ui/index.ts';
-import { useOpenHole } from '../rounds/use-open-hole.ts';
 import { describeDeletion, useDeleteRound } from '../rounds/delete-round.ts';
+import { RoundDateRow } from '../rounds/round-date-row.tsx';
 import type { OwnRound } from '../rounds/use-round.ts';
 import { TotalSheet } from './total-sheet.tsx';
 
 export function SummaryActions({ round, player }: OwnRound): ReactNode {
-  const openHole = useOpenHole(round.id);
+  const { userId } = useAccount();
   const deleteRound = useDeleteRound(round.id);
   const [openSheet, setOpenSheet] = useState<'total' | 'delete' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
@@ -23,11 +25,14 @@ export function SummaryActions({ round, player }: OwnRound): ReactNode {
           leading={<IconTile icon={Mic} size={40} />}
           onPress={() => router.push('/coaching-inputs')}
         />
-        <ListRow
-          title="Correct the score"
-          leading={<IconTile icon={Pencil} size={40} />}
-          onPress={() => (player.totalStrokes === null ? openHole(0) : setOpenSheet('total'))}
-        />
+        {player.totalStrokes !== null && (
+          <ListRow
+            title="Correct the score"
+            leading={<IconTile icon={Pencil} size={40} />}
+            onPress={() => setOpenSheet('total')}
+          />
+        )}
+        {canOrganizeRound(round, userId) && <RoundDateRow round={round} player={player} />}
         <ListRow
           title="Delete round"
           leading={<IconTile icon={Trash} size={40} color="danger" backgroundColor="dangerSurface" />}

@@ -1,8 +1,9 @@
-import { chunk, range } from 'es-toolkit';
+import { sumValues } from '@golf/domain/formats';
+import { chunk, clamp, range } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 
-import { Column, createThemedStyles, RADIUS, Text, Touchable, type ColorName } from '../../ui/index.ts';
+import { Column, createThemedStyles, RADIUS, Text, type ColorName } from '../../ui/index.ts';
 
 export interface GridRow {
   key: string;
@@ -14,13 +15,21 @@ export interface GridRow {
   formatTotal(playOrderIndexes: number[]): string;
 }
 
+const ROW_HEIGHTS = { heading: 34, course: 26, score: 44 };
+const COLUMN_WIDTHS = { label: 56, hole: 24, total: 40 };
+const MAX_GRID_SCALE = 1.6;
+
 interface ScoreGridProps {
   playOrder: readonly number[];
   rows: GridRow[];
-  onSelectHole?(playOrderIndex: number): void;
+  onPress?(): void;
 }
 
-/** Eleven columns share the width of a phone, so their text cannot follow the system text size. */
+/** Returns the factor by which a grid and its text grow with the system text size. */
+export function useGridScale(): number {
+  return clamp(useWindowDimensions().fontScale, 1, MAX_GRID_SCALE);
+}
+
 export function GridText({
   color = 'text',
   isSmall,
@@ -35,11 +44,29 @@ export function GridText({
       variant={isSmall ? 'micro' : 'captionStrong'}
       color={color}
       numberOfLines={1}
-      maxFontSizeMultiplier={1}
+      maxFontSizeMultiplier={useGridScale()}
     >
       {children}
     </Text>
   );
+}
+
+/** Returns the printed row `label`, or no row when all of `values` are unknown. */
+export function createCourseRow(label: string, values: (number | null)[], hasTotal = true): GridRow[] {
+  if (values.every((value) => value === null)) return [];
+  return [
+    {
+      key: label,
+      label,
+      kind: 'course',
+      renderCell: (index) => <GridText isSmall>{values[index]}</GridText>,
+      describeCell: (index) => String(values[index] ?? 'unknown'),
+      formatTotal(indexes) {
+        const nineValues = indexes.map((index) => values[index] ?? null);
+        return hasTotal && !nineValues.includes(null) ? String(sumValues(nineValues)) : '';
+      },
+    },
+  ];
 }
 
 function getTotalHeading(firstHoleNumber: number | undefined): string {
@@ -47,9 +74,13 @@ function getTotalHeading(firstHoleNumber: number | undefined): string {
   return firstHoleNumber === 10 ? 'In' : 'Nine';
 }
 
-/** One table per nine, with a column for each hole of `playOrder`. */
-export function ScoreGrid({ playOrder, rows, onSelectHole }: ScoreGridProps): ReactNode {
+/** One table per nine, with a column for each hole of `playOrder`. With large text the holes scroll between the names and totals. */
+export function ScoreGrid({ playOrder, rows, onPress }: ScoreGridProps): ReactNode {
   const styles = useStyles();
+  const scale = useGridScale();
+  const getRowStyle = (kind: keyof typeof ROW_HEIGHTS): { height: number } => ({
+    height: Math.round(ROW_HEIGHTS[kind] * scale),
+  });
 
   function renderCells(
     heading: ReactNode,
@@ -59,11 +90,11 @@ export function ScoreGrid({ playOrder, rows, onSelectHole }: ScoreGridProps): Re
     const cellStyle = [styles.cell, isLabel && styles.labelCell];
     return (
       <>
-        <View style={[cellStyle, styles.heading]}>
+        <View style={[cellStyle, getRowStyle('heading')]}>
           <GridText color="onHero">{heading}</GridText>
         </View>
         {rows.map((row) => (
-          <View key={row.key} style={[cellStyle, styles[row.kind]]}>
+          <View key={row.key} style={[cellStyle, getRowStyle(row.kind)]}>
             {renderContent(row)}
           </View>
         ))}
@@ -72,49 +103,44 @@ export function ScoreGrid({ playOrder, rows, onSelectHole }: ScoreGridProps): Re
   }
 
   function renderHoleColumn(index: number): ReactNode {
-    const label = [
-      `Hole ${playOrder[index]}`,
-      ...rows.map((row) => `${row.label} ${row.describeCell(index)}`),
-    ].join('. ');
-    const cells = (
-      <View accessible={!onSelectHole} role="img" aria-label={label}>
-        {renderCells(playOrder[index], (row) => row.renderCell(index))}
-      </View>
-    );
+    const cellLabels = rows.map((row) => `${row.label} ${row.describeCell(index)}`);
     return (
-      <View key={index} style={styles.holeColumn}>
-        {onSelectHole ? <Touchable onPress={() => onSelectHole(index)}>{cells}</Touchable> : cells}
+      <View
+        key={index}
+        accessible
+        role="img"
+        aria-label={[`Hole ${playOrder[index]}`, ...cellLabels].join('. ')}
+        style={{ flexGrow: 1, width: COLUMN_WIDTHS.hole * scale }}
+      >
+        {renderCells(playOrder[index], (row) => row.renderCell(index))}
       </View>
     );
   }
 
   function renderEdgeText({ kind }: GridRow, text: string): ReactNode {
-    return (
-      <GridText isSmall={kind === 'course'} color={kind === 'course' ? 'textMuted' : 'text'}>
-        {text}
-      </GridText>
-    );
+    return <GridText isSmall={kind === 'course'}>{text}</GridText>;
   }
 
   return (
     <Column gap={12}>
       {chunk(range(playOrder.length), 9).map((indexes, nineIndex) => (
         <View key={nineIndex} style={styles.table}>
-          {/* Full-width bands, because a ground on each cell would show seams between fractional columns. */}
+          {/* Full-width bands, because a background on each cell would show gaps between fractional columns. */}
           <View style={styles.bands}>
-            <View style={[styles.heading, styles.headingBand]} />
+            <View style={[getRowStyle('heading'), styles.heading]} />
             {rows.map(({ key, kind }) => (
-              <View
-                key={key}
-                style={[styles[kind], kind === 'course' ? styles.courseBand : styles.scoreBand]}
-              />
+              <View key={key} style={[getRowStyle(kind), styles[kind]]} />
             ))}
           </View>
-          <View style={styles.labelColumn}>
+          <View style={{ width: COLUMN_WIDTHS.label * scale }}>
             {renderCells('Hole', (row) => renderEdgeText(row, row.label), true)}
           </View>
-          {indexes.map(renderHoleColumn)}
-          <View style={styles.totalColumn}>
+          <ScrollView horizontal bounces={false} persistentScrollbar contentContainerStyle={styles.holes}>
+            <Pressable accessible={false} tabIndex={-1} style={styles.holes} onPress={onPress}>
+              {indexes.map(renderHoleColumn)}
+            </Pressable>
+          </ScrollView>
+          <View style={[styles.totals, { width: COLUMN_WIDTHS.total * scale }]}>
             {renderCells(getTotalHeading(playOrder[nineIndex * 9]), (row) =>
               renderEdgeText(row, row.formatTotal(indexes)),
             )}
@@ -135,15 +161,11 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   bands: { position: 'absolute', top: 0, left: 0, right: 0 },
-  headingBand: { backgroundColor: colors.hero },
-  courseBand: { backgroundColor: colors.tint },
-  scoreBand: { borderTopWidth: 1, borderTopColor: colors.border },
-  labelColumn: { width: 56 },
-  holeColumn: { flex: 1 },
-  totalColumn: { width: 40 },
+  heading: { backgroundColor: colors.hero },
+  course: { backgroundColor: colors.tint },
+  score: { borderTopWidth: 1, borderTopColor: colors.border },
+  holes: { flexGrow: 1, flexDirection: 'row' },
+  totals: { borderLeftWidth: 1, borderLeftColor: colors.border },
   cell: { alignItems: 'center', justifyContent: 'center' },
   labelCell: { alignItems: 'stretch', paddingLeft: 9 },
-  heading: { height: 34 },
-  course: { height: 26 },
-  score: { height: 44 },
 }));

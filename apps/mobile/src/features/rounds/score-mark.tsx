@@ -17,7 +17,7 @@ interface ScoreMarkProps {
 }
 
 export function describeScore({ strokes, par, isPickedUp }: ScoreMarkProps): string {
-  if (isPickedUp) return 'picked up';
+  if (isPickedUp) return 'X, picked up';
   return strokes === null ? 'no score' : `${strokes}, ${getScoreName(strokes - par).toLowerCase()}`;
 }
 

@@ -1,4 +1,4 @@
-import { computeCardStrokes, getScoringSides, sumValues } from '@golf/domain/formats';
+import { computeCardStrokes, getScoringSides } from '@golf/domain/formats';
 import { convertDistance, getItemAt, type DistanceUnit } from '@golf/domain/primitives';
 import {
   getCardHoles,
@@ -7,35 +7,21 @@ import {
   sumCardHoles,
   type PlayerHole,
 } from '@golf/domain/rounds';
-import type { ReactNode } from 'react';
+import { range } from 'es-toolkit';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Column, Text } from '../../ui/index.ts';
+import { Button, Column, Text } from '../../ui/index.ts';
+import { NumberSheet } from '../live-round/number-sheet.tsx';
 import { useProfile } from '../profile/use-profile.ts';
 import { getShortSideLabel } from './round-text.ts';
-import { GridText, ScoreGrid, type GridRow } from './score-grid.tsx';
+import { createCourseRow, ScoreGrid, useGridScale, type GridRow } from './score-grid.tsx';
 import { describeScore, ScoreMark } from './score-mark.tsx';
 import { describeReceivedStrokes, StrokeDots } from './stroke-dots.tsx';
 import type { OwnRound } from './use-round.ts';
 
-function createCourseRow(label: string, values: (number | null)[], hasTotal = true): GridRow[] {
-  if (values.every((value) => value === null)) return [];
-  return [
-    {
-      key: label,
-      label,
-      kind: 'course',
-      renderCell: (index) => (
-        <GridText isSmall color="textMuted">
-          {values[index]}
-        </GridText>
-      ),
-      describeCell: (index) => String(values[index] ?? 'unknown'),
-      formatTotal: (indexes) =>
-        hasTotal ? String(sumValues(indexes.map((index) => values[index] ?? null)) ?? '') : '',
-    },
-  ];
-}
+const SCORE_MARK_SIZE = 23;
 
 function createDetailRows(holes: PlayerHole[], unit: DistanceUnit): GridRow[] {
   const distances = holes.map(
@@ -54,6 +40,7 @@ function createDetailRows(holes: PlayerHole[], unit: DistanceUnit): GridRow[] {
 function createSideRow(
   { round, player }: OwnRound,
   playerIds: string[],
+  markSize: number,
   receivedStrokes: number[] = [],
 ): GridRow {
   const holes = getCardHoles(round, getItemAt(getSidePlayers(round, playerIds), 0));
@@ -70,7 +57,7 @@ function createSideRow(
           <View style={styles.dots}>
             <StrokeDots strokeCount={receivedStrokes[index] ?? 0} />
           </View>
-          <ScoreMark {...getItemAt(marks, index)} size={23} />
+          <ScoreMark {...getItemAt(marks, index)} size={markSize} />
         </>
       ),
     describeCell: (index) =>
@@ -99,6 +86,9 @@ export function Scorecard({
   onSelectHole,
 }: ScorecardProps): ReactNode {
   const { distanceUnit } = useProfile();
+  const markSize = SCORE_MARK_SIZE * useGridScale();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const openSheet = onSelectHole && ((): void => setIsSheetOpen(true));
   const holes = getPlayerHoles(round, player);
   const rows = [
     ...(hasDetails ? createDetailRows(holes, distanceUnit) : []),
@@ -107,22 +97,35 @@ export function Scorecard({
       holes.map((hole) => hole.par),
     ),
     ...getScoringSides(round).map((playerIds) =>
-      createSideRow({ round, player }, playerIds, receivedStrokes[getItemAt(playerIds, 0)]),
+      createSideRow({ round, player }, playerIds, markSize, receivedStrokes[getItemAt(playerIds, 0)]),
     ),
   ];
   const notes = [
-    onSelectHole && 'Tap a hole to change it.',
     Object.values(receivedStrokes).flat().some(Boolean) && 'Dots are handicap strokes.',
     round.scores.some((score) => score.isPickedUp) &&
       'X is a pickup: a starred total counts it as the handicap maximum.',
   ].filter(Boolean);
   return (
     <Column gap={8}>
-      <ScoreGrid playOrder={round.playOrder} rows={rows} onSelectHole={onSelectHole} />
+      <ScoreGrid playOrder={round.playOrder} rows={rows} onPress={openSheet} />
       {notes.length > 0 && (
         <Text variant="caption" color="textMuted" align="center">
           {notes.join(' ')}
         </Text>
+      )}
+      {openSheet && (
+        <Button variant="secondary" size="small" icon={Pencil} label="Change a score" onPress={openSheet} />
+      )}
+      {onSelectHole && isSheetOpen && (
+        <NumberSheet
+          title="Which hole?"
+          options={range(round.playOrder.length)}
+          formatOption={(index) => String(round.playOrder[index])}
+          columnCount={6}
+          value={null}
+          onSelect={onSelectHole}
+          onClose={() => setIsSheetOpen(false)}
+        />
       )}
     </Column>
   );
