@@ -1,4 +1,4 @@
-import { minBy, uniq } from 'es-toolkit';
+import { minBy, uniq, without } from 'es-toolkit';
 
 import type { Game, GameFormat } from './game.ts';
 
@@ -71,10 +71,15 @@ export function addPlayerToGame(game: Game, playerId: string, entryIndex: number
   }
 }
 
+export function removeEmptySides(game: Game): Game {
+  return { ...game, sides: game.sides.filter((side) => side.length > 0) };
+}
+
 /** Returns `game` without `playerId`, or null when it cannot go on without them. */
 export function removePlayerFromGame(game: Game, playerId: string): Game | null {
-  const sides = game.sides
-    .map((side) => side.filter((id) => id !== playerId))
-    .filter((side) => side.length > 0);
-  return sides.length < SIDE_LIMITS[game.format].minSideCount ? null : { ...game, sides };
+  const remainingGame = removeEmptySides({
+    ...game,
+    sides: game.sides.map((side) => without(side, playerId)),
+  });
+  return remainingGame.sides.length < SIDE_LIMITS[game.format].minSideCount ? null : remainingGame;
 }

@@ -1,5 +1,11 @@
 import { range } from 'es-toolkit';
 
+export const ROUND_LAYOUTS = {
+  full: { holeCount: 18, startHoleNumber: 1 },
+  front: { holeCount: 9, startHoleNumber: 1 },
+  back: { holeCount: 9, startHoleNumber: 10 },
+};
+
 /**
  * Returns `holeCount` hole numbers from `startHoleNumber`, wrapping after `courseHoleCount`.
  * Eighteen holes on a nine-hole course are the nine played twice.

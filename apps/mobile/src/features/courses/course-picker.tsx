@@ -89,11 +89,13 @@ function CourseChoices({ onSelect, onCreate }: CourseChoicesProps): ReactNode {
 
 interface CoursePickerProps {
   selectedCardId: string | null;
+  /** Replaces the row of the selected card. */
+  renderSelection?(openChoices: () => void): ReactNode;
   onSelect(card: CourseCard): void;
 }
 
 /** An inline field for choosing a course. A card that the golfer scans, types or finds from here is selected too. */
-export function CoursePicker({ selectedCardId, onSelect }: CoursePickerProps): ReactNode {
+export function CoursePicker({ selectedCardId, renderSelection, onSelect }: CoursePickerProps): ReactNode {
   const cards = useCourseCards();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const newCardId = useRef<string | null>(null);
@@ -118,10 +120,14 @@ export function CoursePicker({ selectedCardId, onSelect }: CoursePickerProps): R
       }}
     />
   );
-  if (!selectedCard) return choices;
+  const openChoices = (): void => setIsSheetOpen(true);
+  const selection =
+    renderSelection?.(openChoices) ??
+    (selectedCard && <CourseRow entry={selectedCard} actionLabel="Change" onPress={openChoices} />);
+  if (!selection) return choices;
   return (
     <>
-      <CourseRow entry={selectedCard} actionLabel="Change" onPress={() => setIsSheetOpen(true)} />
+      {selection}
       <Sheet isOpen={isSheetOpen} title="Choose a course" onClose={() => setIsSheetOpen(false)}>
         {choices}
       </Sheet>

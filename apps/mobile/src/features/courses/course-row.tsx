@@ -30,7 +30,7 @@ export function CourseRow({ entry, reviewState = 'draft', actionLabel, onPress }
       <Row gap={12}>
         <CourseThumbnail courseName={course.name} size={60} />
         <Column flex={1} gap={1} align="flex-start">
-          <Text variant="subheading" numberOfLines={2}>
+          <Text variant="subheading" numberOfLines={2} maxFontSizeMultiplier={1.25}>
             {course.name}
           </Text>
           <Text variant="caption" color="textMuted">

@@ -107,7 +107,7 @@ export function CourseScreen(): ReactNode {
                 {card.townName}
               </Text>
             )}
-            <Text role="heading" variant="title" color="onHero">
+            <Text role="heading" variant="title" color="onHero" maxFontSizeMultiplier={1.1}>
               {course.name}
             </Text>
             <Text variant="caption" color="onHeroMuted">

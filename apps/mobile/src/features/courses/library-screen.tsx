@@ -149,7 +149,7 @@ export function LibraryScreen(): ReactNode {
         <Row gap={8}>
           <Button
             icon={ScanLine}
-            label="Scan a scorecard"
+            label="Scan a card"
             style={{ flex: 1 }}
             onPress={() => router.push('/courses/scan')}
           />

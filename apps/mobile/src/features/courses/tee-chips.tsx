@@ -1,5 +1,5 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useEffect, useRef, type ComponentRef, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import {
@@ -37,16 +37,17 @@ interface TeeChipsProps {
 export function TeeChips({ tees, selectedIndex, children, onSelect }: TeeChipsProps): ReactNode {
   const styles = useStyles();
   const scrollView = useRef<ComponentRef<typeof ScrollView>>(null);
-  const chipOffsets = useRef<number[]>([]);
+  const [offsetsByIndex, setOffsetsByIndex] = useState<Record<number, number>>({});
+  const previousChipOffset = offsetsByIndex[selectedIndex - 1] ?? 0;
   useEffect(() => {
-    const previousOffset = chipOffsets.current[selectedIndex - 1] ?? 0;
-    scrollView.current?.scrollTo({ x: Math.max(0, previousOffset - SCREEN_MARGIN) });
-  }, [selectedIndex]);
+    scrollView.current?.scrollTo({ x: Math.max(0, previousChipOffset - SCREEN_MARGIN) });
+  }, [previousChipOffset]);
 
   return (
     <ScrollView
       ref={scrollView}
       horizontal
+      keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       style={styles.scrollView}
       contentContainerStyle={styles.content}
@@ -63,7 +64,9 @@ export function TeeChips({ tees, selectedIndex, children, onSelect }: TeeChipsPr
             aria-checked={isSelected}
             hasHaptic
             style={[styles.chip, isSelected && styles.selectedChip]}
-            onLayout={(event) => (chipOffsets.current[index] = event.nativeEvent.layout.x)}
+            onLayout={({ nativeEvent: { layout } }) =>
+              setOffsetsByIndex((offsets) => ({ ...offsets, [index]: layout.x }))
+            }
             onPress={() => onSelect(index)}
           >
             {markerColor && <View style={[styles.marker, { backgroundColor: markerColor }]} />}

@@ -1,14 +1,13 @@
 import { addFriendEndpoint } from '@golf/domain/friends';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
-import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
 import { getErrorMessage } from '../../services/api-client.ts';
 import { useAccount } from '../../sync/account-context.ts';
-import { Button, Card, FormTextField, useToast } from '../../ui/index.ts';
+import { Button, Column, FormTextField, Row, useToast } from '../../ui/index.ts';
 import { useRequireMembership } from '../membership/use-membership.ts';
 import { useOfferPushes } from './use-offer-pushes.ts';
 
@@ -36,18 +35,21 @@ export function AddFriendForm({ initialCode }: { initialCode: string }): ReactNo
   const addFriend = handleSubmit((request) => requireMembership(() => mutate(request)));
 
   return (
-    <Card>
-      <FormTextField
-        control={control}
-        name="code"
-        label="A friend’s code"
-        placeholder="ABCD-2345"
-        autoCapitalize="characters"
-        autoCorrect={false}
-        returnKeyType="done"
-        onSubmitEditing={() => addFriend()}
-      />
-      <Button size="small" icon={UserPlus} label="Add friend" isLoading={isPending} onPress={addFriend} />
-    </Card>
+    <Row gap={8} align="flex-start">
+      <Column flex={1}>
+        <FormTextField
+          control={control}
+          name="code"
+          label="A friend’s code"
+          isLabelHidden
+          placeholder="A friend’s code"
+          autoCapitalize="characters"
+          autoCorrect={false}
+          returnKeyType="done"
+          onSubmitEditing={() => addFriend()}
+        />
+      </Column>
+      <Button label="Add" accessibilityLabel="Add friend" isLoading={isPending} onPress={addFriend} />
+    </Row>
   );
 }

@@ -1,13 +1,26 @@
 import { formatFriendCode, friendCodeEndpoint } from '@golf/domain/friends';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { createURL } from 'expo-linking';
+import Repeat from 'lucide-react-native/icons/repeat';
 import ShareIcon from 'lucide-react-native/icons/share';
 import { useState, type ReactNode } from 'react';
 import { Share } from 'react-native';
 
 import { getErrorMessage } from '../../services/api-client.ts';
 import { useAccount } from '../../sync/account-context.ts';
-import { Button, Card, Column, ConfirmSheet, LoadingState, Row, Text, useToast } from '../../ui/index.ts';
+import {
+  Button,
+  Card,
+  Column,
+  ConfirmSheet,
+  createThemedStyles,
+  IconButton,
+  LoadingState,
+  RADIUS,
+  Row,
+  Text,
+  useToast,
+} from '../../ui/index.ts';
 
 const QUERY_KEY = ['friendCode'];
 
@@ -17,6 +30,7 @@ function createShareMessage(code: string): string {
 }
 
 export function FriendCodeCard(): ReactNode {
+  const styles = useStyles();
   const { apiClient } = useAccount();
   const queryClient = useQueryClient();
   const showToast = useToast();
@@ -33,11 +47,11 @@ export function FriendCodeCard(): ReactNode {
     onSettled: () => setIsConfirming(false),
   });
 
-  if (codeQuery.isPending) return <LoadingState label="Loading your code" blockHeights={[186]} />;
+  if (codeQuery.isPending) return <LoadingState label="Loading your code" blockHeights={[204]} />;
   const code = codeQuery.data?.code;
   return (
     <Card variant="hero">
-      <Column gap={4}>
+      <Column gap={8}>
         <Text variant="overline" color="accent">
           Your friend code
         </Text>
@@ -45,9 +59,10 @@ export function FriendCodeCard(): ReactNode {
           <Text
             variant="largeTitle"
             color="onHero"
+            align="center"
             selectable
-            maxFontSizeMultiplier={1.2}
-            style={{ letterSpacing: 2 }}
+            maxFontSizeMultiplier={1}
+            style={styles.code}
           >
             {formatFriendCode(code)}
           </Text>
@@ -55,13 +70,13 @@ export function FriendCodeCard(): ReactNode {
         <Text variant="caption" color="onHeroMuted">
           {code === undefined
             ? getErrorMessage(codeQuery.error)
-            : 'Only people with this code can add you. Friends see your name and the rounds you play together.'}
+            : 'Friends see only your name and shared rounds.'}
         </Text>
       </Column>
       {code === undefined ? (
         <Button variant="onHero" size="small" label="Try again" onPress={codeQuery.refetch} />
       ) : (
-        <Row canWrap gap={8}>
+        <Row gap={8}>
           <Button
             variant="accent"
             size="small"
@@ -70,7 +85,7 @@ export function FriendCodeCard(): ReactNode {
             style={{ flexGrow: 1 }}
             onPress={() => Share.share({ message: createShareMessage(code) }).catch(showError)}
           />
-          <Button variant="onHero" size="small" label="New code" onPress={() => setIsConfirming(true)} />
+          <IconButton variant="onHero" icon={Repeat} label="New code" onPress={() => setIsConfirming(true)} />
         </Row>
       )}
       <ConfirmSheet
@@ -85,3 +100,15 @@ export function FriendCodeCard(): ReactNode {
     </Card>
   );
 }
+
+const useStyles = createThemedStyles((colors) => ({
+  code: {
+    paddingVertical: 12,
+    letterSpacing: 4,
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.accent,
+    backgroundColor: colors.hero,
+  },
+}));

@@ -1,23 +1,13 @@
 import { deleteFriendship } from '@golf/domain/friends';
 import { router, useLocalSearchParams } from 'expo-router';
 import Mail from 'lucide-react-native/icons/mail';
-import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useState, type ReactNode } from 'react';
 
 import { useAccount } from '../../sync/account-context.ts';
 import { useEnqueueMutation } from '../../sync/hooks.ts';
-import {
-  ConfirmSheet,
-  EmptyState,
-  IconButton,
-  ListCard,
-  ListRow,
-  Screen,
-  ScreenHeader,
-  SectionHeader,
-} from '../../ui/index.ts';
-import { Avatar } from '../rounds/player-avatar.tsx';
+import { ConfirmSheet, EmptyState, IconButton, Screen, ScreenHeader, SectionHeader } from '../../ui/index.ts';
 import { AddFriendForm } from './add-friend-form.tsx';
+import { FriendCard } from './friend-card.tsx';
 import { FriendCodeCard } from './friend-code-card.tsx';
 import { useFriends, type ListedFriend } from './use-friends.ts';
 
@@ -53,24 +43,15 @@ export function FriendsScreen(): ReactNode {
         />
       ) : (
         <>
-          <SectionHeader title="Your friends" />
-          <ListCard>
-            {friends.map((friend, index) => (
-              <ListRow
-                key={friend.friendshipId}
-                title={friend.name}
-                leading={<Avatar name={friend.name} colorIndex={index + 1} size={40} />}
-                trailing={
-                  <IconButton
-                    variant="secondary"
-                    icon={UserMinus}
-                    label={`Remove ${friend.name}`}
-                    onPress={() => setFriendToRemove(friend)}
-                  />
-                }
-              />
-            ))}
-          </ListCard>
+          <SectionHeader title="Head to head" />
+          {friends.map((friend, index) => (
+            <FriendCard
+              key={friend.friendshipId}
+              friend={friend}
+              colorIndex={index + 1}
+              onRemove={() => setFriendToRemove(friend)}
+            />
+          ))}
         </>
       )}
       {friendToRemove && (

@@ -1,9 +1,12 @@
 import { acceptInvite, declineInvite, type RoundInvite } from '@golf/domain/friends';
-import { formatCount } from '@golf/domain/primitives';
+import { formatCount, toCalendarDate } from '@golf/domain/primitives';
 import { roundType } from '@golf/domain/rounds';
 import { Redirect, router } from 'expo-router';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Clock from 'lucide-react-native/icons/clock';
+import Trophy from 'lucide-react-native/icons/trophy';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useNow } from '../../services/use-now.ts';
 import { useAccount } from '../../sync/account-context.ts';
@@ -15,16 +18,17 @@ import {
   Column,
   ConfirmSheet,
   EmptyState,
+  Illustration,
   Notice,
   Row,
   Screen,
   ScreenHeader,
   Text,
 } from '../../ui/index.ts';
-import { CourseThumbnail } from '../courses/course-thumbnail.tsx';
 import { useHandicapIndex } from '../handicap/use-handicap-index.ts';
 import { useRequireMembership } from '../membership/use-membership.ts';
-import { formatRoundDate } from '../rounds/round-text.ts';
+import { formatDay } from '../practice/format-day.ts';
+import { Avatar } from '../rounds/player-avatar.tsx';
 import { SyncNotice } from '../sync-status/sync-notice.tsx';
 import { useInvites } from './use-friends.ts';
 import { useOfferPushes } from './use-offer-pushes.ts';
@@ -38,28 +42,30 @@ function InviteCard({
   onAccept(): void;
   onDecline(): void;
 }): ReactNode {
-  const date = formatRoundDate(summary.playedOn, useNow());
+  const date = formatDay(summary.playedOn, toCalendarDate(useNow()));
   return (
     <Card>
-      <Row gap={12}>
-        <CourseThumbnail courseName={summary.courseName} size={60} />
-        <Column flex={1}>
-          <Text variant="captionStrong" color="positive">
-            {summary.organizerName} invited you
-          </Text>
-          <Text variant="subheading">{summary.courseName}</Text>
-          <Text variant="caption" color="textMuted">
-            {date} · {summary.holeCount} holes · {formatCount(summary.playerCount, 'player')}
-          </Text>
-        </Column>
+      <Column justify="center" style={styles.picture}>
+        <Illustration name="green" />
+      </Column>
+      <Column align="center" gap={2} style={styles.heading}>
+        <Avatar name={summary.organizerName} colorIndex={1} size={60} />
+        <Text variant="captionStrong" color="positive" align="center">
+          {summary.organizerName} invited you
+        </Text>
+        <Text role="heading" variant="title" align="center">
+          {summary.courseName}
+        </Text>
+        <Text variant="caption" color="textMuted" align="center">
+          {summary.holeCount} holes · {formatCount(summary.playerCount, 'player')}
+        </Text>
+      </Column>
+      <Row canWrap gap={6} justify="center">
+        <Badge tone="accent" icon={CalendarDays} label={date} />
+        {summary.gameNames.map((name, index) => (
+          <Badge key={index} icon={Trophy} label={name} />
+        ))}
       </Row>
-      {summary.gameNames.length > 0 && (
-        <Row canWrap gap={6}>
-          {summary.gameNames.map((name, index) => (
-            <Badge key={index} label={name} />
-          ))}
-        </Row>
-      )}
       {status === 'accepted' ? (
         <Notice
           tone="positive"
@@ -68,8 +74,8 @@ function InviteCard({
         />
       ) : (
         <Row gap={8}>
-          <Button variant="secondary" size="small" label="Decline" onPress={onDecline} />
-          <Button size="small" label="Accept" style={{ flex: 1 }} onPress={onAccept} />
+          <Button variant="secondary" label="Decline" onPress={onDecline} />
+          <Button label="Accept" style={{ flex: 1 }} onPress={onAccept} />
         </Row>
       )}
     </Card>
@@ -137,3 +143,8 @@ export function InvitesScreen(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  picture: { height: 130, marginTop: -16, marginHorizontal: -16, overflow: 'hidden' },
+  heading: { marginTop: -42 },
+});

@@ -1,18 +1,14 @@
 import { getCourseHoleCount, type CourseCard, type TeeSet } from '@golf/domain/courses';
 import { findPlayedRating } from '@golf/domain/handicap';
 import { getItemAt } from '@golf/domain/primitives';
-import { createPlayOrder } from '@golf/domain/rounds';
+import { createPlayOrder, ROUND_LAYOUTS } from '@golf/domain/rounds';
 import type { ReactNode } from 'react';
 
 import { useServices } from '../../services/services.ts';
-import { Chip, Column, Notice, Row, SegmentedControl, Text } from '../../ui/index.ts';
+import { Column, Notice, Row, SegmentedControl, Text } from '../../ui/index.ts';
+import { TeePicker } from '../courses/tee-picker.tsx';
 
-const LAYOUTS = {
-  full: { holeCount: 18, startHoleNumber: 1 },
-  front: { holeCount: 9, startHoleNumber: 1 },
-  back: { holeCount: 9, startHoleNumber: 10 },
-};
-type Layout = keyof typeof LAYOUTS;
+type Layout = keyof typeof ROUND_LAYOUTS;
 
 const FULL_COURSE_OPTIONS: { value: Layout; label: string }[] = [
   { value: 'full', label: '18 holes' },
@@ -37,10 +33,12 @@ export interface PlayedHole {
 }
 
 export function listPlayedHoles({ teeSet, layout }: RoundDetails): PlayedHole[] {
-  return createPlayOrder({ courseHoleCount: teeSet.holes.length, ...LAYOUTS[layout] }).map((holeNumber) => ({
-    holeNumber,
-    par: getItemAt(teeSet.holes, holeNumber - 1).par,
-  }));
+  return createPlayOrder({ courseHoleCount: teeSet.holes.length, ...ROUND_LAYOUTS[layout] }).map(
+    (holeNumber) => ({
+      holeNumber,
+      par: getItemAt(teeSet.holes, holeNumber - 1).par,
+    }),
+  );
 }
 
 /** The tees, holes and date of a past round. */
@@ -59,17 +57,11 @@ export function RoundDetailFields({
         <Text variant="captionStrong" color="textMuted">
           Tees
         </Text>
-        <Row role="radiogroup" aria-label="Tees" canWrap gap={8}>
-          {course.teeSets.map((teeSet) => (
-            <Chip
-              key={teeSet.id}
-              role="radio"
-              label={teeSet.name}
-              isSelected={teeSet.id === details.teeSet.id}
-              onPress={() => onChange({ ...details, teeSet })}
-            />
-          ))}
-        </Row>
+        <TeePicker
+          course={course}
+          teeSetId={details.teeSet.id}
+          onChange={(teeSet) => onChange({ ...details, teeSet })}
+        />
       </Column>
       {findPlayedRating(details.teeSet, listPlayedHoles(details)) === null && (
         <Notice

@@ -9,6 +9,8 @@ import {
 import {
   findSidesProblem,
   getSideName,
+  getSidePlayers,
+  removeEmptySides,
   type CustomRules,
   type Game,
   type GameOfFormat,
@@ -54,12 +56,19 @@ interface GameOptionsProps<EditedGame extends Game = Game> {
 }
 
 function describeStrokes(round: Round, game: Game): string {
-  const playedGame = { ...game, sides: game.sides.filter((side) => side.length > 0) };
+  const playedGame = removeEmptySides(game);
   if (findSidesProblem(playedGame) !== null) return 'Choose the sides to see the strokes.';
   const strokeCounts = Object.entries(computeReceivedStrokes(round, playedGame)).map(
     ([playerId, strokes]) => `${getSideName(round, [playerId])} ${sum(strokes)}`,
   );
-  return `Strokes${isPlayedOffLowest(game) ? ' off the lowest' : ''}: ${strokeCounts.join(', ')}`;
+  const idsWithoutHandicap = getSidePlayers(round, game.sides.flat()).flatMap(({ id, handicapIndex }) =>
+    handicapIndex === null ? id : [],
+  );
+  const warning =
+    idsWithoutHandicap.length > 0
+      ? ` No handicap yet for ${getSideName(round, idsWithoutHandicap)}, so they play off zero.`
+      : '';
+  return `Strokes${isPlayedOffLowest(game) ? ' off the lowest' : ''}: ${strokeCounts.join(', ')}.${warning}`;
 }
 
 function HandicapOptions({ round, game, onChange }: GameOptionsProps): ReactNode {

@@ -1,5 +1,12 @@
 import { createGame, FORMAT_DETAILS, GAME_FORMATS } from '@golf/domain/formats';
-import { removeGame, saveGame, type Game, type GameFormat, type Round } from '@golf/domain/rounds';
+import {
+  removeEmptySides,
+  removeGame,
+  saveGame,
+  type Game,
+  type GameFormat,
+  type Round,
+} from '@golf/domain/rounds';
 import { useIsFocused } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
@@ -73,7 +80,7 @@ export function GameSheet({
   }
 
   const { name, description } = FORMAT_DETAILS[game.format];
-  const playedGame = { ...game, sides: game.sides.filter((side) => side.length > 0) };
+  const playedGame = removeEmptySides(game);
   const footer = (
     <>
       {refusal !== null && <Notice tone="error" message={refusal} />}

@@ -1,5 +1,4 @@
 import { computeCardStrokes, getGameName } from '@golf/domain/formats';
-import { formatHandicapIndex } from '@golf/domain/profile';
 import {
   canOrganizeRound,
   findAccountPlayer,
@@ -7,101 +6,103 @@ import {
   MAX_PLAYER_COUNT,
   type Game,
   type Player,
-  type Round,
 } from '@golf/domain/rounds';
 import { sum } from 'es-toolkit';
+import type { LucideIcon } from 'lucide-react-native';
 import Plus from 'lucide-react-native/icons/plus';
-import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState, type ReactNode } from 'react';
 
 import { useAccount } from '../../sync/account-context.ts';
-import { Badge, IconTile, ListCard, ListRow, SectionHeader } from '../../ui/index.ts';
+import { Card, IconTile, Row, SectionHeader, Text } from '../../ui/index.ts';
 import { FORMAT_ICONS } from '../games/format-icons.ts';
 import { describeScoring, describeSides } from '../games/game-text.ts';
-import { SideAvatars } from '../rounds/player-avatar.tsx';
-import { describeTees } from '../rounds/round-text.ts';
 import { Scorecard } from '../rounds/scorecard.tsx';
 import { GameSheet } from './game-sheet.tsx';
+import { PlayerLineup } from './player-lineup.tsx';
 import { PlayerSheet } from './player-sheet.tsx';
 import type { RoundEditor } from './round-editor.ts';
 
-function PlayerBadge({ player }: { player: Player }): ReactNode {
-  if (player.status === 'abandoned') return <Badge tone="warning" label="Left" />;
-  if (player.userId === null) return <Badge label="Guest" />;
-  if (player.inviteStatus === 'declined') return <Badge tone="warning" label="Declined" />;
-  return player.inviteStatus === 'invited' && <Badge tone="positive" label="Invited" />;
+interface GameTileProps {
+  icon: LucideIcon;
+  title: string;
+  detail: string;
+  onPress?(): void;
 }
 
-function describePlayer(round: Round, player: Player): string {
-  const handicap =
-    player.handicapIndex === null ? 'No handicap' : `Index ${formatHandicapIndex(player.handicapIndex)}`;
-  return `${describeTees(round, player)} · ${handicap}`;
+function GameTile({ icon, title, detail, onPress }: GameTileProps): ReactNode {
+  return (
+    <Card
+      variant="tint"
+      gap={6}
+      style={{ flexGrow: 1, flexShrink: 1, flexBasis: '40%', padding: 14 }}
+      onPress={onPress}
+    >
+      <Row gap={8} canWrap>
+        <IconTile icon={icon} size={32} color="accent" backgroundColor="hero" />
+        <Text variant="subheading" maxFontSizeMultiplier={1.25}>
+          {title}
+        </Text>
+      </Row>
+      <Text variant="caption" color="textMuted">
+        {detail}
+      </Text>
+    </Card>
+  );
 }
 
 /** The players and games of a round, with the strokes that follow from them. */
-export function GroupEditor(editor: RoundEditor): ReactNode {
+export function GroupEditor({ playersNote, ...editor }: RoundEditor & { playersNote?: string }): ReactNode {
   const { round } = editor;
   const { userId } = useAccount();
   const [sheet, setSheet] = useState<{ player: Player | null } | { game: Game | null } | null>(null);
   const ownPlayer = findAccountPlayer(round, userId);
   const isOrganizer = canOrganizeRound(round, userId);
-  const canAddGame = round.games.length < MAX_GAME_COUNT && round.games[0]?.format !== 'scramble';
-  const hasStrokes = round.games.length > 0 && Object.values(computeCardStrokes(round)).some(sum);
+  const hasGames = round.games.length > 0;
+  const canAddPlayer = isOrganizer && round.players.length < MAX_PLAYER_COUNT;
+  const canAddGame =
+    isOrganizer && round.games.length < MAX_GAME_COUNT && round.games[0]?.format !== 'scramble';
+  const hasStrokes = hasGames && Object.values(computeCardStrokes(round)).some(sum);
+  const addPlayer = (): void => setSheet({ player: null });
+  const addGame = (): void => setSheet({ game: null });
 
   return (
     <>
-      <SectionHeader title="Players" />
-      <ListCard>
-        {round.players.map((player) => (
-          <ListRow
-            key={player.id}
-            title={player === ownPlayer ? 'You' : player.name}
-            subtitle={describePlayer(round, player)}
-            leading={<SideAvatars round={round} playerIds={[player.id]} size={40} />}
-            trailing={<PlayerBadge player={player} />}
-            onPress={isOrganizer || player === ownPlayer ? () => setSheet({ player }) : undefined}
+      <SectionHeader
+        title="Players"
+        action={canAddPlayer ? { label: 'Add a player', onPress: addPlayer } : undefined}
+      />
+      <PlayerLineup round={round} onSelect={(player) => setSheet({ player })} />
+      {playersNote !== undefined && (
+        <Text variant="caption" color="textMuted" align="center">
+          {playersNote}
+        </Text>
+      )}
+
+      {hasGames && (
+        <SectionHeader
+          title="Games"
+          action={canAddGame ? { label: 'Add a game', onPress: addGame } : undefined}
+        />
+      )}
+      <Row canWrap gap={8} align="stretch">
+        {round.games.map((game) => (
+          <GameTile
+            key={game.id}
+            icon={FORMAT_ICONS[game.format]}
+            title={getGameName(game)}
+            detail={`${describeScoring(game)} · ${describeSides(round, game)}`}
+            onPress={isOrganizer ? () => setSheet({ game }) : undefined}
           />
         ))}
-        {isOrganizer && round.players.length < MAX_PLAYER_COUNT && (
-          <ListRow
-            title="Add a player"
-            leading={<IconTile icon={UserPlus} size={40} />}
-            onPress={() => setSheet({ player: null })}
+        {canAddGame && !hasGames && (
+          <GameTile
+            icon={Plus}
+            title="Add a game"
+            detail="Skins, Nassau, Wolf, Stableford and more"
+            onPress={addGame}
           />
         )}
-      </ListCard>
-
-      {(isOrganizer || round.games.length > 0) && (
-        <>
-          <SectionHeader title="Games" />
-          <ListCard>
-            {round.games.map((game) => (
-              <ListRow
-                key={game.id}
-                title={getGameName(game)}
-                subtitle={`${describeScoring(game)} · ${describeSides(round, game)}`}
-                leading={
-                  <IconTile
-                    icon={FORMAT_ICONS[game.format]}
-                    size={40}
-                    color="accent"
-                    backgroundColor="hero"
-                  />
-                }
-                onPress={isOrganizer ? () => setSheet({ game }) : undefined}
-              />
-            ))}
-            {isOrganizer && canAddGame && (
-              <ListRow
-                title="Add a game"
-                subtitle={round.games.length === 0 ? 'Skins, Nassau, Stableford and more' : undefined}
-                leading={<IconTile icon={Plus} size={40} />}
-                onPress={() => setSheet({ game: null })}
-              />
-            )}
-          </ListCard>
-        </>
-      )}
+      </Row>
 
       {hasStrokes && ownPlayer && (
         <>

@@ -17,11 +17,11 @@ import { z } from 'zod';
 
 import { useServices } from '../../services/services.ts';
 import { useAccount } from '../../sync/account-context.ts';
-import { Button, FormTextField, Notice, Sheet } from '../../ui/index.ts';
+import { Button, Column, FormTextField, Notice, Row, Sheet, Text } from '../../ui/index.ts';
+import { TeePicker } from '../courses/tee-picker.tsx';
 import { PartnerList } from './partner-list.tsx';
 import { PlayerActions } from './player-actions.tsx';
 import type { RoundEditor } from './round-editor.ts';
-import { TeePicker } from './tee-picker.tsx';
 
 const playerFormSchema = z.object({
   name: displayNameSchema,
@@ -47,7 +47,12 @@ export function PlayerSheet({ editor, player, onClose }: PlayerSheetProps): Reac
   const isFocused = useIsFocused();
   const [setup, setSetup] = useState<PlayerSetup | null>(player);
   const [refusal, setRefusal] = useState<string | null>(null);
-  const { control, handleSubmit, reset } = useForm({
+  const {
+    control,
+    handleSubmit,
+    reset,
+    formState: { isDirty },
+  } = useForm({
     resolver: zodResolver(playerFormSchema),
     defaultValues: player ? toFormValues(player) : undefined,
   });
@@ -78,6 +83,7 @@ export function PlayerSheet({ editor, player, onClose }: PlayerSheetProps): Reac
   }
 
   const isFrozen = hasPlayerScored(round, setup.id);
+  const isHandicapFrozen = isFrozen && setup.handicapIndex !== null;
   const isInvitee = setup.userId !== null && setup.userId !== userId;
   const saveValues = handleSubmit((values) =>
     handleResult(applyEdit(savePlayer, { roundId: round.id, player: { ...setup, ...values } })),
@@ -85,11 +91,24 @@ export function PlayerSheet({ editor, player, onClose }: PlayerSheetProps): Reac
   const footer = (
     <>
       {refusal !== null && <Notice tone="error" message={refusal} />}
-      <Button label={player ? 'Save' : 'Add to round'} onPress={saveValues} />
+      <Row gap={8}>
+        <Button variant="secondary" label="Cancel" onPress={onClose} />
+        <Button
+          label={player ? 'Save' : 'Add'}
+          accessibilityLabel={player ? 'Save' : 'Add to round'}
+          style={{ flex: 1 }}
+          onPress={saveValues}
+        />
+      </Row>
     </>
   );
   return (
-    <Sheet isOpen title={setup.name || 'New guest'} footer={footer} onClose={onClose}>
+    <Sheet
+      isOpen
+      title={setup.name || 'New guest'}
+      footer={footer}
+      onClose={() => (isDirty ? saveValues() : onClose())}
+    >
       {setup.userId === null && (
         <FormTextField
           control={control}
@@ -101,22 +120,29 @@ export function PlayerSheet({ editor, player, onClose }: PlayerSheetProps): Reac
         />
       )}
       {isFrozen ? (
-        <Notice message="Tees and handicap are fixed once a player has a score." />
+        <Notice
+          message={`Tees ${isHandicapFrozen ? 'and handicap ' : ''}are fixed once a player has a score.`}
+        />
       ) : (
-        <>
-          <TeePicker label="Tees" course={round.course} teeSetId={teeSetId} onChange={setTeeSetId} />
-          <FormTextField
-            control={control}
-            name="handicapIndex"
-            label="Handicap index (optional)"
-            keyboardType="numbers-and-punctuation"
-            hint={
-              isInvitee
-                ? 'Leave it blank to use their own when they accept.'
-                : 'Used for net scores. Blank gets no strokes.'
-            }
-          />
-        </>
+        <Column gap={6}>
+          <Text variant="captionStrong" color="textMuted">
+            Tees
+          </Text>
+          <TeePicker course={round.course} teeSetId={teeSetId} onChange={({ id }) => setTeeSetId(id)} />
+        </Column>
+      )}
+      {!isHandicapFrozen && (
+        <FormTextField
+          control={control}
+          name="handicapIndex"
+          label="Handicap index (optional)"
+          keyboardType="numbers-and-punctuation"
+          hint={
+            isInvitee
+              ? 'Leave it blank to use their own when they accept.'
+              : 'Used for net scores. Blank gets no strokes.'
+          }
+        />
       )}
       {player && player.userId !== userId && (
         <PlayerActions editor={editor} player={player} onResult={handleResult} />

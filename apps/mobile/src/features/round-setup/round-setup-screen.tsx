@@ -3,44 +3,53 @@ import {
   findAccountPlayer,
   getRoundDates,
   replacePlayer,
+  type Player,
   type Round,
 } from '@golf/domain/rounds';
 import { updateProfile } from '@golf/domain/profile';
-import { router } from 'expo-router';
-import Route from 'lucide-react-native/icons/route';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useServices } from '../../services/services.ts';
 import { useAccount } from '../../sync/account-context.ts';
 import { useEnqueueMutation } from '../../sync/hooks.ts';
-import { Button, Card, Row, Screen, ScreenHeader, Text, useDiscardGuard } from '../../ui/index.ts';
+import { Button, Row, Screen, ScreenHeader, Text, useDiscardGuard } from '../../ui/index.ts';
 import { CoursePicker } from '../courses/course-picker.tsx';
+import { TeePicker } from '../courses/tee-picker.tsx';
 import { useHandicapIndex } from '../handicap/use-handicap-index.ts';
 import { MembersOnly } from '../membership/members-only.tsx';
+import { CourseHero } from './course-hero.tsx';
 import { GroupEditor } from './group-editor.tsx';
-import { HolesCard } from './holes-card.tsx';
+import { HolesPicker } from './holes-picker.tsx';
 import { useDraftEditor } from './round-editor.ts';
-import { TeePicker } from './tee-picker.tsx';
 import { useRoundDraft } from './use-round-draft.ts';
 
 const TITLE = 'New round';
 
-function DraftSections({ draft, onChange }: { draft: Round; onChange(draft: Round): void }): ReactNode {
-  const organizer = findAccountPlayer(draft, useAccount().userId);
+function DraftSections({
+  draft,
+  organizer,
+  onChange,
+}: {
+  draft: Round;
+  organizer: Player;
+  onChange(draft: Round): void;
+}): ReactNode {
+  const isRepeat = 'repeatRoundId' in useLocalSearchParams();
   return (
     <>
-      {organizer && draft.course.teeSets.length > 1 && (
-        <Card>
-          <TeePicker
-            label="Your tees"
-            course={draft.course}
-            teeSetId={organizer.teeSetId}
-            onChange={(teeSetId) => onChange(replacePlayer(draft, { ...organizer, teeSetId }))}
-          />
-        </Card>
+      {draft.course.teeSets.length > 1 && (
+        <TeePicker
+          course={draft.course}
+          teeSetId={organizer.teeSetId}
+          onChange={({ id }) => onChange(replacePlayer(draft, { ...organizer, teeSetId: id }))}
+        />
       )}
-      <HolesCard draft={draft} onChange={onChange} />
-      <GroupEditor {...useDraftEditor(draft, onChange)} />
+      <HolesPicker draft={draft} onChange={onChange} />
+      <GroupEditor
+        {...useDraftEditor(draft, onChange)}
+        playersNote={isRepeat ? 'Their handicaps are from last time. Tap to update.' : undefined}
+      />
     </>
   );
 }
@@ -51,10 +60,12 @@ function RoundSetup(): ReactNode {
   const hasHandicap = useHandicapIndex() !== null;
   const { draft, hasGroupEdits, setDraft, selectCard } = useRoundDraft();
   const { discardSheet, disableGuard } = useDiscardGuard(hasGroupEdits);
+  const { userId } = useAccount();
+  const organizer = draft && findAccountPlayer(draft, userId);
 
   function startRound(round: Round, path: string): void {
     if (!enqueueMutation(createRound, { ...round, ...getRoundDates(clock.getNow(), round.playedOn) })) return;
-    const typedIndex = round.players.find(({ userId }) => userId === round.ownerId)?.handicapIndex ?? null;
+    const typedIndex = organizer?.handicapIndex ?? null;
     if (!hasHandicap && typedIndex !== null)
       enqueueMutation(updateProfile, { declaredHandicapIndex: typedIndex });
     disableGuard();
@@ -65,27 +76,32 @@ function RoundSetup(): ReactNode {
     <Row gap={8}>
       <Button
         variant="secondary"
-        icon={Route}
         label="Game Plan"
         style={{ paddingHorizontal: 16, flexShrink: 1 }}
         onPress={() => startRound(draft, `/rounds/${draft.id}/game-plan`)}
       />
       <Button
         label="Start round"
-        style={{ flexGrow: 1, flexShrink: 1, paddingHorizontal: 12 }}
+        style={{ flexGrow: 1, flexShrink: 1, paddingHorizontal: 8 }}
         onPress={() => startRound(draft, `/rounds/${draft.id}`)}
       />
     </Row>
   );
   return (
-    <Screen header={<ScreenHeader title={TITLE} subtitle={draft?.course.name} />} footer={footer}>
+    <Screen header={<ScreenHeader title={TITLE} />} footer={footer}>
       {!draft && (
         <Text role="heading" variant="largeTitle">
           Where are you playing?
         </Text>
       )}
-      <CoursePicker selectedCardId={draft?.courseCardId ?? null} onSelect={selectCard} />
-      {draft && <DraftSections draft={draft} onChange={setDraft} />}
+      <CoursePicker
+        selectedCardId={draft?.courseCardId ?? null}
+        renderSelection={(openChoices) =>
+          organizer && <CourseHero round={draft} player={organizer} onChangeCourse={openChoices} />
+        }
+        onSelect={selectCard}
+      />
+      {organizer && <DraftSections draft={draft} organizer={organizer} onChange={setDraft} />}
       {discardSheet}
     </Screen>
   );

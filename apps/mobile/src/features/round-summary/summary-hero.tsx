@@ -1,4 +1,4 @@
-import { formatCount } from '@golf/domain/primitives';
+import { formatCount, toCalendarDate } from '@golf/domain/primitives';
 import { computePlayerTotals, formatToPar, type PlayerHole } from '@golf/domain/rounds';
 import { computeRoundStats, STATS } from '@golf/domain/stats';
 import { router } from 'expo-router';
@@ -21,7 +21,8 @@ import {
   SCREEN_MARGIN,
   Text,
 } from '../../ui/index.ts';
-import { describeTees, formatRoundDate } from '../rounds/round-text.ts';
+import { formatDay } from '../practice/format-day.ts';
+import { describeTees } from '../rounds/round-text.ts';
 import type { OwnRound } from '../rounds/use-round.ts';
 
 const HERO_STAT_KEYS = ['fairways', 'greens', 'upAndDowns', 'sandSaves', 'putts', 'penalties'] as const;
@@ -58,7 +59,7 @@ export function SummaryHero({ round, player, holes, isBestOnCourse }: SummaryHer
   const styles = useStyles();
   const { strokes, toPar, holeCount, hasPickup } = computePlayerTotals(round, player);
   const facts = [
-    formatRoundDate(round.playedOn, useNow()),
+    formatDay(round.playedOn, toCalendarDate(useNow())),
     formatCount(holeCount, 'hole'),
     describeTees(round, player),
   ];

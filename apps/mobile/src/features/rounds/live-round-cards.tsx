@@ -1,4 +1,4 @@
-import { formatCount } from '@golf/domain/primitives';
+import { formatCount, toCalendarDate } from '@golf/domain/primitives';
 import { computePlayerTotals, describePlayOrder, describeProgress } from '@golf/domain/rounds';
 import { router } from 'expo-router';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 
 import { useNow } from '../../services/use-now.ts';
 import { Button, Card, Column, Row, Text } from '../../ui/index.ts';
-import { formatRoundDate } from './round-text.ts';
+import { formatDay } from '../practice/format-day.ts';
 import { useOwnRounds } from './use-own-rounds.ts';
 import type { OwnRound } from './use-round.ts';
 
@@ -21,7 +21,7 @@ function LiveRoundCard({ round, player, variant }: OwnRound & { variant: CardVar
   const colors = VARIANT_COLORS[variant];
   const totals = computePlayerTotals(round, player);
   const hasStarted = totals.holeCount > 0;
-  const date = formatRoundDate(round.playedOn, useNow());
+  const date = formatDay(round.playedOn, toCalendarDate(useNow()));
   return (
     <Card variant={variant}>
       <Row canWrap>

@@ -13,7 +13,6 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useNow } from '../../services/use-now.ts';
 import { useAccount } from '../../sync/account-context.ts';
 import {
   Button,
@@ -22,9 +21,7 @@ import {
   EmptyState,
   Icon,
   IconButton,
-  IconTile,
   ListCard,
-  ListRow,
   Notice,
   RADIUS,
   Row,
@@ -36,11 +33,13 @@ import {
 import { useInvites } from '../friends/use-friends.ts';
 import { SyncNotice } from '../sync-status/sync-notice.tsx';
 import { LiveRoundCards } from './live-round-cards.tsx';
+import { SideAvatars } from './player-avatar.tsx';
 import { RoundRow } from './round-row.tsx';
 import { useOwnRounds } from './use-own-rounds.ts';
 import type { OwnRound } from './use-round.ts';
 
 const RECENT_ROUND_COUNT = 3;
+const MAX_AVATAR_COUNT = 4;
 const START_ACTION = { label: 'Start a round', icon: Flag, onPress: () => router.push('/rounds/new') };
 
 const SHORTCUTS = [
@@ -73,14 +72,18 @@ function InviteNotice(): ReactNode {
 function RepeatGroupCard({ round, player }: OwnRound): ReactNode {
   const partnerIds = round.players.filter(({ id }) => id !== player.id).map(({ id }) => id);
   return (
-    <ListCard>
-      <ListRow
-        title="Same as last time"
-        subtitle={`${getSideName(round, partnerIds)}\n${[round.course.name, ...round.games.map(getGameName)].join(' · ')}`}
-        leading={<IconTile icon={Repeat} />}
-        onPress={() => router.push(`/rounds/new?repeatRoundId=${round.id}`)}
-      />
-    </ListCard>
+    <Card variant="tint" gap={6} onPress={() => router.push(`/rounds/new?repeatRoundId=${round.id}`)}>
+      <Row justify="space-between" canWrap gap={6}>
+        <Row gap={8}>
+          <Icon icon={Repeat} color="primary" />
+          <Text variant="subheading">Same as last time</Text>
+        </Row>
+        <SideAvatars round={round} playerIds={partnerIds.slice(0, MAX_AVATAR_COUNT)} size={32} />
+      </Row>
+      <Text variant="caption" color="textMuted">
+        {[getSideName(round, partnerIds), round.course.name, ...round.games.map(getGameName)].join(' · ')}
+      </Text>
+    </Card>
   );
 }
 
@@ -127,7 +130,6 @@ function StartSection({ hasHistory }: { hasHistory: boolean }): ReactNode {
 
 export function PlayScreen(): ReactNode {
   const { syncClient } = useAccount();
-  const now = useNow();
   const endedRounds = useOwnRounds('ended');
   const lastGroupRound = endedRounds.find(({ round }) => round.players.length > 1);
   return (
@@ -162,7 +164,7 @@ export function PlayScreen(): ReactNode {
           />
           <ListCard>
             {endedRounds.slice(0, RECENT_ROUND_COUNT).map((ownRound) => (
-              <RoundRow key={ownRound.round.id} {...ownRound} now={now} />
+              <RoundRow key={ownRound.round.id} {...ownRound} />
             ))}
           </ListCard>
         </>

@@ -1,20 +1,4 @@
-import { countCalendarDays, formatDate, toCalendarDate } from '@golf/domain/primitives';
 import { getPlayerTeeSet, getSideName, getSidePlayers, type Player, type Round } from '@golf/domain/rounds';
-
-const MAX_DAYS_WITHOUT_YEAR = 300;
-const RELATIVE_DAY_NAMES = new Map([
-  [-1, 'Yesterday'],
-  [0, 'Today'],
-  [1, 'Tomorrow'],
-]);
-
-export function formatRoundDate(playedOn: string, now: Date): string {
-  const dayOffset = countCalendarDays(toCalendarDate(now), playedOn);
-  return (
-    RELATIVE_DAY_NAMES.get(dayOffset) ??
-    formatDate(playedOn, Math.abs(dayOffset) > MAX_DAYS_WITHOUT_YEAR ? 'shortWithYear' : 'short')
-  );
-}
 
 export function describeTees(round: Round, player: Player): string {
   const { name } = getPlayerTeeSet(round, player);
