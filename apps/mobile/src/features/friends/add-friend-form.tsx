@@ -7,7 +7,7 @@ import { Keyboard } from 'react-native';
 
 import { getErrorMessage } from '../../services/api-client.ts';
 import { useAccount } from '../../sync/account-context.ts';
-import { Button, Column, FormTextField, Row, useToast } from '../../ui/index.ts';
+import { Button, Column, FormTextField, Row, Text, useToast } from '../../ui/index.ts';
 import { useRequireMembership } from '../membership/use-membership.ts';
 import { useOfferPushes } from './use-offer-pushes.ts';
 
@@ -35,21 +35,26 @@ export function AddFriendForm({ initialCode }: { initialCode: string }): ReactNo
   const addFriend = handleSubmit((request) => requireMembership(() => mutate(request)));
 
   return (
-    <Row gap={8} align="flex-start">
-      <Column flex={1}>
-        <FormTextField
-          control={control}
-          name="code"
-          label="A friend’s code"
-          isLabelHidden
-          placeholder="A friend’s code"
-          autoCapitalize="characters"
-          autoCorrect={false}
-          returnKeyType="done"
-          onSubmitEditing={() => addFriend()}
-        />
-      </Column>
-      <Button label="Add" accessibilityLabel="Add friend" isLoading={isPending} onPress={addFriend} />
-    </Row>
+    <Column gap={6}>
+      <Text aria-hidden variant="captionStrong" color="textMuted">
+        A friend’s code
+      </Text>
+      <Row gap={8} align="flex-start">
+        <Column flex={1}>
+          <FormTextField
+            control={control}
+            name="code"
+            label="A friend’s code"
+            isLabelHidden
+            placeholder="ABCD-2345"
+            autoCapitalize="characters"
+            autoCorrect={false}
+            returnKeyType="done"
+            onSubmitEditing={() => addFriend()}
+          />
+        </Column>
+        <Button label="Add" accessibilityLabel="Add friend" isLoading={isPending} onPress={addFriend} />
+      </Row>
+    </Column>
   );
 }

@@ -38,7 +38,7 @@ function GameTile({ icon, title, detail, onPress }: GameTileProps): ReactNode {
       onPress={onPress}
     >
       <Row gap={8} canWrap>
-        <IconTile icon={icon} size={32} color="accent" backgroundColor="hero" />
+        <IconTile icon={icon} size={32} color="onPrimary" backgroundColor="primary" />
         <Text variant="subheading" maxFontSizeMultiplier={1.25}>
           {title}
         </Text>

@@ -39,7 +39,7 @@ function ChangeItem({ category, gain, value }: VitalityChange): ReactNode {
             {gain > 0 ? `+${gain}` : 'Held'}
           </Text>
         </Row>
-        <Text variant="micro" color="textMuted">
+        <Text variant="micro" color="textMuted" maxFontSizeMultiplier={1.15}>
           {CATEGORY_LABELS[category]}
         </Text>
       </Column>
