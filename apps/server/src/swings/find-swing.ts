@@ -11,7 +11,7 @@ import { createPoseTrack, type PoseTrack } from './pose/pose-track.ts';
 import { type Region, scaleRegion } from './pose/region.ts';
 import type { VideoFrame } from './video/decode-frames.ts';
 
-export interface SwingLocation {
+interface SwingLocation {
   pattern: SwingPattern;
   /** Where the golfer stands, in frame widths. */
   region: Region;

@@ -23,7 +23,7 @@ const JOINT_NAMES = [
   'rightToe',
 ] as const;
 export type JointName = (typeof JOINT_NAMES)[number];
-export type JointPair = 'Ear' | 'Shoulder' | 'Elbow' | 'Wrist' | 'Hip' | 'Knee' | 'Ankle' | 'Toe';
+type JointPair = 'Ear' | 'Shoulder' | 'Elbow' | 'Wrist' | 'Hip' | 'Knee' | 'Ankle' | 'Toe';
 
 /** Image coordinates: `y` increases downward. */
 export interface Point {

@@ -4,7 +4,7 @@ import { meanBy, median, range, sum, takeWhile } from 'es-toolkit';
 import type { PoseSample } from '../pose/pose-track.ts';
 import type { MeasuredEvent, Position, SwingPositions } from './swing-positions.ts';
 
-export interface HipEdge {
+interface HipEdge {
   /** In frame pixels. */
   x: number;
   /** The width over which the mask is undecided, in torso lengths. */

@@ -9,7 +9,7 @@ import { getGlobalLiteRtPromise, loadAndCompile, loadLiteRt, Tensor } from '@lit
 const require = createRequire(import.meta.url);
 
 /** Runs a model on one square RGB image and returns its first `outputCount` outputs. Blocks the thread. */
-export type RunModel = (input: Float32Array<ArrayBuffer>, outputCount: number) => Promise<Float32Array[]>;
+type RunModel = (input: Float32Array<ArrayBuffer>, outputCount: number) => Promise<Float32Array[]>;
 
 /** LiteRT.js loads its Emscripten script as a web worker would, so this provides `self` and `importScripts`. */
 function loadRuntime(): Promise<unknown> {
