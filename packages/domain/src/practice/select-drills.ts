@@ -73,7 +73,9 @@ export function selectFocusDrills(
   const expectsSwings = [...alternatingSkills.slice(0, preferredSkillCount), ...tests.slice(0, 1)].some(
     isSwing,
   );
-  const warmUps = [...groupByCategory('warmUp').flat(), ...filterByKind('warmUp')];
+  // A Mental Game warm-up suits every category, so it is the first fallback.
+  const otherWarmUps = sortBy(filterByKind('warmUp'), [({ category }) => Number(category !== 'mentalGame')]);
+  const warmUps = [...groupByCategory('warmUp').flat(), ...otherWarmUps];
   const warmUpMinutes = Math.max(SHORT_WARM_UP_MINUTES, minutesBeforeTest - getItemAt(mainSkills, 0).minutes);
   const warmUp = appendDrill([], expectsSwings ? warmUps.filter(isSwingWarmUp) : warmUps, warmUpMinutes);
 

@@ -81,7 +81,12 @@ export function HandicapSection(): ReactNode {
       )}
       {recentEntries.length > 0 && (
         <>
-          <SectionHeader title="Score differentials" />
+          <Column gap={2}>
+            <SectionHeader title="Score differentials" />
+            <Text variant="caption" color="textMuted">
+              The handicap that you played to in each round, allowing for how hard the course is.
+            </Text>
+          </Column>
           <ListCard>
             {recentEntries.map((entry) => (
               <DifferentialRow

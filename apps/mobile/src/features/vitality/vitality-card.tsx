@@ -74,7 +74,8 @@ export function VitalityCard(): ReactNode {
       )}
       {CATEGORIES.every((category) => vitality[category].value === 0) && (
         <Text variant="caption" color="textMuted">
-          A round adds 5 to every bar, and each drill adds up to 3 to its own.
+          Vitality shows how well you keep each skill up. A round adds 5 to every bar, and each drill adds up
+          to 3 to its own.
         </Text>
       )}
     </Card>

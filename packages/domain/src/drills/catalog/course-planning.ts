@@ -16,7 +16,7 @@ export const COURSE_PLANNING_DRILLS: readonly Drill[] = [
     purpose: 'A hole that you have already played well in your head is less of a threat.',
     equipment: ['Scorecard or hole map'],
     steps: [
-      'Take a hole that worries you. Name the club and target for each shot.',
+      'Take a hole that worries you, or the first on the course map. Name the club and target for each shot.',
       'Run your routine in your mind and watch each ball finish safely.',
       'Play it three times: calm, into the wind, and after a poor drive.',
     ],
@@ -68,7 +68,7 @@ export const COURSE_PLANNING_DRILLS: readonly Drill[] = [
     purpose: 'When a hard hole is your par 5, you stop forcing shots that you do not have.',
     equipment: ['Scorecard', 'Pen'],
     steps: [
-      'Work out how many over par you usually score for nine.',
+      'Work out how many over par you usually score for nine. New to golf? Use 27.',
       'Add those strokes to the pars, hardest holes first.',
       'For each hole, name easy clubs that reach the green with two putts to spare.',
     ],
@@ -157,8 +157,8 @@ export const COURSE_PLANNING_DRILLS: readonly Drill[] = [
     equipment: ['Hole maps', 'Pen'],
     steps: [
       'Look at six greens on your course.',
-      'Cross out the side that you must avoid, and tick the easy side.',
-      'Move your aim {5 yd} toward the tick.',
+      'Cross out the side that you must avoid, and circle the easy side.',
+      'Move your aim {5 yd} toward the circle.',
     ],
     measure: { label: 'Greens mapped', maximum: 6, targets: [3, 4, 6, 6] },
     diagram: {
@@ -182,7 +182,7 @@ export const COURSE_PLANNING_DRILLS: readonly Drill[] = [
     purpose: 'Decide what you do in trouble while you are calm.',
     equipment: ['Pen and paper'],
     steps: [
-      'Sketch four places where you often get stuck.',
+      'Sketch four places where a ball gets stuck, such as behind trees or in deep rough.',
       'Draw the bold way out, and one that you would make nine times in ten.',
       'Name the club for the safe one, and the shot that it leaves.',
     ],

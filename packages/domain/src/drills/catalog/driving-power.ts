@@ -17,7 +17,7 @@ export const DRIVING_POWER_DRILLS: readonly Drill[] = [
     equipment: ['Driver', '10 balls (foam at home)', 'Empty ball sleeve'],
     steps: [
       'Tee the ball high, off your lead heel.',
-      'Lay an empty sleeve {15 in} ahead of it.',
+      'Lay an empty ball sleeve {15 in} ahead of it.',
       'Keep your head behind the ball and hit ten that miss the sleeve.',
     ],
     measure: { label: 'Sleeve missed', maximum: 10, targets: [4, 6, 8, 9] },

@@ -97,7 +97,7 @@ export const LONG_GAME_WARM_UPS: readonly Drill[] = [
     equipment: [],
     steps: [
       'Stand tall and turn from side to side, letting your arms flop around you.',
-      'Tip into golf posture and carry on.',
+      'Tip into golf posture and keep turning.',
       'Do 12 each way, letting the trail heel rise as you turn through.',
     ],
     measure: { label: 'Balanced turns', maximum: 12, targets: [8, 10, 11, 12] },

@@ -173,7 +173,7 @@ export const MENTAL_GAME_TESTS: readonly Drill[] = [
     purpose: 'Tests how long you can stay with one shot at a time.',
     equipment: [],
     steps: [
-      'Close your eyes and play three holes that you know, 12 shots in all.',
+      'Close your eyes and play three holes, real or imagined, 12 shots in all.',
       'Give each shot a target, a breath and a swing.',
       'Count those that you finished without drifting off.',
     ],

@@ -17,7 +17,7 @@ export const MENTAL_PRESSURE_DRILLS: readonly Drill[] = [
     purpose: 'Gives anger a place to end before the next shot.',
     equipment: [],
     steps: [
-      'Recall a shot that annoyed you, and let it for ten steps.',
+      'Recall a bad shot, and stay annoyed while you walk ten steps.',
       'On the tenth, breathe out, lift your eyes and say “done”.',
       'Say what the next shot needs. Repeat with five memories.',
     ],

@@ -95,7 +95,7 @@ export const MENTAL_ROUTINE_DRILLS: readonly Drill[] = [
     purpose: 'A clear picture of where the ball should go crowds out where it should not.',
     equipment: [],
     steps: [
-      'Close your eyes and stand on a hole that you know.',
+      'Close your eyes and stand on a hole, real or imagined.',
       'Watch a good shot in real time: start, peak, bounce and roll.',
       'See eight different shots. Replay any that go wrong.',
     ],
