@@ -31,6 +31,12 @@ async function openBeginner({ page, server }: SceneContext, path: string, milest
   await openApp(page, golfer, path);
 }
 
+async function openInjuredBeginner({ page, server }: SceneContext, path: string): Promise<void> {
+  const golfer = await createTestMember(server, { level: 'beginner' });
+  await golfer.applyMutation(saveLimitation, buildLimitation());
+  await openApp(page, golfer, path);
+}
+
 async function openRecap({ page, server }: SceneContext, margins: number[]): Promise<void> {
   const golfer = await createTestMember(server);
   await golfer.applyMutation(saveStageAttempt, buildAttemptArgs('break90', 1, [-3, -1]));
@@ -77,6 +83,7 @@ export const scenes: Scenes = {
   'starter--complete': (context) => openBeginner(context, '/loops/starter/tee-shots', 7),
   'starter--first-nine': (context) => openBeginner(context, '/loops/starter/first-nine'),
   'starter--etiquette': (context) => openBeginner(context, '/', 8),
+  'starter--on-hold': (context) => openInjuredBeginner(context, '/loops/starter/tee-shots'),
   async 'starter--plan'(context) {
     await openBeginner(context, '/loops/starter/first-putts');
     await scrollToText(context, 'Your practice plan');
@@ -101,11 +108,8 @@ export const scenes: Scenes = {
     await openDemo(context, '/loops/break90/short-putts');
     await scrollToText(context, 'Your attempts');
   },
-  async 'challenger--injured'({ page, server }) {
-    const golfer = await createTestMember(server);
-    await golfer.applyMutation(saveLimitation, buildLimitation());
-    await openApp(page, golfer, '/loops/break90/tee-shots');
-  },
+  'challenger--injured': (context) => openInjuredBeginner(context, '/loops/break90/tee-shots'),
+  'challenger--on-hold': (context) => openInjuredBeginner(context, '/loops/break100'),
   async 'challenger--lapsed'({ page, server }) {
     const golfer = await createTestMember(server);
     await expireMembership(server, golfer);

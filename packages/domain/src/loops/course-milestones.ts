@@ -83,7 +83,7 @@ export const COURSE_MILESTONES: Milestone[] = [
       },
       {
         heading: 'Know when to move on',
-        text: 'You get three minutes to search the [rough]. While you learn, pick up once you reach double [par].',
+        text: 'You get three minutes to search the [rough]. While you learn, pick your ball up once you’ve taken twice [par].',
       },
     ],
     location: 'indoor',
@@ -99,7 +99,7 @@ export const COURSE_MILESTONES: Milestone[] = [
           explanation: 'After three minutes of searching, the ball is lost.',
         },
         {
-          prompt: 'You’re ready and it’s safe. A friend farther away is still choosing a club.',
+          prompt: 'You’re ready and it’s safe. A friend farther away is still choosing a club. What now?',
           choices: [
             'Wait, because the farthest always plays first',
             'Walk on to the green',
@@ -109,7 +109,7 @@ export const COURSE_MILESTONES: Milestone[] = [
           explanation: 'That’s ready golf, and it’s encouraged whenever you’re counting strokes.',
         },
         {
-          prompt: 'The hole ahead is empty and the group behind keeps waiting.',
+          prompt: 'The hole ahead is empty and the group behind keeps waiting. What do you do?',
           choices: ['Rush every swing', 'Wave them through', 'Carry on, since you were there first'],
           correctIndex: 1,
           explanation: 'Letting them pass takes a few minutes and takes the pressure off you.',
@@ -149,7 +149,7 @@ export const COURSE_MILESTONES: Milestone[] = [
       type: 'quiz',
       questions: [
         {
-          prompt: 'You swing and miss once, then need five more to hole out. What’s your score?',
+          prompt: 'You swing and miss once, then need five more to finish the hole. What’s your score?',
           choices: ['5', '6', '7'],
           correctIndex: 1,
           explanation: 'You meant to hit it, so the miss counts. There is no extra penalty.',
@@ -158,7 +158,7 @@ export const COURSE_MILESTONES: Milestone[] = [
           prompt: 'Your tee shot goes in a pond and you drop beside it. Which stroke is next?',
           choices: ['Your second', 'Your fourth', 'Your third'],
           correctIndex: 2,
-          explanation: 'One for the tee shot and one for the penalty, so you’re playing three.',
+          explanation: 'One for the tee shot and one for the penalty, so the next is your third.',
         },
         {
           prompt: 'From what height do you drop a ball?',

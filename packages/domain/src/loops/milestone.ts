@@ -22,6 +22,8 @@ export interface Milestone {
   location: PracticeLocation;
   warmUpId: string;
   drillIds: readonly string[];
+  /** Upright drills that also complete the milestone. A plan uses them when injuries exclude any of `drillIds`. */
+  substituteDrillIds?: readonly string[];
   /** `drills` needs a log of each of `drillIds`, and `round` a finished round of the golfer's own ball. */
   goal: { type: 'drills' } | { type: 'quiz'; questions: readonly QuizQuestion[] } | { type: 'round' };
 }

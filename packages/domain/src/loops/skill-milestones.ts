@@ -48,12 +48,13 @@ export const SKILL_MILESTONES: Milestone[] = [
       },
       {
         heading: 'Stay still',
-        text: 'Start from {3 ft}. Keep looking at the spot on the [green] until you hear the ball drop.',
+        text: 'Start {3 ft} from the hole, on a carpet or a [green]. Look at where the ball was until you hear it drop.',
       },
     ],
     location: 'indoor',
     warmUpId: 'coin-taps',
     drillIds: ['putter-gate', 'listen-for-it'],
+    substituteDrillIds: ['tension-dial', 'stand-up-putts'],
     goal: { type: 'drills' },
   },
   {
@@ -84,6 +85,7 @@ export const SKILL_MILESTONES: Milestone[] = [
     location: 'puttingGreen',
     warmUpId: 'find-the-roll',
     drillIds: ['leapfrog', 'lag-ladder'],
+    substituteDrillIds: ['pace-it-off', 'read-with-your-feet'],
     goal: { type: 'drills' },
   },
   {
@@ -114,6 +116,7 @@ export const SKILL_MILESTONES: Milestone[] = [
     location: 'backyard',
     warmUpId: 'brush-the-grass',
     drillIds: ['putt-chip', 'towel-ladder'],
+    substituteDrillIds: ['toss-and-roll', 'stand-tall-chips'],
     goal: { type: 'drills' },
   },
   {

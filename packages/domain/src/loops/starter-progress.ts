@@ -1,4 +1,12 @@
-import { findDrill, isDrillEligible, type Drill } from '../drills/index.ts';
+import { partition } from 'es-toolkit';
+
+import {
+  findConflictingLimitations,
+  findDrill,
+  isDrillEligible,
+  type ActiveLimitation,
+  type Drill,
+} from '../drills/index.ts';
 import {
   generatePracticePlan,
   sumMinutes,
@@ -16,12 +24,38 @@ interface StarterActivity {
   loops: readonly Loop[];
   drillLogs: readonly DrillLog[];
   finishedRounds: readonly FinishedRound[];
+  limitations: readonly ActiveLimitation[];
 }
 
 export interface MilestoneProgress {
   milestone: Milestone;
   loggedDrillIds: string[];
   isComplete: boolean;
+  /** The limitations that put an incomplete milestone on hold. */
+  conflicts: readonly ActiveLimitation[];
+}
+
+function listDrills(drillIds: readonly string[]): Drill[] {
+  return drillIds.flatMap((drillId) => findDrill(drillId) ?? []);
+}
+
+function findConflicts(
+  drillIds: readonly string[],
+  limitations: readonly ActiveLimitation[],
+): ActiveLimitation[] {
+  return listDrills(drillIds).flatMap((drill) => findConflictingLimitations(drill, limitations));
+}
+
+function listDrillSets({ drillIds, substituteDrillIds }: Milestone): (readonly string[])[] {
+  return substituteDrillIds ? [drillIds, substituteDrillIds] : [drillIds];
+}
+
+/** Returns the first drill set of `milestone` that `limitations` allow in full, or else its usual drills. */
+function selectDrillIds(milestone: Milestone, limitations: readonly ActiveLimitation[]): readonly string[] {
+  return (
+    listDrillSets(milestone).find((drillIds) => findConflicts(drillIds, limitations).length === 0) ??
+    milestone.drillIds
+  );
 }
 
 /** Returns the state of each of `MILESTONES`. A drill counts from any plan, in any order, unless it was skipped. */
@@ -29,29 +63,40 @@ export function computeStarterProgress({
   loops,
   drillLogs,
   finishedRounds,
+  limitations,
 }: StarterActivity): MilestoneProgress[] {
   const confirmedIds = loops.flatMap((loop) => loop.confirmedMilestoneIds);
   const practicedIds = new Set(drillLogs.filter((log) => !log.isSkipped).map((log) => log.drillId));
+  const isPracticed = (drillId: string): boolean => practicedIds.has(drillId);
   const hasScoredRound = finishedRounds.some((round) => !round.isScramble);
   return MILESTONES.map((milestone) => {
-    const { id, goal, drillIds } = milestone;
-    const loggedDrillIds = drillIds.filter((drillId) => practicedIds.has(drillId));
+    const { id, goal } = milestone;
+    const [loggedDrillIds, remainingDrillIds] = partition(
+      selectDrillIds(milestone, limitations),
+      isPracticed,
+    );
     const isComplete =
       confirmedIds.includes(id) ||
-      (goal.type === 'drills' && loggedDrillIds.length === drillIds.length) ||
+      (goal.type === 'drills' && listDrillSets(milestone).some((drillIds) => drillIds.every(isPracticed))) ||
       (goal.type === 'round' && hasScoredRound);
-    return { milestone, loggedDrillIds, isComplete };
+    const conflictsByGoal = {
+      drills: findConflicts(remainingDrillIds, limitations),
+      quiz: [],
+      round: limitations,
+    };
+    return { milestone, loggedDrillIds, isComplete, conflicts: isComplete ? [] : conflictsByGoal[goal.type] };
   });
 }
 
-/** Returns the warm-up of `milestone`, then its drills. */
-export function listMilestoneDrills({ warmUpId, drillIds }: Milestone): Drill[] {
-  return [warmUpId, ...drillIds].flatMap((drillId) => findDrill(drillId) ?? []);
+/** Returns the first incomplete milestone of `progress`, preferring one that is not on hold. */
+export function findNextMilestone(progress: readonly MilestoneProgress[]): MilestoneProgress | undefined {
+  const incompleteEntries = progress.filter(({ isComplete }) => !isComplete);
+  return incompleteEntries.find(({ conflicts }) => conflicts.length === 0) ?? incompleteEntries[0];
 }
 
 /** Builds the plan of `milestone` from the drills that `request.limitations` allow, or a generated plan when there are none. */
 export function buildMilestonePlan(milestone: Milestone, request: PlanRequest): PlanDraft {
-  const drills = listMilestoneDrills(milestone);
+  const drills = listDrills([milestone.warmUpId, ...selectDrillIds(milestone, request.limitations)]);
   const location = drills.every((drill) => drill.locations.includes(request.location))
     ? request.location
     : milestone.location;

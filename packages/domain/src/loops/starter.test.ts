@@ -6,10 +6,10 @@ import { buildDrillLog } from '../../test/practice-builders.ts';
 import { buildTotalRound, toFinishedRounds } from '../../test/progress-builders.ts';
 import { validatePracticePlan } from '../practice/index.ts';
 import { BODY_AREAS, PRACTICE_LOCATIONS } from '../skills/index.ts';
-import { parseLessonText } from './glossary.ts';
+import { findGlossaryEntries, parseLessonText } from './glossary.ts';
 import { confirmMilestone, isLoopActive, setLoopActive } from './loop.ts';
-import { MILESTONES } from './milestones.ts';
-import { buildMilestonePlan, computeStarterProgress } from './starter-progress.ts';
+import { findMilestone, MILESTONES } from './milestones.ts';
+import { buildMilestonePlan, computeStarterProgress, findNextMilestone } from './starter-progress.ts';
 
 const context = { userId: USER_ID, occurredAt: '2026-05-10T09:00:00.000Z' };
 const beginnerRequest = {
@@ -20,8 +20,18 @@ const beginnerRequest = {
   priorities: [],
 };
 
+function computeProgress(activity) {
+  return computeStarterProgress({
+    loops: [],
+    drillLogs: [],
+    finishedRounds: [],
+    limitations: [],
+    ...activity,
+  });
+}
+
 function listCompletedIds(activity) {
-  return computeStarterProgress({ loops: [], drillLogs: [], finishedRounds: [], ...activity })
+  return computeProgress(activity)
     .filter(({ isComplete }) => isComplete)
     .map(({ milestone }) => milestone.id);
 }
@@ -61,6 +71,43 @@ describe('completion', () => {
     ['unknown', 'isn’t in the Starter Loop'],
   ])('rejects a confirmation of %s', (milestoneId, expectedMessage) => {
     expect(() => confirmMilestone.applyChange(null, { milestoneId }, context)).toThrow(expectedMessage);
+  });
+});
+
+describe('with a mildly sore back', () => {
+  const limitations = [{ area: 'back', severity: 1 }];
+
+  it.each(['grip', 'first-putts', 'long-putts', 'first-chips', 'stance'])(
+    'completes %s from its own plan',
+    (milestoneId) => {
+      const { items } = buildMilestonePlan(findMilestone(milestoneId), { ...beginnerRequest, limitations });
+      const drillLogs = items.map(({ drillId }) => buildDrillLog({ drillId }));
+
+      expect(listCompletedIds({ drillLogs, limitations })).toEqual([milestoneId]);
+    },
+  );
+
+  it('keeps a completion from substitute drills after recovery', () => {
+    const drillLogs = ['tension-dial', 'stand-up-putts'].map((drillId) => buildDrillLog({ drillId }));
+
+    expect(listCompletedIds({ drillLogs })).toEqual(['first-putts']);
+  });
+
+  it('holds the milestones that need a swing', () => {
+    const heldEntries = computeProgress({ limitations }).filter(({ conflicts }) => conflicts.length > 0);
+
+    expect(heldEntries.map(({ milestone }) => milestone.id)).toEqual([
+      'half-swings',
+      'tee-shots',
+      'sand',
+      'first-nine',
+    ]);
+  });
+
+  it('selects the next milestone that is not on hold', () => {
+    const loops = [{ confirmedMilestoneIds: ['grip', 'first-putts', 'long-putts', 'first-chips', 'stance'] }];
+
+    expect(findNextMilestone(computeProgress({ loops, limitations })).milestone.id).toBe('etiquette');
   });
 });
 
@@ -104,6 +151,14 @@ describe('plans', () => {
       ),
     );
   });
+});
+
+it.each([
+  ['Set two tees outside your lead foot.', ['lead', 'tee']],
+  ['Then drop a ball on the line.', []],
+  ['Make a steep, partial swing.', []],
+])('finds the glossary terms of “%s”', (drillText, expectedTerms) => {
+  expect(findGlossaryEntries(drillText).map(({ term }) => term)).toEqual(expectedTerms);
 });
 
 describe('lesson text', () => {

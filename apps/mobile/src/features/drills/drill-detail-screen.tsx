@@ -41,6 +41,7 @@ import { useProfile } from '../profile/use-profile.ts';
 import { SetupDiagram } from './diagram/setup-diagram.tsx';
 import { DrillCaution, DrillHeading, DrillSteps } from './drill-parts.tsx';
 import { DrillScoresCard } from './drill-scores-card.tsx';
+import { DrillGlossary } from './glossary-chips.tsx';
 
 function DrillFacts({
   drill: { equipment, locations, faultCodes, contraindications },
@@ -134,6 +135,7 @@ export function DrillDetailScreen(): ReactNode {
         />
       )}
       <DrillSteps drill={drill} />
+      <DrillGlossary drill={drill} />
       {drill.measure && <DrillScoresCard drillId={drill.id} measure={drill.measure} />}
       <DrillFacts drill={drill} />
     </Screen>

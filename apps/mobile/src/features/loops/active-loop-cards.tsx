@@ -5,7 +5,7 @@ import { useDocuments } from '../../sync/hooks.ts';
 import { LoopCard } from './loop-card.tsx';
 import { useLeadingMilestone, useLoopSummaries, useSuggestedChallengerKind } from './use-loops.ts';
 
-/** The unfinished active loops. With none, it suggests a Challenger Loop unless the golfer has hidden it. */
+/** The unfinished active loops. With none, it suggests a Challenger Loop unless the golfer has hidden it or is injured. */
 export function ActiveLoopCards(): ReactNode {
   const loops = useDocuments(loopType);
   const suggestedKind = useSuggestedChallengerKind();
@@ -14,7 +14,7 @@ export function ActiveLoopCards(): ReactNode {
   const activeLoops = openLoops.filter(({ isActive }) => isActive);
 
   if (activeLoops.length === 0) {
-    const suggestion = openLoops.find(({ kind }) => kind === suggestedKind);
+    const suggestion = openLoops.find(({ kind, isOnHold }) => kind === suggestedKind && !isOnHold);
     const isHidden = loops.some(({ kind }) => kind === suggestedKind);
     return suggestion && !isHidden && <LoopCard summary={suggestion} overline="Take the challenge" />;
   }

@@ -13,7 +13,7 @@ export function describeCompletions(kind: LoopKind, completions: readonly boolea
 }
 
 export function LoopCard({
-  summary: { kind, isActive, completions, nextTitle },
+  summary: { kind, isActive, completions, nextTitle, isOnHold },
   overline,
 }: {
   summary: LoopSummary;
@@ -35,7 +35,9 @@ export function LoopCard({
         <Icon icon={ChevronRight} size={18} color="textMuted" />
       </Row>
       <StepBar completions={completions} />
-      {isActive && nextTitle !== undefined && <Text variant="captionStrong">Next: {nextTitle}</Text>}
+      {isActive && nextTitle !== undefined && (
+        <Text variant="captionStrong">{isOnHold ? 'On hold while you recover' : `Next: ${nextTitle}`}</Text>
+      )}
     </Card>
   );
 }

@@ -1,3 +1,4 @@
+import type { ActiveLimitation } from '@golf/domain/drills';
 import { LOOP_TITLES, setLoopActive, type LoopKind } from '@golf/domain/loops';
 import { router } from 'expo-router';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
@@ -16,6 +17,7 @@ import {
   SwitchRow,
   Text,
 } from '../../ui/index.ts';
+import { InjuryHoldNotice } from './injury-hold-notice.tsx';
 import { describeCompletions } from './loop-card.tsx';
 import { LoopMedal } from './loop-medal.tsx';
 import { LoopPath, type PathStep } from './path/loop-path.tsx';
@@ -25,6 +27,8 @@ import { useIsLoopActive } from './use-loops.ts';
 interface LoopOverviewProps {
   kind: LoopKind;
   steps: PathStep[];
+  /** The limitations that put the next step on hold. */
+  conflicts: readonly ActiveLimitation[];
   introduction: string;
   finishedMessage: string;
   footnote: string;
@@ -34,6 +38,7 @@ interface LoopOverviewProps {
 export function LoopOverview({
   kind,
   steps,
+  conflicts,
   introduction,
   finishedMessage,
   footnote,
@@ -42,21 +47,25 @@ export function LoopOverview({
   const isActive = useIsLoopActive(kind);
   const completions = steps.map(({ status }) => status === 'complete');
   const nextStep = steps.find(({ status }) => status === 'next');
+
+  function renderFooter(): ReactNode {
+    if (!nextStep)
+      return (
+        <Button icon={Share} label="Share your medal" onPress={() => router.push(`/share/loop/${kind}`)} />
+      );
+    if (conflicts.length > 0)
+      return <Button label="Build a gentler plan" onPress={() => router.push('/planner')} />;
+    return (
+      <Button
+        label={`Next: ${nextStep.title}`}
+        trailingIcon={ArrowRight}
+        onPress={() => router.push(nextStep.route)}
+      />
+    );
+  }
+
   return (
-    <Screen
-      header={<ScreenHeader title={LOOP_TITLES[kind]} />}
-      footer={
-        nextStep ? (
-          <Button
-            label={`Next: ${nextStep.title}`}
-            trailingIcon={ArrowRight}
-            onPress={() => router.push(nextStep.route)}
-          />
-        ) : (
-          <Button icon={Share} label="Share your medal" onPress={() => router.push(`/share/loop/${kind}`)} />
-        )
-      }
-    >
+    <Screen header={<ScreenHeader title={LOOP_TITLES[kind]} />} footer={renderFooter()}>
       <Card variant={nextStep ? 'surface' : 'tint'}>
         <Row gap={14}>
           <LoopMedal kind={kind} size={76} />
@@ -71,6 +80,7 @@ export function LoopOverview({
         </Row>
         <StepBar completions={completions} />
       </Card>
+      <InjuryHoldNotice conflicts={conflicts} subject="The next step" />
       <LoopPath steps={steps} />
       {nextStep ? (
         <ListCard>

@@ -2,6 +2,7 @@ import { AVERAGE_STROKES_OVER_INDEX, estimateHandicap } from '@golf/domain/diagn
 import {
   computeChallengerProgress,
   computeStarterProgress,
+  findNextMilestone,
   findNextStage,
   isLoopActive,
   LOOP_KINDS,
@@ -27,9 +28,10 @@ export function useStarterProgress(): MilestoneProgress[] {
   const loops = useDocuments(loopType);
   const drillLogs = useDocuments(drillLogType);
   const finishedRounds = useFinishedRounds();
+  const limitations = useActiveLimitations();
   return useMemo(
-    () => computeStarterProgress({ loops, drillLogs, finishedRounds }),
-    [loops, drillLogs, finishedRounds],
+    () => computeStarterProgress({ loops, drillLogs, finishedRounds, limitations }),
+    [loops, drillLogs, finishedRounds, limitations],
   );
 }
 
@@ -43,12 +45,12 @@ export function useIsLoopActive(kind: LoopKind): boolean {
   return isLoopActive(useDocuments(loopType), kind, useProfile().level);
 }
 
-/** Returns the milestone that leads Home: a beginner's next one, while the Starter Loop is active. */
+/** Returns the milestone that leads Home: a beginner's next one, while the Starter Loop is active and not on hold. */
 export function useLeadingMilestone(): MilestoneProgress | undefined {
   const { level } = useProfile();
   const isActive = useIsLoopActive('starter');
-  const progress = useStarterProgress();
-  return level === 'beginner' && isActive ? progress.find(({ isComplete }) => !isComplete) : undefined;
+  const nextEntry = findNextMilestone(useStarterProgress());
+  return level === 'beginner' && isActive && nextEntry?.conflicts.length === 0 ? nextEntry : undefined;
 }
 
 export interface LoopSummary {
@@ -58,6 +60,8 @@ export interface LoopSummary {
   completions: boolean[];
   /** Undefined once the loop is finished. */
   nextTitle: string | undefined;
+  /** True when an injury rules out the next step. */
+  isOnHold: boolean;
 }
 
 export function useLoopSummaries(): LoopSummary[] {
@@ -66,6 +70,7 @@ export function useLoopSummaries(): LoopSummary[] {
   const attempts = useDocuments(stageAttemptType);
   const limitations = useActiveLimitations();
   const milestones = useStarterProgress();
+  const nextMilestone = findNextMilestone(milestones);
   return LOOP_KINDS.map((kind) => {
     const isActive = isLoopActive(loops, kind, level);
     if (kind === 'starter')
@@ -73,14 +78,17 @@ export function useLoopSummaries(): LoopSummary[] {
         kind,
         isActive,
         completions: milestones.map(({ isComplete }) => isComplete),
-        nextTitle: milestones.find(({ isComplete }) => !isComplete)?.milestone.title,
+        nextTitle: nextMilestone?.milestone.title,
+        isOnHold: Boolean(nextMilestone?.conflicts.length),
       };
     const stages = computeChallengerProgress(kind, attempts, limitations);
+    const nextStage = findNextStage(stages);
     return {
       kind,
       isActive,
       completions: stages.map(({ firstPass }) => firstPass !== undefined),
-      nextTitle: findNextStage(stages)?.stage.title,
+      nextTitle: nextStage?.stage.title,
+      isOnHold: Boolean(nextStage?.conflicts.length),
     };
   });
 }

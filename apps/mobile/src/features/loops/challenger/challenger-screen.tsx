@@ -41,6 +41,7 @@ function ChallengerLoop({ kind }: { kind: ChallengerKind }): ReactNode {
         status: getStatus(entry),
         route: getStageRoute(entry.stage),
       }))}
+      conflicts={nextEntry?.conflicts ?? []}
       introduction="Pass the practice stages in any order, then prove it on the course."
       finishedMessage="Every stage passed. You have the game for it. Go and post the score."
       footnote={`Pass marks follow Shot Scope’s averages for a ${getBenchmarkHandicap(kind)} handicap, who typically just beats this score.`}

@@ -36,7 +36,7 @@ import {
 import { SetupDiagram } from '../../drills/diagram/setup-diagram.tsx';
 import { MembersOnly } from '../../membership/members-only.tsx';
 import { useProfile } from '../../profile/use-profile.ts';
-import { InjuryHoldNotice } from './injury-hold-notice.tsx';
+import { InjuryHoldNotice } from '../injury-hold-notice.tsx';
 import { OutcomeGrid } from './outcome-grid.tsx';
 import { getStageRoute, useDraftOutcomes, useRouteStage, useStageProgress } from './use-stage.ts';
 

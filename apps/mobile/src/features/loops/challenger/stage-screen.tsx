@@ -39,8 +39,8 @@ import { openPlanner } from '../../diagnosis/open-planner.ts';
 import { SetupDiagram } from '../../drills/diagram/setup-diagram.tsx';
 import { useRequireMembership } from '../../membership/use-membership.ts';
 import { useProfile } from '../../profile/use-profile.ts';
+import { InjuryHoldNotice } from '../injury-hold-notice.tsx';
 import { useIsLoopActive } from '../use-loops.ts';
-import { InjuryHoldNotice } from './injury-hold-notice.tsx';
 import { getStageRoute, useDraftOutcomes, useRouteStage, useStageProgress } from './use-stage.ts';
 
 const ATTEMPT_PAGE_SIZE = 10;

@@ -1,10 +1,11 @@
 import { formatDrillText } from '@golf/domain/drills';
 import { parseLessonText, type GlossaryEntry, type Milestone } from '@golf/domain/loops';
-import { uniqBy, upperFirst } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Card, Chip, Column, Divider, Row, Sheet, Text } from '../../../ui/index.ts';
+import { Card, Column, Divider, Text } from '../../../ui/index.ts';
+import { GlossaryChips } from '../../drills/glossary-chips.tsx';
 import { useProfile } from '../../profile/use-profile.ts';
 
 /** The lesson of `milestone`. Each golf term opens its definition, from the text or from a full-size chip. */
@@ -47,19 +48,7 @@ export function Lesson({ milestone }: { milestone: Milestone }): ReactNode {
         </Column>
       ))}
       <Divider />
-      <Text variant="overline" color="textMuted">
-        New words? Tap one
-      </Text>
-      <Row canWrap gap={6}>
-        {entries.map((entry) => (
-          <Chip key={entry.term} label={upperFirst(entry.term)} onPress={() => setSelectedEntry(entry)} />
-        ))}
-      </Row>
-      {selectedEntry && (
-        <Sheet isOpen title={upperFirst(selectedEntry.term)} onClose={() => setSelectedEntry(null)}>
-          <Text>{selectedEntry.definition}</Text>
-        </Sheet>
-      )}
+      <GlossaryChips entries={entries} selectedEntry={selectedEntry} onSelect={setSelectedEntry} />
     </Card>
   );
 }

@@ -1,4 +1,4 @@
-import { confirmMilestone, MILESTONES, type Milestone, type MilestoneProgress } from '@golf/domain/loops';
+import { confirmMilestone, findNextMilestone, MILESTONES, type MilestoneProgress } from '@golf/domain/loops';
 import { router, useLocalSearchParams } from 'expo-router';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Flag from 'lucide-react-native/icons/flag';
@@ -9,36 +9,31 @@ import Animated, { ZoomIn } from 'react-native-reanimated';
 
 import { useServices } from '../../../services/services.ts';
 import { useEnqueueMutation } from '../../../sync/hooks.ts';
-import {
-  Button,
-  Column,
-  NotFoundScreen,
-  Notice,
-  Screen,
-  ScreenHeader,
-  SectionHeader,
-  Text,
-} from '../../../ui/index.ts';
+import { Button, Column, NotFoundScreen, Notice, Screen, ScreenHeader, Text } from '../../../ui/index.ts';
 import { useRequireMembership } from '../../membership/use-membership.ts';
-import { PlanCard } from '../../practice/plan-card.tsx';
+import { InjuryHoldNotice } from '../injury-hold-notice.tsx';
 import { useStarterProgress } from '../use-loops.ts';
-import { DrillChecklist } from './drill-checklist.tsx';
 import { LessonPicture } from './lesson-picture.tsx';
 import { Lesson } from './lesson.tsx';
+import { MilestonePlan } from './milestone-plan.tsx';
 import { QuizSheet } from './quiz-sheet.tsx';
 import { useMilestonePlan } from './use-milestone-plan.ts';
 
-/** Offers the first open milestone after `milestone`, then an earlier one, then the finished loop. */
-function CompletionFooter({ milestone }: { milestone: Milestone }): ReactNode {
-  const progress = useStarterProgress();
-  const next = [...progress.slice(MILESTONES.indexOf(milestone)), ...progress].find(
-    ({ isComplete }) => !isComplete,
-  )?.milestone;
+function NextMilestoneFooter({
+  nextEntry,
+  isComplete,
+}: {
+  nextEntry: MilestoneProgress | undefined;
+  isComplete: boolean;
+}): ReactNode {
+  const next = nextEntry?.milestone;
   return (
     <>
-      <Animated.View entering={ZoomIn}>
-        <Notice tone="positive" icon={Sparkles} message="Milestone complete" />
-      </Animated.View>
+      {isComplete && (
+        <Animated.View entering={ZoomIn}>
+          <Notice tone="positive" icon={Sparkles} message="Milestone complete" />
+        </Animated.View>
+      )}
       <Button
         label={next ? `Next: ${next.title}` : 'See your medal'}
         trailingIcon={ArrowRight}
@@ -51,17 +46,25 @@ function CompletionFooter({ milestone }: { milestone: Milestone }): ReactNode {
 }
 
 function MilestoneDetail(progress: MilestoneProgress): ReactNode {
-  const { milestone, isComplete } = progress;
+  const { milestone, isComplete, conflicts } = progress;
   const { goal } = milestone;
+  const loopProgress = useStarterProgress();
+  // Later milestones come before earlier ones.
+  const nextEntry = findNextMilestone([
+    ...loopProgress.slice(MILESTONES.indexOf(milestone)),
+    ...loopProgress,
+  ]);
   const { haptics } = useServices();
   const enqueueMutation = useEnqueueMutation();
   const requireMembership = useRequireMembership();
   const { plan, isStarted, startPractice } = useMilestonePlan(milestone);
   const [isQuizOpen, setIsQuizOpen] = useState(false);
   const needsDrills = !isComplete && goal.type === 'drills';
+  const isOnHold = conflicts.length > 0;
+  const isPracticePrimary = isOnHold ? nextEntry?.milestone === milestone : needsDrills;
   const practiceButton = (
     <Button
-      variant={needsDrills ? 'primary' : 'secondary'}
+      variant={isPracticePrimary ? 'primary' : 'secondary'}
       icon={Play}
       label={isStarted ? 'Resume practice' : 'Start practice'}
       onPress={startPractice}
@@ -74,7 +77,8 @@ function MilestoneDetail(progress: MilestoneProgress): ReactNode {
   }
 
   function renderFooter(): ReactNode {
-    if (isComplete) return <CompletionFooter milestone={milestone} />;
+    if (isPracticePrimary) return practiceButton;
+    if (isComplete || isOnHold) return <NextMilestoneFooter nextEntry={nextEntry} isComplete={isComplete} />;
     if (goal.type === 'quiz')
       return (
         <Button
@@ -82,9 +86,7 @@ function MilestoneDetail(progress: MilestoneProgress): ReactNode {
           onPress={() => requireMembership(() => setIsQuizOpen(true))}
         />
       );
-    if (goal.type === 'round')
-      return <Button icon={Flag} label="Start your round" onPress={() => router.push('/rounds/new')} />;
-    return practiceButton;
+    return <Button icon={Flag} label="Start your round" onPress={() => router.push('/rounds/new')} />;
   }
 
   return (
@@ -104,10 +106,13 @@ function MilestoneDetail(progress: MilestoneProgress): ReactNode {
         </Text>
         <Text color="textMuted">{milestone.summary}</Text>
       </Column>
+      <InjuryHoldNotice conflicts={conflicts} />
       <Lesson milestone={milestone} />
-      {needsDrills && <DrillChecklist {...progress} />}
-      <SectionHeader title="Your practice plan" />
-      <PlanCard plan={plan}>{!needsDrills && practiceButton}</PlanCard>
+      <MilestonePlan plan={plan} progress={progress} />
+      {!isPracticePrimary && practiceButton}
+      {isOnHold && (
+        <Button variant="link" label="Update injuries" onPress={() => router.push('/limitations')} />
+      )}
       {needsDrills && (
         <Button
           variant="link"

@@ -1,4 +1,4 @@
-import type { MilestoneProgress } from '@golf/domain/loops';
+import { findNextMilestone, type MilestoneProgress } from '@golf/domain/loops';
 import type { ReactNode } from 'react';
 
 import { LoopOverview } from '../loop-overview.tsx';
@@ -8,7 +8,7 @@ import { describeGoal } from './describe-goal.ts';
 
 export function StarterScreen(): ReactNode {
   const progress = useStarterProgress();
-  const nextEntry = progress.find(({ isComplete }) => !isComplete);
+  const nextEntry = findNextMilestone(progress);
 
   function getStatus(entry: MilestoneProgress): PathStep['status'] {
     if (entry.isComplete) return 'complete';
@@ -24,6 +24,7 @@ export function StarterScreen(): ReactNode {
         status: getStatus(entry),
         route: `/loops/starter/${entry.milestone.id}`,
       }))}
+      conflicts={nextEntry?.conflicts ?? []}
       introduction="From holding the club to your first nine holes."
       finishedMessage="From the grip to a scored nine. You’re a golfer."
       footnote="Take them in any order. Drills and rounds that you log anywhere in the app count."

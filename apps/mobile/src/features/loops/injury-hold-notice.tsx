@@ -3,9 +3,15 @@ import { formatBodyAreas, SEVERE_INJURY_ADVICE } from '@golf/domain/practice';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import type { ReactNode } from 'react';
 
-import { Notice } from '../../../ui/index.ts';
+import { Notice } from '../../ui/index.ts';
 
-export function InjuryHoldNotice({ conflicts }: { conflicts: readonly ActiveLimitation[] }): ReactNode {
+export function InjuryHoldNotice({
+  conflicts,
+  subject = 'This',
+}: {
+  conflicts: readonly ActiveLimitation[];
+  subject?: string;
+}): ReactNode {
   if (conflicts.length === 0) return null;
   const advice = conflicts.some(({ severity }) => severity === 3)
     ? SEVERE_INJURY_ADVICE
@@ -14,7 +20,7 @@ export function InjuryHoldNotice({ conflicts }: { conflicts: readonly ActiveLimi
     <Notice
       tone="warning"
       icon={HeartPulse}
-      message={`This stage could aggravate your ${formatBodyAreas(conflicts)}, so it’s on hold. ${advice}`}
+      message={`${subject} could aggravate your ${formatBodyAreas(conflicts)}, so it’s on hold. ${advice}`}
     />
   );
 }
