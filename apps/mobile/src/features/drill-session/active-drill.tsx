@@ -1,64 +1,26 @@
 import {
   finishPracticePlan,
-  getQualityLabel,
   pauseTimer,
   saveDrillLog,
   type DrillLog,
   type PracticePlan,
 } from '@golf/domain/practice';
-import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import { useState, type ReactNode } from 'react';
 
 import { useServices } from '../../services/services.ts';
 import { useEnqueueMutation } from '../../sync/hooks.ts';
-import {
-  AiNotice,
-  Button,
-  Column,
-  navigateBack,
-  Row,
-  Screen,
-  SegmentedControl,
-  Text,
-} from '../../ui/index.ts';
+import { AiNotice, Button, Column, navigateBack, Row, Screen, Text } from '../../ui/index.ts';
 import { SetupDiagram } from '../drills/diagram/setup-diagram.tsx';
 import { DrillCaution, DrillHeading, DrillSteps } from '../drills/drill-parts.tsx';
+import { DrillGlossary } from '../drills/glossary-chips.tsx';
 import { SafetyNotice } from '../practice/safety-notice.tsx';
 import type { PlanStep } from '../practice/use-plan-progress.ts';
 import { PainSheet } from './pain-sheet.tsx';
 import { ResultCounter } from './result-counter.tsx';
+import { PainButton, QualityPicker } from './session-controls.tsx';
 import { SessionHeader } from './session-header.tsx';
 import { TimerButton } from './timer-button.tsx';
 import { useDrillAttempts } from './use-drill-attempts.ts';
-
-const QUALITY_OPTIONS = [1, 2, 3, 4, 5].map((value) => ({ value, label: String(value) }));
-
-function QualityPicker({
-  value,
-  onChange,
-}: {
-  value: number | null;
-  onChange(quality: number): void;
-}): ReactNode {
-  return (
-    <Column gap={6}>
-      <Row justify="space-between">
-        <Text variant="bodyStrong" maxFontSizeMultiplier={1.2}>
-          How did it go?
-        </Text>
-        <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.2}>
-          {value === null ? '1 rough, 5 dialed in' : getQualityLabel(value)}
-        </Text>
-      </Row>
-      <SegmentedControl
-        label="Quality, from 1 to 5"
-        options={QUALITY_OPTIONS}
-        value={value}
-        onChange={onChange}
-      />
-    </Column>
-  );
-}
 
 interface ActiveDrillProps {
   plan: PracticePlan;
@@ -115,12 +77,13 @@ export function ActiveDrill({ plan, steps, currentStep }: ActiveDrillProps): Rea
       {needsRating && (
         <QualityPicker value={quality} onChange={(value) => updateAttempt(drill.id, { quality: value })} />
       )}
-      <Row>
-        <Button variant="secondary" label="Skip" onPress={skipDrill} />
+      <Row gap={8}>
+        <PainButton onPress={reportPain} />
+        <Button variant="secondary" label="Skip" style={{ paddingHorizontal: 16 }} onPress={skipDrill} />
         <Button
           label={isLastDrill ? 'Finish' : 'Next drill'}
           isDisabled={needsRating && quality === null}
-          style={{ flex: 1 }}
+          style={{ flex: 1, paddingHorizontal: 12 }}
           onPress={completeDrill}
         />
       </Row>
@@ -159,22 +122,20 @@ export function ActiveDrill({ plan, steps, currentStep }: ActiveDrillProps): Rea
           onChange={(value) => updateAttempt(drill.id, { result: value })}
         />
       )}
-      <Row align="flex-start" canWrap>
-        <Column gap={4} style={{ flexGrow: 1, flexShrink: 1, flexBasis: 170 }}>
-          <Text variant="caption">{item.reason}</Text>
-          {drill.equipment.length > 0 && (
-            <Text variant="caption" color="textMuted">
-              You need: {drill.equipment.join(' · ')}
-            </Text>
-          )}
-          {needsRating && item.minutes > drill.minutes && (
-            <Text variant="caption" color="textMuted">
-              Time to spare? Go again and keep your better score.
-            </Text>
-          )}
-        </Column>
-        <Button variant="danger" size="small" icon={HeartPulse} label="This hurts" onPress={reportPain} />
-      </Row>
+      <Column gap={4}>
+        <Text variant="caption">{item.reason}</Text>
+        {drill.equipment.length > 0 && (
+          <Text variant="caption" color="textMuted">
+            You need: {drill.equipment.join(' · ')}
+          </Text>
+        )}
+        {needsRating && item.minutes > drill.minutes && (
+          <Text variant="caption" color="textMuted">
+            Time to spare? Go again and keep your better score.
+          </Text>
+        )}
+      </Column>
+      <DrillGlossary drill={drill} />
       <AiNotice />
       {isPainSheetOpen && <PainSheet onSkipDrill={skipDrill} onClose={() => setIsPainSheetOpen(false)} />}
     </Screen>
