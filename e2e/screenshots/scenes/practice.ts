@@ -64,6 +64,10 @@ async function openPainPoints({ page, server }: SceneContext): Promise<void> {
 
 export const scenes: Scenes = {
   'practice--populated': (context) => openDemo(context, '/practice'),
+  async 'practice--links'({ page, getDemoGolfer }) {
+    await openApp(page, await getDemoGolfer(), '/practice');
+    await page.getByText('Rules Range', { exact: true }).scrollIntoViewIfNeeded();
+  },
   async 'practice--history'(context) {
     await openDemo(context, '/practice');
     await context.page

@@ -37,7 +37,7 @@ import {
   TextField,
 } from '../../ui/index.ts';
 import { useActiveLimitations } from '../limitations/use-active-limitations.ts';
-import { LocationChips } from '../practice/location-chips.tsx';
+import { LocationPicker } from '../practice/location-picker.tsx';
 import { useProfile } from '../profile/use-profile.ts';
 import { SetupDiagram } from './diagram/setup-diagram.tsx';
 
@@ -199,7 +199,7 @@ export function DrillLibraryScreen(): ReactNode {
           </Row>
         }
       >
-        <LocationChips value={location} onChange={(value) => updateFilters({ location: value })} />
+        <LocationPicker value={location} onChange={(value) => updateFilters({ location: value })} />
         <ListCard>
           <SwitchRow
             title="Only drills that suit me"

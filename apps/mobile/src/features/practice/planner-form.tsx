@@ -28,7 +28,7 @@ import {
   Text,
 } from '../../ui/index.ts';
 import { useActiveLimitations } from '../limitations/use-active-limitations.ts';
-import { LocationChips } from './location-chips.tsx';
+import { LocationPicker } from './location-picker.tsx';
 
 export interface PlannerOptions {
   minutes: number;
@@ -61,7 +61,7 @@ export function PlannerForm({ value, priorities, onChange }: PlannerFormProps): 
     value.categories.length === 0 &&
       topPriority &&
       `Your coach would start with ${CATEGORY_LABELS[topPriority.category]}.`,
-    unavailableLabels.length > 0 && `Not possible here: ${unavailableLabels.join(', ')}.`,
+    unavailableLabels.length > 0 && `Pick another place for ${unavailableLabels.join(', ')}.`,
   ]);
   const injuryTile = <IconTile icon={HeartPulse} />;
   return (
@@ -88,7 +88,7 @@ export function PlannerForm({ value, priorities, onChange }: PlannerFormProps): 
         />
       </Card>
       <SectionHeader title="Where are you?" />
-      <LocationChips
+      <LocationPicker
         value={value.location}
         onChange={(location) =>
           onChange({ ...value, location, categories: filterCategoriesAt(value.categories, location) })

@@ -1,14 +1,8 @@
-import { DRILLS } from '@golf/domain/drills';
 import { formatBodyAreas, type PracticePlan } from '@golf/domain/practice';
 import { toCalendarDate } from '@golf/domain/primitives';
-import { RULES_QUESTIONS } from '@golf/domain/rules';
 import { router } from 'expo-router';
-import BookOpen from 'lucide-react-native/icons/book-open';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
-import ListChecks from 'lucide-react-native/icons/list-checks';
-import Medal from 'lucide-react-native/icons/medal';
 import Plus from 'lucide-react-native/icons/plus';
-import Scale from 'lucide-react-native/icons/scale';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
 
@@ -28,6 +22,7 @@ import { useActiveLimitations } from '../limitations/use-active-limitations.ts';
 import { SyncNotice } from '../sync-status/sync-notice.tsx';
 import { TournamentCard } from '../tournaments/tournament-card.tsx';
 import { PlanRow } from './plan-row.tsx';
+import { PracticeLinks } from './practice-links.tsx';
 import { PracticeWeekCard } from './practice-week-card.tsx';
 import { ProposedPlanHero, SavedPlanHero } from './today-hero.tsx';
 import { useFinishedPlans, useOpenPlans } from './use-plans.ts';
@@ -83,31 +78,8 @@ export function PracticeScreen(): ReactNode {
       <SyncNotice />
       {currentPlan ? <SavedPlanHero plan={currentPlan} today={today} /> : <ProposedPlanHero />}
       <PracticeWeekCard today={today} />
+      <PracticeLinks />
       <ListCard>
-        <ListRow
-          title="Loops"
-          subtitle="From a first nine to breaking 80"
-          leading={<IconTile icon={Medal} />}
-          onPress={() => router.push('/loops')}
-        />
-        <ListRow
-          title="Drill library"
-          subtitle={`${DRILLS.length} drills, each with a score to beat`}
-          leading={<IconTile icon={BookOpen} />}
-          onPress={() => router.push('/drills')}
-        />
-        <ListRow
-          title="Rules Range"
-          subtitle={`${RULES_QUESTIONS.length} scenarios to make the call on`}
-          leading={<IconTile icon={Scale} />}
-          onPress={() => router.push('/rules')}
-        />
-        <ListRow
-          title="Pain points"
-          subtitle="Tell your coach what goes wrong"
-          leading={<IconTile icon={ListChecks} />}
-          onPress={() => router.push('/pain-points')}
-        />
         <ListRow
           title="Injuries"
           subtitle={
