@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { mkdir, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
 import type { Readable } from 'node:stream';
 
@@ -19,6 +19,13 @@ interface ExpectedContent {
   byteCount: number;
 }
 
+interface StoredFile {
+  /** A media key, or the temporary name of an upload that is running or was interrupted by a crash. */
+  fileName: string;
+  byteCount: number;
+  modifiedAt: Date;
+}
+
 /** Stores each account's files in a directory of its own, so a `mediaKey` never reaches another account's file. */
 export interface MediaStore {
   /** Streams `content` to disk. Throws an `HttpError`, and keeps nothing, unless it matches `expected`. */
@@ -27,6 +34,8 @@ export interface MediaStore {
   /** Returns an absolute path. The file may not exist. */
   getFilePath(reference: MediaReference): string;
   deleteFile(reference: MediaReference): Promise<void>;
+  listAccountFiles(userId: string): Promise<StoredFile[]>;
+  deleteMatchingFiles(userId: string, isMatch: (file: StoredFile) => boolean): Promise<void>;
   deleteAccountFiles(userId: string): Promise<void>;
 }
 
@@ -63,8 +72,22 @@ export function createDiskMediaStore(rootDirectory: string): MediaStore {
   const getFilePath = ({ userId, mediaKey }: MediaReference): string =>
     join(getAccountDirectory(userId), idSchema.parse(mediaKey));
 
+  async function listAccountFiles(userId: string): Promise<StoredFile[]> {
+    const directory = getAccountDirectory(userId);
+    const fileNames = existsSync(directory) ? await readdir(directory) : [];
+    // `stat` rejects for a file that a concurrent request has renamed or deleted.
+    const results = await Promise.allSettled(
+      fileNames.map(async (fileName) => {
+        const { size, mtime } = await stat(join(directory, fileName));
+        return { fileName, byteCount: size, modifiedAt: mtime };
+      }),
+    );
+    return results.flatMap((result) => (result.status === 'fulfilled' ? result.value : []));
+  }
+
   return {
     getFilePath,
+    listAccountFiles,
     hasFile: (reference) => existsSync(getFilePath(reference)),
     async saveFile(reference, content, { kind, byteCount }) {
       const temporaryPath = `${getFilePath(reference)}.${randomUUID()}.partial`;
@@ -78,6 +101,10 @@ export function createDiskMediaStore(rootDirectory: string): MediaStore {
       }
     },
     deleteFile: (reference) => rm(getFilePath(reference), { force: true }),
+    async deleteMatchingFiles(userId, isMatch) {
+      for (const { fileName } of (await listAccountFiles(userId)).filter(isMatch))
+        await rm(join(getAccountDirectory(userId), fileName), { force: true });
+    },
     deleteAccountFiles: (userId) => rm(getAccountDirectory(userId), { recursive: true, force: true }),
   };
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { globSync } from 'node:fs';
+import { truncate } from 'node:fs/promises';
 import { dirname } from 'node:path';
 
 import { deleteMediaEndpoint, downloadUrlEndpoint, MEGABYTE, uploadUrlEndpoint } from '@golf/domain/media';
@@ -118,6 +119,47 @@ describe('upload', () => {
     await expireMembership(server, owner);
 
     expect((await requestUploadUrl()).statusCode).toBe(403);
+  });
+});
+
+describe('account quota', () => {
+  const storedKey = randomUUID();
+
+  /** Stores a sparse file that leaves `freeByteCount` of the 10 GB quota. */
+  async function fillQuota(freeByteCount: number): Promise<void> {
+    await putFile(await getUploadPath({ mediaKey: storedKey }));
+    const filePath = server.mediaStore.getFilePath({ userId: owner.userId, mediaKey: storedKey });
+    await truncate(filePath, 10_240 * MEGABYTE - freeByteCount);
+  }
+
+  it('accepts a file that fits exactly', async () => {
+    await fillQuota(SAMPLE_JPEG.length);
+
+    expect((await putFile(await getUploadPath())).status).toBe(200);
+  });
+
+  it('issues no URL for a file that does not fit', async () => {
+    await fillQuota(SAMPLE_JPEG.length - 1);
+
+    expect((await requestUploadUrl()).json().message).toBe(
+      'Your 10 GB of storage is full. Delete a few old swings, then try again.',
+    );
+  });
+
+  it('refuses a URL that was issued before the quota was reached', async () => {
+    const path = await getUploadPath();
+    await fillQuota(0);
+
+    const response = await putFile(path);
+
+    expect(response.status).toBe(413);
+    expect(listFiles()).toEqual([storedKey]);
+  });
+
+  it('accepts a retry of a stored file', async () => {
+    await fillQuota(0);
+
+    expect((await requestUploadUrl({ mediaKey: storedKey })).statusCode).toBe(200);
   });
 });
 

@@ -14,6 +14,7 @@ import { enforceRateLimit } from '../http/rate-limit.ts';
 import { requireMember } from '../membership/require-member.ts';
 import { enqueueAnalysisOfUpload } from '../swings/analysis-queue.ts';
 import { mediaReferenceSchema } from './media-store.ts';
+import { enforceMediaQuota } from './quota.ts';
 import { requireFilePath, sendMediaFile } from './send-media-file.ts';
 import { createSignedPath, verifySignedQuery } from './signed-urls.ts';
 
@@ -34,6 +35,7 @@ function registerUploadRoutes(app: FastifyInstance, context: RouteContext): void
     const sizeProblem = findMediaSizeProblem(upload.kind, upload.byteCount);
     if (sizeProblem) throw new HttpError(413, 'sizeRefused', sizeProblem);
     await enforceRateLimit(context, UPLOAD_LIMIT, userId);
+    await enforceMediaQuota(context.mediaStore, { userId, mediaKey: upload.mediaKey }, upload.byteCount);
     return { path: createSignedPath(context, uploadRoute, { ...upload, userId }) };
   });
 
@@ -45,6 +47,8 @@ function registerUploadRoutes(app: FastifyInstance, context: RouteContext): void
       const session = await context.authenticator.authenticateRequest(request);
       const { userId, mediaKey, ...expected } = verifySignedQuery(context, uploadRoute, request.query);
       if (userId !== session.userId) throw new HttpError(403, 'forbidden', 'You don’t have access to this.');
+      // Other uploads can have finished since this URL was signed.
+      await enforceMediaQuota(context.mediaStore, { userId, mediaKey }, expected.byteCount);
       await context.mediaStore.saveFile({ userId, mediaKey }, request.raw, expected);
       await enqueueAnalysisOfUpload(context, { userId, mediaKey });
       return {};

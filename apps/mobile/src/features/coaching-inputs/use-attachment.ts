@@ -27,7 +27,7 @@ export function useAttachment(savedMediaKey: string | null): Attachment {
     const unsavedKey = unsavedKeyRef.current;
     unsavedKeyRef.current = null;
     if (unsavedKey === null) return;
-    // Without a connection, a file that was already uploaded stays private until the account is deleted.
+    // Without a connection, a file that was already uploaded is left to the server's `deleteAbandonedFiles`.
     void Promise.allSettled([
       uploadQueue.cancelUpload(unsavedKey),
       apiClient.callEndpoint(deleteMediaEndpoint, { mediaKey: unsavedKey }),
