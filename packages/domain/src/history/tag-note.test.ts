@@ -58,6 +58,14 @@ it('reads a miss to the right as a hook for a left-hander', () => {
   expect(tagNote('Driver kept going right', 'voice', 'left').faultCodes).toEqual(['hook']);
 });
 
+it.each([
+  ['right to left', 'left', 'slice'],
+  ['left to right', 'left', 'hook'],
+  ['left-to-right', 'right', 'slice'],
+])('reads a %s flight of a %s-hander as a %s', (flight, handedness, expectedFaultCode) => {
+  expect(tagNote(`Driver kept going ${flight}`, 'voice', handedness).faultCodes).toEqual([expectedFaultCode]);
+});
+
 it('tags a skill that a lesson note only mentions', () => {
   expect(tagNote('Tempo: count to three.\nWeight forward.', 'lessonNote', 'right').faultCodes).toEqual([
     'quickTempo',

@@ -41,10 +41,13 @@ export function findMentionedCategories(words: string): Category[] {
 
 /** Replaces a direction of ball flight with `<open>` or `<closed>`, the face that sends it there for `handedness`. */
 function markDirections(clause: string, handedness: Handedness): string {
-  return clause.replace(
-    /\b(went|go\w*|miss\w*|way|dead|to the|leak\w*|curv\w*|drives|irons) (left|right)\b(?! down| at| on| where| me)/g,
-    (_match, verb: string, side: string) => `${verb} ${side === handedness ? '<open>' : '<closed>'}`,
-  );
+  // A flight such as "left to right" finishes on its second side.
+  return clause
+    .replace(/\b(?:left|right) to (left|right)\b/g, '$1')
+    .replace(
+      /\b(went|go\w*|miss\w*|way|dead|to the|leak\w*|curv\w*|drives|irons) (left|right)\b(?! down| at| on| where| me)/g,
+      (_match, verb: string, side: string) => `${verb} ${side === handedness ? '<open>' : '<closed>'}`,
+    );
 }
 
 function findMention(clause: string, pattern: RegExp | undefined): 'affirmed' | 'negated' | null {

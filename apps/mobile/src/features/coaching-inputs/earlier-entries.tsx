@@ -13,7 +13,7 @@ const PAGE_SIZE = 10;
 function EntryRow({ entry }: { entry: HistoryEntry }): ReactNode {
   const [category] = entry.categories;
   const labels = flattenTags(entry).map((tag) => describeTag(tag).label);
-  const untaggedTitle = entry.text === '' ? 'Open to add the words' : 'Nothing to fix';
+  const untaggedTitle = entry.text === '' ? 'Open to add the words' : 'Nothing tagged';
   return (
     <ListRow
       leading={category ? <CategoryTile category={category} /> : <IconTile icon={NotebookPen} />}
