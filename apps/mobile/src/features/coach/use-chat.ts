@@ -10,12 +10,12 @@ import { useMemo } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { z } from 'zod';
 
-import { ConnectionError, getErrorMessage } from '../../services/api-client.ts';
+import { getErrorMessage } from '../../services/api-client.ts';
 import { useServices } from '../../services/services.ts';
 import { useAccount } from '../../sync/account-context.ts';
 import { useDocuments, useLocalValue } from '../../sync/hooks.ts';
 import type { LocalValue } from '../../sync/local-values.ts';
-import type { SyncClient } from '../../sync/sync-client.ts';
+import { requireSync } from '../../sync/require-sync.ts';
 
 export const unansweredQuestionsValue: LocalValue<CoachQuestion[]> = {
   key: 'unansweredCoachQuestions',
@@ -40,12 +40,6 @@ export interface Chat {
   askQuestion(text: string): boolean;
   retryQuestion(question: CoachQuestion): void;
   removeQuestion(question: CoachQuestion): void;
-}
-
-/** Pushes the golfer's latest rounds, injuries and consent, so that the coach does not act on older ones. */
-export async function requireSync(syncClient: SyncClient): Promise<void> {
-  await syncClient.syncNow();
-  if (syncClient.getStatus() !== 'online') throw new ConnectionError(syncClient.getStatus());
 }
 
 function pairMessages(messages: readonly ChatMessage[]): ChatExchange[] {

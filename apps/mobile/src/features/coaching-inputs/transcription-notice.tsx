@@ -5,8 +5,8 @@ import { useEffect, useEffectEvent, type ReactNode } from 'react';
 
 import { getErrorMessage } from '../../services/api-client.ts';
 import { useAccount } from '../../sync/account-context.ts';
+import { requireSync } from '../../sync/require-sync.ts';
 import { Notice } from '../../ui/index.ts';
-import { requireSync } from '../coach/use-chat.ts';
 
 interface TranscriptionNoticeProps {
   /** A recording that the server has confirmed. */

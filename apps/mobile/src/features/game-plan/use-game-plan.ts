@@ -2,9 +2,9 @@ import { gamePlanType, generateGamePlanEndpoint, getGamePlanId, type GamePlan } 
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import { ConnectionError } from '../../services/api-client.ts';
 import { useAccount } from '../../sync/account-context.ts';
 import { useDocument } from '../../sync/hooks.ts';
+import { requireSync } from '../../sync/require-sync.ts';
 
 type PlanOptions = Pick<GamePlan, 'riskLevel' | 'teeTime'>;
 type PlanGeneration = UseMutationResult<unknown, Error, PlanOptions>;
@@ -24,12 +24,9 @@ export function usePlanGeneration(roundId: string): PlanGeneration {
   return useMutation({
     async mutationFn(options: PlanOptions) {
       // The server plans from its own copy of the round, the bag and the layouts.
-      await syncClient.syncNow();
-      if (syncClient.getStatus() === 'offline')
-        throw new ConnectionError('the sync before generation failed');
+      await requireSync(syncClient);
       await apiClient.callEndpoint(generateGamePlanEndpoint, { ...options, roundId });
-      await syncClient.syncNow();
-      if (syncClient.getStatus() !== 'online') throw new ConnectionError('the sync after generation failed');
+      await requireSync(syncClient);
     },
   });
 }
