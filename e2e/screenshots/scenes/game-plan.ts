@@ -138,7 +138,7 @@ export const scenes: Scenes = {
   async 'bag--invalid-distance'(context) {
     await openBag(context);
     await tapButton(context.page, /^Driver/);
-    await context.page.getByLabel('Distance in yards').fill('2360');
+    await context.page.getByLabel(/^Distance in/).fill('2360');
     await tapButton(context.page, 'Save');
   },
   async 'bag--add-club'(context) {

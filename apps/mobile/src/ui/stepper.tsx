@@ -14,6 +14,7 @@ interface StepperProps {
   value: number;
   minimum: number;
   maximum: number;
+  /** A `value` between two multiples of `step` moves to the adjacent multiple. */
   step?: number;
   /** `large` fills its row, with a numeral above `caption`. */
   size?: 'regular' | 'large';
@@ -34,9 +35,9 @@ export function Stepper({
   const { haptics } = useServices();
   const buttonProps = size === 'large' ? ({ variant: 'secondary', size: 64 } as const) : {};
 
-  function changeValue(difference: number): void {
+  function changeValue(stepCount: number): void {
     haptics.playSelection();
-    onChange(clamp(value + difference, minimum, maximum));
+    onChange(clamp(stepCount * step, minimum, maximum));
   }
 
   return (
@@ -46,7 +47,7 @@ export function Stepper({
         icon={Minus}
         label={`Decrease ${label}`}
         isDisabled={value <= minimum}
-        onPress={() => changeValue(-step)}
+        onPress={() => changeValue(Math.ceil(value / step) - 1)}
       />
       <Column align="center" style={{ minWidth: 32, flexShrink: 1 }}>
         <Text variant={size === 'large' ? 'numeral' : 'title'} aria-live="polite" maxFontSizeMultiplier={1.2}>
@@ -63,7 +64,7 @@ export function Stepper({
         icon={Plus}
         label={`Increase ${label}`}
         isDisabled={value >= maximum}
-        onPress={() => changeValue(step)}
+        onPress={() => changeValue(Math.floor(value / step) + 1)}
       />
     </Row>
   );

@@ -12,9 +12,14 @@ export function convertDistance(
   return targetUnit === 'meters' ? distance * METERS_PER_YARD : distance / METERS_PER_YARD;
 }
 
+/** Returns `distanceYards` as a whole number of the golfer's `unit`. */
+export function roundDistance(distanceYards: number, unit: DistanceUnit): number {
+  return Math.round(convertDistance(distanceYards, 'yards', unit));
+}
+
 /** Formats `distanceYards` in the golfer's `unit`, such as "372 yd" or "340 m". */
 export function formatDistance(distanceYards: number, unit: DistanceUnit): string {
-  return `${Math.round(convertDistance(distanceYards, 'yards', unit))} ${unit === 'yards' ? 'yd' : 'm'}`;
+  return `${roundDistance(distanceYards, unit)} ${unit === 'yards' ? 'yd' : 'm'}`;
 }
 
 export function toRadians(degrees: number): number {

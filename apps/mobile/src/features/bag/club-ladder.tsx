@@ -1,4 +1,10 @@
-import { convertDistance, formatDistance, getItemAt, type DistanceUnit } from '@golf/domain/primitives';
+import {
+  convertDistance,
+  formatDistance,
+  getItemAt,
+  roundDistance,
+  type DistanceUnit,
+} from '@golf/domain/primitives';
 import { classifyClubGap, CLUBS, type Club } from '@golf/domain/strategy';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -9,12 +15,8 @@ const GAP_LABELS = { normal: 'gap', wide: 'wide gap', overlap: 'overlap' };
 
 /** Subtracts the rounded distances, so that the gap agrees with the two numbers on screen. */
 function formatGap(longerClub: Club, shorterClub: Club, unit: DistanceUnit): string {
-  const roundInUnit = ({ distanceYards }: Club): number =>
-    Math.round(convertDistance(distanceYards, 'yards', unit));
-  return formatDistance(
-    convertDistance(roundInUnit(longerClub) - roundInUnit(shorterClub), unit, 'yards'),
-    unit,
-  );
+  const gap = roundDistance(longerClub.distanceYards, unit) - roundDistance(shorterClub.distanceYards, unit);
+  return formatDistance(convertDistance(gap, unit, 'yards'), unit);
 }
 
 interface ClubLadderProps {

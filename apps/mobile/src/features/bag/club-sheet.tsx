@@ -1,4 +1,4 @@
-import { convertDistance } from '@golf/domain/primitives';
+import { roundDistance } from '@golf/domain/primitives';
 import { CLUBS, createClubDistanceSchema, type Club } from '@golf/domain/strategy';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
@@ -21,7 +21,7 @@ export function ClubSheet({ club, onSave, onRemove, onClose }: ClubSheetProps): 
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(z.object({ distance: createClubDistanceSchema(distanceUnit) })),
     defaultValues: {
-      distance: String(Math.round(convertDistance(club.distanceYards, 'yards', distanceUnit))),
+      distance: String(roundDistance(club.distanceYards, distanceUnit)),
     },
   });
   const submitForm = handleSubmit(({ distance }) => onSave({ clubId: club.clubId, distanceYards: distance }));

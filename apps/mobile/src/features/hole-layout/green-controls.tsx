@@ -1,36 +1,49 @@
-import { GREEN_SIDES, type GreenSide } from '@golf/domain/strategy';
-import type { ReactNode } from 'react';
+import { HAZARD_KINDS, HAZARD_LABELS, type GreenSide, type HazardKind } from '@golf/domain/strategy';
+import Flag from 'lucide-react-native/icons/flag';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactNode } from 'react';
 
-import { SegmentedControl } from '../../ui/index.ts';
-import { LabeledControl, type LayoutControlProps } from './shape-controls.tsx';
+import { Icon, SegmentedControl } from '../../ui/index.ts';
+import { DirectionPad } from './direction-pad.tsx';
+import { HAZARD_ICONS } from './hazard-controls.tsx';
+import type { LayoutControlProps } from './shape-controls.tsx';
 
-const SIDE_LABELS: Record<GreenSide, string> = {
-  left: 'Left of the green',
-  right: 'Right of the green',
-  short: 'Short of the green',
-  long: 'Behind the green',
-};
+const CLOCKWISE_SIDES: GreenSide[] = ['long', 'right', 'short', 'left'];
+const KIND_OPTIONS = HAZARD_KINDS.map((value) => ({
+  value,
+  label: value === 'outOfBounds' ? 'OB' : HAZARD_LABELS[value],
+}));
 
-const HAZARD_OPTIONS = [
-  { value: 'none', label: 'Clear' },
-  { value: 'bunker', label: 'Sand' },
-  { value: 'water', label: 'Water' },
-  { value: 'trees', label: 'Trees' },
-  { value: 'outOfBounds', label: 'OB' },
-] as const;
-
+/** A tap on a side of the green sets it to the selected hazard kind, or clears it when it already has one. */
 export function GreenControls({ hole, onChange }: LayoutControlProps): ReactNode {
   const { greenHazards } = hole.layout;
-  return GREEN_SIDES.map((side) => (
-    <LabeledControl key={side} label={SIDE_LABELS[side]}>
+  const [selectedKind, setSelectedKind] = useState<HazardKind>('bunker');
+  const directions = CLOCKWISE_SIDES.map((side, index) => {
+    const kind = greenHazards[side];
+    return {
+      degrees: index * 90,
+      label: `${HAZARD_LABELS[kind ?? selectedKind]} ${side}`,
+      icon: kind ? HAZARD_ICONS[kind] : Plus,
+      isSelected: kind !== null,
+      onPress: () => onChange({ greenHazards: { ...greenHazards, [side]: kind ? null : selectedKind } }),
+    };
+  });
+  const hazardLabels = directions.filter(({ isSelected }) => isSelected).map(({ label }) => label);
+  return (
+    <>
       <SegmentedControl
-        label={SIDE_LABELS[side]}
-        options={HAZARD_OPTIONS}
-        value={greenHazards[side] ?? 'none'}
-        onChange={(kind) =>
-          onChange({ greenHazards: { ...greenHazards, [side]: kind === 'none' ? null : kind } })
-        }
+        label="Kind of trouble"
+        options={KIND_OPTIONS}
+        value={selectedKind}
+        onChange={(kind) => setSelectedKind(kind)}
       />
-    </LabeledControl>
-  ));
+      <DirectionPad
+        title="Tap where it is"
+        caption={hazardLabels.join('\n') || 'As you look at the green from the fairway.'}
+        directions={directions}
+      >
+        <Icon icon={Flag} size={28} color="accent" />
+      </DirectionPad>
+    </>
+  );
 }

@@ -1,4 +1,4 @@
-import { convertDistance, formatDistance } from '@golf/domain/primitives';
+import { convertDistance, formatDistance, roundDistance } from '@golf/domain/primitives';
 import {
   canCrossHole,
   createDefaultHazard,
@@ -36,7 +36,7 @@ import {
 import { useProfile } from '../profile/use-profile.ts';
 import type { LayoutControlProps } from './shape-controls.tsx';
 
-const HAZARD_ICONS: Record<HazardKind, LucideIcon> = {
+export const HAZARD_ICONS: Record<HazardKind, LucideIcon> = {
   water: Droplets,
   bunker: Shell,
   trees: Trees,
@@ -59,7 +59,6 @@ interface HazardEditorProps {
 function HazardEditor({ hazard, lengthYards, onChange }: HazardEditorProps): ReactNode {
   const { distanceUnit } = useProfile();
   const teeRange = getHazardRange(hazard, lengthYards);
-  const toUnit = (yards: number): number => Math.round(convertDistance(yards, 'yards', distanceUnit));
   return (
     <>
       <SegmentedControl
@@ -78,9 +77,9 @@ function HazardEditor({ hazard, lengthYards, onChange }: HazardEditorProps): Rea
           </Column>
           <Stepper
             label={`${edge} distance`}
-            value={toUnit(teeRange[edge])}
+            value={roundDistance(teeRange[edge], distanceUnit)}
             minimum={0}
-            maximum={toUnit(lengthYards)}
+            maximum={roundDistance(lengthYards, distanceUnit)}
             step={DISTANCE_STEP}
             onChange={(distance) =>
               onChange(

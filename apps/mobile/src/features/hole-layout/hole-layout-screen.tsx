@@ -9,21 +9,17 @@ import {
   selectTeeSet,
 } from '@golf/domain/strategy';
 import { useLocalSearchParams } from 'expo-router';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useDocument, useEnqueueMutation } from '../../sync/hooks.ts';
 import {
-  Button,
   Column,
   IconButton,
   navigateBack,
   NotFoundScreen,
   RADIUS,
-  Row,
   Screen,
   SCREEN_MARGIN,
   ScreenHeader,
@@ -37,6 +33,7 @@ import { useProfile } from '../profile/use-profile.ts';
 import { GreenControls } from './green-controls.tsx';
 import { HazardControls } from './hazard-controls.tsx';
 import { HoleGrid } from './hole-grid.tsx';
+import { HoleNavigation } from './hole-navigation.tsx';
 import { ShapeControls } from './shape-controls.tsx';
 import { useCourseLayout } from './use-course-layout.ts';
 
@@ -74,25 +71,12 @@ function LayoutEditor({ course, params }: { course: Course; params: EditorParams
     />
   );
   const footer = (
-    <Row gap={8}>
-      <IconButton
-        icon={ChevronLeft}
-        label="Previous hole"
-        variant="secondary"
-        size={56}
-        isDisabled={holeNumber === 1}
-        onPress={() => setHoleNumber(holeNumber - 1)}
-      />
-      <Button label="Done" style={styles.doneButton} onPress={navigateBack} />
-      <IconButton
-        icon={ChevronRight}
-        label="Next hole"
-        variant="secondary"
-        size={56}
-        isDisabled={holeNumber === cardHoles.length}
-        onPress={() => setHoleNumber(holeNumber + 1)}
-      />
-    </Row>
+    <HoleNavigation
+      holeIndex={holeNumber - 1}
+      holeCount={cardHoles.length}
+      primaryAction={{ label: 'Done', onPress: navigateBack }}
+      onSelect={(holeIndex) => setHoleNumber(holeIndex + 1)}
+    />
   );
   return (
     <Screen header={header} footer={footer} isScrollable={false}>
@@ -157,5 +141,4 @@ const styles = StyleSheet.create({
   preview: { paddingHorizontal: SCREEN_MARGIN },
   map: { borderRadius: RADIUS.hero, overflow: 'hidden' },
   controls: { gap: 12, paddingHorizontal: SCREEN_MARGIN, paddingVertical: 12 },
-  doneButton: { flex: 1 },
 });

@@ -8,10 +8,12 @@ import {
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import CornerUpLeft from 'lucide-react-native/icons/corner-up-left';
 import CornerUpRight from 'lucide-react-native/icons/corner-up-right';
-import { chunk } from 'es-toolkit';
+import Wind from 'lucide-react-native/icons/wind';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
-import { Column, SegmentedControl, Text } from '../../ui/index.ts';
+import { Column, Icon, SegmentedControl, Text } from '../../ui/index.ts';
+import { DirectionPad } from './direction-pad.tsx';
 
 const DOGLEG_OPTIONS = [
   { value: 'left', label: 'Left', icon: CornerUpLeft },
@@ -25,17 +27,12 @@ const WIDTH_OPTIONS = [
   { value: 'wide', label: 'Wide' },
 ] as const;
 
-const BEARING_OPTION_ROWS = chunk(
-  COMPASS_POINTS.map((label, index) => ({ value: index * DEGREES_PER_COMPASS_POINT, label })),
-  4,
-);
-
 export interface LayoutControlProps {
   hole: HoleDescription;
   onChange(changes: Partial<HoleLayout>): void;
 }
 
-export function LabeledControl({ label, children }: { label: string; children: ReactNode }): ReactNode {
+function LabeledControl({ label, children }: { label: string; children: ReactNode }): ReactNode {
   return (
     <Column gap={6}>
       <Text variant="captionStrong" color="textMuted">
@@ -50,6 +47,16 @@ export function ShapeControls({
   hole: { par, lengthYards, layout },
   onChange,
 }: LayoutControlProps): ReactNode {
+  const directions = COMPASS_POINTS.map((label, index) => {
+    const degrees = index * DEGREES_PER_COMPASS_POINT;
+    const isSelected = degrees === layout.bearingDegrees;
+    return {
+      degrees,
+      label,
+      isSelected,
+      onPress: () => onChange({ bearingDegrees: isSelected ? null : degrees }),
+    };
+  });
   return (
     <>
       {lengthYards >= MIN_DOGLEG_HOLE_YARDS && (
@@ -72,22 +79,15 @@ export function ShapeControls({
           />
         </LabeledControl>
       )}
-      <LabeledControl label="Direction from tee to green">
-        {BEARING_OPTION_ROWS.map((options, index) => (
-          <SegmentedControl
-            key={index}
-            label="Direction from tee to green"
-            options={options}
-            value={layout.bearingDegrees}
-            onChange={(degrees) =>
-              onChange({ bearingDegrees: degrees === layout.bearingDegrees ? null : degrees })
-            }
-          />
-        ))}
-        <Text variant="caption" color="textMuted">
-          Tells a headwind from a tailwind. Tap it again if you’re not sure.
-        </Text>
-      </LabeledControl>
+      <DirectionPad
+        title="Which way does it play?"
+        caption="Tee to green, for head and tail winds."
+        directions={directions}
+      >
+        <View style={{ transform: [{ rotate: `${layout.bearingDegrees ?? 0}deg` }] }}>
+          <Icon icon={layout.bearingDegrees === null ? Wind : ArrowUp} size={32} color="accent" />
+        </View>
+      </DirectionPad>
     </>
   );
 }

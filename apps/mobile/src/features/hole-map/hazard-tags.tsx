@@ -1,4 +1,4 @@
-import { convertDistance, type DistanceUnit } from '@golf/domain/primitives';
+import { roundDistance, type DistanceUnit } from '@golf/domain/primitives';
 import type { HazardZone, HolePosition, Threat } from '@golf/domain/strategy';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -27,7 +27,7 @@ function createTag(zone: HazardZone, teeThreat: Threat | null, unit: DistanceUni
   return {
     along,
     offset: CARRY_TAG_OFFSET_YARDS,
-    text: `Carry ${Math.round(convertDistance(teeThreat.endYards, 'yards', unit))}`,
+    text: `Carry ${roundDistance(teeThreat.endYards, unit)}`,
   };
 }
 

@@ -1,4 +1,4 @@
-import { convertDistance, getItemAt, type DistanceUnit } from '@golf/domain/primitives';
+import { roundDistance, getItemAt, type DistanceUnit } from '@golf/domain/primitives';
 import {
   CLUBS,
   createErrorContour,
@@ -104,8 +104,7 @@ export function ShotLabels({ unit, ...layerProps }: ShotLayerProps & { unit: Dis
       <View key={index} style={[styles.slot, slot, { top: y - LABEL_SLOT.height / 2 }]}>
         <View style={[styles.label, { backgroundColor: colors.label }]}>
           <Text color="onHero" numberOfLines={1} maxFontSizeMultiplier={1} style={styles.labelText}>
-            {CLUBS[clubId].shortLabel ?? CLUBS[clubId].label} ·{' '}
-            {Math.round(convertDistance(distanceYards, 'yards', unit))}
+            {CLUBS[clubId].shortLabel ?? CLUBS[clubId].label} · {roundDistance(distanceYards, unit)}
           </Text>
         </View>
       </View>
