@@ -1,4 +1,4 @@
-import { bagType, gamePlanType } from '@golf/domain/strategy';
+import { bagType, courseLayoutType, gamePlanType } from '@golf/domain/strategy';
 
 import { openApp, tapButton } from './support/device.ts';
 import { expect, test } from './support/fixtures.ts';
@@ -23,7 +23,32 @@ test('changes the advice for water added in the layout editor', async ({ page, s
   await page.getByRole('radio', { name: 'Trouble' }).click();
   for (const label of ['Add water', 'Done', 'Update', 'Regenerate plan']) await tapButton(page, label);
 
-  await expect(page.getByText('Water is right from 190 yd, so the better miss is left.')).toBeVisible();
+  await expect(
+    page.getByText('Water is right, starting at 190 yd, so the better miss is left.'),
+  ).toBeVisible();
+});
+
+test('saves water tapped behind the green', async ({ page, server }) => {
+  const { golfer, homeCard } = await createCourseGolfer(server);
+  await openApp(page, golfer, `/hole-layouts?courseCardId=${homeCard.id}`);
+  for (const name of ['Green', 'Water']) await page.getByRole('radio', { name }).click();
+
+  await page.getByRole('checkbox', { name: 'Water long' }).click();
+
+  await expect
+    .poll(() => golfer.listDocuments(courseLayoutType))
+    .toMatchObject([{ holes: [{ layout: { greenHazards: { long: 'water' } } }] }]);
+});
+
+test('steps a hazard to a round number of meters', async ({ page, server }) => {
+  const { golfer, homeCard } = await createCourseGolfer(server, { distanceUnit: 'meters' });
+  await openApp(page, golfer, `/hole-layouts?courseCardId=${homeCard.id}&holeNumber=6`);
+  await page.getByRole('radio', { name: 'Trouble' }).click();
+  await tapButton(page, 'Add water');
+
+  await tapButton(page, 'Increase start distance');
+
+  await expect(page.getByText('180 m to 229 m')).toBeVisible();
 });
 
 test('regenerates as a safe plan', async ({ page, server }) => {

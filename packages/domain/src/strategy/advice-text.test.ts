@@ -25,6 +25,7 @@ describe('getStrategyLine', () => {
     [{}, 'Driver down the middle.'],
     [{ hazards: [buildHazard('water', 'right', 220, 100)] }, 'Driver at the left edge. Water is right.'],
     [{ greenHazards: { left: 'bunker' } }, 'Driver down the middle. Sand is left of the green.'],
+    [{ hazards: [buildHazard('water', 'across', 300, 30)] }, 'No club carries the water. Play around it.'],
   ])('describes the layout %j', (layout, expectedLine) => {
     expect(getStrategyLine(planParFour(buildHoleLayout(layout)))).toBe(expectedLine);
   });

@@ -65,7 +65,9 @@ function describeThreat({ kind, side, isGreenside }: Threat): string {
 }
 
 /** Returns the tee shot in one line, for Live Round and the watch: "3 wood at the left half. Water is right." */
-export function getStrategyLine({ shots }: HoleAdvice): string {
+export function getStrategyLine({ shots, hasImpossibleCarry }: HoleAdvice): string {
+  // `shots` ignores an impossible carry, so its tee shot can finish in the water.
+  if (hasImpossibleCarry) return 'No club carries the water. Play around it.';
   const teeShot = getItemAt(shots, 0);
   const shotText = `${upperFirst(describeShot(teeShot))}.`;
   const threat = shots.find((shot) => shot.threat)?.threat;
@@ -89,7 +91,7 @@ function explainThreat(hole: HoleStrategy, shot: PlannedShot, threat: Threat, un
     return shot.along < threat.startYards
       ? `${fact}, starting at ${start}.`
       : `${fact}. The carry is ${end}.`;
-  const range = threat.isGreenside || threat.startYards < shot.along / 2 ? '' : ` from ${start}`;
+  const range = threat.isGreenside || threat.startYards < shot.along / 2 ? '' : `, starting at ${start}`;
   const hasWaterOpposite = hole.layout.hazards.some(
     ({ kind, side }) => kind === 'water' && side === shot.missSide,
   );
@@ -148,9 +150,10 @@ export function describeAlternative({ alternative }: HoleAdvice): string | null 
 /** Compares how often the two tee shots find a recorded hazard. Null when neither does. */
 export function describeHazardChance({ alternative, hazardChance }: HoleAdvice): string | null {
   if (hazardChance === 0 && !alternative?.hazardChance) return null;
-  const comparison = alternative
-    ? `, against ${formatChance(alternative.hazardChance)} with ${getClubName(alternative.clubId)}`
-    : '';
+  const comparison =
+    alternative && alternative.hazardChance !== hazardChance
+      ? `, against ${formatChance(alternative.hazardChance)} with ${getClubName(alternative.clubId)}`
+      : '';
   return `${formatChance(hazardChance)} find trouble${comparison}.`;
 }
 

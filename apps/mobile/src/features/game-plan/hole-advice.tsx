@@ -19,16 +19,15 @@ import NotebookText from 'lucide-react-native/icons/notebook-text';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Split from 'lucide-react-native/icons/split';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import {
   Badge,
+  Card,
   CoachAvatar,
-  createThemedStyles,
+  Column,
   IconTile,
   ListCard,
   ListRow,
-  RADIUS,
   Row,
   SectionHeader,
   Text,
@@ -38,16 +37,16 @@ import { NumberTile } from './number-tile.tsx';
 
 const TILE_SIZE = 36;
 
-function AdviceTile({ label, value }: { label: string; value: string }): ReactNode {
+function AdviceFigure({ label, value }: { label: string; value: string }): ReactNode {
   return (
-    <View accessible style={useStyles().tile}>
-      <Text variant="overline" color="textMuted" maxFontSizeMultiplier={1.2}>
+    <Column accessible gap={2} style={{ flexGrow: 1, flexShrink: 1 }}>
+      <Text variant="overline" color="textMuted" maxFontSizeMultiplier={1}>
         {label}
       </Text>
-      <Text variant="subheading" maxFontSizeMultiplier={1.2}>
+      <Text variant="subheading" color="primary" maxFontSizeMultiplier={1.15}>
         {value}
       </Text>
-    </View>
+    </Column>
   );
 }
 
@@ -68,11 +67,11 @@ export function HoleSummary({ hole }: { hole: HolePlan }): ReactNode {
         </Row>
         <Badge tone="positive" label={`Target ${hole.targetScore}`} />
       </Row>
-      <Row gap={8} align="stretch" canWrap>
-        <AdviceTile label="Club" value={CLUBS[clubId].shortLabel ?? CLUBS[clubId].label} />
-        <AdviceTile label="Aim" value={AIM_LABELS[aim]} />
-        <AdviceTile label="Best miss" value={upperFirst(missSide ?? 'either')} />
-      </Row>
+      <Card variant="tint" gap={8} style={{ flexDirection: 'row', paddingVertical: 11 }}>
+        <AdviceFigure label="Club" value={CLUBS[clubId].shortLabel ?? CLUBS[clubId].label} />
+        <AdviceFigure label="Aim" value={AIM_LABELS[aim]} />
+        <AdviceFigure label="Best miss" value={upperFirst(missSide ?? 'either')} />
+      </Card>
       <Row align="flex-start">
         <CoachAvatar coachStyle={profile.coachStyle} size={TILE_SIZE} />
         <Text variant="caption" style={{ flex: 1 }}>
@@ -149,17 +148,3 @@ export function HoleDetails({ hole, onEditLayout }: { hole: HolePlan; onEditLayo
     </>
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  tile: {
-    flexGrow: 1,
-    minWidth: '28%',
-    gap: 2,
-    paddingHorizontal: 12,
-    paddingVertical: 10,
-    borderRadius: RADIUS.control,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-}));

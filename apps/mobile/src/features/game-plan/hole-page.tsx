@@ -1,9 +1,20 @@
 import { summarizeWeather, type HolePlan } from '@golf/domain/strategy';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Wind from 'lucide-react-native/icons/wind';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { AiNotice, createThemedStyles, Icon, RADIUS, Row, SCREEN_MARGIN, Text } from '../../ui/index.ts';
+import {
+  AiNotice,
+  createThemedStyles,
+  Icon,
+  MIN_TARGET_SIZE,
+  RADIUS,
+  Row,
+  SCREEN_MARGIN,
+  Text,
+  Touchable,
+} from '../../ui/index.ts';
 import { HoleMap } from '../hole-map/hole-map.tsx';
 import { useMapColors } from '../hole-map/map-colors.ts';
 import { useProfile } from '../profile/use-profile.ts';
@@ -23,9 +34,17 @@ interface HolePageProps {
   /** Shown above the advice, such as a prompt to update the plan. */
   notice: ReactNode;
   onEditLayout?(): void;
+  onShowOverview(): void;
 }
 
-export function HolePage({ hole, width, height, notice, onEditLayout }: HolePageProps): ReactNode {
+export function HolePage({
+  hole,
+  width,
+  height,
+  notice,
+  onEditLayout,
+  onShowOverview,
+}: HolePageProps): ReactNode {
   const styles = useStyles();
   const mapColors = useMapColors();
   const { distanceUnit } = useProfile();
@@ -39,6 +58,13 @@ export function HolePage({ hole, width, height, notice, onEditLayout }: HolePage
         insetBottom={PANEL_OVERLAP + 6}
         labelUnit={distanceUnit}
       />
+      <Touchable
+        aria-label="Back to the overview"
+        style={[styles.overviewButton, { backgroundColor: mapColors.label }]}
+        onPress={onShowOverview}
+      >
+        <Icon icon={ChevronLeft} color="onHero" />
+      </Touchable>
       {hole.weather && (
         <Row gap={6} style={[styles.weather, { backgroundColor: mapColors.label }]}>
           <Icon icon={Wind} size={15} color="onHero" />
@@ -58,6 +84,16 @@ export function HolePage({ hole, width, height, notice, onEditLayout }: HolePage
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  overviewButton: {
+    position: 'absolute',
+    top: 8,
+    left: SCREEN_MARGIN,
+    width: MIN_TARGET_SIZE,
+    height: MIN_TARGET_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.pill,
+  },
   weather: {
     position: 'absolute',
     top: 13,

@@ -2,31 +2,17 @@ import type { HolePlan } from '@golf/domain/strategy';
 import { clamp } from 'es-toolkit';
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useRef, useState, type ReactNode } from 'react';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import {
-  Button,
-  createThemedStyles,
-  Icon,
-  IconButton,
-  MIN_TARGET_SIZE,
-  RADIUS,
-  Row,
-  SCREEN_MARGIN,
-  Touchable,
-  useAndroidBack,
-  type ButtonProps,
-} from '../../ui/index.ts';
+import { createThemedStyles, SCREEN_MARGIN, useAndroidBack, type ButtonProps } from '../../ui/index.ts';
+import { HOLE_NAVIGATION_HEIGHT, HoleNavigation } from '../hole-layout/hole-navigation.tsx';
 import { useMapColors } from '../hole-map/map-colors.ts';
 import { HolePage } from './hole-page.tsx';
 
 const FOOTER_PADDING = 12;
-const CONTROL_SIZE = 56;
 
 interface HolePagerProps {
   holes: readonly HolePlan[];
@@ -56,7 +42,7 @@ export function HolePager({
   const [currentIndex, setCurrentIndex] = useState(initialIndex);
   const footerBottomPadding = Math.max(insets.bottom, FOOTER_PADDING);
   const [pageHeight, setPageHeight] = useState(
-    height - insets.top - FOOTER_PADDING - CONTROL_SIZE - footerBottomPadding,
+    height - insets.top - FOOTER_PADDING - HOLE_NAVIGATION_HEIGHT - footerBottomPadding,
   );
   useAndroidBack(onShowOverview);
 
@@ -88,6 +74,7 @@ export function HolePager({
               height={pageHeight}
               notice={notice}
               onEditLayout={onEditLayout && (() => onEditLayout(item.holeNumber))}
+              onShowOverview={onShowOverview}
             />
           </View>
         )}
@@ -96,50 +83,22 @@ export function HolePager({
           setCurrentIndex(clamp(Math.round(event.nativeEvent.contentOffset.x / width), 0, holes.length - 1))
         }
       />
-      <Touchable
-        aria-label="Back to the overview"
-        style={[styles.overviewButton, { top: insets.top + 8, backgroundColor: mapColors.label }]}
-        onPress={onShowOverview}
-      >
-        <Icon icon={ChevronLeft} color="onHero" />
-      </Touchable>
-      <Row gap={8} style={[styles.footer, { paddingBottom: footerBottomPadding }]}>
-        <IconButton
-          icon={ChevronLeft}
-          label="Previous hole"
-          variant="secondary"
-          size={CONTROL_SIZE}
-          isDisabled={currentIndex === 0}
-          onPress={() => showHole(currentIndex - 1)}
+      <View style={[styles.footer, { paddingBottom: footerBottomPadding }]}>
+        <HoleNavigation
+          holeIndex={currentIndex}
+          holeCount={holes.length}
+          primaryAction={primaryAction}
+          onSelect={showHole}
         />
-        <Button {...primaryAction} style={styles.primaryButton} />
-        <IconButton
-          icon={ChevronRight}
-          label="Next hole"
-          variant="secondary"
-          size={CONTROL_SIZE}
-          isDisabled={currentIndex === holes.length - 1}
-          onPress={() => showHole(currentIndex + 1)}
-        />
-      </Row>
+      </View>
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  overviewButton: {
-    position: 'absolute',
-    left: SCREEN_MARGIN,
-    width: MIN_TARGET_SIZE,
-    height: MIN_TARGET_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.pill,
-  },
   footer: {
     paddingHorizontal: SCREEN_MARGIN,
     paddingTop: FOOTER_PADDING,
     backgroundColor: colors.background,
   },
-  primaryButton: { flex: 1, paddingHorizontal: 8 },
 }));
