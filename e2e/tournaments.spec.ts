@@ -1,4 +1,7 @@
 import { practicePlanType } from '@golf/domain/practice';
+import { toCalendarDate } from '@golf/domain/primitives';
+import { saveTournament } from '@golf/domain/tournaments';
+import { buildTournamentEntry } from '@golf/domain/test/tournament-builders';
 
 import { seedBagAndLayouts, seedTournament } from '../dev/server/seed/strategy.ts';
 import { openApp, tapButton } from './support/device.ts';
@@ -44,4 +47,17 @@ test('starts a rehearsal from Home as a real practice plan', async ({ page, serv
   await expect
     .poll(() => golfer.listDocuments(practicePlanType))
     .toMatchObject([{ source: 'tournament', sourceId: tournamentId, title: 'Rehearse holes 3 and 7' }]);
+});
+
+test('sets up the round of the event from its tees', async ({ page, server }) => {
+  const { golfer, homeCard } = await createCourseGolfer(server);
+  const today = toCalendarDate(server.clock.getNow());
+  const teeSetId = homeCard.course.teeSets.find(({ name }) => name === 'Blue')?.id;
+  const entry = buildTournamentEntry({ date: today, savedOn: today, courseCardId: homeCard.id, teeSetId });
+  await golfer.applyMutation(saveTournament, entry);
+  await openApp(page, golfer, `/tournaments/${entry.id}`);
+
+  await tapButton(page, 'Set up the round');
+
+  await expect(page.getByRole('radio', { name: 'Blue' })).toBeChecked();
 });

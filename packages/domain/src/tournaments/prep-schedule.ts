@@ -58,13 +58,9 @@ function isRestDay(daysToGo: number, leadDayCount: number): boolean {
   return (daysToGo > NEAR_DAY_COUNT ? FAR_REST_REMAINDERS : NEAR_REST_REMAINDERS).includes(daysToGo % 7);
 }
 
-function findPreviousSessionDate(
-  { date }: Tournament,
-  daysToGo: number,
-  leadDayCount: number,
-): string | null {
+function findPreviousSessionDate(eventDate: string, daysToGo: number, leadDayCount: number): string | null {
   for (let earlierDaysToGo = daysToGo + 1; earlierDaysToGo <= leadDayCount; earlierDaysToGo += 1) {
-    if (!isRestDay(earlierDaysToGo, leadDayCount)) return addCalendarDays(date, -earlierDaysToGo);
+    if (!isRestDay(earlierDaysToGo, leadDayCount)) return addCalendarDays(eventDate, -earlierDaysToGo);
   }
   return null;
 }
@@ -74,7 +70,7 @@ function findPreviousSessionDate(
  * so a missed session's work moves to the next day, which gives up its rest outside the taper.
  */
 export function computePrepSchedule(
-  tournament: Tournament,
+  tournament: Pick<Tournament, 'id' | 'date' | 'startedOn'>,
   practicePlans: readonly PracticePlan[],
   today: string,
 ): PrepSchedule {
@@ -82,7 +78,7 @@ export function computePrepSchedule(
   const completedDates = plans.flatMap(({ status, scheduledOn }) => (status === 'done' && scheduledOn) || []);
   const leadDayCount = countCalendarDays(tournament.startedOn, tournament.date);
   const remainingDayCount = countCalendarDays(today, tournament.date);
-  const previousDate = findPreviousSessionDate(tournament, remainingDayCount, leadDayCount);
+  const previousDate = findPreviousSessionDate(tournament.date, remainingDayCount, leadDayCount);
   const isReplanned =
     remainingDayCount > 0 && previousDate !== null && completedDates.every((date) => date < previousDate);
 

@@ -27,11 +27,12 @@ interface RoundDraft {
   selectCard(card: CourseCard): void;
 }
 
-/** Starts from the route's `repeatRoundId` or `courseCardId`, otherwise from the course played last. */
+/** Starts from the route's `repeatRoundId` or `courseCardId` and `teeSetId`, otherwise from the course played last. */
 export function useRoundDraft(): RoundDraft {
   const { clock, createId } = useServices();
-  const { courseCardId, repeatRoundId } = useLocalSearchParams<{
+  const { courseCardId, teeSetId, repeatRoundId } = useLocalSearchParams<{
     courseCardId?: string;
+    teeSetId?: string;
     repeatRoundId?: string;
   }>();
   const { id: userId, displayName } = useProfile();
@@ -41,11 +42,18 @@ export function useRoundDraft(): RoundDraft {
   const friendIds = useFriends().map((friend) => friend.userId);
   const createContext = (): DraftContext => ({ organizer, now: clock.getNow(), createId });
 
+  function createSoloDraft(card: CourseCard): Round {
+    const round = createRoundDraft(card, rounds, createContext());
+    const teeSet = card.course.teeSets.find(({ id }) => id === teeSetId);
+    if (!teeSet) return round;
+    return { ...round, players: round.players.map((player) => ({ ...player, teeSetId: teeSet.id })) };
+  }
+
   const [initialDraft] = useState(() => {
     const repeatedRound = rounds.find(({ id }) => id === repeatRoundId);
     const cardId = courseCardId ?? (repeatedRound ?? sortNewestFirst(rounds)[0])?.courseCardId;
     const card = cards.find(({ id }) => id === cardId);
-    if (!repeatedRound) return card ? createRoundDraft(card, rounds, createContext()) : null;
+    if (!repeatedRound) return card ? createSoloDraft(card) : null;
     const repeatDraft = createRepeatDraft(repeatedRound, friendIds, createContext());
     return card ? changeDraftCourse(repeatDraft, card) : repeatDraft;
   });
@@ -56,6 +64,6 @@ export function useRoundDraft(): RoundDraft {
     hasGroupEdits: draft !== null && draft !== initialDraft && draft.players.length + draft.games.length > 1,
     setDraft,
     selectCard: (card) =>
-      setDraft(draft ? changeDraftCourse(draft, card) : createRoundDraft(card, rounds, createContext())),
+      setDraft(draft ? changeDraftCourse(draft, card) : createSoloDraft(card)),
   };
 }

@@ -13,7 +13,7 @@ import { Card, Column, Row, Text, useTheme } from '../../ui/index.ts';
 import { formatEventDate } from './prep-text.ts';
 
 interface CountdownCardProps {
-  tournament: Tournament;
+  tournament: Pick<Tournament, 'name' | 'date'>;
   schedule: PrepSchedule;
   today: string;
 }

@@ -32,7 +32,7 @@ import { SessionCard } from './session-card.tsx';
 import { useDreadedHolePlans, useTournamentPrep } from './use-tournament-prep.ts';
 
 function TournamentPrep({ tournament }: { tournament: Tournament }): ReactNode {
-  const { id, courseCardId } = tournament;
+  const { id, courseCardId, teeSetId } = tournament;
   const enqueueMutation = useEnqueueMutation();
   const courseCard = useDocument(courseCardType, courseCardId ?? '');
   const holePlans = useDreadedHolePlans(tournament);
@@ -58,7 +58,9 @@ function TournamentPrep({ tournament }: { tournament: Tournament }): ReactNode {
         <Button
           variant="secondary"
           label="Set up the round"
-          onPress={() => router.push({ pathname: '/rounds/new', params: { courseCardId: courseCard?.id } })}
+          onPress={() =>
+            router.push({ pathname: '/rounds/new', params: { courseCardId: courseCard?.id, teeSetId } })
+          }
         />
       )}
       {schedule.isReplanned && (

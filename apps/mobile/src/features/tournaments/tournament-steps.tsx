@@ -8,16 +8,16 @@ import {
 } from '@golf/domain/skills';
 import { listCardHoles } from '@golf/domain/strategy';
 import {
+  computePrepSchedule,
   COURSE_FEATURE_IDS,
   COURSE_FEATURES,
-  describeCountdown,
   MAX_DREADED_HOLE_COUNT,
   MAX_LEAD_DAY_COUNT,
   type CourseFeatureId,
   type TournamentEntry,
 } from '@golf/domain/tournaments';
 import { parseISO } from 'date-fns/parseISO';
-import { range, xor } from 'es-toolkit';
+import { inRange, range, xor } from 'es-toolkit';
 import type { LucideIcon } from 'lucide-react-native';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import Droplets from 'lucide-react-native/icons/droplets';
@@ -38,7 +38,6 @@ import {
   Chip,
   FormTextField,
   Icon,
-  Illustration,
   ListCard,
   ListRow,
   Notice,
@@ -50,8 +49,9 @@ import {
   Text,
 } from '../../ui/index.ts';
 import { CoursePicker } from '../courses/course-picker.tsx';
-import { TeeChips } from '../courses/tee-chips.tsx';
+import { TeePicker } from '../courses/tee-picker.tsx';
 import { HoleGrid } from '../hole-layout/hole-grid.tsx';
+import { CountdownCard } from './countdown-card.tsx';
 
 const FEATURE_ICONS: Record<CourseFeatureId, LucideIcon> = {
   fastGreens: Zap,
@@ -71,11 +71,13 @@ export interface StepProps {
 
 export function EventStep({ control }: StepProps): ReactNode {
   const { DateTimePicker } = useServices();
-  const today = useWatch({ control, name: 'savedOn' });
+  const [id, name, today] = useWatch({ control, name: ['id', 'name', 'savedOn'] });
   const {
     field: { value, onChange },
     fieldState: { error },
   } = useController({ control, name: 'date' });
+  const isDateInRange = inRange(countCalendarDays(today, value), MAX_LEAD_DAY_COUNT + 1);
+  const tournament = { id, name: name.trim() || 'Your event', date: value, startedOn: today };
   return (
     <>
       <FormTextField
@@ -89,7 +91,6 @@ export function EventStep({ control }: StepProps): ReactNode {
       <ListCard>
         <ListRow
           title="Date"
-          subtitle={value < today ? undefined : describeCountdown(countCalendarDays(today, value))}
           trailing={
             <DateTimePicker
               mode="date"
@@ -103,7 +104,13 @@ export function EventStep({ control }: StepProps): ReactNode {
         />
       </ListCard>
       {error?.message && <Notice tone="error" message={error.message} />}
-      <Illustration name="trophy" />
+      {isDateInRange && (
+        <CountdownCard
+          tournament={tournament}
+          schedule={computePrepSchedule(tournament, [], today)}
+          today={today}
+        />
+      )}
     </>
   );
 }
@@ -112,7 +119,7 @@ export function CourseStep({ control }: StepProps): ReactNode {
   const { field: cardField } = useController({ control, name: 'courseCardId' });
   const { field: teeField } = useController({ control, name: 'teeSetId' });
   const { field: holesField } = useController({ control, name: 'dreadedHoles' });
-  const teeSets = useDocument(courseCardType, cardField.value ?? '')?.course.teeSets;
+  const selectedCard = useDocument(courseCardType, cardField.value ?? '');
 
   function selectCard({ id, course }: CourseCard): void {
     cardField.onChange(id);
@@ -123,13 +130,13 @@ export function CourseStep({ control }: StepProps): ReactNode {
   return (
     <>
       <CoursePicker selectedCardId={cardField.value} onSelect={selectCard} />
-      {teeSets && (
+      {selectedCard && (
         <>
           <SectionHeader title="Tees" />
-          <TeeChips
-            tees={teeSets}
-            selectedIndex={teeSets.findIndex(({ id }) => id === teeField.value)}
-            onSelect={(index) => teeField.onChange(getItemAt(teeSets, index).id)}
+          <TeePicker
+            course={selectedCard.course}
+            teeSetId={teeField.value ?? ''}
+            onChange={({ id }) => teeField.onChange(id)}
           />
         </>
       )}
