@@ -148,11 +148,11 @@ export const STRIKE_TOPICS: Topic[] = [
     kind: 'skill',
     faultCodes: ['approachDistance', 'clubSelection'],
     summary:
-      'There’s no distance you should hit a club. What matters is knowing how far yours usually carries.',
+      'There’s no distance you should hit a club. What matters is knowing how far yours usually travels.',
     points: [
       'Hit ten balls per club at course speed',
       'Drop the longest two and the shortest two',
-      'Record the carry, not the total',
+      'Average the rest, roll included',
     ],
     check:
       'Neighboring irons should be about {10 yd} apart. Two that go the same distance point to strike or too little loft.',
