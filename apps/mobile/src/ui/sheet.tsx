@@ -1,14 +1,17 @@
+import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { Modal, Pressable, ScrollView } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, { SlideInDown } from 'react-native-reanimated';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 
 import { Button, IconButton } from './button.tsx';
 import { Column, Row } from './layout.tsx';
+import { SheetPanel } from './sheet-panel.tsx';
 import { Text } from './text.tsx';
 import { createThemedStyles } from './theme.ts';
+import { ModalToast } from './toast.tsx';
 import { SCREEN_MARGIN } from './tokens.ts';
 
 interface SheetProps {
@@ -23,9 +26,19 @@ interface SheetProps {
 /** A bottom sheet for a short task within a screen. iOS shows one at a time, so change its content instead of stacking two. */
 export function Sheet({ isOpen, title, footer, children, onClose }: SheetProps): ReactNode {
   const styles = useStyles();
+  // A modal would cover a screen that a button, a link or a notification opens above this one.
+  const isVisible = useIsFocused() && isOpen;
+  const header = (
+    <Row justify="space-between" style={styles.header}>
+      <Text role="heading" variant="heading">
+        {title}
+      </Text>
+      <IconButton icon={X} label="Close" variant="secondary" onPress={onClose} />
+    </Row>
+  );
   return (
     <Modal
-      visible={isOpen}
+      visible={isVisible}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -34,22 +47,24 @@ export function Sheet({ isOpen, title, footer, children, onClose }: SheetProps):
       onRequestClose={onClose}
     >
       <SafeAreaProvider>
-        <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-          <Pressable accessible={false} tabIndex={-1} style={styles.backdrop} onPress={onClose} />
-          <Animated.View entering={SlideInDown} style={styles.sheet}>
-            <Row justify="space-between" style={styles.header}>
-              <Text role="heading" variant="heading">
-                {title}
-              </Text>
-              <IconButton icon={X} label="Close" variant="secondary" onPress={onClose} />
-            </Row>
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
-            {footer && <Column style={styles.footer}>{footer}</Column>}
-            <SafeAreaView edges={['bottom']} />
-          </Animated.View>
-        </KeyboardAvoidingView>
+        {/* A modal has its own native window, outside the app's gesture root and above its toasts. */}
+        <GestureHandlerRootView>
+          <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+            <Pressable accessible={false} tabIndex={-1} style={styles.backdrop} onPress={onClose} />
+            <SheetPanel header={header} onDismiss={onClose}>
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                alwaysBounceVertical={false}
+                contentContainerStyle={styles.content}
+              >
+                {children}
+              </ScrollView>
+              {footer && <Column style={styles.footer}>{footer}</Column>}
+              <SafeAreaView edges={['bottom']} />
+            </SheetPanel>
+          </KeyboardAvoidingView>
+          {isVisible && <ModalToast />}
+        </GestureHandlerRootView>
       </SafeAreaProvider>
     </Modal>
   );
@@ -88,16 +103,7 @@ export function ConfirmSheet({
 const useStyles = createThemedStyles((colors) => ({
   scrim: { flex: 1, backgroundColor: colors.scrim },
   backdrop: { flexGrow: 1, minHeight: 72 },
-  sheet: {
-    flexShrink: 1,
-    borderTopLeftRadius: 30,
-    borderTopRightRadius: 30,
-    borderWidth: 1,
-    borderBottomWidth: 0,
-    borderColor: colors.border,
-    backgroundColor: colors.background,
-  },
-  header: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 16, paddingBottom: 8 },
+  header: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 4, paddingBottom: 8 },
   content: { gap: 12, paddingHorizontal: SCREEN_MARGIN, paddingTop: 4, paddingBottom: 16 },
   footer: { gap: 8, paddingHorizontal: SCREEN_MARGIN, paddingTop: 4, paddingBottom: 12 },
 }));

@@ -17,16 +17,48 @@ interface Toast {
   action?: { label: string; onPress(): void };
 }
 
-const ToastContext = createContext<((toast: Toast) => void) | null>(null);
+const SetToastContext = createContext<((toast: Toast | null) => void) | null>(null);
+const CurrentToastContext = createContext<Toast | null>(null);
 
 export function useToast(): (toast: Toast) => void {
-  const showToast = use(ToastContext);
+  const showToast = use(SetToastContext);
   if (!showToast) throw new Error('useToast requires a ToastProvider ancestor');
   return showToast;
 }
 
-export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
+function ToastBanner({ toast: { message, tone = 'accent', action } }: { toast: Toast }): ReactNode {
   const insets = useSafeAreaInsets();
+  const setToast = use(SetToastContext);
+
+  function runAction(): void {
+    setToast?.(null);
+    action?.onPress();
+  }
+
+  return (
+    <Animated.View
+      entering={FadeInUp}
+      exiting={FadeOut}
+      style={[styles.toast, { top: insets.top, pointerEvents: action ? 'auto' : 'none' }]}
+    >
+      <Notice
+        message={message}
+        tone={tone}
+        icon={tone === 'accent' ? CircleCheck : CircleAlert}
+        action={action && { label: action.label, onPress: runAction }}
+      />
+    </Animated.View>
+  );
+}
+
+/** Repeats inside a modal each toast that is raised while the modal is open. */
+export function ModalToast(): ReactNode {
+  const toast = use(CurrentToastContext);
+  const [toastAtMount] = useState(toast);
+  return toast && toast !== toastAtMount && <ToastBanner toast={toast} />;
+}
+
+export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
   const [toast, setToast] = useState<Toast | null>(null);
 
   useEffect(() => {
@@ -36,30 +68,11 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
     return () => clearTimeout(timer);
   }, [toast]);
 
-  function runAction(): void {
-    setToast(null);
-    toast?.action?.onPress();
-  }
-
-  const tone = toast?.tone ?? 'accent';
   return (
-    <ToastContext value={setToast}>
-      {children}
-      {toast && (
-        <Animated.View
-          entering={FadeInUp}
-          exiting={FadeOut}
-          style={[styles.toast, { top: insets.top, pointerEvents: toast.action ? 'auto' : 'none' }]}
-        >
-          <Notice
-            message={toast.message}
-            tone={tone}
-            icon={tone === 'accent' ? CircleCheck : CircleAlert}
-            action={toast.action && { label: toast.action.label, onPress: runAction }}
-          />
-        </Animated.View>
-      )}
-    </ToastContext>
+    <SetToastContext value={setToast}>
+      <CurrentToastContext value={toast}>{children}</CurrentToastContext>
+      {toast && <ToastBanner toast={toast} />}
+    </SetToastContext>
   );
 }
 

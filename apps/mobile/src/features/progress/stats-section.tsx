@@ -4,7 +4,6 @@ import { describeBaseline } from '@golf/domain/stats';
 import { router } from 'expo-router';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import { useMemo, useState, type ReactNode } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { Button, Card, Row, SectionHeader, Sheet, Text } from '../../ui/index.ts';
 import { StrokesLostBars } from '../diagnosis/strokes-lost-bars.tsx';
@@ -74,12 +73,9 @@ export function StatsSection(): ReactNode {
         title={METRICS[sheetTrend.metricKey].label}
         onClose={() => setSheet({ ...sheet, isOpen: false })}
       >
-        {/* On Android a modal is outside the app's gesture root. */}
-        <GestureHandlerRootView style={{ flexGrow: 1 }}>
-          <Card>
-            <MetricChart trend={sheetTrend} baseline={baseline} />
-          </Card>
-        </GestureHandlerRootView>
+        <Card>
+          <MetricChart trend={sheetTrend} baseline={baseline} />
+        </Card>
       </Sheet>
     </>
   );
