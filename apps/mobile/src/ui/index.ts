@@ -9,6 +9,7 @@ export * from './header.tsx';
 export * from './icon.tsx';
 export * from './illustrations/coach-avatar.tsx';
 export * from './illustrations/illustration.tsx';
+export * from './keep-awake.tsx';
 export * from './layout.tsx';
 export * from './list.tsx';
 export * from './not-found-screen.tsx';

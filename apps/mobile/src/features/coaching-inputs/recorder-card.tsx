@@ -5,7 +5,7 @@ import Square from 'lucide-react-native/icons/square';
 import { useState, type ReactNode } from 'react';
 import { Linking, View } from 'react-native';
 
-import { Card, Column, IconButton, Notice, RADIUS, Row, Text, useTheme } from '../../ui/index.ts';
+import { Card, Column, IconButton, KeepAwake, Notice, RADIUS, Row, Text, useTheme } from '../../ui/index.ts';
 import { ConsentSheet } from '../coach/consent-sheet.tsx';
 import { useCoachProviders } from '../coach/use-coach-providers.ts';
 import { useProfile } from '../profile/use-profile.ts';
@@ -45,6 +45,8 @@ function LevelMeter({ levels }: { levels: readonly number[] }): ReactNode {
 function ActiveRecording({ recording }: { recording: VoiceRecording }): ReactNode {
   return (
     <Card variant="hero" gap={16}>
+      {/* Auto-lock would move the app to the background, which ends the recording. */}
+      <KeepAwake />
       <Row>
         <Column flex={1} gap={2}>
           <Text variant="overline" color="accent">

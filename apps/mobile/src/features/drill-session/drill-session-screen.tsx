@@ -9,7 +9,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 
 import { useDocument, useEnqueueMutation } from '../../sync/hooks.ts';
-import { NotFoundScreen } from '../../ui/index.ts';
+import { KeepAwake, NotFoundScreen } from '../../ui/index.ts';
 import { MembersOnly } from '../membership/members-only.tsx';
 import { usePlanProgress } from '../practice/use-plan-progress.ts';
 import { ActiveDrill } from './active-drill.tsx';
@@ -32,7 +32,12 @@ function DrillSession({ plan }: { plan: PracticePlan }): ReactNode {
 
   if (!currentStep || plan.status === 'done')
     return <SessionComplete plan={plan} hasRatedDrill={logs.some((log) => log.quality !== null)} />;
-  return <ActiveDrill key={currentStep.drill.id} plan={plan} steps={steps} currentStep={currentStep} />;
+  return (
+    <>
+      <KeepAwake />
+      <ActiveDrill key={currentStep.drill.id} plan={plan} steps={steps} currentStep={currentStep} />
+    </>
+  );
 }
 
 export function DrillSessionScreen(): ReactNode {
