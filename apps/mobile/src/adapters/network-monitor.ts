@@ -1,10 +1,17 @@
-import { addNetworkStateListener } from 'expo-network';
+import { isEqual } from 'es-toolkit';
+import { addNetworkStateListener, type NetworkState } from 'expo-network';
 
 import type { NetworkMonitor } from '../services/device.ts';
 
 export const nativeNetworkMonitor: NetworkMonitor = {
   subscribeToReconnect(listener) {
-    const subscription = addNetworkStateListener(({ isConnected }) => isConnected && listener());
+    let previousState: NetworkState | null = null;
+    const subscription = addNetworkStateListener((state) => {
+      // Android repeats the state on each change of signal strength or bandwidth.
+      if (isEqual(state, previousState)) return;
+      previousState = state;
+      if (state.isConnected) listener();
+    });
     return () => subscription.remove();
   },
 };
