@@ -121,7 +121,7 @@ module.exports = {
       },
     ],
     ['expo-notifications', { icon: require.resolve('./assets/notification-icon.png'), color: '#14532D' }],
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',
