@@ -97,6 +97,10 @@ for (const [sceneName, prepareScene] of selectedScenes) {
   });
   context.setDefaultTimeout(20_000);
   const page = await context.newPage();
+  // Chromium only logs an invalid SVG attribute, such as a path with NaN. The native parsers throw.
+  page.on('console', (message) => {
+    if (/^Error: <\w+> attribute/.test(message.text())) reportFailure(sceneName, message.text());
+  });
   page.on('pageerror', (error) => reportFailure(sceneName, String(error.stack).slice(0, 600)));
   try {
     await prepareScene({ page, server, getDemoGolfer });
