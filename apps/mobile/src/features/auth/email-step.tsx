@@ -75,7 +75,7 @@ export function EmailStep({ initialEmail, isSessionExpired, onCodeSent }: EmailS
           <Text variant="overline" color="accent">
             Golf Improvement
           </Text>
-          <Text role="heading" variant="largeTitle" color="onHero">
+          <Text role="heading" variant="largeTitle" color="onHero" maxFontSizeMultiplier={1.15}>
             Every round makes the next one better
           </Text>
           <Text color="onHeroMuted">

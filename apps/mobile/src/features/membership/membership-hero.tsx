@@ -6,7 +6,7 @@ import Video from 'lucide-react-native/icons/video';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { Card, CoachAvatar, Column, IconTile, Row, Text } from '../../ui/index.ts';
+import { Card, CoachAvatar, Column, IconTile, MAX_TEXT_SCALE, Row, Text } from '../../ui/index.ts';
 import { useProfile } from '../profile/use-profile.ts';
 
 const BENEFITS: { icon: LucideIcon; title: string; detail: string }[] = [
@@ -52,7 +52,11 @@ export function MembershipHero({ title }: { title: string }): ReactNode {
               backgroundColor="heroControl"
             />
             <Column flex={1}>
-              <Text variant="bodyStrong" color="onHero">
+              <Text
+                variant="bodyStrong"
+                color="onHero"
+                maxFontSizeMultiplier={isCompact ? 1.15 : MAX_TEXT_SCALE}
+              >
                 {benefit.title}
               </Text>
               {!isCompact && (

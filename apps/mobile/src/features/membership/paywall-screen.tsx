@@ -68,6 +68,14 @@ function OfferScreen({ isLapsed }: { isLapsed: boolean }): ReactNode {
   const footer = (
     <>
       {notice && <Notice {...notice} />}
+      {!prices && !isFetching && (
+        <Notice
+          tone="warning"
+          icon={CloudOff}
+          message="We couldn’t get prices from the store. Check your signal."
+          action={{ label: 'Retry', onPress: refetch }}
+        />
+      )}
       <Button
         label={prices ? `${actionLabel} for ${prices[plan].displayPrice} a ${period}` : actionLabel}
         isLoading={activeRequest !== null && activeRequest !== 'restore'}
@@ -86,14 +94,6 @@ function OfferScreen({ isLapsed }: { isLapsed: boolean }): ReactNode {
       <MembershipHero title={isLapsed ? 'Pick up where you left off' : 'Your coach is on the tee'} />
       {prices && <PlanPicker prices={prices} value={plan} onChange={setPlan} />}
       {!prices && isFetching && <LoadingState label="Loading prices" blockHeights={[112]} />}
-      {!prices && !isFetching && (
-        <Notice
-          tone="warning"
-          icon={CloudOff}
-          message="We couldn’t get prices from the store. Check your signal."
-          action={{ label: 'Retry', onPress: refetch }}
-        />
-      )}
       <Row justify="center" gap={0} canWrap style={styles.legalLinks}>
         <Button variant="link" size="small" label="Terms" onPress={() => openWebPage('terms')} />
         <Button variant="link" size="small" label="Privacy" onPress={() => openWebPage('privacy')} />

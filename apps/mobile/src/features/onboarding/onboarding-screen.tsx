@@ -138,7 +138,7 @@ export function OnboardingScreen(): ReactNode {
       footer={<Button label={isLastStep ? finishLabel : 'Continue'} onPress={submitStep} />}
     >
       <Column gap={10} style={{ paddingVertical: 10 }}>
-        <Text role="heading" variant="largeTitle">
+        <Text role="heading" variant="largeTitle" maxFontSizeMultiplier={1.15}>
           {step.title}
         </Text>
         <Text color="textMuted">{step.subtitle}</Text>
