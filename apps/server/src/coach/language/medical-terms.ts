@@ -7,7 +7,7 @@ const MEDICAL_TERMS = {
     arthrit\\w+, asthma, blood (pressure|sugar|clot), bunions?, cancer, cataracts?, copd, covid, diabet\\w+, disab\\w+,
     disease, epilep\\w+, flu, gout, (heart|medical|health) (condition|problems?|issues?|trouble), hernia\\w*, (feel\\w*|felt|been|and|im|was) (ill(?= (lately|all|today|since)|$)|unwell), illness,
     infect\\w+, osteo\\w+, parkinsons, pneumonia, postpartum, preg\\w+, sciatic\\w*, shingles, spondyl\\w+, vertigo, whiplash`,
-  symptoms: `black and blue, bleed(s|ing)?(?! (\\w+ )?(shots|strokes)), blisters?,
+  symptoms: `black and blue, bleed(s|ing)?(?! (\\w+ )?(\\w+ )?(shots|strokes)), blisters?,
     broken? (my |a )?(toe|nose), bruis\\w+, crick(ed)?, dislocat\\w+,
     (felt|pulled|tweaked|tore|did|done) something (go|pop|snap|tear|give|(in|to) my), fever, fractur\\w+, headaches?,
     hobbl\\w+, inflam\\w+, lumps?, rash, smarts, throb\\w*, winc(e|es|ing),
