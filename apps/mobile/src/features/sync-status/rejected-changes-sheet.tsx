@@ -8,6 +8,7 @@ import { useGuardedWrite, useStoreValue } from '../../sync/hooks.ts';
 import type { OutboxEntry } from '../../sync/outbox.ts';
 import { retryRejectedEntries } from '../../sync/server-changes.ts';
 import { Button, Card, Column, Row, Sheet, Text } from '../../ui/index.ts';
+import { isRetryableRejection } from './score-conflict-notice.tsx';
 
 /** The rejected `entries` of one document. The first has the cause; later ones usually follow from it. */
 function RejectedDocumentCard({
@@ -57,7 +58,7 @@ function RejectedDocumentCard({
 }
 
 export function RejectedChangesSheet({ onClose }: { onClose(): void }): ReactNode {
-  const rejectedEntries = useStoreValue((store) => store.getOutbox()).filter((entry) => entry.rejection);
+  const rejectedEntries = useStoreValue((store) => store.getOutbox()).filter(isRetryableRejection);
   const groups = Object.entries(groupBy(rejectedEntries, (entry) => entry.entityType + entry.entityId));
   return (
     <Sheet isOpen title="Not synced" onClose={onClose}>
