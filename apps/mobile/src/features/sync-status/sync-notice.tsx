@@ -10,6 +10,7 @@ import { countUnreadableDocuments } from '../../sync/unreadable-documents.ts';
 import { Notice } from '../../ui/index.ts';
 import { useSession } from '../auth/session.tsx';
 import { RejectedChangesSheet } from './rejected-changes-sheet.tsx';
+import { isRetryableRejection, ScoreConflictNotice } from './score-conflict-notice.tsx';
 
 interface SyncNoticeProps {
   /** Replaces the general offline sentence. */
@@ -59,7 +60,7 @@ function ConnectionNotice({ offlineMessage }: SyncNoticeProps): ReactNode {
 }
 
 function RejectionNotice(): ReactNode {
-  const rejectedCount = useStoreValue((store) => store.getOutbox().filter((entry) => entry.rejection).length);
+  const rejectedCount = useStoreValue((store) => store.getOutbox().filter(isRetryableRejection).length);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   if (rejectedCount === 0) return null;
   return (
@@ -85,6 +86,7 @@ export function SyncNotice(props: SyncNoticeProps): ReactNode {
   return (
     <>
       <ConnectionNotice {...props} />
+      <ScoreConflictNotice />
       <RejectionNotice />
       <UpdateNotice />
     </>
