@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { FriendLinkOpener } from '../features/friends/friend-link-opener.tsx';
 import { LiveRoundReopener } from '../features/live-round/live-round-reopener.tsx';
 import { NotificationHandler } from '../features/notifications/notification-handler.tsx';
 import { ReminderScheduler } from '../features/reminders/reminder-scheduler.tsx';
@@ -9,8 +10,10 @@ import { ReminderScheduler } from '../features/reminders/reminder-scheduler.tsx'
 export function MemberLayout(): ReactNode {
   return (
     <>
-      <Stack screenOptions={{ headerShown: false }} />
+      {/* From iOS 26 a swipe anywhere goes back by default, which competes with pagers and scrubbers. */}
+      <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }} />
       <LiveRoundReopener />
+      <FriendLinkOpener />
       <NotificationHandler />
       <ReminderScheduler />
     </>
