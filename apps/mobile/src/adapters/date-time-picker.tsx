@@ -4,7 +4,8 @@ import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 
 import type { DateTimePickerProps } from '../services/device.ts';
-import { Button, useTheme } from '../ui/index.ts';
+import { Button } from '../ui/button.tsx';
+import { useTheme } from '../ui/theme.ts';
 
 /** iOS has a compact inline control. Android has only a dialog, so a button opens it. */
 export function NativeDateTimePicker({ label, onChange, ...pickerProps }: DateTimePickerProps): ReactNode {

@@ -2,6 +2,7 @@ import { AudioStudioModule, useAudioRecorder } from '@siteed/audio-studio';
 import { renderHook } from '@testing-library/react-native';
 import { Camera } from 'expo-camera';
 import { File } from 'expo-file-system';
+import { createVideoPlayer } from 'expo-video';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 
 import { nativeAudio } from './audio.ts';
@@ -28,7 +29,7 @@ jest.mock('expo-image-manipulator', () => ({
     }),
   },
 }));
-jest.mock('expo-video', () => ({}));
+jest.mock('expo-video', () => ({ createVideoPlayer: jest.fn() }));
 jest.mock('react-native-image-picker', () => ({ launchCamera: jest.fn(), launchImageLibrary: jest.fn() }));
 
 describe('media picker', () => {
@@ -110,5 +111,38 @@ describe('audio', () => {
     await result.current.startRecording({ onLevel });
 
     expect(onLevel).toHaveBeenCalledWith(expect.closeTo(expectedLevel));
+  });
+});
+
+describe('audio player', () => {
+  function createPlayingPlayer() {
+    const listeners = {};
+    const player = {
+      playing: true,
+      currentTime: 12,
+      duration: 30,
+      pause: jest.fn(),
+      addListener: (eventName, listener) => (listeners[eventName] = listener),
+    };
+    const onChange = jest.fn();
+    createVideoPlayer.mockReturnValue(player);
+    nativeAudio.createPlayer('file:///recap.wav', onChange);
+    return { player, listeners, onChange };
+  }
+
+  it('reports the position during playback', () => {
+    const { listeners, onChange } = createPlayingPlayer();
+
+    listeners.timeUpdate();
+
+    expect(onChange).toHaveBeenCalledWith({ isPlaying: true, positionSeconds: 12, durationSeconds: 30 });
+  });
+
+  it('rewinds at the end', () => {
+    const { player, listeners } = createPlayingPlayer();
+
+    listeners.playToEnd();
+
+    expect(player.currentTime).toBe(0);
   });
 });
