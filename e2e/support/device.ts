@@ -12,12 +12,12 @@ export const PHONE_OPTIONS = {
   reducedMotion: 'reduce',
 } satisfies BrowserContextOptions;
 
+/** In order of preference. The headless shell opens a page with far less CPU time. */
+const BROWSER_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
+
 export function getLaunchOptions(): LaunchOptions {
-  const candidates = (process.env.PATH ?? '')
-    .split(delimiter)
-    .flatMap((directory) =>
-      ['chromium', 'chromium-browser', 'google-chrome'].map((name) => join(directory, name)),
-    );
+  const directories = (process.env.PATH ?? '').split(delimiter);
+  const candidates = BROWSER_NAMES.flatMap((name) => directories.map((directory) => join(directory, name)));
   const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
   if (!executablePath)
     throw new Error(
