@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 
 import { normalizeWords } from '@golf/domain/history';
-import { countBy, maxBy, once, range } from 'es-toolkit';
+import { countBy, groupBy, mapValues, maxBy, once, range } from 'es-toolkit';
 import MiniSearch from 'minisearch';
 import dictionaryPath from 'word-list';
 
@@ -21,7 +21,20 @@ const countsByWord = new Map(Object.entries(countBy(normalizeWords(corpusText).s
 const wordIndex = new MiniSearch({ fields: ['id'] });
 wordIndex.addAll([...countsByWord.keys()].map((id) => ({ id })));
 
-const getDictionary = once(() => new Set(readFileSync(dictionaryPath, 'utf8').split('\n')));
+const PREFIX_LENGTH = 3;
+
+/** One space-delimited string for each prefix takes a fraction of the memory of a `Set` of 274,000 words. */
+const getDictionary = once(() => {
+  const words = readFileSync(dictionaryPath, 'utf8').split('\n');
+  return mapValues(
+    groupBy(words, (word) => word.slice(0, PREFIX_LENGTH)),
+    (group) => ` ${group.join(' ')} `,
+  );
+});
+
+function isDictionaryWord(word: string): boolean {
+  return getDictionary()[word.slice(0, PREFIX_LENGTH)]?.includes(` ${word} `) ?? false;
+}
 
 /** Edit distance counts two swapped letters as two edits, although it is the most common slip on a phone. */
 function listTranspositions(word: string): string[] {
@@ -47,7 +60,7 @@ function correctWord(word: string): string {
     countsByWord.has(candidate),
   );
   if (correctedWord) return correctedWord;
-  if (getDictionary().has(word)) return word;
+  if (isDictionaryWord(word)) return word;
   return (
     findNearestWord(word, 1) ??
     (word.length >= TWO_EDIT_LENGTH ? findNearestWord(word, 2) : undefined) ??
