@@ -186,3 +186,12 @@ test('shows a searched drill in meters', async ({ page, server }) => {
 
   await expect(page.getByText('Lay three towels at 3 m, 5 m and 8 m.')).toBeVisible();
 });
+
+test('lists the drills that an injury allows first in the library', async ({ page, server }) => {
+  const golfer = await createTestMember(server);
+  await golfer.applyMutation(saveLimitation, buildLimitation());
+
+  await openApp(page, golfer, '/drills');
+
+  await expect(page.getByText('Stand-up putts')).toBeInViewport();
+});

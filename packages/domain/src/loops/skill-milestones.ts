@@ -183,7 +183,7 @@ export const SKILL_MILESTONES: Milestone[] = [
   {
     id: 'tee-shots',
     title: 'Off the tee',
-    summary: 'Make a full swing that you can finish in balance. In play beats far.',
+    summary: 'Make a full swing that you can finish in balance. Straight beats far.',
     category: 'teeShots',
     diagram: {
       scene: 'golfer',

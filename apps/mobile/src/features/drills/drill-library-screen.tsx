@@ -11,6 +11,7 @@ import { formatBodyAreas } from '@golf/domain/practice';
 import { formatCount } from '@golf/domain/primitives';
 import { CATEGORIES, CATEGORY_LABELS, type Category, type PracticeLocation } from '@golf/domain/skills';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { partition } from 'es-toolkit';
 import { router } from 'expo-router';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useRef, useState, type ReactNode } from 'react';
@@ -91,12 +92,15 @@ export function DrillLibraryScreen(): ReactNode {
   const [filters, setFilters] = useState(NO_FILTERS);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { query, category, location, isEligibleOnly } = filters;
-  const drills = searchDrills(query).filter(
+  const isEligible = (drill: Drill): boolean => isDrillEligible(drill, { level, limitations });
+  const matches = searchDrills(query).filter(
     (drill) =>
       (category === null || drill.category === category) &&
       (location === null || drill.locations.includes(location)) &&
-      (!isEligibleOnly || isDrillEligible(drill, { level, limitations })),
+      (!isEligibleOnly || isEligible(drill)),
   );
+  // A search keeps its order of relevance.
+  const drills = query === '' ? partition(matches, isEligible).flat() : matches;
   const hasSheetFilter = location !== null || isEligibleOnly;
   const filterButton = (
     <IconButton
@@ -127,7 +131,7 @@ export function DrillLibraryScreen(): ReactNode {
         <TextField
           label="Search drills"
           isLabelHidden
-          placeholder="Search: slice, bunker, nerves"
+          placeholder="Search: slice, nerves…"
           returnKeyType="search"
           clearButtonMode="while-editing"
           autoCorrect={false}

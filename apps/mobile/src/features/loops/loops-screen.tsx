@@ -22,10 +22,10 @@ export function LoopsScreen(): ReactNode {
   const suggestedKind = useSuggestedChallengerKind();
   const isStarting = useLeadingMilestone() !== undefined;
 
-  function getOverline({ kind, isActive, nextTitle }: LoopSummary): string {
+  function getOverline({ kind, isActive, nextTitle, isOnHold }: LoopSummary): string {
     if (nextTitle === undefined) return 'Finished';
     if (isActive) return 'In progress';
-    return kind === suggestedKind && !isStarting ? 'Suggested for you' : AUDIENCES[kind];
+    return kind === suggestedKind && !isStarting && !isOnHold ? 'Suggested for you' : AUDIENCES[kind];
   }
 
   return (

@@ -17,7 +17,7 @@ export const COURSE_MANAGEMENT_TESTS: readonly Drill[] = [
     purpose: 'A plan only helps if you can recall it on the tee.',
     equipment: ['Scorecard or hole maps'],
     steps: [
-      'From memory, go through nine holes of your course.',
+      'Study nine holes on a course map, then put it away.',
       'Name the worst trouble on each, and the tee club that avoids it.',
       'Check against the map and your carries.',
     ],

@@ -91,7 +91,7 @@ export const PARTNERS_QUESTIONS: QuestionContent[] = [
   },
   {
     id: 'partner-putts-first',
-    title: 'Partner putts first',
+    title: 'Who putts first?',
     formOfPlay: 'matchPlay',
     scenario:
       'In a four-ball match, your ball is farthest from the hole. May your partner, who is closer, putt first?',

@@ -1,4 +1,5 @@
 import { confirmMilestone, findNextMilestone, MILESTONES, type MilestoneProgress } from '@golf/domain/loops';
+import { formatBodyAreas } from '@golf/domain/practice';
 import { router, useLocalSearchParams } from 'expo-router';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Flag from 'lucide-react-native/icons/flag';
@@ -10,6 +11,7 @@ import Animated, { ZoomIn } from 'react-native-reanimated';
 import { useServices } from '../../../services/services.ts';
 import { useEnqueueMutation } from '../../../sync/hooks.ts';
 import { Button, Column, NotFoundScreen, Notice, Screen, ScreenHeader, Text } from '../../../ui/index.ts';
+import { useActiveLimitations } from '../../limitations/use-active-limitations.ts';
 import { useRequireMembership } from '../../membership/use-membership.ts';
 import { InjuryHoldNotice } from '../injury-hold-notice.tsx';
 import { useStarterProgress } from '../use-loops.ts';
@@ -26,7 +28,8 @@ function NextMilestoneFooter({
   nextEntry: MilestoneProgress | undefined;
   isComplete: boolean;
 }): ReactNode {
-  const next = nextEntry?.milestone;
+  const next = nextEntry?.conflicts.length === 0 ? nextEntry.milestone : undefined;
+  const pathLabel = nextEntry ? 'See your path' : 'See your medal';
   return (
     <>
       {isComplete && (
@@ -35,7 +38,7 @@ function NextMilestoneFooter({
         </Animated.View>
       )}
       <Button
-        label={next ? `Next: ${next.title}` : 'See your medal'}
+        label={next ? `Next: ${next.title}` : pathLabel}
         trailingIcon={ArrowRight}
         onPress={() =>
           next ? router.replace(`/loops/starter/${next.id}`) : router.dismissTo('/loops/starter')
@@ -57,6 +60,7 @@ function MilestoneDetail(progress: MilestoneProgress): ReactNode {
   const { haptics } = useServices();
   const enqueueMutation = useEnqueueMutation();
   const requireMembership = useRequireMembership();
+  const limitations = useActiveLimitations();
   const { plan, isStarted, startPractice } = useMilestonePlan(milestone);
   const [isQuizOpen, setIsQuizOpen] = useState(false);
   const needsDrills = !isComplete && goal.type === 'drills';
@@ -107,6 +111,12 @@ function MilestoneDetail(progress: MilestoneProgress): ReactNode {
         <Text color="textMuted">{milestone.summary}</Text>
       </Column>
       <InjuryHoldNotice conflicts={conflicts} />
+      {needsDrills && !isOnHold && limitations.length > 0 && (
+        <Notice
+          tone="positive"
+          message={`Skip any position in this lesson that bothers your ${formatBodyAreas(limitations)}.`}
+        />
+      )}
       <Lesson milestone={milestone} />
       <MilestonePlan plan={plan} progress={progress} />
       {!isPracticePrimary && practiceButton}
