@@ -49,7 +49,7 @@ export function ScheduleRow({ plan: { id, scheduledOn } }: { plan: PracticePlan 
               role="radio"
               label={formatOption(date)}
               isSelected={date === scheduledOn}
-              onPress={() => saveDate(date)}
+              onPress={() => saveDate(date) && setIsOpen(false)}
             />
           ))}
         </Row>
