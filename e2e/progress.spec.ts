@@ -26,7 +26,7 @@ test('acceptance check 6: two rounds show "Need 3 rounds" in place of a handicap
 }) => {
   await openApp(page, await createGolferWithRounds(server, [9, 2]));
 
-  await tapButton(page, /Est. HCP/);
+  await tapButton(page, '– Handicap');
 
   const estimate = page.getByRole('group', { name: 'Handicap estimate' });
   await expect(estimate).toContainText('Need 3 rounds');

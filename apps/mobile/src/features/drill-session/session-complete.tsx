@@ -40,7 +40,7 @@ export function SessionComplete({
             : 'No drills were rated, so your Vitality is unchanged.'
         }
       />
-      {hasRatedDrill && <ReminderOffer message="Want a nudge before this starts to fade?" />}
+      {hasRatedDrill && <ReminderOffer message="Want a nudge before your Vitality fades?" />}
     </Screen>
   );
 }

@@ -45,7 +45,7 @@ export function HomeHeader(): ReactNode {
           {handicapIndex === null ? '–' : formatHandicapIndex(handicapIndex)}
         </Text>
         <Text variant="micro" color="textMuted" maxFontSizeMultiplier={1}>
-          Est. HCP
+          {handicapIndex === null ? 'Handicap' : 'Est. HCP'}
         </Text>
       </Touchable>
       <IconButton icon={Settings} label="Settings" onPress={() => router.push('/settings')} />

@@ -31,7 +31,11 @@ const PAGE_SIZE = 10;
 
 function describeMetricChange({ metricKey, change, sampleCount }: MetricChange): string {
   const { label, unit } = METRICS[metricKey];
-  return `${label} ${formatChange(change)} ${unit === 'percent' ? 'points' : 'a round'} · ${formatCount(sampleCount, 'comparison')}`;
+  const changeText =
+    Math.abs(change) < 0.05
+      ? 'unchanged'
+      : `${formatChange(change)} ${unit === 'percent' ? 'percentage points' : 'a round'}`;
+  return `${label} ${changeText} afterward (${formatCount(sampleCount, 'time')})`;
 }
 
 interface EffectRowProps {

@@ -41,7 +41,7 @@ export function MetricChart({ trend, baseline }: MetricProps): ReactNode {
   const caption =
     previousValue === null
       ? `over ${formatCount(points.length, 'round')}`
-      : `last ${RECENT_ROUND_COUNT} rounds, from ${formatValue(previousValue)}`;
+      : `last ${RECENT_ROUND_COUNT} rounds, was ${formatValue(previousValue)}`;
   const referenceLabel = `A ${describeBaseline(baseline)} averages ${formatValue(baseline[metricKey])}`;
   return (
     <Column gap={4}>
@@ -97,7 +97,7 @@ export function MetricTile({ trend, baseline, onPress }: MetricProps & { onPress
   const { label } = METRICS[metricKey];
   const color = useMetricColor(metricKey);
   const targetRatio = computeTargetRatio({ trend, baseline });
-  const targetText = `${targetRatio > 1 ? 'Beats target' : 'Target'} ${formatMetric(metricKey, baseline[metricKey])}`;
+  const targetText = `Target ${formatMetric(metricKey, baseline[metricKey])}${targetRatio >= 1 ? ' met' : ''}`;
   return (
     <Card gap={6} style={styles.tile} onPress={onPress}>
       <Text variant="overline" color="textMuted">

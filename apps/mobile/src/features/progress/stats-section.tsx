@@ -1,5 +1,5 @@
 import { getItemAt } from '@golf/domain/primitives';
-import { METRICS, RECENT_ROUND_COUNT } from '@golf/domain/progress';
+import { METRICS, RECENT_ROUND_COUNT, type MetricKey } from '@golf/domain/progress';
 import { describeBaseline } from '@golf/domain/stats';
 import { router } from 'expo-router';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
@@ -13,6 +13,13 @@ import { MetricChart, MetricTile } from './metric-views.tsx';
 import { NoRoundsState } from './no-rounds-state.tsx';
 import { computeMetricTrends } from './progress-data.ts';
 import { TitledCard } from './titled-card.tsx';
+
+const STAT_DEFINITIONS: Partial<Record<MetricKey, string>> = {
+  fairways: 'How often your tee shot on a par 4 or 5 finishes on the fairway.',
+  greens: 'How often you reach the green with two putts left for par.',
+  upAndDowns: 'How often you miss the green, then need only one chip and one putt.',
+  sandSaves: 'How often you need only two shots from a bunker by the green.',
+};
 
 export function StatsSection(): ReactNode {
   const finishedRounds = useFinishedRounds();
@@ -30,6 +37,7 @@ export function StatsSection(): ReactNode {
     );
   }
   const sheetTrend = getItemAt(statTrends, sheet.trendIndex);
+  const definition = STAT_DEFINITIONS[sheetTrend.metricKey];
   const baselineName = describeBaseline(baseline);
   return (
     <>
@@ -37,7 +45,7 @@ export function StatsSection(): ReactNode {
         title="Where your shots go"
         caption={
           strokesLost
-            ? `Shots a round against a ${baselineName}, estimated from ${trackedHoleCount} recent holes.`
+            ? `Shots a round against a ${baselineName}, estimated from ${trackedHoleCount} recent holes and adjusted for course difficulty.`
             : 'Add putts and fairways as you score, and this shows which part of your game costs the most.'
         }
       >
@@ -73,6 +81,7 @@ export function StatsSection(): ReactNode {
         title={METRICS[sheetTrend.metricKey].label}
         onClose={() => setSheet({ ...sheet, isOpen: false })}
       >
+        {definition !== undefined && <Text color="textMuted">{definition}</Text>}
         <Card>
           <MetricChart trend={sheetTrend} baseline={baseline} />
         </Card>

@@ -5,10 +5,10 @@ import { useMemo, type ReactNode } from 'react';
 
 import { useNow } from '../../services/use-now.ts';
 import { useDocuments } from '../../sync/hooks.ts';
+import { EmptyState } from '../../ui/index.ts';
 import { useGolferRecord } from '../diagnosis/use-diagnosis.ts';
 import { BreakthroughsCard, RecurringFaultsCard } from './insight-cards.tsx';
 import { DrillEffectsCard } from './drill-effects-card.tsx';
-import { NoRoundsState } from './no-rounds-state.tsx';
 import { computeInsights } from './progress-data.ts';
 import { VitalityChartCard } from './vitality-chart-card.tsx';
 
@@ -27,10 +27,14 @@ export function VitalitySection(): ReactNode {
     )
   ) {
     return (
-      <NoRoundsState
+      <EmptyState
         illustration="chart"
         title="Watch your game grow"
         message="Every round and drill builds Vitality in six parts of your game. Your first one starts the chart."
+        actions={[
+          { label: 'Build a plan', onPress: () => router.push('/planner') },
+          { label: 'Start a round', variant: 'link', onPress: () => router.push('/rounds/new') },
+        ]}
       />
     );
   }
