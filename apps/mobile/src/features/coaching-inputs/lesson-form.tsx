@@ -4,7 +4,7 @@ import Images from 'lucide-react-native/icons/images';
 import ScanText from 'lucide-react-native/icons/scan-text';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, Linking, StyleSheet, View } from 'react-native';
 
 import { getErrorMessage } from '../../services/api-client.ts';
 import type { MediaSource } from '../../services/media.ts';
@@ -17,8 +17,7 @@ import type { NoteDraft } from './use-note-draft.ts';
 
 const PHOTO_PROBLEMS = {
   cancelled: null,
-  denied:
-    'The camera is off for this app. Choose a photo or type your notes, or allow it in your phone’s settings.',
+  denied: 'The camera is off for this app. Choose a photo or type your notes.',
   unavailable: 'That photo couldn’t be opened. Try another, or type your notes.',
   unreadable: 'No words could be read in that photo. It stays with the note, so just type the key points.',
 };
@@ -100,7 +99,17 @@ export function LessonForm({ draft }: { draft: NoteDraft }): ReactNode {
       {mediaKey && reading.isPending && (
         <Notice tone="positive" icon={ScanText} message="Reading your notes…" />
       )}
-      {problem && <Notice tone="warning" message={problem} />}
+      {problem && (
+        <Notice
+          tone="warning"
+          message={problem}
+          action={
+            problem === PHOTO_PROBLEMS.denied
+              ? { label: 'Settings', onPress: () => Linking.openSettings() }
+              : undefined
+          }
+        />
+      )}
       <NoteFields
         draft={draft}
         label="Your lesson notes"

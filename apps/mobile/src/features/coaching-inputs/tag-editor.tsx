@@ -63,7 +63,7 @@ export function TagEditor({ tags, onToggle }: TagEditorProps): ReactNode {
       <Row>
         <CoachAvatar coachStyle={useProfile().coachStyle} size={40} />
         <Column flex={1}>
-          <Text variant="bodyStrong">{hasTags ? 'What we’ll work on' : 'Nothing to fix so far'}</Text>
+          <Text variant="bodyStrong">{hasTags ? 'What we’ll work on' : 'Nothing tagged yet'}</Text>
           <Text variant="caption" color="textMuted">
             {hasTags ? 'Remove anything I got wrong.' : 'Add anything I missed.'}
           </Text>

@@ -63,7 +63,6 @@ export function useRoundDraft(): RoundDraft {
     draft,
     hasGroupEdits: draft !== null && draft !== initialDraft && draft.players.length + draft.games.length > 1,
     setDraft,
-    selectCard: (card) =>
-      setDraft(draft ? changeDraftCourse(draft, card) : createSoloDraft(card)),
+    selectCard: (card) => setDraft(draft ? changeDraftCourse(draft, card) : createSoloDraft(card)),
   };
 }

@@ -108,7 +108,7 @@ export function describeLargestLoss(diagnosis: Diagnosis): string | null {
   if (!largest) return null;
   const baselineName = describeBaseline(diagnosis.baseline);
   return largest.loss > 0
-    ? `Most shots went on **${largest.label.toLowerCase()}**: an estimated ${largest.loss.toFixed(1)} per 18 holes more than a ${baselineName}.`
+    ? `Your **${largest.label.toLowerCase()}** cost the most: an estimated ${largest.loss.toFixed(1)} shots per 18 holes against a ${baselineName}.`
     : `No part of your game lost shots to a ${baselineName}.`;
 }
 
