@@ -131,11 +131,7 @@ const MUTATION_GUARDS = {
   createRound: [FORBIDDEN, LOCKED, prepareRound],
   finishRound: [FORBIDDEN, ALLOWED, prepareAfter('createRound', { status: 'abandoned' })],
   deleteRound: [FORBIDDEN, ALLOWED, prepareAfter('createRound')],
-  setRoundDate: [
-    FORBIDDEN,
-    ALLOWED,
-    prepareAfter('addPastRound', { playedOn: '2026-05-13', startedAt: '2026-05-13T09:00:00.000Z' }),
-  ],
+  setRoundDate: [FORBIDDEN, ALLOWED, prepareAfter('addPastRound', { playedOn: '2026-05-13' })],
   addPastRound: [FORBIDDEN, LOCKED, preparePastRound],
   setTotalStrokes: [FORBIDDEN, ALLOWED, prepareAfter('addPastRound', { totalStrokes: 89 })],
   setHoleScore: [
