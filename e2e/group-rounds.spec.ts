@@ -1,4 +1,5 @@
-import { roundType } from '@golf/domain/rounds';
+import { roundType, setHoleScore } from '@golf/domain/rounds';
+import { PLAYER_IDS } from '@golf/domain/test/group-builders';
 import { createTestMember } from '@golf/server/test/test-account';
 import { acceptRoundInvite } from '@golf/server/test/test-friends';
 
@@ -75,4 +76,24 @@ test('a friend added by code joins a Nassau from other tees on the 10th', async 
 
   await expect(secondPage.getByRole('heading', { name: 'Hole 10' })).toBeVisible();
   await expect(secondPage.getByText('Red tees')).toBeVisible();
+});
+
+test('tells an offline scorer that the player’s own score stands', async ({ page, server }) => {
+  const { organizer, friend, roundId } = await startRound(server, { playerCount: 2 });
+  await acceptRoundInvite(friend, roundId);
+  await openApp(page, organizer, `/rounds/${roundId}`);
+  await getScoreRow(page, 'Jordan').waitFor();
+  await page.context().setOffline(true);
+  await tapRadio(getScoreRow(page, 'Jordan'), '5, Bogey');
+  await friend.applyMutation(setHoleScore, {
+    roundId,
+    playerId: PLAYER_IDS[1],
+    playOrderIndex: 0,
+    changes: { strokes: 4 },
+  });
+
+  await page.context().setOffline(false);
+
+  await expect(page.getByText('Jordan Lee entered their own 4 on hole 1, so theirs stands.')).toBeVisible();
+  await expect(page.getByText('couldn’t be synced')).toBeHidden();
 });
