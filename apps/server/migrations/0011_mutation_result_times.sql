@@ -1,2 +1,0 @@
-ALTER TABLE "mutation_results" ADD COLUMN "created_at" timestamp with time zone DEFAULT now() NOT NULL;--> statement-breakpoint
-CREATE INDEX "mutation_results_created_at_index" ON "mutation_results" USING btree ("created_at");
