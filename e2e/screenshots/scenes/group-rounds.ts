@@ -105,6 +105,10 @@ export const scenes: Scenes = {
     await page.getByRole('tab', { name: /^Hole 6/ }).click();
   },
   'group-scorecard--players': (context) => openFoursome(context, ['nassau', 'skins'], '/group'),
+  async 'group-scorecard--correct-handicap'(context) {
+    await openFoursome(context, ['skins'], '/group');
+    await context.page.getByRole('button', { name: /Hcp/ }).first().click();
+  },
   'group-results--share': (context) => openDemo(context, '/play', /18 holes · Nassau/, 'Share results'),
   'friends--populated': (context) => openDemo(context, '/friends'),
   'friends--from-link': (context) => openAsNewMember(context, '/friends?code=K7M1Q0X4'),

@@ -22,23 +22,22 @@ const [ANN, BOB, CY] = PLAYER_IDS;
 const players = [{}, { userId: FRIEND_USER_ID }];
 
 describe('players', () => {
-  it('freezes a handicap once the player has scored', () => {
-    const round = buildGroupRound({ players: [{}, { handicapIndex: 12 }], holes: [[4, 5]] });
+  it.each([
+    { isHandicapEdited: true, expected: 21 },
+    { isHandicapEdited: false, expected: 12 },
+  ])(
+    'has handicap $expected after a mid-round save with isHandicapEdited $isHandicapEdited',
+    ({ isHandicapEdited, expected }) => {
+      const round = buildGroupRound({ players: [{}, { handicapIndex: 12 }], holes: [[4, 5]] });
 
-    expect(() =>
-      applyToRound(round, savePlayer, { player: { ...round.players[1], handicapIndex: 30 } }),
-    ).toThrow('Bob has started');
-  });
+      const editedRound = applyToRound(round, savePlayer, {
+        player: { ...round.players[1], handicapIndex: 21 },
+        isHandicapEdited,
+      });
 
-  it('takes a missing handicap after the player has scored', () => {
-    const round = buildGroupRound({ holes: [[4, 5]] });
-
-    const editedRound = applyToRound(round, savePlayer, {
-      player: { ...round.players[1], handicapIndex: 30 },
-    });
-
-    expect(editedRound.players[1].handicapIndex).toBe(30);
-  });
+      expect(editedRound.players[1].handicapIndex).toBe(expected);
+    },
+  );
 
   it('gives a player who joins a Scramble the team’s scores', () => {
     const round = buildGroupRound({ game: { format: 'scramble' }, holes: [[3, null]] });

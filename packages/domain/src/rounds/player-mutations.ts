@@ -29,35 +29,40 @@ function addPlayer(round: Round, player: Player): Round {
   return { ...round, players: [...round.players, player], games, scores: [...round.scores, ...teamScores] };
 }
 
-function editPlayer(round: Round, player: Player, { name, teeSetId, handicapIndex }: PlayerSetup): Round {
-  const isHandicapChanged = player.handicapIndex !== null && handicapIndex !== player.handicapIndex;
-  const isSetupChanged = teeSetId !== player.teeSetId || isHandicapChanged;
-  if (isSetupChanged && (hasPlayerScored(round, player.id) || player.status === 'finished'))
-    throw new MutationRejection(
-      'conflict',
-      `${player.name} has started, so their tees and handicap are fixed.`,
-    );
+function editPlayer(round: Round, player: Player, setup: PlayerSetup, isHandicapEdited = false): Round {
+  const hasStarted = hasPlayerScored(round, player.id) || player.status === 'finished';
+  if (hasStarted && setup.teeSetId !== player.teeSetId)
+    throw new MutationRejection('conflict', `${player.name} has started, so their tees are fixed.`);
   return replacePlayer(round, {
     ...player,
-    name: player.userId === null ? name : player.name,
-    teeSetId,
-    handicapIndex,
+    name: player.userId === null ? setup.name : player.name,
+    teeSetId: setup.teeSetId,
+    handicapIndex: hasStarted && !isHandicapEdited ? player.handicapIndex : setup.handicapIndex,
   });
 }
 
-/** Adds `player` to the round and its open games, or edits them. After their first score only a missing `handicapIndex` can be set. */
+/**
+ * Adds `player` to the round and its open games, or edits them. After their first score `teeSetId` is fixed, and
+ * `handicapIndex` changes only with `isHandicapEdited`, so that a save from a stale copy cannot revert a correction.
+ */
 export const savePlayer = defineMutation({
   name: 'savePlayer',
   documentType: roundType,
-  argsSchema: z.object({ roundId: idSchema, player: playerSetupSchema }),
+  argsSchema: z.object({
+    roundId: idSchema,
+    player: playerSetupSchema,
+    isHandicapEdited: z.boolean().optional(),
+  }),
   requiresMembership: false,
   getDocumentId: ({ roundId }) => roundId,
-  applyChange(document, { player: setup }, { userId }) {
+  applyChange(document, { player: setup, isHandicapEdited }, { userId }) {
     const round = requireDocument(document);
     if (requireAccountPlayer(round, userId).id !== setup.id) requireOrganizer(round, userId);
     const player = round.players.find(({ id }) => id === setup.id);
     return validateRound(
-      player ? editPlayer(round, player, setup) : addPlayer(round, createPlayer(setup, userId)),
+      player
+        ? editPlayer(round, player, setup, isHandicapEdited)
+        : addPlayer(round, createPlayer(setup, userId)),
     );
   },
 });

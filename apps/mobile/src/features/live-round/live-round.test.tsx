@@ -123,6 +123,16 @@ describe('a group round', () => {
     expect(await screen.findByText('Dee')).toBeOnTheScreen();
   });
 
+  it('corrects a handicap after the first score', async () => {
+    await openRound(buildGroupRound({ players: [{}, { handicapIndex: 12.3 }], holes: [[4, 5]] }), '/group');
+    await pressControls('Hcp 12.3');
+    await fireEvent.changeText(screen.getByLabelText('Handicap index (optional)'), '21.3');
+
+    await pressControls('Save');
+
+    expect(await screen.findByText('Hcp 21.3')).toBeOnTheScreen();
+  });
+
   it('lists a press on the leaderboard', async () => {
     await openRound(buildGroupRound({ game: { format: 'nassau' }, holes: [[5, 4]] }));
 

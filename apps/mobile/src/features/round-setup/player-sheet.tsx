@@ -51,7 +51,7 @@ export function PlayerSheet({ editor, player, onClose }: PlayerSheetProps): Reac
     control,
     handleSubmit,
     reset,
-    formState: { isDirty },
+    formState: { isDirty, dirtyFields },
   } = useForm({
     resolver: zodResolver(playerFormSchema),
     defaultValues: player ? toFormValues(player) : undefined,
@@ -83,10 +83,15 @@ export function PlayerSheet({ editor, player, onClose }: PlayerSheetProps): Reac
   }
 
   const isFrozen = hasPlayerScored(round, setup.id);
-  const isHandicapFrozen = isFrozen && setup.handicapIndex !== null;
-  const isInvitee = setup.userId !== null && setup.userId !== userId;
+  const isInvitee = setup.userId !== null && setup.userId !== userId && player?.inviteStatus !== 'accepted';
   const saveValues = handleSubmit((values) =>
-    handleResult(applyEdit(savePlayer, { roundId: round.id, player: { ...setup, ...values } })),
+    handleResult(
+      applyEdit(savePlayer, {
+        roundId: round.id,
+        player: { ...setup, ...values },
+        isHandicapEdited: dirtyFields.handicapIndex,
+      }),
+    ),
   );
   const footer = (
     <>
@@ -120,9 +125,7 @@ export function PlayerSheet({ editor, player, onClose }: PlayerSheetProps): Reac
         />
       )}
       {isFrozen ? (
-        <Notice
-          message={`Tees ${isHandicapFrozen ? 'and handicap ' : ''}are fixed once a player has a score.`}
-        />
+        <Notice message="Tees are fixed once a player has a score. Correcting the handicap changes net results on every hole." />
       ) : (
         <Column gap={6}>
           <Text variant="captionStrong" color="textMuted">
@@ -131,19 +134,17 @@ export function PlayerSheet({ editor, player, onClose }: PlayerSheetProps): Reac
           <TeePicker course={round.course} teeSetId={teeSetId} onChange={({ id }) => setTeeSetId(id)} />
         </Column>
       )}
-      {!isHandicapFrozen && (
-        <FormTextField
-          control={control}
-          name="handicapIndex"
-          label="Handicap index (optional)"
-          keyboardType="numbers-and-punctuation"
-          hint={
-            isInvitee
-              ? 'Leave it blank to use their own when they accept.'
-              : 'Used for net scores. Blank gets no strokes.'
-          }
-        />
-      )}
+      <FormTextField
+        control={control}
+        name="handicapIndex"
+        label="Handicap index (optional)"
+        keyboardType="numbers-and-punctuation"
+        hint={
+          isInvitee
+            ? 'Leave it blank to use their own when they accept.'
+            : 'Used for net scores. Blank gets no strokes.'
+        }
+      />
       {player && player.userId !== userId && (
         <PlayerActions editor={editor} player={player} onResult={handleResult} />
       )}

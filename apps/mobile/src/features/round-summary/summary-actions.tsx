@@ -25,7 +25,13 @@ export function SummaryActions({ round, player }: OwnRound): ReactNode {
           leading={<IconTile icon={Mic} size={40} />}
           onPress={() => router.push('/coaching-inputs')}
         />
-        {player.totalStrokes !== null && (
+        {player.totalStrokes === null ? (
+          <ListRow
+            title="Correct a handicap"
+            leading={<IconTile icon={Pencil} size={40} />}
+            onPress={() => router.push(`/rounds/${round.id}/group`)}
+          />
+        ) : (
           <ListRow
             title="Correct the score"
             leading={<IconTile icon={Pencil} size={40} />}
