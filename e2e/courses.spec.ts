@@ -77,6 +77,17 @@ test('saves a card scanned from two photos after its highlighted cells are check
     .toMatchObject([{ course: { name: SAMPLE_CARD.name, teeSets } }]);
 });
 
+test('asks before discarding the first photo of a scan', async ({ page, server }) => {
+  await openApp(page, await createTestMember(server), '/rounds/new');
+  await tapButton(page, /^Scan/);
+  await scanSampleCard(page, 'front');
+  await page.getByText('Got nine holes').waitFor();
+
+  await tapButton(page, 'Back');
+
+  await expect(page.getByText('Leave without saving?')).toBeVisible();
+});
+
 test('a reviewer approves a scanned card beside its photo', async ({ page, secondPage, server }) => {
   const golfer = await createTestMember(server);
   await openApp(page, golfer, '/courses/scan');

@@ -4,7 +4,16 @@ import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import { useState, type ReactNode } from 'react';
 
-import { Button, Column, EmptyState, OptionCard, Screen, ScreenHeader, Text } from '../../ui/index.ts';
+import {
+  Button,
+  Column,
+  EmptyState,
+  OptionCard,
+  Screen,
+  ScreenHeader,
+  Text,
+  useDiscardGuard,
+} from '../../ui/index.ts';
 import { ScanProblemNotice } from './scan-problem-notice.tsx';
 import type { PhotographedNine, ScorecardScan } from './use-scorecard-scan.ts';
 
@@ -25,6 +34,7 @@ interface NinesStepProps {
 
 /** Follows a photo of a single nine. */
 export function OtherNineStep({ scan, onChoose }: NinesStepProps): ReactNode {
+  const { discardSheet } = useDiscardGuard(true);
   return (
     <Screen header={<ScreenHeader title="Scan a scorecard" />}>
       <ScanProblemNotice problem={scan.problem} />
@@ -48,6 +58,7 @@ export function OtherNineStep({ scan, onChoose }: NinesStepProps): ReactNode {
           { label: 'Continue with nine holes', variant: 'link', onPress: () => onChoose(scan.nines) },
         ]}
       />
+      {discardSheet}
     </Screen>
   );
 }
@@ -55,6 +66,7 @@ export function OtherNineStep({ scan, onChoose }: NinesStepProps): ReactNode {
 /** Follows a photo of more than two nines. */
 export function ChooseNinesStep({ scan: { nines }, onChoose }: NinesStepProps): ReactNode {
   const [chosenNines, setChosenNines] = useState<PhotographedNine[]>([]);
+  const { discardSheet } = useDiscardGuard(true);
 
   function toggleNine(nine: PhotographedNine): void {
     setChosenNines(
@@ -93,6 +105,7 @@ export function ChooseNinesStep({ scan: { nines }, onChoose }: NinesStepProps): 
           onPress={() => toggleNine(nine)}
         />
       ))}
+      {discardSheet}
     </Screen>
   );
 }
