@@ -42,6 +42,16 @@ test('a clip picked offline reaches the analysis after reconnecting', async ({ p
   await expect(page.getByRole('heading', { name: 'That video is damaged' })).toBeVisible();
 });
 
+test('a swing whose clip is missing offers to film again', async ({ page, server }) => {
+  const golfer = await createTestMember(server);
+  const swingId = await storeSwing(server, golfer.userId, { status: 'uploading', result: null });
+  await openApp(page, golfer, `/swings/${swingId}`);
+
+  await tapButton(page, 'Film again');
+
+  await expect(page).toHaveURL(/swings\/new/);
+});
+
 test('a renamed text file is refused with a reason', async ({ page, server }) => {
   await openApp(page, await createTestMember(server), '/swings/new');
 

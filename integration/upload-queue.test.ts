@@ -32,6 +32,7 @@ async function createPhone() {
       filesByName.set(fileName, SOURCE_FILES[sourceUri]);
       return { fileName, byteCount: SOURCE_FILES[sourceUri].length };
     },
+    hasFile: async ({ fileName }) => filesByName.has(fileName),
     uploadFile: vi.fn(async ({ fileName }, { url, headers, signal }) => {
       const response = await fetch(url, { method: 'PUT', headers, signal, body: filesByName.get(fileName) });
       return { status: response.status, body: await response.text() };
@@ -86,6 +87,18 @@ it('resumes after a restart', async () => {
   phone.startQueue();
 
   await expect.poll(() => phone.isOnServer(mediaKey)).toBe(true);
+});
+
+it('drops an upload whose file is missing', async () => {
+  const phone = await createPhone();
+  const queue = phone.startQueue();
+  queue.stop();
+  await queue.enqueueUpload(PHOTO);
+  phone.filesByName.clear();
+
+  queue.start();
+
+  await expect.poll(queue.getUploads).toEqual([]);
 });
 
 it('requests another URL after one expires', async () => {

@@ -13,6 +13,7 @@ export function createMediaMocks() {
     },
     mediaFiles: {
       copyFile: jest.fn(async (_sourceUri, _userId, fileName) => ({ fileName, byteCount: 1000 })),
+      hasFile: jest.fn().mockResolvedValue(true),
       getFileUri: jest.fn(async ({ fileName }) => `file:///uploads/${fileName}`),
       uploadFile: jest.fn().mockRejectedValue(new Error('Network request failed')),
       deleteFile: jest.fn().mockResolvedValue(undefined),

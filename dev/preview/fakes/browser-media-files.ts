@@ -1,8 +1,12 @@
 import type { LocalFile, MediaFiles } from '@golf/mobile/src/services/media.ts';
 
-async function readBlob({ userId, fileName }: LocalFile): Promise<Blob> {
-  const response = await caches.match(`/${fileName}`, { cacheName: userId });
-  if (!response) throw new Error(`fileName ${fileName} is not stored`);
+function findResponse({ userId, fileName }: LocalFile): Promise<Response | undefined> {
+  return caches.match(`/${fileName}`, { cacheName: userId });
+}
+
+async function readBlob(file: LocalFile): Promise<Blob> {
+  const response = await findResponse(file);
+  if (!response) throw new Error(`fileName ${file.fileName} is not stored`);
   return response.blob();
 }
 
@@ -13,6 +17,7 @@ export const browserMediaFiles: MediaFiles = {
     await (await caches.open(userId)).put(`/${fileName}`, new Response(blob));
     return { fileName, byteCount: blob.size };
   },
+  hasFile: async (file) => (await findResponse(file)) !== undefined,
   getFileUri: async (file) => URL.createObjectURL(await readBlob(file)),
   async uploadFile(file, { url, headers, signal, onProgress }) {
     const blob = await readBlob(file);

@@ -67,6 +67,10 @@ export const scenes: Scenes = {
     await chooseClip(context.page, await encodeTestPattern(1));
     await context.page.getByRole('heading', { name: 'Needs connection' }).waitFor();
   },
+  async 'swing-analysis--missing-clip'(context) {
+    await openSwing(context, { status: 'uploading', result: null });
+    await context.page.getByRole('button', { name: 'Film again' }).waitFor();
+  },
   'swing-analysis--measuring': (context) =>
     openSwing(context, { status: 'analyzing', stage: 'measuring', result: null }),
   'swing-analysis--no-swing': (context) =>

@@ -23,6 +23,7 @@ export const nativeMediaFiles: MediaFiles = {
     await source.copy(destination);
     return { fileName, byteCount: destination.size };
   },
+  hasFile: async (file) => getFile(file).exists,
   getFileUri: async (file) => getFile(file).uri,
   uploadFile: (file, { url, headers, signal, onProgress }) =>
     getFile(file).upload(url, {

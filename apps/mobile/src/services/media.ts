@@ -46,6 +46,7 @@ export interface MediaFiles {
     userId: string,
     baseName: string,
   ): Promise<{ fileName: string; byteCount: number }>;
+  hasFile(file: LocalFile): Promise<boolean>;
   getFileUri(file: LocalFile): Promise<string>;
   /** Sends a PUT request. Resolves with any HTTP response, and rejects when there is none. */
   uploadFile(file: LocalFile, options: FileUploadOptions): Promise<{ status: number; body: string }>;

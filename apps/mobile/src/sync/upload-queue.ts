@@ -88,18 +88,20 @@ export function createUploadQueue(context: UploadContext): UploadQueue {
     await mediaFiles.deleteFile({ userId, fileName: upload.fileName });
   }
 
-  /** Resolves when the server has confirmed or permanently refused `upload`. Rejects on a transient failure. */
+  /** Resolves when `upload` is confirmed, permanently refused, or dropped for a missing file. Rejects on a transient failure. */
   async function sendUpload(upload: QueuedUpload): Promise<void> {
     const activeTransfer = { mediaKey: upload.mediaKey, progress: 0, abortController: new AbortController() };
     transfer = activeTransfer;
     try {
-      await transferUpload(context, upload, {
-        signal: activeTransfer.abortController.signal,
-        onProgress(sentByteCount) {
-          activeTransfer.progress = sentByteCount / upload.byteCount;
-          publishStates();
-        },
-      });
+      if (await mediaFiles.hasFile({ userId, fileName: upload.fileName })) {
+        await transferUpload(context, upload, {
+          signal: activeTransfer.abortController.signal,
+          onProgress(sentByteCount) {
+            activeTransfer.progress = sentByteCount / upload.byteCount;
+            publishStates();
+          },
+        });
+      }
       await removeUpload(upload.mediaKey);
     } catch (error) {
       if (isPermanentRefusal(error)) setErrorMessage(upload.mediaKey, error.message);

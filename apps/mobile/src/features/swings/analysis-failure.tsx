@@ -18,7 +18,7 @@ function openCapture(): void {
   router.replace('/swings/new');
 }
 
-/** Explains a refused upload or a failed analysis. The same clip is offered again only when that can help. */
+/** Explains a missing clip, a refused upload or a failed analysis. The same clip is offered again only when that can help. */
 export function AnalysisFailure({
   swing,
   upload,
@@ -35,6 +35,16 @@ export function AnalysisFailure({
     if (failureCode) enqueueMutation(retrySwingAnalysis, { id });
     else retryUpload(videoKey);
   }
+
+  if (!failureCode && !upload)
+    return (
+      <EmptyState
+        illustration="bunker"
+        title="The clip isn’t on this phone"
+        message="It hasn’t uploaded either. Film your swing again, or open the app on the phone that has the clip."
+        actions={[{ label: 'Film again', onPress: openCapture }, PAIN_POINTS_ACTION]}
+      />
+    );
 
   const texts = failureCode
     ? SWING_FAILURE_TEXTS[failureCode]

@@ -9,6 +9,7 @@ import { Badge, Card, IconTile, ListRow } from '../../ui/index.ts';
 import { formatPastDate } from '../progress/format-past-date.ts';
 import { KeyFrame } from './player/key-frame.tsx';
 import { formatSwingSetup, getResultTitle } from './swing-texts.ts';
+import { useIsClipMissing } from './use-swings.ts';
 
 const THUMBNAIL_SIZE = 64;
 const STATUS_TITLES = {
@@ -41,7 +42,8 @@ export function SwingRow({
   now: Date;
   onPress(): void;
 }): ReactNode {
-  const status = useUpload(swing.videoKey)?.status ?? swing.status;
+  const upload = useUpload(swing.videoKey);
+  const status = useIsClipMissing(swing) ? 'failed' : (upload?.status ?? swing.status);
   const otherFaultCount = (swing.result?.faults.length ?? 0) - 1;
   return (
     <Card style={{ paddingVertical: 2, paddingLeft: 12 }}>

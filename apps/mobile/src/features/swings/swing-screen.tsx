@@ -1,4 +1,4 @@
-import { isAnalyzed, swingAnalysisType } from '@golf/domain/swings';
+import { isAnalyzed, swingAnalysisType, type SwingAnalysis } from '@golf/domain/swings';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
@@ -10,16 +10,11 @@ import { AnalysisProgress } from './analysis-progress.tsx';
 import { DeleteSwingButton } from './delete-swing-button.tsx';
 import { SwingResultScreen } from './result/swing-result-screen.tsx';
 import { formatSwingSetup } from './swing-texts.ts';
+import { useIsClipMissing } from './use-swings.ts';
 
-/** Shows one swing from its upload to its result. */
-export function SwingScreen(): ReactNode {
-  const { swingId } = useLocalSearchParams<{ swingId: string }>();
-  const swing = useDocument(swingAnalysisType, swingId);
-  const upload = useUpload(swing?.videoKey ?? null);
-  if (!swing) return <NotFoundScreen />;
-  if (isAnalyzed(swing)) return <SwingResultScreen key={swing.id} swing={swing} />;
-
-  const hasFailed = swing.status === 'failed' || upload?.status === 'failed';
+function PendingSwingScreen({ swing }: { swing: SwingAnalysis }): ReactNode {
+  const upload = useUpload(swing.videoKey);
+  const hasFailed = useIsClipMissing(swing) || swing.status === 'failed' || upload?.status === 'failed';
   return (
     <Screen
       header={
@@ -37,4 +32,13 @@ export function SwingScreen(): ReactNode {
       )}
     </Screen>
   );
+}
+
+/** Shows one swing from its upload to its result. */
+export function SwingScreen(): ReactNode {
+  const { swingId } = useLocalSearchParams<{ swingId: string }>();
+  const swing = useDocument(swingAnalysisType, swingId);
+  if (!swing) return <NotFoundScreen />;
+  if (isAnalyzed(swing)) return <SwingResultScreen key={swing.id} swing={swing} />;
+  return <PendingSwingScreen swing={swing} />;
 }
