@@ -164,6 +164,17 @@ describe('from rounds', () => {
 describe('from history entries', () => {
   const finishedRounds = buildRounds(10, getSteadyScore);
 
+  it('cites only the latest recap of a category', () => {
+    const historyEntries = [
+      buildDatedEntry(3, { type: 'voice', faultCodes: ['frustration'] }),
+      buildDatedEntry(0, { type: 'voice', faultCodes: ['frustration', 'nerves'] }),
+    ];
+    const { evidence } = diagnoseGolfer({ finishedRounds, historyEntries }).topPriority;
+    expect(evidence.filter(({ source }) => source === 'history')).toMatchObject([
+      { text: 'Your recap mentioned frustration and nerves.' },
+    ]);
+  });
+
   it.each([
     ['swing', 'quickTempo', 'Your swing video showed rushed tempo.'],
     ['voice', 'frustration', 'Your recap mentioned frustration.'],

@@ -42,18 +42,19 @@ function describeMention(
 }
 
 /**
- * Returns a signal for each category that `entries` of the 90 days before `now` mention. A fault stops counting
- * once a later swing analysis finds it absent.
+ * Returns one signal per category and entry type among `entries` of the 90 days before `now`. Its text describes
+ * the latest entry, and older ones add weight and faults. A fault stops counting once a later swing analysis
+ * finds it absent.
  */
 export function getHistorySignals(entries: readonly HistoryEntry[], now: Date): Signal[] {
   const earliestInstant = new Date(now.getTime() - MAX_AGE_DAYS * DAY_MS).toISOString();
   const recentEntries = entries.filter((entry) => entry.createdAt >= earliestInstant);
   const clearedFaultCodes = new Set<FaultCode>();
   const mentionCounts = mapCategories(() => 0);
-  const signals: Signal[] = [];
+  const signals = new Map<string, Signal>();
 
   for (const entry of sortBy(recentEntries, ['createdAt', 'id']).reverse()) {
-    const weight = computeEntryWeight(entry, now, signals.length === 0);
+    const weight = computeEntryWeight(entry, now, signals.size === 0);
     const faultCategories = entry.faultCodes.map((faultCode) => FAULTS[faultCode].category);
     // A swing without a fault is no evidence of a weakness, whichever categories it is filed under.
     for (const category of uniq([...faultCategories, ...(entry.type === 'swing' ? [] : entry.categories)])) {
@@ -62,16 +63,20 @@ export function getHistorySignals(entries: readonly HistoryEntry[], now: Date): 
       );
       const isCleared = faultCodes.length === 0 && faultCategories.includes(category);
       if (isCleared || mentionCounts[category] === MAX_MENTION_COUNT) continue;
-      signals.push({
+      const signalKey = `${category}:${entry.type}`;
+      const signal: Signal = signals.get(signalKey) ?? {
         category,
         source: 'history',
-        weight: weight * REPEAT_FACTOR ** mentionCounts[category],
+        weight: 0,
         faultCodes,
         ...describeMention(entry.type, category, faultCodes),
-      });
+      };
+      signal.weight += weight * REPEAT_FACTOR ** mentionCounts[category];
+      signal.faultCodes = uniq([...signal.faultCodes, ...faultCodes]);
+      signals.set(signalKey, signal);
       mentionCounts[category] += 1;
     }
     for (const faultCode of entry.absentFaultCodes) clearedFaultCodes.add(faultCode);
   }
-  return signals;
+  return [...signals.values()];
 }
