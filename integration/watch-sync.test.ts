@@ -207,6 +207,40 @@ it('lets the phone correct an edit from a watch whose clock is ahead', () => {
   expect(phone.getFirstScore().strokes).toBe(7);
 });
 
+describe('a watch whose clock is behind', () => {
+  function correctPhoneScore(...values) {
+    const phone = startPhone();
+    phone.enterFirstScore({ strokes: 7 });
+    phone.clock.advanceTime(5000);
+    const messages = [];
+    const watch = createFakeWatch({
+      savedState: null,
+      clock: createFakeClock('2026-05-14T08:00:00.000Z'),
+      sendMessage: (json) => messages.push(json),
+    });
+    watch.receiveContext(JSON.stringify(phone.getContext()));
+    watch.selectPage(0);
+    for (const value of values) watch.setScore('strokes', value);
+    return { phone, messages };
+  }
+
+  it('corrects a score that it received from the phone', () => {
+    const { phone, messages } = correctPhoneScore(6);
+
+    phone.receiveMessage(messages[0]);
+
+    expect(phone.getFirstScore().strokes).toBe(6);
+  });
+
+  it('keeps its second correction when the first arrives late', () => {
+    const { phone, messages } = correctPhoneScore(6, 5);
+
+    for (const message of messages.toReversed()) phone.receiveMessage(message);
+
+    expect(phone.getFirstScore().strokes).toBe(5);
+  });
+});
+
 it('ends with the card of the watch, whichever messages are dropped, repeated or reordered', async () => {
   const stepArbitrary = fc.record({
     playOrderIndex: fc.nat(2),
@@ -231,7 +265,7 @@ it('ends with the card of the watch, whichever messages are dropped, repeated or
 
       for (const { playOrderIndex, strokes, putts, deliveryIndexes, isContextDelivered } of steps) {
         const score = { strokes, putts: putts % strokes };
-        Object.assign(expectedHoles[playOrderIndex], score);
+        Object.assign(expectedHoles[playOrderIndex], score, { editedAt: expect.any(String) });
         phone.clock.advanceTime(1000);
         watch.selectPage(playOrderIndex);
         watch.setScore('strokes', score.strokes);

@@ -5,7 +5,10 @@ import {
   type WatchContext,
   type WatchEdit,
   type WatchHole,
+  type WatchRound,
 } from '@golf/domain/watch';
+
+const MIN_EDIT_INTERVAL_MS = 10;
 
 export interface FakeWatchState {
   context: WatchContext | null;
@@ -69,6 +72,16 @@ export function createFakeWatch({ savedState, clock, sendMessage }: FakeWatchOpt
     if (edits.length > 0) sendMessage(JSON.stringify({ version: WATCH_PROTOCOL_VERSION, edits }));
   }
 
+  function getEditInstant(round: WatchRound, playOrderIndex: number): string {
+    const pendingInstants = state.pendingEdits
+      .filter((edit) => edit.roundId === round.id && edit.playOrderIndex === playOrderIndex)
+      .map((edit) => edit.occurredAt);
+    const earliestTimesMs = [...pendingInstants, round.holes[playOrderIndex]?.editedAt].flatMap((instant) =>
+      instant ? Date.parse(instant) + MIN_EDIT_INTERVAL_MS : [],
+    );
+    return new Date(Math.max(clock.getNow().getTime(), ...earliestTimesMs)).toISOString();
+  }
+
   function shouldFollowPhone({ round }: WatchContext): boolean {
     const previousRound = state.context?.round;
     if (round?.id !== previousRound?.id) return true;
@@ -95,7 +108,7 @@ export function createFakeWatch({ savedState, clock, sendMessage }: FakeWatchOpt
       const otherEdits = state.pendingEdits.filter(
         (edit) => edit.roundId !== round.id || edit.playOrderIndex !== playOrderIndex || edit.field !== field,
       );
-      const occurredAt = clock.getNow().toISOString();
+      const occurredAt = getEditInstant(round, playOrderIndex);
       const edit = {
         id: crypto.randomUUID(),
         userId,

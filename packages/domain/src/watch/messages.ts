@@ -25,6 +25,8 @@ export interface WatchHole {
   strokes: number | null;
   isPickedUp: boolean;
   putts: number | null;
+  /** The last change of the strokes or putts by the golfer's side. The watch dates its next edit after it. */
+  editedAt: string | null;
   scoreOptions: WatchScoreOption[];
 }
 

@@ -9,12 +9,26 @@ export function sortWatchEdits(edits: readonly WatchEdit[]): WatchEdit[] {
 }
 
 /**
- * Whether the player `playerId`, or a Scramble teammate, changed the field of `edit` after it was made.
+ * Returns when the player `playerId`, or a Scramble teammate, last changed one of `fields` at `playOrderIndex`.
  * Another scorer's entry does not count: a player's own score stands.
  */
-export function isWatchEditSuperseded(round: Round, playerId: string, edit: WatchEdit): boolean {
-  const latestEdit = getHoleScore(round, playerId, edit.playOrderIndex).fieldEdits[edit.field];
-  if (!latestEdit) return false;
+export function findLatestEditInstant(
+  round: Round,
+  playerId: string,
+  playOrderIndex: number,
+  fields: readonly WatchEdit['field'][],
+): string | null {
+  const { fieldEdits } = getHoleScore(round, playerId, playOrderIndex);
   const sideIds = findScrambleTeam(round.games, playerId) ?? [playerId];
-  return sideIds.includes(latestEdit.authorId) && latestEdit.occurredAt > edit.occurredAt;
+  const instants = fields.flatMap((field) => {
+    const fieldEdit = fieldEdits[field];
+    return fieldEdit && sideIds.includes(fieldEdit.authorId) ? fieldEdit.occurredAt : [];
+  });
+  return instants.sort().at(-1) ?? null;
+}
+
+/** Whether the side of `playerId` changed the field of `edit` after it was made. */
+export function isWatchEditSuperseded(round: Round, playerId: string, edit: WatchEdit): boolean {
+  const editedAt = findLatestEditInstant(round, playerId, edit.playOrderIndex, [edit.field]);
+  return editedAt !== null && editedAt > edit.occurredAt;
 }

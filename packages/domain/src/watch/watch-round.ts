@@ -14,6 +14,7 @@ import {
 } from '../rounds/index.ts';
 import { getStrategyLine, type GamePlan } from '../strategy/index.ts';
 import type { WatchHole, WatchRound, WatchScoreOption } from './messages.ts';
+import { findLatestEditInstant } from './watch-edits.ts';
 
 interface WatchRoundOptions {
   userId: string;
@@ -32,7 +33,11 @@ function listScoreOptions({ par, score }: CardHole): WatchScoreOption[] {
   }));
 }
 
-function buildWatchHole(hole: CardHole, { gamePlan, distanceUnit }: WatchRoundOptions): WatchHole {
+function buildWatchHole(
+  hole: CardHole,
+  editedAt: string | null,
+  { gamePlan, distanceUnit }: WatchRoundOptions,
+): WatchHole {
   const advice = gamePlan?.holes[hole.playOrderIndex];
   return {
     holeNumber: hole.holeNumber,
@@ -42,6 +47,7 @@ function buildWatchHole(hole: CardHole, { gamePlan, distanceUnit }: WatchRoundOp
     strokes: hole.countedStrokes,
     isPickedUp: hole.score.isPickedUp,
     putts: hole.score.putts,
+    editedAt,
     scoreOptions: listScoreOptions(hole),
   };
 }
@@ -57,6 +63,12 @@ export function buildWatchRound(round: Round, options: WatchRoundOptions): Watch
     courseName: round.course.name,
     isFinished: finishedRound !== null,
     currentHoleIndex: options.currentHoleIndex ?? findNextHoleIndex(round, player),
-    holes: getCardHoles(round, player, finishedRound?.holes).map((hole) => buildWatchHole(hole, options)),
+    holes: getCardHoles(round, player, finishedRound?.holes).map((hole) =>
+      buildWatchHole(
+        hole,
+        findLatestEditInstant(round, player.id, hole.playOrderIndex, ['strokes', 'putts']),
+        options,
+      ),
+    ),
   };
 }
