@@ -170,7 +170,9 @@ test('saves pain points as a history entry', async ({ page, server }) => {
   const golfer = await createTestMember(server);
   await openApp(page, golfer, '/pain-points');
 
+  await tapButton(page, /Tee Shots/);
   await page.getByRole('checkbox', { name: 'Slice' }).click();
+  await tapButton(page, 'Done');
   await tapButton(page, 'Save 1 pain point');
 
   await expect

@@ -59,6 +59,7 @@ async function enterResult(page: Page, result: number): Promise<void> {
 
 async function openPainPoints({ page, server }: SceneContext): Promise<void> {
   await openApp(page, await createTestMember(server), '/pain-points');
+  await tapButton(page, /Putting/);
   await page.getByRole('checkbox', { name: 'Missed short putts' }).click();
 }
 
@@ -149,8 +150,13 @@ export const scenes: Scenes = {
   'limitations--add': (context) => openDemo(context, '/limitations', 'Knee injury'),
   'limitations--active': (context) => openInjured(context, '/limitations', { severity: 2 }),
   'pain-points--checklist': openPainPoints,
+  async 'pain-points--categories'(context) {
+    await openPainPoints(context);
+    await tapButton(context.page, 'Done');
+  },
   async 'pain-points--saved'(context) {
     await openPainPoints(context);
+    await tapButton(context.page, 'Done');
     await tapButton(context.page, 'Save 1 pain point');
   },
 };

@@ -1,16 +1,25 @@
-import { CATEGORIES, CATEGORY_LABELS, FAULT_CODES, FAULTS, type FaultCode } from '@golf/domain/skills';
-import { xor } from 'es-toolkit';
-import type { ReactNode } from 'react';
+import {
+  CATEGORIES,
+  CATEGORY_LABELS,
+  FAULT_CODES,
+  FAULTS,
+  type Category,
+  type FaultCode,
+} from '@golf/domain/skills';
+import { intersection, xor } from 'es-toolkit';
+import { useState, type ReactNode } from 'react';
 
 import {
+  Badge,
+  Button,
+  Card,
   CategoryTile,
   Column,
-  ListCard,
-  ListRow,
+  OptionCard,
   Row,
-  SelectionMark,
+  Sheet,
   Text,
-  Touchable,
+  useTheme,
 } from '../../ui/index.ts';
 
 /** What the golfer sees, in words that hold for right- and left-handers. */
@@ -52,37 +61,66 @@ interface PainPointsChecklistProps {
   onChange(value: FaultCode[]): void;
 }
 
-/** Every fault, by category, as checkboxes. */
-export function PainPointsChecklist({ value, onChange }: PainPointsChecklistProps): ReactNode {
+function CategoryFaults({
+  category,
+  value,
+  onChange,
+}: PainPointsChecklistProps & { category: Category }): ReactNode {
+  const { colors } = useTheme();
+  const [isOpen, setIsOpen] = useState(false);
+  const closeSheet = (): void => setIsOpen(false);
+  const faultCodes = FAULT_CODES.filter((faultCode) => FAULTS[faultCode].category === category);
+  const selectedLabels = intersection(value, faultCodes).map((faultCode) => FAULTS[faultCode].label);
+  const hasSelection = selectedLabels.length > 0;
+  const borderColor = hasSelection ? colors.primary : colors.border;
   return (
-    <Column gap={12}>
+    <>
+      <Card
+        variant={hasSelection ? 'tint' : 'surface'}
+        style={{ flexGrow: 1, flexBasis: '40%', padding: 14, borderWidth: 1, borderColor }}
+        onPress={() => setIsOpen(true)}
+      >
+        <Row justify="space-between" align="flex-start">
+          <CategoryTile category={category} />
+          {hasSelection && <Badge tone="accent" label={String(selectedLabels.length)} />}
+        </Row>
+        <Column gap={2}>
+          <Text variant="bodyStrong" maxFontSizeMultiplier={1.25}>
+            {CATEGORY_LABELS[category]}
+          </Text>
+          <Text variant="caption" color={hasSelection ? 'primary' : 'textMuted'}>
+            {hasSelection ? selectedLabels.join(', ') : `${faultCodes.length} common faults`}
+          </Text>
+        </Column>
+      </Card>
+      <Sheet
+        isOpen={isOpen}
+        title={CATEGORY_LABELS[category]}
+        footer={<Button label="Done" onPress={closeSheet} />}
+        onClose={closeSheet}
+      >
+        {faultCodes.map((faultCode) => (
+          <OptionCard
+            key={faultCode}
+            role="checkbox"
+            title={FAULTS[faultCode].label}
+            description={SYMPTOMS[faultCode]}
+            isSelected={value.includes(faultCode)}
+            onPress={() => onChange(xor(value, [faultCode]))}
+          />
+        ))}
+      </Sheet>
+    </>
+  );
+}
+
+/** One tile per category. A tile shows its selected faults, and opens all of them as checkboxes. */
+export function PainPointsChecklist(props: PainPointsChecklistProps): ReactNode {
+  return (
+    <Row canWrap align="stretch">
       {CATEGORIES.map((category) => (
-        <ListCard key={category}>
-          <Row style={{ paddingVertical: 10 }}>
-            <CategoryTile category={category} size={36} />
-            <Text role="heading" variant="subheading">
-              {CATEGORY_LABELS[category]}
-            </Text>
-          </Row>
-          {FAULT_CODES.filter((faultCode) => FAULTS[faultCode].category === category).map((faultCode) => (
-            <Touchable
-              key={faultCode}
-              role="checkbox"
-              aria-label={FAULTS[faultCode].label}
-              accessibilityHint={SYMPTOMS[faultCode]}
-              aria-checked={value.includes(faultCode)}
-              hasHaptic
-              onPress={() => onChange(xor(value, [faultCode]))}
-            >
-              <ListRow
-                title={FAULTS[faultCode].label}
-                subtitle={SYMPTOMS[faultCode]}
-                trailing={<SelectionMark role="checkbox" isSelected={value.includes(faultCode)} />}
-              />
-            </Touchable>
-          ))}
-        </ListCard>
+        <CategoryFaults key={category} category={category} {...props} />
       ))}
-    </Column>
+    </Row>
   );
 }
