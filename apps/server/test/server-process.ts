@@ -52,7 +52,7 @@ async function startProcess(
   process.once('exit', killChild);
   const exit = once(child, 'exit').then(inbox.stop);
 
-  async function kill(): Promise<void> {
+  async function killProcess(): Promise<void> {
     process.off('exit', killChild);
     killChild();
     await exit;
@@ -62,7 +62,7 @@ async function startProcess(
   if (readyLine === null || child.pid === undefined)
     throw new Error(`${scriptName} exited before it logged "${readyText}"`);
   child.stdout.resume();
-  return { processId: child.pid, readyLine, kill };
+  return { processId: child.pid, readyLine, kill: killProcess };
 }
 
 async function findLine(input: NodeJS.ReadableStream, text: string): Promise<string | null> {
