@@ -80,6 +80,7 @@ export function HolePager({
         )}
         onLayout={(event) => setPageHeight(event.nativeEvent.layout.height)}
         onScroll={(event) =>
+          isFocused &&
           setCurrentIndex(clamp(Math.round(event.nativeEvent.contentOffset.x / width), 0, holes.length - 1))
         }
       />

@@ -1,4 +1,5 @@
 import { clamp } from 'es-toolkit';
+import { useIsFocused } from 'expo-router';
 import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -16,6 +17,7 @@ interface HolePagerProps {
 export function HolePager({ currentIndex, isGroupView, onSelectHole }: HolePagerProps): ReactNode {
   const { holes } = useLiveRound();
   const { width } = useWindowDimensions();
+  const isFocused = useIsFocused();
   const isMotionReduced = useReducedMotion();
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const pageIndex = useRef(currentIndex);
@@ -35,7 +37,7 @@ export function HolePager({ currentIndex, isGroupView, onSelectHole }: HolePager
     const index = clamp(Math.round(offset / width), 0, holes.length - 1);
     if (index === pageIndex.current) {
       isScrollingToPage.current = false;
-    } else if (!isScrollingToPage.current) {
+    } else if (isFocused && !isScrollingToPage.current) {
       pageIndex.current = index;
       onSelectHole(index);
     }
