@@ -257,7 +257,7 @@ export function GateSubject(): ReactNode {
       {range(9).map((index) => (
         <Path key={index} d={`M${65 + index * 26} 200v-68l7-9 7 9v68z`} fill={PAPER} />
       ))}
-      <Path d="M161 142v-14a15 15 0 0 1 30 0v14" {...roundLine} stroke={FOREST} strokeWidth={7} />
+      <Path d="M161 142v-14a15 15 0 0 1 30 0v14" {...roundLine} stroke="#D9971C" strokeWidth={7} />
       <Rect x={149} y={138} width={54} height={46} rx={11} fill={GOLD} />
       <Circle cx={176} cy={157} r={6} fill={sceneColors.ink} />
       <Path d="M176 159v11" {...roundLine} stroke={sceneColors.ink} strokeWidth={5} />
