@@ -74,6 +74,8 @@ async function startProposedPlan(page: Page, golfer: TestAccount): Promise<Fault
 
 test('the plan of a golfer without inputs addresses none of the tested faults', async ({ page, server }) => {
   const golfer = await createTestMember(server, SETTINGS);
+  // With no fault to address, the calendar date chooses among equally suitable drills.
+  await page.clock.setSystemTime(new Date(2027, 0, 8, 12));
   await openApp(page, golfer);
 
   const faultCodes = await startProposedPlan(page, golfer);
