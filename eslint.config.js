@@ -25,6 +25,10 @@ const iconBarrel = {
   allowTypeImports: true,
   message: 'Import each icon from lucide-react-native/icons/<name>.',
 };
+const toolkitBarrel = {
+  regex: '^es-toolkit$',
+  message: 'Metro bundles the whole barrel. Import each function from es-toolkit/<group>/<name>.',
+};
 const deviceLibraries = {
   group: [
     'expo-camera',
@@ -111,12 +115,15 @@ export default defineConfig(
       ],
     },
   },
-  restrictImports(['packages/domain/src/**'], [developmentCode, otherApps, runtimeModules]),
+  restrictImports(['packages/domain/src/**'], [developmentCode, otherApps, toolkitBarrel, runtimeModules]),
   restrictImports(['apps/server/src/**'], [developmentCode, otherApps]),
-  restrictImports(['apps/mobile/**'], [developmentCode, otherApps, iconBarrel, deviceLibraries]),
-  restrictImports(['apps/mobile/src/adapters/**'], [developmentCode, otherApps, iconBarrel]),
+  restrictImports(
+    ['apps/mobile/**'],
+    [developmentCode, otherApps, iconBarrel, toolkitBarrel, deviceLibraries],
+  ),
+  restrictImports(['apps/mobile/src/adapters/**'], [developmentCode, otherApps, iconBarrel, toolkitBarrel]),
   restrictImports(
     ['apps/mobile/src/ui/**'],
-    [developmentCode, otherApps, iconBarrel, deviceLibraries, featureModules],
+    [developmentCode, otherApps, iconBarrel, toolkitBarrel, deviceLibraries, featureModules],
   ),
 );

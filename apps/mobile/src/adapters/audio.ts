@@ -1,5 +1,5 @@
 import { AudioStudioModule, useAudioRecorder } from '@siteed/audio-studio';
-import { clamp } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
 import { Paths } from 'expo-file-system';
 import { createVideoPlayer } from 'expo-video';
 

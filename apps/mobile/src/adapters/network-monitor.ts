@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { addNetworkStateListener, type NetworkState } from 'expo-network';
 
 import type { NetworkMonitor } from '../services/device.ts';

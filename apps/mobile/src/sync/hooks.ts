@@ -1,6 +1,6 @@
 import { MutationRejection, type DocumentType, type Mutation, type SyncDocument } from '@golf/domain/sync';
 import { useIsFocused } from 'expo-router';
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 import { useCallback, useSyncExternalStore } from 'react';
 
 import { useToast } from '../ui/index.ts';

@@ -7,7 +7,7 @@ import {
   type Mutation,
   type SyncDocument,
 } from '@golf/domain/sync';
-import { uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import type { RowStorage } from '../services/storage.ts';
 import { createDocumentViews, serializeDocumentKey, type DocumentKey } from './document-views.ts';

@@ -1,5 +1,5 @@
 import { DAY_MS } from '@golf/domain/primitives';
-import { takeWhile } from 'es-toolkit';
+import { takeWhile } from 'es-toolkit/array/takeWhile';
 
 import type { OutboxEntry } from './outbox.ts';
 import type { RowReader, RowWrite } from './row-store.ts';

@@ -1,5 +1,5 @@
 import { DOCUMENT_TYPES, type PullPage } from '@golf/domain/api';
-import { difference } from 'es-toolkit';
+import { difference } from 'es-toolkit/array/difference';
 
 import { serializeDocumentKey, type DocumentKey } from './document-views.ts';
 import type { LocalStore } from './local-store.ts';

@@ -1,4 +1,7 @@
-import { deburr, minBy, once, sortBy } from 'es-toolkit';
+import { minBy } from 'es-toolkit/array/minBy';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { once } from 'es-toolkit/function/once';
+import { deburr } from 'es-toolkit/string/deburr';
 import { z } from 'zod';
 
 import type { Position } from '../courses/index.ts';

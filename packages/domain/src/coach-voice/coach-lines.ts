@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { getItemAt } from '../primitives/index.ts';
 import type { CoachStyle } from '../profile/index.ts';

@@ -1,4 +1,4 @@
-import { meanBy } from 'es-toolkit';
+import { meanBy } from 'es-toolkit/math/meanBy';
 
 import type { FinishedRound } from '../rounds/index.ts';
 import { computeRoundScore } from '../stats/index.ts';

@@ -1,4 +1,5 @@
-import { isEqual, range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import {
   getCourseHoleCount,

@@ -1,4 +1,4 @@
-import { meanBy } from 'es-toolkit';
+import { meanBy } from 'es-toolkit/math/meanBy';
 
 import {
   estimateCourseRatings,

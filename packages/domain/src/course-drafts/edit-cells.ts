@@ -1,4 +1,7 @@
-import { chunk, range, sum, uniqBy } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
+import { range } from 'es-toolkit/math/range';
+import { sum } from 'es-toolkit/math/sum';
 
 import { HOLE_VALUE_RANGES, type HoleField } from '../courses/index.ts';
 import { getItemAt } from '../primitives/index.ts';

@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 
 import { courseSchema, HOLE_VALUE_RANGES, type Course } from '../courses/index.ts';
 import { getReadValues, HOLES_PER_NINE } from '../scorecards/index.ts';

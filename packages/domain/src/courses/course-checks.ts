@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
 
 import { convertDistance } from '../primitives/index.ts';
 import { computeTotalDistance, type Course, type TeeSet } from './course.ts';

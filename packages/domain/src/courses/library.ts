@@ -1,4 +1,4 @@
-import { deburr } from 'es-toolkit';
+import { deburr } from 'es-toolkit/string/deburr';
 import { z } from 'zod';
 
 import { createTextSchema, idSchema } from '../primitives/index.ts';

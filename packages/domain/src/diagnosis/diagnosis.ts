@@ -1,4 +1,7 @@
-import { sortBy, sumBy, uniq, uniqBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { uniq } from 'es-toolkit/array/uniq';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { formatCount, getItemAt } from '../primitives/index.ts';
 import type { Profile } from '../profile/index.ts';

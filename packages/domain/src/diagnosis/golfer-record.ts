@@ -1,4 +1,4 @@
-import { meanBy } from 'es-toolkit';
+import { meanBy } from 'es-toolkit/math/meanBy';
 
 import { computeHandicapEstimate } from '../handicap/index.ts';
 import type { HistoryEntry } from '../history/index.ts';

@@ -1,4 +1,6 @@
-import { meanBy, partition, sumBy } from 'es-toolkit';
+import { partition } from 'es-toolkit/array/partition';
+import { meanBy } from 'es-toolkit/math/meanBy';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { formatCount } from '../primitives/index.ts';
 import type { FinishedRound, PlayerHole } from '../rounds/index.ts';

@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
 
 import type { Limitation } from '../profile/index.ts';
 import { LEVELS, type FaultCode, type Level, type PracticeLocation } from '../skills/index.ts';

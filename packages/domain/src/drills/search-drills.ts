@@ -1,4 +1,5 @@
-import { once, sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { once } from 'es-toolkit/function/once';
 import MiniSearch from 'minisearch';
 
 import { CATEGORIES, CATEGORY_LABELS, FAULTS, type Category } from '../skills/index.ts';

@@ -1,4 +1,4 @@
-import { chunk } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
 
 import { SIDE_LIMITS, type Game, type GameFormat, type Player, type Round } from '../rounds/index.ts';
 import { STARTER_RULES } from './rule-set.ts';

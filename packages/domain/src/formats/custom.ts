@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { getItemAt } from '../primitives/index.ts';
 import type { CustomBase, GameOfFormat } from '../rounds/index.ts';

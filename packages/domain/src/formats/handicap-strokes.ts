@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { allocateHandicapStrokes, applyHandicapAllowance, computeMatchStrokes } from '../handicap/index.ts';
 import { getItemAt } from '../primitives/index.ts';

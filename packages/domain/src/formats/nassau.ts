@@ -1,4 +1,5 @@
-import { range, sum } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
+import { sum } from 'es-toolkit/math/sum';
 
 import { formatCount, getItemAt } from '../primitives/index.ts';
 import type { GameOfFormat } from '../rounds/index.ts';

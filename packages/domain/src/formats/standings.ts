@@ -1,4 +1,5 @@
-import { sortBy, sumBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { getItemAt } from '../primitives/index.ts';
 import type { GameCard, GameSide } from './game-card.ts';

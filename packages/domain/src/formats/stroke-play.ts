@@ -1,4 +1,4 @@
-import { minBy } from 'es-toolkit';
+import { minBy } from 'es-toolkit/array/minBy';
 
 import { getSidePlayers } from '../rounds/index.ts';
 import type { GameCard, GameHole, GameSide } from './game-card.ts';

@@ -1,4 +1,7 @@
-import { minBy, partition, range, sumBy } from 'es-toolkit';
+import { minBy } from 'es-toolkit/array/minBy';
+import { partition } from 'es-toolkit/array/partition';
+import { range } from 'es-toolkit/math/range';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { formatCount, getItemAt } from '../primitives/index.ts';
 import type { Game, GameOfFormat, Player, WolfChoice } from '../rounds/index.ts';

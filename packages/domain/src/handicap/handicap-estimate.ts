@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
 
 import { getItemAt } from '../primitives/index.ts';
 import type { FinishedRound } from '../rounds/index.ts';

@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import type { TeeRating, TeeSet } from '../courses/index.ts';
 import { computePlayingHandicap } from './playing-handicap.ts';

@@ -1,4 +1,4 @@
-import { sum } from 'es-toolkit';
+import { sum } from 'es-toolkit/math/sum';
 
 import { getItemAt } from '../primitives/index.ts';
 import { divideRoundingHalfUp, toHundredths, toTenths } from './rounding.ts';

@@ -1,4 +1,5 @@
-import { difference, uniq } from 'es-toolkit';
+import { difference } from 'es-toolkit/array/difference';
+import { uniq } from 'es-toolkit/array/uniq';
 
 import { CATEGORY_LABELS, FAULTS, type Category, type FaultCode } from '../skills/index.ts';
 import type { HistoryEntry } from './history-entry.ts';

@@ -1,4 +1,5 @@
-import { orderBy, sortBy } from 'es-toolkit';
+import { orderBy } from 'es-toolkit/array/orderBy';
+import { sortBy } from 'es-toolkit/array/sortBy';
 
 import { findConflictingLimitations, type ActiveLimitation } from '../drills/index.ts';
 import type { PlanPriority } from '../practice/index.ts';

@@ -1,4 +1,4 @@
-import { union } from 'es-toolkit';
+import { union } from 'es-toolkit/array/union';
 import { v5 as createNameBasedId } from 'uuid';
 import { z } from 'zod';
 

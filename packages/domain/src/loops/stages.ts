@@ -1,4 +1,4 @@
-import { memoize } from 'es-toolkit';
+import { memoize } from 'es-toolkit/function/memoize';
 
 import { FULL_SWING_LOAD, PITCHING_LOAD, PUTTING_LOAD, type Drill } from '../drills/index.ts';
 import type { Category, PracticeLocation } from '../skills/index.ts';

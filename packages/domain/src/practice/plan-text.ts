@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
 
 import type { Drill } from '../drills/index.ts';
 import { CATEGORY_LABELS, FAULTS } from '../skills/index.ts';

@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 
 import { addCalendarDays, toCalendarDate } from '../primitives/index.ts';
 import type { DrillLog } from './drill-log.ts';

@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
 
 import { listEligibleDrills, type Drill, type DrillConstraints } from '../drills/index.ts';
 import { getItemAt } from '../primitives/index.ts';

@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
 
 import { findConflictingLimitations, findDrill, type ActiveLimitation } from '../drills/index.ts';
 import type { PlanDraft } from './practice-plan.ts';

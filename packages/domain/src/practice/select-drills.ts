@@ -1,4 +1,6 @@
-import { compact, sortBy, zip } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { zip } from 'es-toolkit/array/zip';
 
 import type { Drill, DrillKind } from '../drills/index.ts';
 import { getItemAt } from '../primitives/index.ts';

@@ -1,4 +1,7 @@
-import { groupBy, mean, meanBy, orderBy } from 'es-toolkit';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { orderBy } from 'es-toolkit/array/orderBy';
+import { mean } from 'es-toolkit/math/mean';
+import { meanBy } from 'es-toolkit/math/meanBy';
 
 import type { DrillLog } from '../practice/index.ts';
 import { DAY_MS, getItemAt } from '../primitives/index.ts';

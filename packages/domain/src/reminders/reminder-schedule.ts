@@ -1,5 +1,6 @@
 import { parseISO } from 'date-fns/parseISO';
-import { partition, range } from 'es-toolkit';
+import { partition } from 'es-toolkit/array/partition';
+import { range } from 'es-toolkit/math/range';
 
 import type { NotificationContent } from '../notifications/index.ts';
 import { sumMinutes, type PracticePlan } from '../practice/index.ts';

@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { computeCourseHandicap, computeMaximumHoleScores } from '../handicap/index.ts';
 import { getItemAt } from '../primitives/index.ts';

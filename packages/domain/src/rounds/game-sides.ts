@@ -1,4 +1,6 @@
-import { minBy, uniq, without } from 'es-toolkit';
+import { minBy } from 'es-toolkit/array/minBy';
+import { uniq } from 'es-toolkit/array/uniq';
+import { without } from 'es-toolkit/array/without';
 
 import type { Game, GameFormat } from './game.ts';
 

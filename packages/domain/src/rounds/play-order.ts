@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 
 export const ROUND_LAYOUTS = {
   full: { holeCount: 18, startHoleNumber: 1 },

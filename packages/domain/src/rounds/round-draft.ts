@@ -1,4 +1,5 @@
-import { orderBy, uniqBy } from 'es-toolkit';
+import { orderBy } from 'es-toolkit/array/orderBy';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import { getCourseHoleCount, isWomensTee, type Course, type CourseCard } from '../courses/index.ts';
 import { countCalendarDays, DAY_MS, getItemAt, toCalendarDate } from '../primitives/index.ts';

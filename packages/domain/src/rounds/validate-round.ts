@@ -1,4 +1,6 @@
-import { difference, isEqual, uniq } from 'es-toolkit';
+import { difference } from 'es-toolkit/array/difference';
+import { uniq } from 'es-toolkit/array/uniq';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import { getCourseHoleCount } from '../courses/index.ts';
 import { getItemAt } from '../primitives/index.ts';

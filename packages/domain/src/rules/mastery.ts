@@ -1,4 +1,4 @@
-import { groupBy } from 'es-toolkit';
+import { groupBy } from 'es-toolkit/array/groupBy';
 
 import { sortAnswers, type RulesAnswer } from './answer.ts';
 import { RULES_QUESTIONS } from './question-bank.ts';

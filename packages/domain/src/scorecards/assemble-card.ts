@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 
 import { getItemAt } from '../primitives/index.ts';
 import { parseTeeName, selectRatings } from './labels.ts';

@@ -1,4 +1,9 @@
-import { maxBy, median, minBy, sortBy, sumBy, windowed } from 'es-toolkit';
+import { maxBy } from 'es-toolkit/array/maxBy';
+import { minBy } from 'es-toolkit/array/minBy';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { windowed } from 'es-toolkit/array/windowed';
+import { median } from 'es-toolkit/math/median';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { getItemAt } from '../primitives/index.ts';
 import { HOLES_PER_NINE } from './scanned-card.ts';

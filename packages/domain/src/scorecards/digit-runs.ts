@@ -1,4 +1,4 @@
-import { minBy } from 'es-toolkit';
+import { minBy } from 'es-toolkit/array/minBy';
 
 import { getItemAt } from '../primitives/index.ts';
 import { sliceWord, type Token } from './tokens.ts';

@@ -1,4 +1,5 @@
-import { capitalize, uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
+import { capitalize } from 'es-toolkit/string/capitalize';
 
 import type { TeeRating } from '../courses/index.ts';
 import type { DistanceUnit } from '../primitives/index.ts';

@@ -1,4 +1,8 @@
-import { clamp, meanBy, median, sortBy, sumBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { clamp } from 'es-toolkit/math/clamp';
+import { meanBy } from 'es-toolkit/math/meanBy';
+import { median } from 'es-toolkit/math/median';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { getItemAt } from '../primitives/index.ts';
 import type { Point } from './scanned-card.ts';

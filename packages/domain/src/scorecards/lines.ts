@@ -1,4 +1,7 @@
-import { clamp, median, minBy, sortBy } from 'es-toolkit';
+import { minBy } from 'es-toolkit/array/minBy';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { clamp } from 'es-toolkit/math/clamp';
+import { median } from 'es-toolkit/math/median';
 
 import { getItemAt } from '../primitives/index.ts';
 import type { Point } from './scanned-card.ts';

@@ -1,4 +1,6 @@
-import { mean, sortBy, sum } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { mean } from 'es-toolkit/math/mean';
+import { sum } from 'es-toolkit/math/sum';
 
 import { parseTeeName } from './labels.ts';
 import { getReadValues, HOLES_PER_NINE, type NineRow } from './scanned-card.ts';

@@ -1,4 +1,8 @@
-import { maxBy, sortBy, sum, sumBy, uniq } from 'es-toolkit';
+import { maxBy } from 'es-toolkit/array/maxBy';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { uniq } from 'es-toolkit/array/uniq';
+import { sum } from 'es-toolkit/math/sum';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { findCourseName, findDistanceUnit, findRatings, parseTeeName } from './labels.ts';
 import { levelWords, rotatePage, type Page } from './level-words.ts';

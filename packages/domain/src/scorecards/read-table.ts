@@ -1,4 +1,9 @@
-import { groupBy, median, memoize, minBy, partition, sortBy } from 'es-toolkit';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { minBy } from 'es-toolkit/array/minBy';
+import { partition } from 'es-toolkit/array/partition';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { memoize } from 'es-toolkit/function/memoize';
+import { median } from 'es-toolkit/math/median';
 
 import { getItemAt } from '../primitives/index.ts';
 import { findColumns, type Column } from './columns.ts';

@@ -1,4 +1,7 @@
-import { median, minBy, sum, sumBy } from 'es-toolkit';
+import { minBy } from 'es-toolkit/array/minBy';
+import { median } from 'es-toolkit/math/median';
+import { sum } from 'es-toolkit/math/sum';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { getReadValues, type ScannedCell } from './scanned-card.ts';
 

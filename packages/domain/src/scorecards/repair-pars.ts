@@ -1,4 +1,5 @@
-import { minBy, sum } from 'es-toolkit';
+import { minBy } from 'es-toolkit/array/minBy';
+import { sum } from 'es-toolkit/math/sum';
 
 import { isParLabel } from './labels.ts';
 import { getReadValues, type NineRow, type ScannedCell } from './scanned-card.ts';

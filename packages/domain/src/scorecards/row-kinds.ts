@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
 
 import { isParLabel, isStrokeIndexLabel } from './labels.ts';
 import { getReadValues, type NineRow, type RowKind } from './scanned-card.ts';

@@ -1,4 +1,6 @@
-import { median, partition, sortBy } from 'es-toolkit';
+import { partition } from 'es-toolkit/array/partition';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { median } from 'es-toolkit/math/median';
 
 import type { Word } from './level-words.ts';
 

@@ -1,4 +1,4 @@
-import { median } from 'es-toolkit';
+import { median } from 'es-toolkit/math/median';
 
 import { splitAcrossColumns, splitDistanceRun, type ColumnFormat } from './digit-runs.ts';
 import { swapAxes, type Page } from './level-words.ts';

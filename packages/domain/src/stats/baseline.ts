@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
 
 import { getItemAt } from '../primitives/index.ts';
 import type { StatKey } from './round-stats.ts';

@@ -1,4 +1,6 @@
-import { mapValues, sum, sumBy } from 'es-toolkit';
+import { sum } from 'es-toolkit/math/sum';
+import { sumBy } from 'es-toolkit/math/sumBy';
+import { mapValues } from 'es-toolkit/object/mapValues';
 
 import type { FinishedRound } from '../rounds/index.ts';
 import type { Baseline } from './baseline.ts';

@@ -1,4 +1,4 @@
-import { upperFirst } from 'es-toolkit';
+import { upperFirst } from 'es-toolkit/string/upperFirst';
 
 import { formatCount, formatDistance, getItemAt, type DistanceUnit } from '../primitives/index.ts';
 import type { ProfileSettings } from '../profile/index.ts';

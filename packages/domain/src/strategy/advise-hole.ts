@@ -1,4 +1,7 @@
-import { maxBy, partition, round, sum } from 'es-toolkit';
+import { maxBy } from 'es-toolkit/array/maxBy';
+import { partition } from 'es-toolkit/array/partition';
+import { round } from 'es-toolkit/math/round';
+import { sum } from 'es-toolkit/math/sum';
 
 import type { WeatherHour } from '../climate/index.ts';
 import { getItemAt } from '../primitives/index.ts';

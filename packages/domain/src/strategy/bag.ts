@@ -1,4 +1,6 @@
-import { clamp, sortBy, uniqBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
+import { clamp } from 'es-toolkit/math/clamp';
 import { z } from 'zod';
 
 import { convertDistance, idSchema, parseDecimal, type DistanceUnit } from '../primitives/index.ts';

@@ -1,4 +1,4 @@
-import { round } from 'es-toolkit';
+import { round } from 'es-toolkit/math/round';
 
 import type { Course } from '../courses/index.ts';
 import { convertDistance, formatDistance, getItemAt, type DistanceUnit } from '../primitives/index.ts';

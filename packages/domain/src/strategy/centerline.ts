@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
 
 import { toRadians } from '../primitives/index.ts';
 import type { HoleLayout } from './hole-layout.ts';

@@ -1,4 +1,7 @@
-import { round, sortBy, sum, sumBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { round } from 'es-toolkit/math/round';
+import { sum } from 'es-toolkit/math/sum';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import type { WeatherDay } from '../climate/index.ts';
 import type { TeeRating } from '../courses/index.ts';

@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { v5 as createNameBasedId } from 'uuid';
 import { z } from 'zod';
 

@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
 
 import { createCenterline, type Centerline } from './centerline.ts';
 import { GREEN_SIDES, type GreenSide, type Hazard, type HazardKind, type HoleLayout } from './hole-layout.ts';

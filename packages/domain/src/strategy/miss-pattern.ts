@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
 
 import type { PlayerHole } from '../rounds/index.ts';
 import type { Side } from './game-plan.ts';

@@ -1,4 +1,5 @@
-import { isEqual, sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math/sumBy';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import type { PlayerHole } from '../rounds/index.ts';
 import type { Club } from './bag.ts';

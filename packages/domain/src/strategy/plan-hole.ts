@@ -1,4 +1,6 @@
-import { mean, round, sumBy } from 'es-toolkit';
+import { mean } from 'es-toolkit/math/mean';
+import { round } from 'es-toolkit/math/round';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import type { WeatherHour } from '../climate/index.ts';
 import { STANDARD_SLOPE_RATING } from '../handicap/index.ts';

@@ -1,4 +1,7 @@
-import { meanBy, partition, round, sortBy } from 'es-toolkit';
+import { partition } from 'es-toolkit/array/partition';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { meanBy } from 'es-toolkit/math/meanBy';
+import { round } from 'es-toolkit/math/round';
 
 import type { FinishedRound, PlayerHole } from '../rounds/index.ts';
 import { computeRoundStats, computeStatValue, getNextBaseline } from '../stats/index.ts';

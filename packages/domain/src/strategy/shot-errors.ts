@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 
 const GOLDEN_ANGLE_RADIANS = Math.PI * (3 - Math.sqrt(5));
 /** A bag records solid shots, so the median shot falls a little short. */

@@ -1,4 +1,5 @@
-import { round, sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { round } from 'es-toolkit/math/round';
 
 import type { Measurement, SwingEvent, SwingFault, SwingFaultCode } from './swing-result.ts';
 

@@ -1,4 +1,5 @@
-import { difference, uniq } from 'es-toolkit';
+import { difference } from 'es-toolkit/array/difference';
+import { uniq } from 'es-toolkit/array/uniq';
 
 import { type Drill, type DrillConstraints, listDrillsForFault } from '../drills/index.ts';
 import type { HistoryEntry } from '../history/index.ts';

@@ -1,4 +1,5 @@
-import { clamp, minBy } from 'es-toolkit';
+import { minBy } from 'es-toolkit/array/minBy';
+import { clamp } from 'es-toolkit/math/clamp';
 
 import { getItemAt } from '../primitives/index.ts';
 import { getTrackBounds, type TrackFrame } from './skeleton.ts';

@@ -1,4 +1,6 @@
-import { clamp, mapValues, zipObject } from 'es-toolkit';
+import { zipObject } from 'es-toolkit/array/zipObject';
+import { clamp } from 'es-toolkit/math/clamp';
+import { mapValues } from 'es-toolkit/object/mapValues';
 import { z } from 'zod';
 
 import { getItemAt } from '../primitives/index.ts';

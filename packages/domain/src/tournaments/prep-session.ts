@@ -1,4 +1,5 @@
-import { chunk, clamp } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
+import { clamp } from 'es-toolkit/math/clamp';
 
 import { findDrill, isDrillEligible } from '../drills/index.ts';
 import {

@@ -1,4 +1,5 @@
-import { clamp, range } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
+import { range } from 'es-toolkit/math/range';
 
 import { DAY_MS, getItemAt } from '../primitives/index.ts';
 import { computeDecayedTenths, type VitalityStep } from './vitality.ts';

@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
 
 import { findScrambleTeam, getHoleScore, type Round } from '../rounds/index.ts';
 import type { WatchEdit } from './messages.ts';

@@ -1,4 +1,5 @@
-import { clamp, range } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
+import { range } from 'es-toolkit/math/range';
 
 import { DAY_MS, formatDistance, type DistanceUnit } from '../primitives/index.ts';
 import {

@@ -1,5 +1,6 @@
 import { updateProfile } from '@golf/domain/profile';
-import { compact, uniq } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { uniq } from 'es-toolkit/array/uniq';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Send from 'lucide-react-native/icons/send';
 import Settings from 'lucide-react-native/icons/settings';

@@ -1,6 +1,6 @@
 import { describeTag, flattenTags, historyEntryType, type HistoryEntry } from '@golf/domain/history';
 import { formatDate } from '@golf/domain/primitives';
-import { orderBy } from 'es-toolkit';
+import { orderBy } from 'es-toolkit/array/orderBy';
 import { router } from 'expo-router';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { memo, useState, type ReactNode } from 'react';

@@ -9,7 +9,9 @@ import {
   type NoteTag,
   type NoteType,
 } from '@golf/domain/history';
-import { difference, union, xor } from 'es-toolkit';
+import { difference } from 'es-toolkit/array/difference';
+import { union } from 'es-toolkit/array/union';
+import { xor } from 'es-toolkit/array/xor';
 import { useMemo, useState } from 'react';
 
 import { useServices } from '../../services/services.ts';

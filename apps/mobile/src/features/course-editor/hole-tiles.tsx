@@ -9,7 +9,8 @@ import {
 } from '@golf/domain/course-drafts';
 import { getItemAt } from '@golf/domain/primitives';
 import { HOLES_PER_NINE } from '@golf/domain/scorecards';
-import { chunk, range } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
+import { range } from 'es-toolkit/math/range';
 import Check from 'lucide-react-native/icons/check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';

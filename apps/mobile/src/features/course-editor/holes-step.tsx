@@ -8,7 +8,8 @@ import {
 import { MAX_TEE_COUNT } from '@golf/domain/courses';
 import { getItemAt } from '@golf/domain/primitives';
 import { HOLES_PER_NINE } from '@golf/domain/scorecards';
-import { capitalize, range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
+import { capitalize } from 'es-toolkit/string/capitalize';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Plus from 'lucide-react-native/icons/plus';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';

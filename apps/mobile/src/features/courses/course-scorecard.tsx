@@ -1,6 +1,7 @@
 import { computeTotalDistance, computeTotalPar, type Course } from '@golf/domain/courses';
 import { getItemAt } from '@golf/domain/primitives';
-import { capitalize, range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
+import { capitalize } from 'es-toolkit/string/capitalize';
 import { useState, type ReactNode } from 'react';
 
 import { Card, Column, Row, Text } from '../../ui/index.ts';

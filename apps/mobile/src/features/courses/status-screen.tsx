@@ -1,6 +1,6 @@
 import { hasReviewUpdate, type CourseCard } from '@golf/domain/courses';
 import { formatDate } from '@golf/domain/primitives';
-import { orderBy } from 'es-toolkit';
+import { orderBy } from 'es-toolkit/array/orderBy';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 

@@ -1,5 +1,5 @@
 import { courseCardType, type CourseCard } from '@golf/domain/courses';
-import { sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import { useMemo } from 'react';
 
 import { useDocuments } from '../../sync/hooks.ts';

@@ -5,7 +5,7 @@ import {
   type Position,
 } from '@golf/domain/courses';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { delay } from 'es-toolkit';
+import { delay } from 'es-toolkit/promise/delay';
 
 import { useServices } from '../../services/services.ts';
 import { useAccount } from '../../sync/account-context.ts';

@@ -1,5 +1,5 @@
 import { drillTimerSchema, INITIAL_TIMER } from '@golf/domain/practice';
-import { omit } from 'es-toolkit';
+import { omit } from 'es-toolkit/object/omit';
 import { z } from 'zod';
 
 import { useLocalValue } from '../../sync/hooks.ts';

@@ -11,7 +11,7 @@ import { formatBodyAreas } from '@golf/domain/practice';
 import { formatCount } from '@golf/domain/primitives';
 import { CATEGORIES, CATEGORY_LABELS, type Category, type PracticeLocation } from '@golf/domain/skills';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { partition } from 'es-toolkit';
+import { partition } from 'es-toolkit/array/partition';
 import { router } from 'expo-router';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useRef, useState, type ReactNode } from 'react';

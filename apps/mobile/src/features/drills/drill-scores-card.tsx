@@ -1,7 +1,7 @@
 import { formatDrillText, getDrillTarget, type DrillMeasure } from '@golf/domain/drills';
 import { drillLogType, findBestResult } from '@golf/domain/practice';
 import { LEVEL_LABELS, LEVELS } from '@golf/domain/skills';
-import { sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';

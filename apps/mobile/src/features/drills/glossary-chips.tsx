@@ -1,6 +1,6 @@
 import type { Drill } from '@golf/domain/drills';
 import { findGlossaryEntries, type GlossaryEntry } from '@golf/domain/loops';
-import { upperFirst } from 'es-toolkit';
+import { upperFirst } from 'es-toolkit/string/upperFirst';
 import { useState, type ReactNode } from 'react';
 
 import { Chip, Column, Row, Sheet, Text } from '../../ui/index.ts';

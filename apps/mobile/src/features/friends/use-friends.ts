@@ -5,7 +5,7 @@ import {
   type Friend,
   type RoundInvite,
 } from '@golf/domain/friends';
-import { sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
 
 import { useAccount } from '../../sync/account-context.ts';
 import { useDocuments } from '../../sync/hooks.ts';

@@ -12,7 +12,7 @@ import {
   isNeutralLayout,
   type HolePlan,
 } from '@golf/domain/strategy';
-import { upperFirst } from 'es-toolkit';
+import { upperFirst } from 'es-toolkit/string/upperFirst';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import CloudSun from 'lucide-react-native/icons/cloud-sun';
 import NotebookText from 'lucide-react-native/icons/notebook-text';

@@ -1,7 +1,9 @@
 import { formatCount } from '@golf/domain/primitives';
 import { findAccountPlayer, getPlayerHoles, roundType } from '@golf/domain/rounds';
 import { compareWithPlan, formatHoleNumbers, type PlanComparison } from '@golf/domain/strategy';
-import { sortBy, sumBy, uniq } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { uniq } from 'es-toolkit/array/uniq';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';

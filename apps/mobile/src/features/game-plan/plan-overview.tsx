@@ -7,7 +7,8 @@ import {
   RISK_LEVEL_LABELS,
   type GamePlan,
 } from '@golf/domain/strategy';
-import { sumBy, upperFirst } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math/sumBy';
+import { upperFirst } from 'es-toolkit/string/upperFirst';
 import { router } from 'expo-router';
 import Backpack from 'lucide-react-native/icons/backpack';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';

@@ -1,6 +1,6 @@
 import { formatStandingValue } from '@golf/domain/formats';
 import { getSideName, setCustomEvent, type GameOfFormat } from '@golf/domain/rounds';
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 

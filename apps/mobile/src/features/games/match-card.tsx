@@ -8,7 +8,7 @@ import {
 } from '@golf/domain/formats';
 import { getItemAt } from '@golf/domain/primitives';
 import type { Game, GameOfFormat, Round } from '@golf/domain/rounds';
-import { sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactNode } from 'react';
 

@@ -1,5 +1,5 @@
 import { ruleSetType, type RuleSet } from '@golf/domain/formats';
-import { sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
 
 import { useDocuments } from '../../sync/hooks.ts';
 

@@ -1,6 +1,6 @@
 import { findDifferentialSelection, MIN_DIFFERENTIAL_COUNT } from '@golf/domain/handicap';
 import { formatHandicapIndex } from '@golf/domain/profile';
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { useState, type ReactNode } from 'react';

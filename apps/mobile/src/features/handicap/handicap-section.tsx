@@ -2,7 +2,7 @@ import type { DifferentialEntry } from '@golf/domain/handicap';
 import { formatCount } from '@golf/domain/primitives';
 import { computeRoundScore } from '@golf/domain/stats';
 import { parseISO } from 'date-fns/parseISO';
-import { uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
 import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';

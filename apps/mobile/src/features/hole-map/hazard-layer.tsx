@@ -1,5 +1,6 @@
 import type { HazardKind, HazardZone, Point } from '@golf/domain/strategy';
-import { clamp, range } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
+import { range } from 'es-toolkit/math/range';
 import type { ReactNode } from 'react';
 import { G, Path } from 'react-native-svg';
 

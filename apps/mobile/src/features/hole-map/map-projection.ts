@@ -1,5 +1,5 @@
 import type { HolePosition, HoleTerrain, Point } from '@golf/domain/strategy';
-import { clamp } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
 
 /** The ground this close to the flag is drawn at the lateral scale in both directions, so the green stays round. */
 const GREEN_AREA_YARDS = 27;

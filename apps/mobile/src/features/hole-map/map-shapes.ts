@@ -1,6 +1,6 @@
 import { getItemAt } from '@golf/domain/primitives';
 import type { HazardZone, HolePosition, Point } from '@golf/domain/strategy';
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 
 import type { MapProjection } from './map-projection.ts';
 

@@ -1,5 +1,5 @@
 import { GREEN_RADIUS_YARDS, type HoleTerrain } from '@golf/domain/strategy';
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 import { useId, type ReactNode } from 'react';
 import {
   ClipPath,

@@ -3,7 +3,7 @@ import type { Diagnosis } from '@golf/domain/diagnosis';
 import { sumMinutes, type PlanDraft } from '@golf/domain/practice';
 import { getItemAt, toCalendarDate } from '@golf/domain/primitives';
 import { PRACTICE_LOCATION_LABELS } from '@golf/domain/skills';
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { router } from 'expo-router';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';

@@ -1,5 +1,5 @@
 import { BODY_AREA_LABELS, BODY_AREAS, type BodyArea } from '@golf/domain/skills';
-import { uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import Svg, { Circle, Ellipse, G, Path } from 'react-native-svg';

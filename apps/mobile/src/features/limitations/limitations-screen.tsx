@@ -9,7 +9,7 @@ import {
   type Limitation,
 } from '@golf/domain/profile';
 import { BODY_AREA_LABELS, type BodyArea } from '@golf/domain/skills';
-import { orderBy } from 'es-toolkit';
+import { orderBy } from 'es-toolkit/array/orderBy';
 import Check from 'lucide-react-native/icons/check';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';

@@ -10,7 +10,8 @@ import {
   type HoleScore,
   type Player,
 } from '@golf/domain/rounds';
-import { range, upperFirst } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
+import { upperFirst } from 'es-toolkit/string/upperFirst';
 import { useState, type ReactNode } from 'react';
 
 import { Column, Row, Text } from '../../ui/index.ts';

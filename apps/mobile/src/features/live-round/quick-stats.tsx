@@ -1,6 +1,6 @@
 import { getItemAt } from '@golf/domain/primitives';
 import { getGreenInRegulation, getUpAndDown, MAX_PUTTS, MAX_STROKES } from '@golf/domain/rounds';
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 import ArrowUpLeft from 'lucide-react-native/icons/arrow-up-left';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import Check from 'lucide-react-native/icons/check';

@@ -1,5 +1,5 @@
 import { getScoreName } from '@golf/domain/rounds';
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 import { memo, type ReactNode } from 'react';
 
 import { createThemedStyles, RADIUS, Text, Touchable } from '../../ui/index.ts';

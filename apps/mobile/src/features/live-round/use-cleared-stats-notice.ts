@@ -1,6 +1,6 @@
 import { findClearedStats, getHoleScore, roundType } from '@golf/domain/rounds';
 import { formatCount } from '@golf/domain/primitives';
-import { difference } from 'es-toolkit';
+import { difference } from 'es-toolkit/array/difference';
 import { useEffect } from 'react';
 
 import { useAccount } from '../../sync/account-context.ts';

@@ -1,5 +1,5 @@
 import { getItemAt } from '@golf/domain/primitives';
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';

@@ -1,5 +1,5 @@
 import type { LoopKind } from '@golf/domain/loops';
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';

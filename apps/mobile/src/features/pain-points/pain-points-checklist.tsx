@@ -6,7 +6,8 @@ import {
   type Category,
   type FaultCode,
 } from '@golf/domain/skills';
-import { intersection, xor } from 'es-toolkit';
+import { intersection } from 'es-toolkit/array/intersection';
+import { xor } from 'es-toolkit/array/xor';
 import { useState, type ReactNode } from 'react';
 
 import {

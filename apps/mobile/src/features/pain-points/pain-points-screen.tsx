@@ -1,7 +1,7 @@
 import type { PlanPriority } from '@golf/domain/practice';
 import { formatCount } from '@golf/domain/primitives';
 import { FAULTS, type FaultCode } from '@golf/domain/skills';
-import { uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
 import { router } from 'expo-router';
 import { useMemo, useState, type ReactNode } from 'react';
 

@@ -1,6 +1,6 @@
 import { saveHistoryEntry } from '@golf/domain/history';
 import { FAULTS, type FaultCode } from '@golf/domain/skills';
-import { uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
 
 import { useServices } from '../../services/services.ts';
 import { useEnqueueMutation } from '../../sync/hooks.ts';

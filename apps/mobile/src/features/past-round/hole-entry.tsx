@@ -1,6 +1,8 @@
 import { getItemAt } from '@golf/domain/primitives';
 import { formatToPar, MAX_STROKES, type HoleScoreValues } from '@golf/domain/rounds';
-import { chunk, range, sumBy } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
+import { range } from 'es-toolkit/math/range';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useState, type ReactNode } from 'react';
 

@@ -7,7 +7,9 @@ import {
   type Category,
   type PracticeLocation,
 } from '@golf/domain/skills';
-import { compact, difference, xor } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { difference } from 'es-toolkit/array/difference';
+import { xor } from 'es-toolkit/array/xor';
 import { router } from 'expo-router';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Sparkles from 'lucide-react-native/icons/sparkles';

@@ -1,7 +1,7 @@
 import { schedulePracticePlan, type PracticePlan } from '@golf/domain/practice';
 import { addCalendarDays, toCalendarDate } from '@golf/domain/primitives';
 import { parseISO } from 'date-fns/parseISO';
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState, type ReactNode } from 'react';
 

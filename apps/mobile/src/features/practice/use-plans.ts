@@ -13,7 +13,9 @@ import {
   type PracticePlan,
 } from '@golf/domain/practice';
 import { toCalendarDate } from '@golf/domain/primitives';
-import { maxBy, orderBy, pick } from 'es-toolkit';
+import { maxBy } from 'es-toolkit/array/maxBy';
+import { orderBy } from 'es-toolkit/array/orderBy';
+import { pick } from 'es-toolkit/object/pick';
 import { router } from 'expo-router';
 import { useMemo } from 'react';
 

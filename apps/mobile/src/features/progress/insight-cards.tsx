@@ -6,7 +6,7 @@ import {
   type RecurringFault,
 } from '@golf/domain/progress';
 import { FAULTS } from '@golf/domain/skills';
-import { uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { router } from 'expo-router';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';

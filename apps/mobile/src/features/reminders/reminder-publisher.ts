@@ -1,5 +1,6 @@
 import { replacePushRemindersEndpoint, type Reminder, type ReminderSchedule } from '@golf/domain/reminders';
-import { isEqual, Mutex } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
+import { Mutex } from 'es-toolkit/promise/mutex';
 
 import type { Services } from '../../services/services.ts';
 import type { LocalValue } from '../../sync/local-values.ts';

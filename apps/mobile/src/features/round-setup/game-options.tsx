@@ -16,7 +16,10 @@ import {
   type GameOfFormat,
   type Round,
 } from '@golf/domain/rounds';
-import { isEqual, pick, sum, uniqWith } from 'es-toolkit';
+import { uniqWith } from 'es-toolkit/array/uniqWith';
+import { sum } from 'es-toolkit/math/sum';
+import { pick } from 'es-toolkit/object/pick';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';

@@ -7,7 +7,7 @@ import {
   type Game,
   type Player,
 } from '@golf/domain/rounds';
-import { sum } from 'es-toolkit';
+import { sum } from 'es-toolkit/math/sum';
 import type { LucideIcon } from 'lucide-react-native';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';

@@ -2,7 +2,7 @@ import { getCourseHoleCount } from '@golf/domain/courses';
 import { getItemAt, toCalendarDate } from '@golf/domain/primitives';
 import { createPlayOrder, ROUND_LAYOUTS, type Round } from '@golf/domain/rounds';
 import { parseISO } from 'date-fns/parseISO';
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 import Flag from 'lucide-react-native/icons/flag';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useState, type ReactNode } from 'react';

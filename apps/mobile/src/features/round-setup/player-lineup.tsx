@@ -6,7 +6,7 @@ import {
   type Player,
   type Round,
 } from '@golf/domain/rounds';
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';

@@ -1,5 +1,8 @@
 import { getShortName, SIDE_LIMITS, type Game, type Round } from '@golf/domain/rounds';
-import { clamp, range, without, xor } from 'es-toolkit';
+import { without } from 'es-toolkit/array/without';
+import { xor } from 'es-toolkit/array/xor';
+import { clamp } from 'es-toolkit/math/clamp';
+import { range } from 'es-toolkit/math/range';
 import type { ReactNode } from 'react';
 
 import { Chip, Column, Row, Text } from '../../ui/index.ts';

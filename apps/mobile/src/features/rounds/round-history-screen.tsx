@@ -1,7 +1,8 @@
 import { formatCount, formatDate } from '@golf/domain/primitives';
 import { computePlayerTotals } from '@golf/domain/rounds';
 import { FlashList } from '@shopify/flash-list';
-import { groupBy, mean } from 'es-toolkit';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { mean } from 'es-toolkit/math/mean';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, type ReactNode } from 'react';

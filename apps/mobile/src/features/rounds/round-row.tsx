@@ -1,7 +1,7 @@
 import { getGameName } from '@golf/domain/formats';
 import { formatDate } from '@golf/domain/primitives';
 import { computePlayerTotals, formatToPar, getCardHoles, type CardHole } from '@golf/domain/rounds';
-import { clamp } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';

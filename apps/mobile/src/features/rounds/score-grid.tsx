@@ -1,5 +1,7 @@
 import { sumValues } from '@golf/domain/formats';
-import { chunk, clamp, range } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
+import { clamp } from 'es-toolkit/math/clamp';
+import { range } from 'es-toolkit/math/range';
 import type { ReactNode } from 'react';
 import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 

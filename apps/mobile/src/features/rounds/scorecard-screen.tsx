@@ -1,7 +1,7 @@
 import { computeCardStrokes, getScoringSides } from '@golf/domain/formats';
 import { getItemAt } from '@golf/domain/primitives';
 import { describeProgress, getCardHoles, getSidePlayers, sumCardHoles } from '@golf/domain/rounds';
-import { sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import type { ReactNode } from 'react';
 
 import { ListCard, ListRow, NotFoundScreen, Screen, ScreenHeader, Text } from '../../ui/index.ts';

@@ -7,7 +7,7 @@ import {
   sumCardHoles,
   type PlayerHole,
 } from '@golf/domain/rounds';
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';

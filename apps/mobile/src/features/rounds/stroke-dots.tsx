@@ -1,5 +1,5 @@
 import { formatCount } from '@golf/domain/primitives';
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 

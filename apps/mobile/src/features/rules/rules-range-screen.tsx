@@ -6,7 +6,7 @@ import {
   rulesAnswerType,
   type PracticeScope,
 } from '@golf/domain/rules';
-import { chunk } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
 import { router } from 'expo-router';
 import Award from 'lucide-react-native/icons/award';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';

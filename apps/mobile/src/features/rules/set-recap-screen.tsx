@@ -1,5 +1,5 @@
 import type { RulesAnswer, RulesQuestion } from '@golf/domain/rules';
-import { partition } from 'es-toolkit';
+import { partition } from 'es-toolkit/array/partition';
 import type { ReactNode } from 'react';
 
 import {

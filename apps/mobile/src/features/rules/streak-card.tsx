@@ -1,6 +1,6 @@
 import { addCalendarDays, formatDate } from '@golf/domain/primitives';
 import { computeLongestRulesStreak, type RulesAnswer } from '@golf/domain/rules';
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 import Check from 'lucide-react-native/icons/check';
 import Flame from 'lucide-react-native/icons/flame';
 import Trophy from 'lucide-react-native/icons/trophy';

@@ -1,5 +1,5 @@
 import { assembleCard, getReadValues } from '@golf/domain/scorecards';
-import { sum } from 'es-toolkit';
+import { sum } from 'es-toolkit/math/sum';
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import { useState, type ReactNode } from 'react';

@@ -1,6 +1,6 @@
 import { createDraftFromScan } from '@golf/domain/course-drafts';
 import { assembleCard } from '@golf/domain/scorecards';
-import { uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
 import { useState, type ReactNode } from 'react';
 
 import { useServices } from '../../services/services.ts';

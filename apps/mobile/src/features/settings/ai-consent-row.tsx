@@ -1,7 +1,8 @@
 import { coachProvidersEndpoint } from '@golf/domain/coach';
 import { updateProfile } from '@golf/domain/profile';
 import { useQuery } from '@tanstack/react-query';
-import { compact, uniq } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { uniq } from 'es-toolkit/array/uniq';
 import type { ReactNode } from 'react';
 
 import { useAccount } from '../../sync/account-context.ts';

@@ -1,7 +1,7 @@
 import { findDrill, formatDrillText } from '@golf/domain/drills';
 import { drillLogType, listPersonalBests } from '@golf/domain/practice';
 import { CATEGORY_LABELS } from '@golf/domain/skills';
-import { sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import { useLocalSearchParams } from 'expo-router';
 import { use, type ReactNode } from 'react';
 import { View } from 'react-native';

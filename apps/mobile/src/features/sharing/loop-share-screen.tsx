@@ -1,7 +1,8 @@
 import { LOOP_TITLES, type ChallengerKind, type LoopKind } from '@golf/domain/loops';
 import { countCalendarDays, getItemAt } from '@golf/domain/primitives';
 import { computeRoundScore } from '@golf/domain/stats';
-import { sortBy, sumBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 

@@ -7,7 +7,7 @@ import {
   type PlayerHole,
 } from '@golf/domain/rounds';
 import { computeRoundStats, STATS } from '@golf/domain/stats';
-import { chunk } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 

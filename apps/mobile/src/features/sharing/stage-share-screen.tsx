@@ -5,7 +5,7 @@ import {
   LOOP_TITLES,
   type TestResult,
 } from '@golf/domain/loops';
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 import { use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 

@@ -11,7 +11,7 @@ import {
   type SwingFaultCode,
   type SwingResult,
 } from '@golf/domain/swings';
-import { round } from 'es-toolkit';
+import { round } from 'es-toolkit/math/round';
 
 export const EVENT_LABELS: Record<SwingEvent, string> = {
   address: 'Address',

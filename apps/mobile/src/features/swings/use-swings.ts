@@ -1,5 +1,5 @@
 import { deleteSwingAnalysis, type SwingAnalysis, swingAnalysisType } from '@golf/domain/swings';
-import { orderBy } from 'es-toolkit';
+import { orderBy } from 'es-toolkit/array/orderBy';
 import { useMemo } from 'react';
 
 import { ApiError } from '../../services/api-client.ts';

@@ -1,6 +1,6 @@
 import { findDocumentType } from '@golf/domain/api';
 import { formatCount, formatDate, getItemAt } from '@golf/domain/primitives';
-import { groupBy } from 'es-toolkit';
+import { groupBy } from 'es-toolkit/array/groupBy';
 import { useState, type ReactNode } from 'react';
 
 import { useServices } from '../../services/services.ts';

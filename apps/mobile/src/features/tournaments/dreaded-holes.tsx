@@ -1,6 +1,6 @@
 import { explainHolePlan, type HoleStrategy } from '@golf/domain/strategy';
 import { describeRehearsal, type Tournament } from '@golf/domain/tournaments';
-import { upperFirst } from 'es-toolkit';
+import { upperFirst } from 'es-toolkit/string/upperFirst';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';

@@ -17,7 +17,9 @@ import {
   type TournamentEntry,
 } from '@golf/domain/tournaments';
 import { parseISO } from 'date-fns/parseISO';
-import { inRange, range, xor } from 'es-toolkit';
+import { xor } from 'es-toolkit/array/xor';
+import { inRange } from 'es-toolkit/math/inRange';
+import { range } from 'es-toolkit/math/range';
 import type { LucideIcon } from 'lucide-react-native';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import Droplets from 'lucide-react-native/icons/droplets';

@@ -1,6 +1,7 @@
 import { toCalendarDate } from '@golf/domain/primitives';
 import { listUpcomingTournaments, tournamentType } from '@golf/domain/tournaments';
-import { difference, orderBy } from 'es-toolkit';
+import { difference } from 'es-toolkit/array/difference';
+import { orderBy } from 'es-toolkit/array/orderBy';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';

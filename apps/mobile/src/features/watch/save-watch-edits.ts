@@ -5,7 +5,8 @@ import {
   sortWatchEdits,
   type WatchEdit,
 } from '@golf/domain/watch';
-import { difference, isSubset } from 'es-toolkit';
+import { difference } from 'es-toolkit/array/difference';
+import { isSubset } from 'es-toolkit/array/isSubset';
 
 import type { LocalStore } from '../../sync/local-store.ts';
 import { getCurrentHoleValue } from '../rounds/current-hole.ts';

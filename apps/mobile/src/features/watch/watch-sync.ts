@@ -9,7 +9,7 @@ import {
   type WatchContext,
   type WatchRound,
 } from '@golf/domain/watch';
-import { debounce } from 'es-toolkit';
+import { debounce } from 'es-toolkit/function/debounce';
 
 import type { WatchBridge } from '../../services/watch-bridge.ts';
 import type { LocalStore } from '../../sync/local-store.ts';

@@ -1,5 +1,6 @@
 import { countSuccesses, type TestResult } from '@golf/domain/loops';
-import { chunk, range } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
+import { range } from 'es-toolkit/math/range';
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';

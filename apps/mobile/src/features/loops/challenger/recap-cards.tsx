@@ -1,6 +1,6 @@
 import { countSuccesses, isAttemptPassed, isTestPassed, type TestResult } from '@golf/domain/loops';
 import { formatCount, getItemAt } from '@golf/domain/primitives';
-import { sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import Animated, { ZoomIn } from 'react-native-reanimated';

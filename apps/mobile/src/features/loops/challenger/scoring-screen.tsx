@@ -8,7 +8,7 @@ import {
   type TestResult,
 } from '@golf/domain/loops';
 import { getItemAt } from '@golf/domain/primitives';
-import { upperFirst } from 'es-toolkit';
+import { upperFirst } from 'es-toolkit/string/upperFirst';
 import { Redirect, router } from 'expo-router';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Check from 'lucide-react-native/icons/check';

@@ -1,5 +1,5 @@
 import { getItemAt } from '@golf/domain/primitives';
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 
 export const ROW_HEIGHT = 100;
 export const TEE_AREA_HEIGHT = 52;

@@ -1,6 +1,6 @@
 import { formatDrillText } from '@golf/domain/drills';
 import { parseLessonText, type GlossaryEntry, type Milestone } from '@golf/domain/loops';
-import { uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 

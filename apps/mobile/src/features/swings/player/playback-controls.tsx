@@ -1,5 +1,5 @@
 import { getTrackBounds, SWING_EVENTS, type SwingResult } from '@golf/domain/swings';
-import { clamp } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import { type ReactNode, useState } from 'react';

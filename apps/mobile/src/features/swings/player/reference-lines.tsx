@@ -9,7 +9,7 @@ import {
   type SwingResult,
   type AnalyzedSwing,
 } from '@golf/domain/swings';
-import { clamp } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
 import type { ReactNode } from 'react';
 import { G, Path, Rect } from 'react-native-svg';
 

@@ -5,7 +5,8 @@ import {
   REFERENCE_RANGES,
   type SwingResult,
 } from '@golf/domain/swings';
-import { clamp, uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
+import { clamp } from 'es-toolkit/math/clamp';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
