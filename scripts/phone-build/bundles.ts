@@ -6,7 +6,7 @@ import { z } from 'zod';
 
 import { ROOT_DIRECTORY, runExpo } from '../../dev/server/expo-process.ts';
 
-const MAX_BUNDLE_BYTES = 8 * 1024 * 1024;
+const MAX_BUNDLE_BYTES = 8_000_000;
 
 /** React Native ships no Hermes compiler for Linux on Arm. */
 const HAS_HERMES_COMPILER = !(process.platform === 'linux' && process.arch === 'arm64');

@@ -5,6 +5,7 @@ export * from './chip.tsx';
 export * from './contours.tsx';
 export * from './discard-guard.tsx';
 export * from './fonts.ts';
+export * from './form-resolver.ts';
 export * from './header.tsx';
 export * from './icon.tsx';
 export * from './illustrations/coach-avatar.tsx';

@@ -1,5 +1,4 @@
 import { signInCodeSchema } from '@golf/domain/api';
-import { zodResolver } from '@hookform/resolvers/zod';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import type { ReactNode } from 'react';
@@ -11,6 +10,7 @@ import { getErrorMessage } from '../../services/api-client.ts';
 import { useServices } from '../../services/services.ts';
 import {
   Button,
+  createFormResolver,
   FONT_FAMILIES,
   FormTextField,
   HeaderBar,
@@ -30,7 +30,7 @@ export function CodeStep({ email, onBack }: { email: string; onBack(): void }): 
   const { startSession } = useSession();
   const showToast = useToast();
   const { control, handleSubmit, setError, setValue, reset, formState } = useForm({
-    resolver: zodResolver(codeFormSchema),
+    resolver: createFormResolver(codeFormSchema),
     defaultValues: { code: '' },
   });
   useAndroidBack(onBack);

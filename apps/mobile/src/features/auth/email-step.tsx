@@ -1,5 +1,4 @@
 import { requestCodeEndpoint } from '@golf/domain/api';
-import { zodResolver } from '@hookform/resolvers/zod';
 import Flag from 'lucide-react-native/icons/flag';
 import Target from 'lucide-react-native/icons/target';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
@@ -13,6 +12,7 @@ import {
   Button,
   Card,
   Column,
+  createFormResolver,
   FormTextField,
   Illustration,
   Notice,
@@ -30,7 +30,7 @@ interface EmailStepProps {
 export function EmailStep({ initialEmail, isSessionExpired, onCodeSent }: EmailStepProps): ReactNode {
   const { authClient } = useServices();
   const { control, handleSubmit, setError, formState } = useForm({
-    resolver: zodResolver(requestCodeEndpoint.requestSchema),
+    resolver: createFormResolver(requestCodeEndpoint.requestSchema),
     defaultValues: { email: initialEmail },
   });
 

@@ -1,11 +1,10 @@
 import { roundDistance } from '@golf/domain/primitives';
 import { CLUBS, createClubDistanceSchema, type Club } from '@golf/domain/strategy';
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { Button, FormTextField, Sheet } from '../../ui/index.ts';
+import { Button, createFormResolver, FormTextField, Sheet } from '../../ui/index.ts';
 import { useProfile } from '../profile/use-profile.ts';
 
 interface ClubSheetProps {
@@ -19,7 +18,7 @@ interface ClubSheetProps {
 export function ClubSheet({ club, onSave, onRemove, onClose }: ClubSheetProps): ReactNode {
   const { distanceUnit } = useProfile();
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(z.object({ distance: createClubDistanceSchema(distanceUnit) })),
+    resolver: createFormResolver(z.object({ distance: createClubDistanceSchema(distanceUnit) })),
     defaultValues: {
       distance: String(roundDistance(club.distanceYards, distanceUnit)),
     },

@@ -14,7 +14,6 @@ import {
   type TeeDetails,
 } from '@golf/domain/course-drafts';
 import { isWomensTee, MAX_TEE_COUNT } from '@golf/domain/courses';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
@@ -22,6 +21,7 @@ import { useServices } from '../../services/services.ts';
 import {
   Button,
   Column,
+  createFormResolver,
   FormTextField,
   ListCard,
   ListRow,
@@ -51,7 +51,7 @@ export function TeeSheet({ draft, teeIndex, onSave, onClose }: TeeSheetProps): R
     handleSubmit,
     formState: { isDirty },
   } = useForm({
-    resolver: zodResolver(createTeeFormSchema(draft.holeCount)),
+    resolver: createFormResolver(createTeeFormSchema(draft.holeCount)),
     defaultValues: createTeeFormValues(tee ?? { ...UNRATED_TEE, name: unusedName }, draft.holeCount),
   });
 

@@ -1,5 +1,4 @@
 import { addFriendEndpoint } from '@golf/domain/friends';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
@@ -7,7 +6,7 @@ import { Keyboard } from 'react-native';
 
 import { getErrorMessage } from '../../services/api-client.ts';
 import { useAccount } from '../../sync/account-context.ts';
-import { Button, Column, FormTextField, Row, Text, useToast } from '../../ui/index.ts';
+import { Button, Column, createFormResolver, FormTextField, Row, Text, useToast } from '../../ui/index.ts';
 import { useRequireMembership } from '../membership/use-membership.ts';
 import { useOfferPushes } from './use-offer-pushes.ts';
 
@@ -18,7 +17,7 @@ export function AddFriendForm({ initialCode }: { initialCode: string }): ReactNo
   const offerPushes = useOfferPushes();
   const showToast = useToast();
   const { control, handleSubmit, reset, setError } = useForm({
-    resolver: zodResolver(addFriendEndpoint.requestSchema),
+    resolver: createFormResolver(addFriendEndpoint.requestSchema),
     defaultValues: { code: initialCode },
   });
   const { mutate, isPending } = useMutation({

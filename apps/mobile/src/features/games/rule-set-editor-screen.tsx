@@ -13,7 +13,6 @@ import {
   type CustomBase,
   type CustomRules,
 } from '@golf/domain/rounds';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useLocalSearchParams } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
@@ -26,6 +25,7 @@ import { useDocument, useEnqueueMutation } from '../../sync/hooks.ts';
 import {
   Button,
   Chip,
+  createFormResolver,
   FormTextField,
   IconButton,
   navigateBack,
@@ -59,7 +59,7 @@ function RuleSetEditor({ ruleSet }: { ruleSet: RuleSet | null }): ReactNode {
   const requireMembership = useRequireMembership();
   const showToast = useToast();
   const { control, handleSubmit, formState } = useForm<CustomRules>({
-    resolver: zodResolver(customRulesSchema),
+    resolver: createFormResolver(customRulesSchema),
     defaultValues: ruleSet ?? { name: '', base: 'none', items: [] },
   });
   const { value: base, onChange: setBase } = useController({ control, name: 'base' }).field;

@@ -1,9 +1,8 @@
 import { getCourseHoleCount, type CourseCard } from '@golf/domain/courses';
 import { getItemAt, toCalendarDate } from '@golf/domain/primitives';
 import { addPastRound, deleteRound, type FinishedRound } from '@golf/domain/rounds';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { subDays } from 'date-fns/subDays';
-import { sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
@@ -13,6 +12,7 @@ import { useServices } from '../../services/services.ts';
 import { useEnqueueMutation } from '../../sync/hooks.ts';
 import {
   Button,
+  createFormResolver,
   EmptyState,
   FormTextField,
   navigateBack,
@@ -63,7 +63,7 @@ function PastRoundForm(): ReactNode {
   const holes = details ? listPlayedHoles(details) : [];
   const par = sumBy(holes, (hole) => hole.par);
   const { control, handleSubmit, reset, formState } = useForm({
-    resolver: zodResolver(createTotalSchema(par, holes.length)),
+    resolver: createFormResolver(createTotalSchema(par, holes.length)),
     defaultValues: { totalStrokes: '' },
   });
   const hasUnsavedInput = formState.isDirty || Object.keys(scores).length > 0;

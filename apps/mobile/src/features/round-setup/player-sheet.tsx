@@ -9,7 +9,6 @@ import {
   type Player,
   type PlayerSetup,
 } from '@golf/domain/rounds';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useIsFocused } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
@@ -17,7 +16,16 @@ import { z } from 'zod';
 
 import { useServices } from '../../services/services.ts';
 import { useAccount } from '../../sync/account-context.ts';
-import { Button, Column, FormTextField, Notice, Row, Sheet, Text } from '../../ui/index.ts';
+import {
+  Button,
+  Column,
+  createFormResolver,
+  FormTextField,
+  Notice,
+  Row,
+  Sheet,
+  Text,
+} from '../../ui/index.ts';
 import { TeePicker } from '../courses/tee-picker.tsx';
 import { PartnerList } from './partner-list.tsx';
 import { PlayerActions } from './player-actions.tsx';
@@ -53,7 +61,7 @@ export function PlayerSheet({ editor, player, onClose }: PlayerSheetProps): Reac
     reset,
     formState: { isDirty, dirtyFields },
   } = useForm({
-    resolver: zodResolver(playerFormSchema),
+    resolver: createFormResolver(playerFormSchema),
     defaultValues: player ? toFormValues(player) : undefined,
   });
   const { value: teeSetId, onChange: setTeeSetId } = useController({ control, name: 'teeSetId' }).field;

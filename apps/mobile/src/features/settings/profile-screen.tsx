@@ -4,13 +4,13 @@ import {
   profileSettingsSchema,
   updateProfile,
 } from '@golf/domain/profile';
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 
 import { useEnqueueMutation } from '../../sync/hooks.ts';
 import {
   Button,
+  createFormResolver,
   FormTextField,
   navigateBack,
   Screen,
@@ -31,7 +31,7 @@ export function ProfileScreen(): ReactNode {
   const { displayName, level, handedness, declaredHandicapIndex } = useProfile();
   const enqueueMutation = useEnqueueMutation();
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(profileFormSchema),
+    resolver: createFormResolver(profileFormSchema),
     defaultValues: {
       displayName,
       level,

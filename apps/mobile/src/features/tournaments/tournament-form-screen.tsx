@@ -7,8 +7,7 @@ import {
   type Tournament,
   type TournamentEntry,
 } from '@golf/domain/tournaments';
-import { zodResolver } from '@hookform/resolvers/zod';
-import { uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
 import { router, useLocalSearchParams } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useState, type ReactNode } from 'react';
@@ -19,6 +18,7 @@ import { useDocument, useEnqueueMutation } from '../../sync/hooks.ts';
 import {
   Button,
   Column,
+  createFormResolver,
   IconButton,
   navigateBack,
   ProgressBar,
@@ -112,7 +112,7 @@ function TournamentForm({ title, tournament }: { title: string; tournament: Tour
   const enqueueMutation = useEnqueueMutation();
   const [stepIndex, setStepIndex] = useState(0);
   const { control, trigger, handleSubmit, formState } = useForm({
-    resolver: zodResolver(tournamentEntrySchema),
+    resolver: createFormResolver(tournamentEntrySchema),
     defaultValues: useInitialEntry(tournament),
     mode: 'onChange',
   });
