@@ -21,6 +21,7 @@ const DEVICES = {
 };
 /** Longer than a sheet's fade. */
 const TRANSITION_MS = 400;
+const LARGE_TEXT_SCALE = 1.5;
 
 const { values: options } = parseArgs({
   options: {
@@ -28,7 +29,7 @@ const { values: options } = parseArgs({
     only: { type: 'string', default: '' },
     device: { type: 'string', default: 'regular' },
     themes: { type: 'string', default: 'light,dark' },
-    'text-scale': { type: 'string', default: '1' },
+    'large-text': { type: 'boolean', default: false },
     accessibility: { type: 'boolean', default: false },
   },
 });
@@ -64,20 +65,26 @@ async function scanAccessibility(page: Page, imageName: string): Promise<void> {
   }
 }
 
-async function captureThemes(page: Page, sceneName: string): Promise<void> {
+async function captureImage(page: Page, imageName: string, theme: 'light' | 'dark'): Promise<void> {
+  await page.emulateMedia({ colorScheme: theme });
+  await page.waitForTimeout(TRANSITION_MS / 2);
+  await page.screenshot({ path: join(options.output, `${imageName}--${theme}.png`) });
+}
+
+async function captureScene(page: Page, sceneName: string): Promise<void> {
   await page.locator('#root [role], main').first().waitFor({ state: 'attached' });
   if (!sceneName.startsWith('first-sync'))
     await page.getByText('Fetching your game').waitFor({ state: 'hidden' });
   const devTools = await page.context().newCDPSession(page);
   await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: device.insets });
   await page.waitForTimeout(TRANSITION_MS);
-  await applyTextScale(page, Number(options['text-scale']));
   for (const theme of themes) {
-    await page.emulateMedia({ colorScheme: theme });
-    await page.waitForTimeout(TRANSITION_MS / 2);
-    await page.screenshot({ path: join(options.output, `${sceneName}--${theme}.png`) });
+    await captureImage(page, sceneName, theme);
     if (options.accessibility) await scanAccessibility(page, `${sceneName}--${theme}`);
   }
+  if (!options['large-text']) return;
+  await applyTextScale(page, LARGE_TEXT_SCALE);
+  for (const theme of themes) await captureImage(page, join('large-text', sceneName), theme);
 }
 
 const selectedScenes = Object.entries(await loadScenes()).filter(([sceneName]) =>
@@ -104,7 +111,7 @@ for (const [sceneName, prepareScene] of selectedScenes) {
   page.on('pageerror', (error) => reportFailure(sceneName, String(error.stack).slice(0, 600)));
   try {
     await prepareScene({ page, server, getDemoGolfer });
-    await captureThemes(page, sceneName);
+    await captureScene(page, sceneName);
   } catch (error) {
     reportFailure(sceneName, String(error));
     await page.screenshot({ path: join(options.output, `${sceneName}--failed.png`) });
