@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Icon } from './icon.tsx';
 import { Column } from './layout.tsx';
@@ -11,10 +11,11 @@ import { Touchable } from './touchable.tsx';
 
 interface OptionProps {
   title: string;
-  /** A picture, avatar or icon. */
-  leading?: ReactNode;
-  role?: 'radio' | 'checkbox';
-  isSelected: boolean;
+  description?: string;
+  /** `radio` for one of several, `checkbox` for any of several, `button` for a choice that leads on. */
+  role?: 'radio' | 'checkbox' | 'button';
+  isSelected?: boolean;
+  isDisabled?: boolean;
   onPress(): void;
 }
 
@@ -32,76 +33,134 @@ export function SelectionMark({
   );
 }
 
-/** A full-width choice with a sentence of explanation. */
-export function OptionCard({
-  title,
-  description,
-  leading,
+function OptionFrame({
   role = 'radio',
   isSelected,
+  isDisabled,
+  style,
+  children,
   onPress,
-}: OptionProps & { description?: string }): ReactNode {
+}: Omit<OptionProps, 'title'> & { style: StyleProp<ViewStyle>; children: ReactNode }): ReactNode {
   const styles = useStyles();
   return (
     <Touchable
       role={role}
-      aria-checked={isSelected}
+      aria-checked={role === 'button' ? undefined : isSelected}
+      disabled={isDisabled}
       hasHaptic
-      style={[styles.option, styles.card, isSelected && styles.selectedOption]}
+      style={[styles.option, style, isSelected && styles.selectedOption]}
       onPress={onPress}
     >
-      {leading}
-      <Column flex={1} gap={2}>
-        <Text variant="subheading">{title}</Text>
-        {description !== undefined && (
-          <Text variant="caption" color="textMuted">
-            {description}
-          </Text>
-        )}
-      </Column>
-      <SelectionMark role={role} isSelected={isSelected} />
+      {children}
     </Touchable>
   );
 }
 
-/** A pictured choice. Two fit side by side in a `Row` with `canWrap`. */
-export function OptionTile({ title, leading, role = 'radio', isSelected, onPress }: OptionProps): ReactNode {
+function OptionDescription({ text }: { text: string | undefined }): ReactNode {
+  if (text === undefined) return null;
+  return (
+    <Text variant="caption" color="textMuted">
+      {text}
+    </Text>
+  );
+}
+
+/** A full-width choice with a sentence of explanation. `leading` is an avatar or icon. */
+export function OptionCard({
+  title,
+  description,
+  leading,
+  ...frameProps
+}: OptionProps & { leading?: ReactNode }): ReactNode {
+  return (
+    <OptionFrame style={useStyles().card} {...frameProps}>
+      {leading}
+      <Column flex={1} gap={2}>
+        <Text variant="subheading">{title}</Text>
+        <OptionDescription text={description} />
+      </Column>
+      <SelectionMark role={frameProps.role} isSelected={frameProps.isSelected} />
+    </OptionFrame>
+  );
+}
+
+export function OptionTile({
+  title,
+  leading,
+  ...frameProps
+}: OptionProps & { leading?: ReactNode }): ReactNode {
   const styles = useStyles();
   return (
-    <Touchable
-      role={role}
-      aria-checked={isSelected}
-      hasHaptic
-      style={[styles.option, styles.tile, isSelected && styles.selectedOption]}
-      onPress={onPress}
+    <OptionFrame
+      style={{ padding: 14, flexGrow: 1, flexShrink: 1, flexBasis: '40%', gap: 10 }}
+      {...frameProps}
     >
       {leading}
       <Text variant="bodyStrong">{title}</Text>
       <View style={styles.tileMark}>
-        <SelectionMark role={role} isSelected={isSelected} />
+        <SelectionMark role={frameProps.role} isSelected={frameProps.isSelected} />
       </View>
-    </Touchable>
+    </OptionFrame>
+  );
+}
+
+interface PictureTileProps extends OptionProps {
+  /** Fills the top of the tile. */
+  picture: ReactNode;
+  pictureHeight?: number;
+  /** How many tiles fit side by side in a `Row` with `canWrap`. */
+  columnCount?: 2 | 3;
+}
+
+export function PictureTile({
+  title,
+  description,
+  picture,
+  columnCount = 2,
+  pictureHeight = columnCount === 2 ? 92 : 64,
+  ...frameProps
+}: PictureTileProps): ReactNode {
+  const styles = useStyles();
+  const { role, isSelected } = frameProps;
+  const isNarrow = columnCount === 3;
+  return (
+    <OptionFrame style={[styles.tile, { flexBasis: isNarrow ? '28%' : '40%' }]} {...frameProps}>
+      <View style={{ height: pictureHeight }}>{picture}</View>
+      <Column gap={2} style={isNarrow ? styles.narrowLabel : styles.label}>
+        <Text variant={isNarrow ? 'captionStrong' : 'bodyStrong'} align={isNarrow ? 'center' : 'left'}>
+          {title}
+        </Text>
+        <OptionDescription text={description} />
+      </Column>
+      {(isSelected || role === 'checkbox') && (
+        <View style={styles.tileMark}>
+          <SelectionMark role={role} isSelected={isSelected} />
+        </View>
+      )}
+    </OptionFrame>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   option: {
-    padding: 14,
     borderRadius: RADIUS.card,
     borderWidth: 1.5,
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
   selectedOption: { borderColor: colors.primary, backgroundColor: colors.tint },
-  card: { flexDirection: 'row', alignItems: 'center', gap: 14 },
-  tile: { flexGrow: 1, flexShrink: 1, flexBasis: '40%', gap: 10 },
-  tileMark: { position: 'absolute', top: 12, right: 12 },
+  card: { flexDirection: 'row', alignItems: 'center', gap: 14, padding: 14 },
+  tile: { flexGrow: 1, flexShrink: 1, overflow: 'hidden' },
+  label: { paddingHorizontal: 12, paddingVertical: 10 },
+  narrowLabel: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 2, paddingVertical: 8 },
+  tileMark: { position: 'absolute', top: 8, right: 8 },
   mark: {
     width: 24,
     height: 24,
     borderRadius: 12,
     borderWidth: 1.5,
     borderColor: colors.borderStrong,
+    backgroundColor: colors.surface,
     alignItems: 'center',
     justifyContent: 'center',
   },

@@ -16,9 +16,10 @@ interface EmptyStateProps {
   actions?: ButtonProps[];
 }
 
+/** Centers itself in the free height of its parent. */
 export function EmptyState({ illustration, title, message, actions = [] }: EmptyStateProps): ReactNode {
   return (
-    <Column gap={12}>
+    <Column gap={12} justify="center" style={{ flexGrow: 1 }}>
       <Illustration name={illustration} />
       <Column gap={8} style={{ padding: 10 }}>
         <Text role="heading" variant="title" align="center">

@@ -28,9 +28,9 @@ import {
   CoachAvatar,
   Column,
   IconTile,
+  LocationPicture,
   OptionCard,
-  OptionTile,
-  PRACTICE_LOCATION_ICONS,
+  PictureTile,
   Row,
   SegmentedControl,
   Stepper,
@@ -74,10 +74,11 @@ export function HandednessPicker({ value, onChange }: PickerProps<Handedness>): 
   return (
     <Row role="radiogroup" aria-label="Handedness" align="stretch">
       {HANDEDNESS_VALUES.map((handedness) => (
-        <OptionTile
+        <PictureTile
           key={handedness}
           title={HANDEDNESS_LABELS[handedness]}
-          leading={<GolferAtAddress handedness={handedness} />}
+          pictureHeight={184}
+          picture={<GolferAtAddress handedness={handedness} />}
           isSelected={handedness === value}
           onPress={() => onChange(handedness)}
         />
@@ -143,17 +144,10 @@ export function PracticeLocationPicker({ value, onChange }: PickerProps<Practice
   return (
     <Row role="radiogroup" aria-label="Practice location" align="stretch" canWrap>
       {PRACTICE_LOCATIONS.map((location) => (
-        <OptionTile
+        <PictureTile
           key={location}
           title={PRACTICE_LOCATION_LABELS[location]}
-          leading={
-            <IconTile
-              icon={PRACTICE_LOCATION_ICONS[location]}
-              size={40}
-              color="accent"
-              backgroundColor="hero"
-            />
-          }
+          picture={<LocationPicture location={location} />}
           isSelected={location === value}
           onPress={() => onChange(location)}
         />

@@ -4,6 +4,7 @@ import Svg, { Circle, Path, Rect } from 'react-native-svg';
 
 import { useTheme } from '../theme.ts';
 import { RADIUS } from '../tokens.ts';
+import { PineTree } from './drawing.tsx';
 import {
   BunkerSubject,
   CameraSubject,
@@ -32,8 +33,6 @@ const SUBJECTS = {
 
 export type IllustrationName = keyof typeof SUBJECTS;
 
-const TREE_PATH = 'M0-36l12 22h-6l11 20h-34l11-20h-6z';
-const TREE_TRANSFORMS = ['translate(30 122)', 'translate(56 112) scale(1.25)', 'translate(322 118)'];
 /** Below this window height the scene is cropped, to keep the action beneath it in view. */
 const SHORT_WINDOW_HEIGHT = 700;
 
@@ -48,9 +47,9 @@ export function Illustration({ name }: { name: IllustrationName }): ReactNode {
         <Rect width={353} height={230} fill={sceneColors.sky} />
         <Circle cx={284} cy={62} r={28} fill={sceneColors.sun} />
         <Path d="M0 140q70-56 160-22t193-16v128H0" fill={sceneColors.farHill} />
-        {TREE_TRANSFORMS.map((transform) => (
-          <Path key={transform} d={TREE_PATH} transform={transform} fill={sceneColors.tree} />
-        ))}
+        <PineTree x={30} y={122} />
+        <PineTree x={56} y={112} scale={1.25} />
+        <PineTree x={322} y={118} />
         <Path d="M0 176q110-50 210-22t143 4v72H0" fill={sceneColors.fairway} />
         <Path d="M0 216q140-22 353 4v10H0" fill={sceneColors.rough} />
         <Subject />
