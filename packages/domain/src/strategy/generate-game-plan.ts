@@ -56,17 +56,26 @@ function allocateTargetScores(expectedStrokes: number[]): number[] {
   );
 }
 
-/** Plans each of `request.holes` for the hour at which it will be reached, then sets targets and keys for the round. */
-export function generateGamePlan(request: GamePlanRequest): Omit<GamePlan, 'id' | 'userId' | 'roundId'> {
-  const { holes, rating, teeTime, weatherDay, handicapIndex, riskLevel, clubs } = request;
+type ModelHole = ReturnType<typeof planHole>;
+
+/** Plans each of `request.holes` for the hour at which it will be reached. Lazy, so that a server can pause between holes. */
+export function* planHoles(request: GamePlanRequest): Generator<ModelHole> {
+  const { holes, rating, teeTime, weatherDay } = request;
   const context = { ...request, slopeRating: rating?.slopeRating ?? null };
-  const modelHoles = holes.map((hole, index) => {
+  for (const [index, hole] of holes.entries()) {
     const elapsedMinutes = sumBy(holes.slice(0, index), ({ par }) => par) * MINUTES_PER_PAR_STROKE;
     const weatherHour =
       weatherDay && findWeatherHour(weatherDay, Date.parse(teeTime) + elapsedMinutes * MINUTE_MS);
-    return planHole(context, hole, weatherHour);
-  });
+    yield planHole(context, hole, weatherHour);
+  }
+}
 
+/** Sets the targets and keys of the round for `modelHoles`, the results of `planHoles`. */
+export function generateGamePlan(
+  request: GamePlanRequest,
+  modelHoles: ModelHole[] = [...planHoles(request)],
+): Omit<GamePlan, 'id' | 'userId' | 'roundId'> {
+  const { holes, rating, teeTime, weatherDay, handicapIndex, riskLevel, clubs } = request;
   const modelTotal = sumBy(modelHoles, (hole) => hole.expectedStrokes);
   const ratedTotal = rating ? computeRatedScore(handicapIndex, rating, holes.length) : modelTotal;
   const ratingFactor = 1 + RATING_WEIGHT * (ratedTotal / modelTotal - 1);
