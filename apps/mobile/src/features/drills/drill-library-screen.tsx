@@ -40,7 +40,7 @@ import {
 import { useActiveLimitations } from '../limitations/use-active-limitations.ts';
 import { LocationPicker } from '../practice/location-picker.tsx';
 import { useProfile } from '../profile/use-profile.ts';
-import { SetupDiagram } from './diagram/setup-diagram.tsx';
+import { DiagramThumbnail } from './diagram/diagram-thumbnail.tsx';
 
 interface Filters {
   query: string;
@@ -62,7 +62,7 @@ function DrillCard({
   return (
     <Card gap={8} style={styles.card} onPress={() => router.push(`/drills/${drill.id}`)}>
       <Row gap={12}>
-        <SetupDiagram diagram={drill.diagram} isThumbnail />
+        <DiagramThumbnail diagram={drill.diagram} />
         <Column flex={1} gap={2}>
           <Text variant="bodyStrong">{drill.name}</Text>
           <Row gap={6}>

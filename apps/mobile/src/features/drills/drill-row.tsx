@@ -1,33 +1,28 @@
 import { DRILL_KIND_LABELS, type Drill } from '@golf/domain/drills';
-import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import type { ReactNode } from 'react';
 
-import { CategoryTile, IconTile, ListRow } from '../../ui/index.ts';
+import { ListRow } from '../../ui/index.ts';
+import { DiagramThumbnail } from './diagram/diagram-thumbnail.tsx';
 
-export function DrillTile({ drill }: { drill: Drill }): ReactNode {
-  return drill.kind === 'recovery' ? (
-    <IconTile icon={HeartPulse} />
-  ) : (
-    <CategoryTile category={drill.category} />
-  );
+export function describeDrill(drill: Drill, minutes = drill.minutes): string {
+  return `${DRILL_KIND_LABELS[drill.kind]} · ${minutes}\u00A0min`;
 }
 
 interface DrillRowProps {
   drill: Drill;
   /** Defaults to the drill's kind and time. */
   subtitle?: string;
-  /** Defaults to the category's tile. */
-  leading?: ReactNode;
   trailing?: ReactNode;
   onPress?(): void;
 }
 
-export function DrillRow({
-  drill,
-  subtitle = `${DRILL_KIND_LABELS[drill.kind]} · ${drill.minutes} min`,
-  ...rowProps
-}: DrillRowProps): ReactNode {
+export function DrillRow({ drill, subtitle = describeDrill(drill), ...rowProps }: DrillRowProps): ReactNode {
   return (
-    <ListRow title={drill.name} subtitle={subtitle} leading={<DrillTile drill={drill} />} {...rowProps} />
+    <ListRow
+      title={drill.name}
+      subtitle={subtitle}
+      leading={<DiagramThumbnail diagram={drill.diagram} />}
+      {...rowProps}
+    />
   );
 }

@@ -1,11 +1,12 @@
-import { DRILL_KIND_LABELS, findDrill } from '@golf/domain/drills';
 import { sumMinutes, type PlanDraft } from '@golf/domain/practice';
 import { PRACTICE_LOCATION_LABELS } from '@golf/domain/skills';
 import type { ReactNode } from 'react';
 
 import { AiNotice, Card, Column, Text } from '../../ui/index.ts';
-import { DrillRow } from '../drills/drill-row.tsx';
+import { describeDrill, DrillRow } from '../drills/drill-row.tsx';
 import { SafetyNotice } from './safety-notice.tsx';
+import { SessionChart } from './session-chart.tsx';
+import { listPlanSteps } from './use-plan-progress.ts';
 
 interface PlanCardProps {
   plan: PlanDraft;
@@ -17,6 +18,7 @@ interface PlanCardProps {
 
 /** A saved or proposed plan with its safety note. */
 export function PlanCard({ plan, hasAiNotice = true, children }: PlanCardProps): ReactNode {
+  const steps = listPlanSteps(plan.items, []);
   return (
     <Card gap={10}>
       <Column>
@@ -26,24 +28,12 @@ export function PlanCard({ plan, hasAiNotice = true, children }: PlanCardProps):
         <Text variant="caption" color="textMuted">
           {sumMinutes(plan.items)} min · {PRACTICE_LOCATION_LABELS[plan.location]}
         </Text>
-        {plan.items.map(({ drillId, minutes }) => {
-          const drill = findDrill(drillId);
-          const duration = (
-            <Text variant="caption" color="textMuted">
-              {minutes} min
-            </Text>
-          );
-          return (
-            drill && (
-              <DrillRow
-                key={drillId}
-                drill={drill}
-                subtitle={DRILL_KIND_LABELS[drill.kind]}
-                trailing={duration}
-              />
-            )
-          );
-        })}
+      </Column>
+      <SessionChart steps={steps} />
+      <Column>
+        {steps.map(({ item, drill }) => (
+          <DrillRow key={drill.id} drill={drill} subtitle={describeDrill(drill, item.minutes)} />
+        ))}
       </Column>
       <SafetyNotice plan={plan} />
       {children}

@@ -6,7 +6,6 @@ import Check from 'lucide-react-native/icons/check';
 import { useState, type ReactNode } from 'react';
 
 import { AiNotice, Badge, Card, IconButton, Row, Text, Touchable } from '../../ui/index.ts';
-import { SetupDiagram } from '../drills/diagram/setup-diagram.tsx';
 import { DrillCaution } from '../drills/drill-parts.tsx';
 import { DrillRow } from '../drills/drill-row.tsx';
 import { SafetyNotice } from './safety-notice.tsx';
@@ -28,7 +27,7 @@ function StepCard({ step: { item, drill, log }, onSwap }: { step: PlanStep; onSw
         >
           <DrillRow
             drill={drill}
-            leading={<SetupDiagram diagram={drill.diagram} isThumbnail />}
+
             subtitle={`${DRILL_KIND_LABELS[drill.kind]} · ${item.minutes}\u00A0min`}
           />
         </Touchable>

@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { ListRow } from '../../ui/index.ts';
-import { DrillTile } from '../drills/drill-row.tsx';
+import { DiagramThumbnail } from '../drills/diagram/diagram-thumbnail.tsx';
 import { describePlanTiming } from './plan-labels.ts';
 import { listPlanSteps } from './use-plan-progress.ts';
 
@@ -15,7 +15,7 @@ export function PlanRow({ plan, today }: { plan: PracticePlan; today: string }):
     <ListRow
       title={plan.title}
       subtitle={`${describePlanTiming(plan, today)} · ${sumMinutes(plan.items)} min · ${PRACTICE_LOCATION_LABELS[plan.location]}`}
-      leading={mainDrill && <DrillTile drill={mainDrill} />}
+      leading={mainDrill && <DiagramThumbnail diagram={mainDrill.diagram} />}
       onPress={() => router.push(`/plans/${plan.id}`)}
     />
   );

@@ -18,6 +18,8 @@ import {
 
 export const GOLFER_BACKDROP = <Landscape groundY={142} />;
 
+export const NARROW_POSE_SPACING = 106;
+const WIDE_POSE_SPACING = 150;
 const FEET_Y = 156;
 const LABEL_Y = 175;
 
@@ -107,8 +109,11 @@ const AIDS: Record<GolferPart, (pose: GolferPose) => ReactNode> = {
 };
 
 /** Lays `poses` out from left to right, each with the aids `parts`. */
-export function createGolferLayers(poses: readonly GolferPose[], parts: readonly GolferPart[]): Layer[] {
-  const spacing = poses.length > 2 ? 106 : 150;
+export function createGolferLayers(
+  poses: readonly GolferPose[],
+  parts: readonly GolferPart[],
+  spacing = poses.length > 2 ? NARROW_POSE_SPACING : WIDE_POSE_SPACING,
+): Layer[] {
   return poses.map((pose, index) => {
     const x = CANVAS_WIDTH / 2 + spacing * (index - (poses.length - 1) / 2);
     return {

@@ -32,6 +32,7 @@ export const GREEN_LAYERS: Record<GreenPart, Layer> = {
         <Box x={22} y={48} width={309} height={112} radius={10} color="green" />
       </>
     ),
+    thumbnail: <Backdrop color="fairway" />,
   },
   slope: {
     drawing: (
@@ -41,6 +42,9 @@ export const GREEN_LAYERS: Record<GreenPart, Layer> = {
         <Arrow from={[328, 84]} to={[328, 122]} color="ball" />
       </>
     ),
+    thumbnail: [56, 104, 152].map((y) => (
+      <Fill key={y} d={`M0 ${y}q170-22 353 0V190H0z`} color="rough" opacity={0.2} />
+    )),
   },
   fringe: {
     drawing: (

@@ -56,8 +56,19 @@ export function createSequenceLayers(parts: readonly SequencePart[]): Layer[] {
           <Oval x={x} y={STEP_Y} radius={STEP_RADIUS} color="paper" />
         </>
       ),
-      icon: { glyph: ICONS[part], point: [x, STEP_Y] },
+      icon: { glyph: ICONS[part], point: [x, STEP_Y], size: 26 },
       labelPoints: [[x, 150]],
+    };
+  });
+}
+
+/** The first two of `parts`, enlarged. */
+export function createSequenceThumbnailLayers(parts: readonly SequencePart[]): Layer[] {
+  return parts.slice(0, 2).map((part, index) => {
+    const x = 122 + 108 * index;
+    return {
+      drawing: <Oval x={x} y={STEP_Y} radius={48} color="paper" />,
+      icon: { glyph: ICONS[part], point: [x, STEP_Y], size: 56 },
     };
   });
 }

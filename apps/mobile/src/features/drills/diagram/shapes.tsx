@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { Ellipse, G, Path, Rect } from 'react-native-svg';
 
 import { useDiagramColors, type DiagramColor } from './diagram-colors.ts';
@@ -14,8 +14,13 @@ export interface Layer {
   drawing: ReactNode;
   /** The centers of the labels that this layer takes. */
   labelPoints?: readonly Point[];
-  icon?: { glyph: LucideIcon; point: Point };
+  icon?: { glyph: LucideIcon; point: Point; size: number };
+  /** Replaces `drawing` in a thumbnail. */
+  thumbnail?: ReactNode;
 }
+
+/** The factor by which balls, tees, flags and thin lines are enlarged, so that they show in a thumbnail. */
+export const DetailScaleContext = createContext(1);
 
 interface PaintProps {
   color: DiagramColor;
@@ -91,7 +96,11 @@ export function Landscape({ groundY }: { groundY: number }): ReactNode {
 
 /** The path of a ball. */
 export function Trajectory({ d }: { d: string }): ReactNode {
-  return <Stroke d={d} width={2.6} pattern="dotted" />;
+  return use(DetailScaleContext) > 1 ? (
+    <Stroke d={d} width={3.6} opacity={0.8} />
+  ) : (
+    <Stroke d={d} width={2.6} pattern="dotted" />
+  );
 }
 
 interface ArrowProps {
@@ -104,11 +113,17 @@ interface ArrowProps {
 }
 
 export function Arrow({ from, to, via = from, color, pattern }: ArrowProps): ReactNode {
+  const scale = use(DetailScaleContext);
   const angleDegrees = (Math.atan2(to[1] - via[1], to[0] - via[0]) * 180) / Math.PI;
   return (
     <>
-      <Stroke d={`M${from.join(' ')}Q${via.join(' ')} ${to.join(' ')}`} color={color} pattern={pattern} />
-      <G transform={`translate(${to.join(' ')}) rotate(${angleDegrees})`}>
+      <Stroke
+        d={`M${from.join(' ')}Q${via.join(' ')} ${to.join(' ')}`}
+        color={color}
+        width={2 * scale}
+        pattern={scale > 1 ? 'solid' : pattern}
+      />
+      <G transform={`translate(${to.join(' ')}) rotate(${angleDegrees}) scale(${scale})`}>
         <Stroke d="M-6-5L0 0-6 5" color={color} />
       </G>
     </>
@@ -127,17 +142,18 @@ export function Zone({ x, y, radius, radiusY = radius }: OvalProps): ReactNode {
       fill={colors.ball}
       fillOpacity={0.22}
       stroke={colors.ball}
-      strokeWidth={1.5}
+      strokeWidth={1.5 * use(DetailScaleContext)}
       strokeDasharray={[4, 4]}
     />
   );
 }
 
 export function Ball({ x, y, radius = 5.5 }: PositionProps & { radius?: number }): ReactNode {
+  const drawnRadius = radius + 4 * (use(DetailScaleContext) - 1);
   return (
     <>
-      <Oval x={x + 0.6} y={y + 1} radius={radius + 0.7} color="ink" opacity={0.25} />
-      <Oval x={x} y={y} radius={radius} color="ball" />
+      <Oval x={x + 0.6} y={y + 1} radius={drawnRadius + 0.7} color="ink" opacity={0.25} />
+      <Oval x={x} y={y} radius={drawnRadius} color="ball" />
     </>
   );
 }
@@ -146,26 +162,30 @@ export function Balls({ points, radius }: { points: readonly Point[]; radius?: n
   return points.map(([x, y]) => <Ball key={`${x} ${y}`} x={x} y={y} radius={radius} />);
 }
 
-/** A tee standing at `x`, `y`. */
-export function Tee({ x, y }: PositionProps): ReactNode {
+/** Draws `children` with their origin at `x`, `y`, at the detail scale. */
+function Marker({ x, y, children }: PositionProps & { children: ReactNode }): ReactNode {
+  return <G transform={`translate(${x} ${y}) scale(${use(DetailScaleContext)})`}>{children}</G>;
+}
+
+export function Tee(position: PositionProps): ReactNode {
   return (
-    <>
-      <Oval x={x} y={y} radius={3.5} radiusY={1.5} color="ink" opacity={0.25} />
-      <Fill d={`M${x - 1} ${y}l-.8-9-3.2-4h10l-3.2 4-.8 9z`} color="aid" />
-    </>
+    <Marker {...position}>
+      <Oval x={0} y={0} radius={3.5} radiusY={1.5} color="ink" opacity={0.25} />
+      <Fill d="M-1 0l-.8-9-3.2-4h10l-3.2 4-.8 9z" color="aid" />
+    </Marker>
   );
 }
 
-export function Flag({ x, y, height = 40 }: PositionProps & { height?: number }): ReactNode {
+export function Flag({ height = 40, ...position }: PositionProps & { height?: number }): ReactNode {
   return (
-    <>
-      <Oval x={x} y={y} radius={height / 7} radiusY={height / 18} color="ink" />
-      <Stroke d={`M${x} ${y}v${-height}`} color="ball" />
+    <Marker {...position}>
+      <Oval x={0} y={0} radius={height / 7} radiusY={height / 18} color="ink" />
+      <Stroke d={`M0 0v${-height}`} color="ball" />
       <Fill
-        d={`M${x + 1} ${y - height}l${height * 0.45} ${height * 0.17}l${-height * 0.45} ${height * 0.17}z`}
+        d={`M1 ${-height}l${height * 0.45} ${height * 0.17}l${-height * 0.45} ${height * 0.17}z`}
         color="flag"
       />
-    </>
+    </Marker>
   );
 }
 
@@ -186,21 +206,21 @@ export function Shoe({
   );
 }
 
-export function Cross({ x, y }: PositionProps): ReactNode {
+export function Cross(position: PositionProps): ReactNode {
   return (
-    <>
-      <Oval x={x} y={y} radius={9} color="flag" />
-      <Stroke d={`M${x - 3.5} ${y - 3.5}l7 7m0-7l-7 7`} color="ball" />
-    </>
+    <Marker {...position}>
+      <Oval x={0} y={0} radius={9} color="flag" />
+      <Stroke d="M-3.5-3.5l7 7m0-7l-7 7" color="ball" />
+    </Marker>
   );
 }
 
-export function AimPoint({ x, y }: PositionProps): ReactNode {
+export function AimPoint(position: PositionProps): ReactNode {
   return (
-    <>
-      <Oval x={x} y={y} radius={8} color="ink" opacity={0.75} />
-      <Oval x={x} y={y} radius={5.5} color="highlight" />
-      <Oval x={x} y={y} radius={2} color="ink" />
-    </>
+    <Marker {...position}>
+      <Oval x={0} y={0} radius={8} color="ink" opacity={0.75} />
+      <Oval x={0} y={0} radius={5.5} color="highlight" />
+      <Oval x={0} y={0} radius={2} color="ink" />
+    </Marker>
   );
 }

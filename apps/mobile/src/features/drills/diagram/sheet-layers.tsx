@@ -1,12 +1,38 @@
 import type { SheetPart } from '@golf/domain/drills';
 import { G } from 'react-native-svg';
 
-import { AimPoint, Arrow, Box, Fill, Landscape, Oval, Stroke, type Layer, type Point } from './shapes.tsx';
+import {
+  AimPoint,
+  Arrow,
+  Backdrop,
+  Box,
+  Fill,
+  Landscape,
+  Oval,
+  Stroke,
+  type Layer,
+  type Point,
+} from './shapes.tsx';
 
-export const SHEET_BACKDROP = (
+export const SHEET_BACKDROP: Layer = {
+  drawing: (
+    <>
+      <Landscape groundY={140} />
+      <Box x={22} y={40} width={309} height={140} radius={16} color="paper" />
+    </>
+  ),
+  thumbnail: <Backdrop color="sky" />,
+};
+
+const NOTEPAD = (
   <>
     <Landscape groundY={140} />
-    <Box x={22} y={40} width={309} height={140} radius={16} color="paper" />
+    <Box x={104} y={42} width={128} height={132} radius={14} color="paper" />
+    <Fill d="M104 72V56q0-14 14-14H218q14 0 14 14V72z" color="rough" />
+    <Stroke d="M120 94l6 6 11-12M120 122l6 6 11-12M120 150l6 6 11-12" width={5} />
+    <Stroke d="M154 95h58M154 123h44M154 151h30" color="chrome" width={8} />
+    <Stroke d="M262 78l-40 60" color="aid" width={15} />
+    <Fill d="M214 136l14 9-18 12z" color="grip" />
   </>
 );
 
@@ -19,6 +45,7 @@ function createTable(positions: number[]): Layer {
         <Stroke d="M36 133H317" color="rule" width={1} />
       </>
     ),
+    thumbnail: NOTEPAD,
     labelPoints: [63, 110, 156].flatMap((y) => positions.map((x): Point => [x, y])),
   };
 }

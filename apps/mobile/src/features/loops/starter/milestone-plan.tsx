@@ -6,7 +6,6 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { AiNotice, Column, ListCard, SectionHeader, SelectionMark, Text } from '../../../ui/index.ts';
-import { SetupDiagram } from '../../drills/diagram/setup-diagram.tsx';
 import { DrillRow } from '../../drills/drill-row.tsx';
 import { SafetyNotice } from '../../practice/safety-notice.tsx';
 import { listPlanSteps } from '../../practice/use-plan-progress.ts';
@@ -42,7 +41,7 @@ export function MilestonePlan({
               key={drill.id}
               drill={drill}
               subtitle={isLogged ? 'Done' : `${DRILL_KIND_LABELS[drill.kind]} · ${item.minutes}\u00A0min`}
-              leading={<SetupDiagram diagram={drill.diagram} isThumbnail />}
+
               trailing={isLogged && <SelectionMark isSelected />}
               onPress={() => router.push(`/drills/${drill.id}`)}
             />
