@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { calendarDateSchema, idSchema } from '../primitives/index.ts';
 import { handicapIndexSchema } from '../profile/index.ts';
-import { INVITE_STATUSES, replacePlayer, type Round } from '../rounds/index.ts';
+import { INVITE_STATUSES, isHoleScored, replacePlayer, type Round } from '../rounds/index.ts';
 import { defineMutation, MutationRejection, type DocumentType } from '../sync/index.ts';
 
 /** All that an invitee sees of a round before accepting. */
@@ -55,13 +55,15 @@ export const declineInvite = defineMutation({
   applyChange: (invite): RoundInvite | null => invite && { ...invite, status: 'declined' },
 });
 
-/** Records the answer to `invite` on `round`. The invitee's index applies when the organizer gave none. */
+/**
+ * Records the answer to `invite` on `round`. Before play the invitee's own index replaces the organizer's, which may
+ * be from an earlier round. During play it only fills a missing one, so that the agreed strokes stand.
+ */
 export function applyInviteAnswer(round: Round, invite: RoundInvite): Round {
   const player = round.players.find(({ userId }) => userId === invite.userId);
   if (player?.inviteStatus !== 'invited') return round;
-  return replacePlayer(round, {
-    ...player,
-    inviteStatus: invite.status,
-    handicapIndex: player.handicapIndex ?? invite.handicapIndex,
-  });
+  const handicapIndex = round.scores.some(isHoleScored)
+    ? (player.handicapIndex ?? invite.handicapIndex)
+    : (invite.handicapIndex ?? player.handicapIndex);
+  return replacePlayer(round, { ...player, inviteStatus: invite.status, handicapIndex });
 }
