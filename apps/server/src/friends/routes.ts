@@ -17,6 +17,7 @@ import { HttpError } from '../http/errors.ts';
 import { enforceRateLimit, type RateLimit } from '../http/rate-limit.ts';
 import { requireMember } from '../membership/require-member.ts';
 import { addFriendship } from './add-friendship.ts';
+import { registerFriendLinkPage } from './link-page.ts';
 import { friendCodes } from './tables.ts';
 
 /** With 40 bits in a code, this rate makes guessing one impractical. */
@@ -30,6 +31,7 @@ function generateFriendCode(): string {
 
 export function registerFriendRoutes(app: FastifyInstance, context: RouteContext): void {
   const { authenticator, database } = context;
+  registerFriendLinkPage(app);
 
   addEndpoint(app, friendCodeEndpoint, async ({ shouldReplace }, request) => {
     const { userId } = await authenticator.authenticateRequest(request);

@@ -7,7 +7,7 @@ function parseCode(code) {
   return addFriendEndpoint.requestSchema.parse({ code }).code;
 }
 
-it.each([' k7m1 q0x4 ', 'K7Ml–QOX4', 'Add me: golfimprovement://friends?code=K7M1Q0X4. See you!'])(
+it.each([' k7m1 q0x4 ', 'K7Ml–QOX4', 'Add me: https://golf.example/add-friend?code=K7M1Q0X4. See you!'])(
   'reads %j',
   (text) => {
     expect(parseCode(text)).toBe('K7M1Q0X4');

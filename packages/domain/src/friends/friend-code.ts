@@ -5,6 +5,7 @@ import type { Endpoint } from '../sync/index.ts';
 /** Crockford's base 32, which omits I, L, O and U. */
 export const FRIEND_CODE_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
 export const FRIEND_CODE_LENGTH = 8;
+export const FRIEND_LINK_PATH = '/add-friend';
 
 const INVALID_CODE_MESSAGE = 'A friend code has 8 letters and digits.';
 
@@ -18,7 +19,7 @@ function normalizeFriendCode(text: string): string {
 }
 
 /** Accepts a code in any case, with spaces or dashes, or a pasted message that contains the link. */
-const friendCodeSchema = z
+export const friendCodeSchema = z
   .string()
   .max(500, INVALID_CODE_MESSAGE)
   .transform(normalizeFriendCode)
@@ -28,6 +29,11 @@ const friendCodeSchema = z
 
 export function formatFriendCode(code: string): string {
   return `${code.slice(0, 4)}-${code.slice(4)}`;
+}
+
+/** Returns the address of the web page on `serverUrl` that shows `code` and opens the app. */
+export function createFriendLink(serverUrl: string, code: string): string {
+  return `${serverUrl}${FRIEND_LINK_PATH}?code=${code}`;
 }
 
 /** Returns the caller's code. `shouldReplace` issues a new one, and the old one stops working. */

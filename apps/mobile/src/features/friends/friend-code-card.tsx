@@ -1,12 +1,12 @@
-import { formatFriendCode, friendCodeEndpoint } from '@golf/domain/friends';
+import { createFriendLink, formatFriendCode, friendCodeEndpoint } from '@golf/domain/friends';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { createURL } from 'expo-linking';
 import Repeat from 'lucide-react-native/icons/repeat';
 import ShareIcon from 'lucide-react-native/icons/share';
 import { useState, type ReactNode } from 'react';
 import { Share } from 'react-native';
 
 import { getErrorMessage } from '../../services/api-client.ts';
+import { useServices } from '../../services/services.ts';
 import { useAccount } from '../../sync/account-context.ts';
 import {
   Button,
@@ -24,13 +24,13 @@ import {
 
 const QUERY_KEY = ['friendCode'];
 
-function createShareMessage(code: string): string {
-  const link = createURL('friends', { queryParams: { code } });
-  return `Add me on Golf Improvement. My friend code is ${formatFriendCode(code)}, or open ${link}`;
+function createShareMessage(serverUrl: string, code: string): string {
+  return `Add me on Golf Improvement. My friend code is ${formatFriendCode(code)}.\n${createFriendLink(serverUrl, code)}`;
 }
 
 export function FriendCodeCard(): ReactNode {
   const styles = useStyles();
+  const { serverUrl } = useServices();
   const { apiClient } = useAccount();
   const queryClient = useQueryClient();
   const showToast = useToast();
@@ -83,7 +83,7 @@ export function FriendCodeCard(): ReactNode {
             icon={ShareIcon}
             label="Share link"
             style={{ flexGrow: 1 }}
-            onPress={() => Share.share({ message: createShareMessage(code) }).catch(showError)}
+            onPress={() => Share.share({ message: createShareMessage(serverUrl, code) }).catch(showError)}
           />
           <IconButton variant="onHero" icon={Repeat} label="New code" onPress={() => setIsConfirming(true)} />
         </Row>
