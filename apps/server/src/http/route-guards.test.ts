@@ -58,6 +58,7 @@ const STORES = [503, 503, 503];
 
 const ROUTE_GUARDS = {
   'GET /health': [PUBLIC],
+  'GET /add-friend': [PUBLIC, { url: `/add-friend?code=${friendCode.code}` }],
   'GET /terms': [PUBLIC],
   'GET /privacy': [PUBLIC],
   'GET /delete-account': [PUBLIC],
