@@ -56,15 +56,6 @@ function OptionFrame({
   );
 }
 
-function OptionDescription({ text }: { text: string | undefined }): ReactNode {
-  if (text === undefined) return null;
-  return (
-    <Text variant="caption" color="textMuted">
-      {text}
-    </Text>
-  );
-}
-
 /** A full-width choice with a sentence of explanation. `leading` is an avatar or icon. */
 export function OptionCard({
   title,
@@ -77,7 +68,11 @@ export function OptionCard({
       {leading}
       <Column flex={1} gap={2}>
         <Text variant="subheading">{title}</Text>
-        <OptionDescription text={description} />
+        {description !== undefined && (
+          <Text variant="caption" color="textMuted">
+            {description}
+          </Text>
+        )}
       </Column>
       <SelectionMark role={frameProps.role} isSelected={frameProps.isSelected} />
     </OptionFrame>
@@ -104,6 +99,8 @@ export function OptionTile({
   );
 }
 
+const NARROW_TEXT_PROPS = { align: 'center', maxFontSizeMultiplier: 1.15 } as const;
+
 interface PictureTileProps extends OptionProps {
   /** Fills the top of the tile. */
   picture: ReactNode;
@@ -112,6 +109,7 @@ interface PictureTileProps extends OptionProps {
   columnCount?: 2 | 3;
 }
 
+/** A pictured choice. Its text scales only as far as a word fits the tile's width. */
 export function PictureTile({
   title,
   description,
@@ -123,14 +121,19 @@ export function PictureTile({
   const styles = useStyles();
   const { role, isSelected } = frameProps;
   const isNarrow = columnCount === 3;
+  const textProps = isNarrow ? NARROW_TEXT_PROPS : { maxFontSizeMultiplier: 1.3 };
   return (
     <OptionFrame style={[styles.tile, { flexBasis: isNarrow ? '28%' : '40%' }]} {...frameProps}>
       <View style={{ height: pictureHeight }}>{picture}</View>
       <Column gap={2} style={isNarrow ? styles.narrowLabel : styles.label}>
-        <Text variant={isNarrow ? 'captionStrong' : 'bodyStrong'} align={isNarrow ? 'center' : 'left'}>
+        <Text variant={isNarrow ? 'captionStrong' : 'bodyStrong'} {...textProps}>
           {title}
         </Text>
-        <OptionDescription text={description} />
+        {description !== undefined && (
+          <Text variant="caption" color="textMuted" {...textProps}>
+            {description}
+          </Text>
+        )}
       </Column>
       {(isSelected || role === 'checkbox') && (
         <View style={styles.tileMark}>
@@ -165,5 +168,5 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
   },
   checkboxMark: { borderRadius: 8 },
-  selectedMark: { borderColor: colors.primary, backgroundColor: colors.primary },
+  selectedMark: { borderColor: colors.tint, backgroundColor: colors.primary },
 }));

@@ -83,7 +83,7 @@ export function Screen({
       {footer && (
         <KeyboardStickyView offset={{ opened: tabBarHeight + footerBottomPadding - FOOTER_PADDING }}>
           <View
-            style={[styles.footer, { paddingBottom: footerBottomPadding }]}
+            style={[styles.footer, isScrollable && styles.footerFade, { paddingBottom: footerBottomPadding }]}
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
           >
             {footer}
@@ -104,4 +104,5 @@ const useStyles = createThemedStyles((colors) => ({
     paddingTop: FOOTER_PADDING,
     backgroundColor: colors.background,
   },
+  footerFade: { boxShadow: `0 -6px 8px ${colors.background}` },
 }));

@@ -1,9 +1,11 @@
 import { useEffect, type ReactNode } from 'react';
+import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
 
 import { Button, type ButtonProps } from './button.tsx';
+import { Card } from './card.tsx';
 import { Illustration, type IllustrationName } from './illustrations/illustration.tsx';
-import { Column } from './layout.tsx';
+import { Column, Row } from './layout.tsx';
 import { Text } from './text.tsx';
 import { useTheme } from './theme.ts';
 import { RADIUS } from './tokens.ts';
@@ -86,17 +88,23 @@ export function LoadingState({
   label?: string;
   blockHeights?: number[];
 }): ReactNode {
-  const { colors } = useTheme();
+  const placeholderStyle = { borderRadius: RADIUS.small, backgroundColor: useTheme().colors.surfaceMuted };
   const opacity = useSharedValue(1);
   useEffect(() => opacity.set(withRepeat(withTiming(0.5, { duration: 800 }), -1, true)), [opacity]);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   return (
     <Animated.View accessible role="progressbar" aria-label={label} style={[{ gap: 12 }, pulseStyle]}>
       {blockHeights.map((height, index) => (
-        <Column
-          key={index}
-          style={{ height, borderRadius: RADIUS.card, backgroundColor: colors.surfaceMuted }}
-        />
+        <Card key={index} style={{ height }}>
+          <Row gap={12}>
+            <View style={[placeholderStyle, { width: 44, height: 44 }]} />
+            <Column flex={1} gap={8}>
+              <View style={[placeholderStyle, { width: '70%', height: 14 }]} />
+              <View style={[placeholderStyle, { width: '40%', height: 10 }]} />
+            </Column>
+          </Row>
+          <View style={[placeholderStyle, { flex: 1 }]} />
+        </Card>
       ))}
     </Animated.View>
   );

@@ -1,15 +1,17 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
 
 import { useTheme } from '../theme.ts';
 import { RADIUS } from '../tokens.ts';
+import { useIsShortWindow } from '../use-is-short-window.ts';
 import { PineTree } from './drawing.tsx';
 import {
   BunkerSubject,
   CameraSubject,
   ChartSubject,
   CloudsSubject,
+  EnvelopeSubject,
   FriendsSubject,
   GateSubject,
   GreenSubject,
@@ -29,20 +31,21 @@ const SUBJECTS = {
   bunker: BunkerSubject,
   clouds: CloudsSubject,
   gate: GateSubject,
+  envelope: EnvelopeSubject,
 };
 
 export type IllustrationName = keyof typeof SUBJECTS;
 
-/** Below this window height the scene is cropped, to keep the action beneath it in view. */
-const SHORT_WINDOW_HEIGHT = 700;
-
-/** A course landscape with the subject `name`, as wide as its parent. */
-export function Illustration({ name }: { name: IllustrationName }): ReactNode {
+/** A course landscape with the subject `name`, as wide as its parent. `style` replaces its size and corners. */
+export function Illustration({ name, style }: { name: IllustrationName; style?: ViewStyle }): ReactNode {
   const { sceneColors } = useTheme();
-  const aspectRatio = useWindowDimensions().height < SHORT_WINDOW_HEIGHT ? 353 / 186 : 353 / 230;
+  const aspectRatio = useIsShortWindow() ? 353 / 186 : 353 / 230;
   const Subject = SUBJECTS[name];
   return (
-    <View aria-hidden style={{ width: '100%', aspectRatio, borderRadius: RADIUS.hero, overflow: 'hidden' }}>
+    <View
+      aria-hidden
+      style={[{ overflow: 'hidden' }, style ?? { width: '100%', aspectRatio, borderRadius: RADIUS.hero }]}
+    >
       <Svg width="100%" height="100%" viewBox="0 0 353 230" preserveAspectRatio="xMidYMid slice">
         <Rect width={353} height={230} fill={sceneColors.sky} />
         <Circle cx={284} cy={62} r={28} fill={sceneColors.sun} />

@@ -289,3 +289,18 @@ export function GateSubject(): ReactNode {
     </G>
   );
 }
+
+export function EnvelopeSubject(): ReactNode {
+  const { sceneColors } = useTheme();
+  return (
+    <G>
+      <Ellipse cx={176} cy={186} rx={92} ry={17} fill={sceneColors.green} />
+      <Ellipse cx={130} cy={186} rx={8} ry={3} fill={sceneColors.ink} />
+      <Rect x={130} y={52} width={104} height={68} rx={8} fill={OBJECT_COLORS.gold} />
+      <Path d="M138 60l44 34 44-34" {...ROUND_LINE} stroke={OBJECT_COLORS.paper} strokeWidth={4} />
+      <Circle cx={182} cy={93} r={9} fill={sceneColors.flag} />
+      <Path d="M130 185V48" {...ROUND_LINE} stroke={sceneColors.ball} strokeWidth={4} />
+      <Circle cx={196} cy={188} r={5} fill={sceneColors.ball} />
+    </G>
+  );
+}
