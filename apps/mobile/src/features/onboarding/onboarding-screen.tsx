@@ -11,7 +11,6 @@ import {
   Column,
   HeaderBar,
   IconButton,
-  Illustration,
   ProgressBar,
   Screen,
   SectionHeader,
@@ -20,11 +19,12 @@ import {
   useAndroidBack,
 } from '../../ui/index.ts';
 import { useSession } from '../auth/session.tsx';
+import { LevelPicker } from '../profile/level-picker.tsx';
+import { PlayerCard } from '../profile/player-card.tsx';
 import {
   CoachStylePicker,
   DistanceUnitPicker,
   HandednessPicker,
-  LevelPicker,
   PracticeLocationPicker,
   PracticeMinutesPicker,
 } from '../profile/profile-pickers.tsx';
@@ -156,9 +156,11 @@ export function OnboardingScreen(): ReactNode {
             onChangeText={(displayName) => changeSettings({ displayName })}
             onSubmitEditing={submitStep}
           />
-          <Column style={{ marginTop: 'auto' }}>
-            <Illustration name="scorecard" />
-          </Column>
+          <PlayerCard
+            overline="On the first tee"
+            name={settings.displayName}
+            handedness={settings.handedness}
+          />
         </>
       )}
       {step.name === 'level' && (

@@ -7,27 +7,18 @@ import {
   type Handedness,
 } from '@golf/domain/profile';
 import {
-  LEVEL_LABELS,
-  LEVELS,
   MAX_PRACTICE_MINUTES,
   MIN_PRACTICE_MINUTES,
   PRACTICE_LOCATION_LABELS,
   PRACTICE_LOCATIONS,
-  type Level,
   type PracticeLocation,
 } from '@golf/domain/skills';
-import type { LucideIcon } from 'lucide-react-native';
-import Flag from 'lucide-react-native/icons/flag';
-import Sprout from 'lucide-react-native/icons/sprout';
-import Sun from 'lucide-react-native/icons/sun';
-import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
 
 import {
   Card,
   CoachAvatar,
   Column,
-  IconTile,
   LocationPicture,
   OptionCard,
   PictureTile,
@@ -35,37 +26,11 @@ import {
   SegmentedControl,
   Stepper,
 } from '../../ui/index.ts';
-import { GolferAtAddress } from './golfer-at-address.tsx';
+import { HandednessPicture } from './golfer-pictures.tsx';
 
 interface PickerProps<Value> {
   value: Value;
   onChange(value: Value): void;
-}
-
-const LEVEL_DETAILS: Record<Level, { icon: LucideIcon; description: string }> = {
-  beginner: { icon: Sprout, description: 'New to golf, or yet to score a round.' },
-  casual: { icon: Sun, description: 'A few rounds a year, usually around 100.' },
-  regular: { icon: Flag, description: 'Out most months, in the 80s or 90s.' },
-  competitive: { icon: Trophy, description: 'Single figures, or playing in events.' },
-};
-
-export function LevelPicker({ value, onChange }: PickerProps<Level>): ReactNode {
-  return (
-    <Column role="radiogroup" aria-label="Level" gap={10}>
-      {LEVELS.map((level) => (
-        <OptionCard
-          key={level}
-          title={LEVEL_LABELS[level]}
-          description={LEVEL_DETAILS[level].description}
-          leading={
-            <IconTile icon={LEVEL_DETAILS[level].icon} size={56} color="accent" backgroundColor="hero" />
-          }
-          isSelected={level === value}
-          onPress={() => onChange(level)}
-        />
-      ))}
-    </Column>
-  );
 }
 
 export const HANDEDNESS_LABELS: Record<Handedness, string> = { right: 'Right-handed', left: 'Left-handed' };
@@ -78,7 +43,7 @@ export function HandednessPicker({ value, onChange }: PickerProps<Handedness>): 
           key={handedness}
           title={HANDEDNESS_LABELS[handedness]}
           pictureHeight={184}
-          picture={<GolferAtAddress handedness={handedness} />}
+          picture={<HandednessPicture handedness={handedness} />}
           isSelected={handedness === value}
           onPress={() => onChange(handedness)}
         />
@@ -147,6 +112,8 @@ export function PracticeLocationPicker({ value, onChange }: PickerProps<Practice
         <PictureTile
           key={location}
           title={PRACTICE_LOCATION_LABELS[location]}
+          columnCount={3}
+          pictureHeight={76}
           picture={<LocationPicture location={location} />}
           isSelected={location === value}
           onPress={() => onChange(location)}

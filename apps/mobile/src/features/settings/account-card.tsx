@@ -3,39 +3,26 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 
 import { useAccount } from '../../sync/account-context.ts';
-import {
-  Card,
-  CoachAvatar,
-  Column,
-  createThemedStyles,
-  Icon,
-  RADIUS,
-  Row,
-  Text,
-  Touchable,
-} from '../../ui/index.ts';
+import { Card, Column, createThemedStyles, Icon, RADIUS, Text, Touchable } from '../../ui/index.ts';
 import { describeMembership } from '../membership/describe-membership.ts';
 import { useMembership, useMembershipStatus } from '../membership/use-membership.ts';
 import { useProfile } from '../profile/use-profile.ts';
 
 export function AccountCard(): ReactNode {
   const styles = useStyles();
-  const { displayName, coachStyle } = useProfile();
+  const { displayName } = useProfile();
   const membership = useMembership();
   const { title, detail } = describeMembership(membership, useMembershipStatus());
   return (
     <Card variant="hero" gap={14}>
-      <Row gap={12}>
-        <CoachAvatar coachStyle={coachStyle} size={56} />
-        <Column flex={1}>
-          <Text variant="title" color="onHero" numberOfLines={2}>
-            {displayName}
-          </Text>
-          <Text variant="caption" color="onHeroMuted" numberOfLines={1} ellipsizeMode="middle">
-            {useAccount().email}
-          </Text>
-        </Column>
-      </Row>
+      <Column>
+        <Text variant="title" color="onHero" numberOfLines={2}>
+          {displayName}
+        </Text>
+        <Text variant="caption" color="onHeroMuted" numberOfLines={1} ellipsizeMode="middle">
+          {useAccount().email}
+        </Text>
+      </Column>
       <Touchable
         style={styles.membership}
         onPress={() => router.push(membership ? '/settings/membership' : '/paywall')}

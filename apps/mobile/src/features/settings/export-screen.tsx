@@ -1,9 +1,7 @@
 import { exportDataEndpoint, type ExportFormat } from '@golf/domain/account';
 import { toCalendarDate } from '@golf/domain/primitives';
 import { useMutation } from '@tanstack/react-query';
-import Archive from 'lucide-react-native/icons/archive';
 import Share from 'lucide-react-native/icons/share';
-import Table from 'lucide-react-native/icons/table';
 import { useState, type ReactNode } from 'react';
 
 import { getErrorMessage } from '../../services/api-client.ts';
@@ -12,25 +10,26 @@ import { useAccount } from '../../sync/account-context.ts';
 import {
   Button,
   Column,
-  IconTile,
   Illustration,
   Notice,
-  OptionCard,
+  PictureTile,
+  Row,
   Screen,
   ScreenHeader,
   Text,
+  useIsShortWindow,
 } from '../../ui/index.ts';
 
 const FORMAT_OPTIONS = [
   {
     format: 'csv',
-    icon: Table,
+    illustration: 'scorecard',
     title: 'Rounds',
     description: 'A CSV file for any spreadsheet, with one row for each hole.',
   },
   {
     format: 'json',
-    icon: Archive,
+    illustration: 'chart',
     title: 'All records',
     description: 'A JSON file of everything except videos, audio and photos.',
   },
@@ -39,6 +38,7 @@ const FORMAT_OPTIONS = [
 export function ExportScreen(): ReactNode {
   const { exportSharer, clock } = useServices();
   const { apiClient, syncClient } = useAccount();
+  const pictureHeight = useIsShortWindow() ? 120 : 180;
   const [format, setFormat] = useState<ExportFormat>('csv');
   const dataExport = useMutation({
     async mutationFn() {
@@ -68,17 +68,18 @@ export function ExportScreen(): ReactNode {
       </Text>
       <Column role="radiogroup" aria-label="What to export" gap={10}>
         {FORMAT_OPTIONS.map((option) => (
-          <OptionCard
-            key={option.format}
-            title={option.title}
-            description={option.description}
-            leading={<IconTile icon={option.icon} size={56} color="accent" backgroundColor="hero" />}
-            isSelected={option.format === format}
-            onPress={() => setFormat(option.format)}
-          />
+          <Row key={option.format}>
+            <PictureTile
+              title={option.title}
+              description={option.description}
+              picture={<Illustration name={option.illustration} style={{ height: pictureHeight }} />}
+              pictureHeight={pictureHeight}
+              isSelected={option.format === format}
+              onPress={() => setFormat(option.format)}
+            />
+          </Row>
         ))}
       </Column>
-      <Illustration name="scorecard" />
     </Screen>
   );
 }

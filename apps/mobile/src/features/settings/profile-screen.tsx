@@ -1,11 +1,13 @@
 import {
   formatHandicapIndex,
+  HANDEDNESS_VALUES,
   handicapTextSchema,
   profileSettingsSchema,
   updateProfile,
 } from '@golf/domain/profile';
+import { LEVEL_LABELS } from '@golf/domain/skills';
 import type { ReactNode } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { Controller, useForm, useWatch } from 'react-hook-form';
 
 import { useEnqueueMutation } from '../../sync/hooks.ts';
 import {
@@ -16,9 +18,12 @@ import {
   Screen,
   ScreenHeader,
   SectionHeader,
+  SegmentedControl,
   useDiscardGuard,
 } from '../../ui/index.ts';
-import { HandednessPicker, LevelPicker } from '../profile/profile-pickers.tsx';
+import { LevelPicker } from '../profile/level-picker.tsx';
+import { PlayerCard } from '../profile/player-card.tsx';
+import { HANDEDNESS_LABELS } from '../profile/profile-pickers.tsx';
 import { useProfile } from '../profile/use-profile.ts';
 
 const profileFormSchema = profileSettingsSchema
@@ -26,6 +31,8 @@ const profileFormSchema = profileSettingsSchema
   .extend({
     declaredHandicapIndex: handicapTextSchema,
   });
+
+const HANDEDNESS_OPTIONS = HANDEDNESS_VALUES.map((value) => ({ value, label: HANDEDNESS_LABELS[value] }));
 
 export function ProfileScreen(): ReactNode {
   const { displayName, level, handedness, declaredHandicapIndex } = useProfile();
@@ -39,6 +46,10 @@ export function ProfileScreen(): ReactNode {
       declaredHandicapIndex: declaredHandicapIndex === null ? '' : formatHandicapIndex(declaredHandicapIndex),
     },
   });
+  const [editedName, editedLevel, editedHandedness] = useWatch({
+    control,
+    name: ['displayName', 'level', 'handedness'],
+  });
   const { discardSheet, disableGuard } = useDiscardGuard(formState.isDirty);
 
   const saveProfile = handleSubmit((settings) => {
@@ -49,6 +60,23 @@ export function ProfileScreen(): ReactNode {
 
   return (
     <Screen header={<ScreenHeader title="Profile" />} footer={<Button label="Save" onPress={saveProfile} />}>
+      <PlayerCard
+        overline={`${LEVEL_LABELS[editedLevel]} golfer`}
+        name={editedName}
+        handedness={editedHandedness}
+      />
+      <Controller
+        control={control}
+        name="handedness"
+        render={({ field }) => (
+          <SegmentedControl
+            label="Handedness"
+            options={HANDEDNESS_OPTIONS}
+            value={field.value}
+            onChange={field.onChange}
+          />
+        )}
+      />
       <FormTextField
         control={control}
         name="displayName"
@@ -68,12 +96,6 @@ export function ProfileScreen(): ReactNode {
         control={control}
         name="level"
         render={({ field }) => <LevelPicker value={field.value} onChange={field.onChange} />}
-      />
-      <SectionHeader title="Your side of the ball" />
-      <Controller
-        control={control}
-        name="handedness"
-        render={({ field }) => <HandednessPicker value={field.value} onChange={field.onChange} />}
       />
       {discardSheet}
     </Screen>

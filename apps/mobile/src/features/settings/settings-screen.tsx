@@ -1,36 +1,40 @@
 import { COACH_STYLE_LABELS, updateProfile } from '@golf/domain/profile';
-import { LEVEL_LABELS, PRACTICE_LOCATION_LABELS } from '@golf/domain/skills';
+import { LEVEL_LABELS } from '@golf/domain/skills';
 import { router, type Href } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import Bell from 'lucide-react-native/icons/bell';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Download from 'lucide-react-native/icons/download';
 import FileText from 'lucide-react-native/icons/file-text';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Moon from 'lucide-react-native/icons/moon';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Sun from 'lucide-react-native/icons/sun';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
-import Timer from 'lucide-react-native/icons/timer';
 import Trash from 'lucide-react-native/icons/trash';
-import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 
 import { useServices } from '../../services/services.ts';
 import { useEnqueueMutation } from '../../sync/hooks.ts';
 import {
   Card,
+  CoachAvatar,
+  Column,
   IconTile,
   ListCard,
   ListRow,
+  LocationPicture,
+  PictureTile,
+  Row,
   Screen,
   ScreenHeader,
   SectionHeader,
   SegmentedControl,
+  useTheme,
 } from '../../ui/index.ts';
 import { useMembership } from '../membership/use-membership.ts';
-import { DistanceUnitPicker, HANDEDNESS_LABELS } from '../profile/profile-pickers.tsx';
+import { HandednessPicture } from '../profile/golfer-pictures.tsx';
+import { DistanceUnitPicker } from '../profile/profile-pickers.tsx';
 import { useProfile } from '../profile/use-profile.ts';
 import { WatchRow } from '../watch/watch-row.tsx';
 import { AccountCard } from './account-card.tsx';
@@ -66,6 +70,7 @@ function LinkRow({ icon, href, ...textProps }: LinkRowProps): ReactNode {
 
 export function SettingsScreen(): ReactNode {
   const { watchBridge } = useServices();
+  const { colors } = useTheme();
   const profile = useProfile();
   const hasBeenMember = useMembership() !== null;
   const { appearance, changeAppearance } = useAppearance();
@@ -75,30 +80,44 @@ export function SettingsScreen(): ReactNode {
   return (
     <Screen header={<ScreenHeader title="Settings" />}>
       <AccountCard />
-      <ListCard>
-        <LinkRow
-          icon={UserRound}
+      <Row align="stretch" canWrap>
+        <PictureTile
+          role="button"
+          columnCount={3}
           title="Profile"
-          subtitle={`${LEVEL_LABELS[profile.level]} · ${HANDEDNESS_LABELS[profile.handedness]}`}
-          href="/settings/profile"
+          description={LEVEL_LABELS[profile.level]}
+          picture={<HandednessPicture handedness={profile.handedness} />}
+          onPress={() => router.push('/settings/profile')}
         />
-        <LinkRow
-          icon={MessageCircle}
-          title="Coaching style"
-          subtitle={COACH_STYLE_LABELS[profile.coachStyle]}
-          href="/settings/coach"
+        <PictureTile
+          role="button"
+          columnCount={3}
+          title="Coach"
+          description={COACH_STYLE_LABELS[profile.coachStyle]}
+          picture={
+            <Column flex={1} align="center" justify="center" style={{ backgroundColor: colors.hero }}>
+              <CoachAvatar coachStyle={profile.coachStyle} size={52} />
+            </Column>
+          }
+          onPress={() => router.push('/settings/coach')}
         />
-        <LinkRow
-          icon={Timer}
-          title="Practice defaults"
-          subtitle={`${profile.practiceMinutes} min · ${PRACTICE_LOCATION_LABELS[profile.practiceLocation]}`}
-          href="/settings/practice"
+        <PictureTile
+          role="button"
+          columnCount={3}
+          title="Practice"
+          description={`${profile.practiceMinutes} min`}
+          picture={<LocationPicture location={profile.practiceLocation} />}
+          onPress={() => router.push('/settings/practice')}
         />
-        {hasBeenMember && (
-          <LinkRow icon={Bell} title="Notifications" subtitle="Reminders and alerts" href="/reminders" />
-        )}
-        {watchBridge && <WatchRow watchBridge={watchBridge} tileSize={TILE_SIZE} />}
-      </ListCard>
+      </Row>
+      {(hasBeenMember || watchBridge) && (
+        <ListCard>
+          {hasBeenMember && (
+            <LinkRow icon={Bell} title="Notifications" subtitle="Reminders and alerts" href="/reminders" />
+          )}
+          {watchBridge && <WatchRow watchBridge={watchBridge} tileSize={TILE_SIZE} />}
+        </ListCard>
+      )}
 
       <SectionHeader title="Units and appearance" />
       <Card gap={10}>
