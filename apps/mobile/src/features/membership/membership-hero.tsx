@@ -3,11 +3,24 @@ import Flag from 'lucide-react-native/icons/flag';
 import Route from 'lucide-react-native/icons/route';
 import Target from 'lucide-react-native/icons/target';
 import Video from 'lucide-react-native/icons/video';
-import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useState, type ReactNode } from 'react';
 
-import { Card, CoachAvatar, Column, IconTile, MAX_TEXT_SCALE, Row, Text } from '../../ui/index.ts';
+import {
+  Card,
+  CoachAvatar,
+  Column,
+  HeroLandscape,
+  IconTile,
+  MAX_TEXT_SCALE,
+  Row,
+  Text,
+  useIsShortWindow,
+} from '../../ui/index.ts';
 import { useProfile } from '../profile/use-profile.ts';
+
+/** From the top of the sun. With less free height, the landscape's foreground is cropped. */
+const LANDSCAPE_HEIGHT = 145;
+const MIN_LANDSCAPE_HEIGHT = 95;
 
 const BENEFITS: { icon: LucideIcon; title: string; detail: string }[] = [
   { icon: Target, title: 'A plan after every round', detail: 'Drills that fit your time and body' },
@@ -16,60 +29,62 @@ const BENEFITS: { icon: LucideIcon; title: string; detail: string }[] = [
   { icon: Flag, title: 'Scoring, stats and games', detail: 'Nine formats, live with friends' },
 ];
 
-/** Below this window height the details are left out, to keep the prices in view. */
-const SHORT_WINDOW_HEIGHT = 760;
+export function BenefitList({ isOnHero }: { isOnHero: boolean }): ReactNode {
+  const isCompact = useIsShortWindow() && isOnHero;
+  return BENEFITS.map(({ icon, title, detail }) => (
+    <Row key={title} gap={12}>
+      <IconTile
+        icon={icon}
+        size={isCompact ? 28 : 40}
+        color="accent"
+        backgroundColor={isOnHero ? 'heroControl' : 'hero'}
+      />
+      <Column flex={1}>
+        <Text
+          variant="bodyStrong"
+          color={isOnHero ? 'onHero' : 'text'}
+          maxFontSizeMultiplier={isCompact ? 1.15 : MAX_TEXT_SCALE}
+        >
+          {title}
+        </Text>
+        {!isCompact && (
+          <Text variant="caption" color={isOnHero ? 'onHeroMuted' : 'textMuted'}>
+            {detail}
+          </Text>
+        )}
+      </Column>
+    </Row>
+  ));
+}
 
-/** The golfer's coach, with what a member gets. */
+/** The golfer's coach, with what a member gets. A landscape fills any free height. */
 export function MembershipHero({ title }: { title: string }): ReactNode {
-  const isCompact = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const isCompact = useIsShortWindow();
+  const [freeHeight, setFreeHeight] = useState(0);
   return (
-    <Card variant="hero" gap={isCompact ? 10 : 16} style={styles.card}>
-      <Row>
-        <Column flex={1} gap={6}>
-          {!isCompact && (
-            <Text variant="overline" color="accent">
-              Membership
-            </Text>
-          )}
+    <Card variant="hero" gap={0} style={{ flexGrow: 1, padding: 0 }}>
+      <Column gap={isCompact ? 6 : 10} style={{ padding: 18 }}>
+        <Row style={{ marginBottom: 4 }}>
           <Text
             role="heading"
             variant={isCompact ? 'title' : 'largeTitle'}
             color="onHero"
             maxFontSizeMultiplier={1.2}
+            style={{ flex: 1 }}
           >
             {title}
           </Text>
-        </Column>
-        <CoachAvatar coachStyle={useProfile().coachStyle} size={isCompact ? 60 : 88} />
-      </Row>
-      <Column gap={isCompact ? 6 : 12}>
-        {BENEFITS.map((benefit) => (
-          <Row key={benefit.title} gap={12}>
-            <IconTile
-              icon={benefit.icon}
-              size={isCompact ? 28 : 42}
-              color="accent"
-              backgroundColor="heroControl"
-            />
-            <Column flex={1}>
-              <Text
-                variant="bodyStrong"
-                color="onHero"
-                maxFontSizeMultiplier={isCompact ? 1.15 : MAX_TEXT_SCALE}
-              >
-                {benefit.title}
-              </Text>
-              {!isCompact && (
-                <Text variant="caption" color="onHeroMuted">
-                  {benefit.detail}
-                </Text>
-              )}
-            </Column>
-          </Row>
-        ))}
+          <CoachAvatar coachStyle={useProfile().coachStyle} size={isCompact ? 60 : 74} />
+        </Row>
+        <BenefitList isOnHero />
+      </Column>
+      <Column flex={1} onLayout={(event) => setFreeHeight(event.nativeEvent.layout.height)}>
+        {freeHeight >= MIN_LANDSCAPE_HEIGHT && (
+          <HeroLandscape
+            style={{ position: 'absolute', bottom: Math.min(0, freeHeight - LANDSCAPE_HEIGHT) }}
+          />
+        )}
       </Column>
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ card: { justifyContent: 'space-evenly', flexGrow: 1 } });

@@ -6,14 +6,17 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactNode } from 'react';
 
 import { useServices } from '../../services/services.ts';
-import { Button, Column, IconTile, ListCard, ListRow, Notice, Screen, ScreenHeader } from '../../ui/index.ts';
+import { Button, IconTile, ListCard, ListRow, Notice, Screen, ScreenHeader } from '../../ui/index.ts';
+import { PlayerCard } from '../profile/player-card.tsx';
+import { useProfile } from '../profile/use-profile.ts';
 import { describeMembership } from './describe-membership.ts';
-import { MembershipHero } from './membership-hero.tsx';
+import { BenefitList } from './membership-hero.tsx';
 import { useMembership, useMembershipStatus } from './use-membership.ts';
 import { usePurchase } from './use-purchase.ts';
 
 export function MembershipScreen(): ReactNode {
   const { membershipClient } = useServices();
+  const { displayName, handedness } = useProfile();
   const membership = useMembership();
   const status = useMembershipStatus();
   const { startRequest, activeRequest, notice } = usePurchase();
@@ -58,9 +61,7 @@ export function MembershipScreen(): ReactNode {
           message="Your last payment didn’t go through. Update it in the store."
         />
       )}
-      <Column>
-        <MembershipHero title={title} />
-      </Column>
+      <PlayerCard overline={title} name={displayName} handedness={handedness} />
       {membership && (
         <ListCard>
           <ListRow
@@ -70,6 +71,7 @@ export function MembershipScreen(): ReactNode {
           />
         </ListCard>
       )}
+      <BenefitList isOnHero={false} />
     </Screen>
   );
 }
