@@ -13,6 +13,11 @@ export const scenes: Scenes = {
   'sign-in--email': ({ page }) => page.goto('/'),
   'sign-in--invalid-email': ({ page }) => requestCode(page, 'sam@example'),
   'sign-in--code': ({ page }) => requestCode(page, 'sam@example.com'),
+  async 'sign-in--wrong-code'({ page }) {
+    await requestCode(page, 'sam@example.com');
+    await page.getByRole('textbox', { name: 'Six-digit code' }).fill('654321');
+    await page.getByRole('alert').waitFor();
+  },
   async 'first-sync--loading'({ page, server }) {
     await page.route('**/v1/sync/pull', () => undefined);
     await openApp(page, await createTestAccount(server));

@@ -1,26 +1,24 @@
 import { signInCodeSchema } from '@golf/domain/api';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import MailCheck from 'lucide-react-native/icons/mail-check';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { useController, useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { getErrorMessage } from '../../services/api-client.ts';
 import { useServices } from '../../services/services.ts';
 import {
   Button,
+  Column,
   createFormResolver,
-  FONT_FAMILIES,
-  FormTextField,
   HeaderBar,
   IconButton,
-  IconTile,
+  Illustration,
   Screen,
   Text,
   useAndroidBack,
   useToast,
 } from '../../ui/index.ts';
+import { CODE_LENGTH, CodeField } from './code-field.tsx';
 import { useSession } from './session.tsx';
 
 const codeFormSchema = z.object({ code: signInCodeSchema });
@@ -29,10 +27,12 @@ export function CodeStep({ email, onBack }: { email: string; onBack(): void }): 
   const { authClient } = useServices();
   const { startSession } = useSession();
   const showToast = useToast();
-  const { control, handleSubmit, setError, setValue, reset, formState } = useForm({
+  const { control, handleSubmit, setError, clearErrors, reset, formState } = useForm({
     resolver: createFormResolver(codeFormSchema),
     defaultValues: { code: '' },
+    reValidateMode: 'onSubmit',
   });
+  const { field, fieldState } = useController({ control, name: 'code' });
   useAndroidBack(onBack);
 
   const submitCode = handleSubmit(async ({ code }) => {
@@ -44,8 +44,10 @@ export function CodeStep({ email, onBack }: { email: string; onBack(): void }): 
   });
 
   function changeCode(code: string): void {
-    setValue('code', code);
-    if (signInCodeSchema.safeParse(code).success && !formState.isSubmitting) void submitCode();
+    if (code === field.value) return;
+    field.onChange(code);
+    clearErrors();
+    if (code.length === CODE_LENGTH && !formState.isSubmitting) void submitCode();
   }
 
   async function resendCode(): Promise<void> {
@@ -67,37 +69,23 @@ export function CodeStep({ email, onBack }: { email: string; onBack(): void }): 
       }
       footer={<Button label="Sign in" isLoading={formState.isSubmitting} onPress={submitCode} />}
     >
-      <IconTile icon={MailCheck} size={64} />
       <Text role="heading" variant="largeTitle">
         Check your email
       </Text>
       <Text color="textMuted">
         We sent a six-digit code to <Text variant="bodyStrong">{email}</Text>. It works for 10 minutes.
       </Text>
-      <FormTextField
-        control={control}
-        name="code"
-        label="Six-digit code"
-        isLabelHidden
-        placeholder="······"
-        keyboardType="number-pad"
-        autoComplete="one-time-code"
-        autoFocus
-        maxFontSizeMultiplier={1.2}
-        style={styles.codeInput}
-        onChangeText={changeCode}
+      <CodeField code={field.value} errorMessage={fieldState.error?.message} onChange={changeCode} />
+      <Button
+        variant="link"
+        size="small"
+        label="Send a new code"
+
+        onPress={resendCode}
       />
-      <Button variant="link" size="small" label="Send a new code" onPress={resendCode} />
+      <Column justify="center" style={{ flexGrow: 1 }}>
+        <Illustration name="envelope" />
+      </Column>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  codeInput: {
-    minHeight: 76,
-    textAlign: 'center',
-    fontFamily: FONT_FAMILIES.display,
-    fontSize: 34,
-    letterSpacing: 10,
-  },
-});

@@ -14,12 +14,12 @@ import {
   Column,
   createFormResolver,
   FormTextField,
-  Illustration,
   Notice,
   Row,
   Screen,
   Text,
 } from '../../ui/index.ts';
+import { TeeShotLandscape } from '../profile/golfer-pictures.tsx';
 
 interface EmailStepProps {
   initialEmail: string;
@@ -70,8 +70,8 @@ export function EmailStep({ initialEmail, isSessionExpired, onCodeSent }: EmailS
 
   return (
     <Screen footer={footer}>
-      <Card variant="hero" gap={0} style={{ flexGrow: 1, padding: 8, marginTop: 8 }}>
-        <Column gap={12} justify="center" style={{ flexGrow: 1, padding: 14 }}>
+      <Card variant="hero" gap={0} style={{ flexGrow: 1, padding: 0, marginTop: 8 }}>
+        <Column gap={12} justify="center" style={{ flexGrow: 1, padding: 22, paddingBottom: 0 }}>
           <Text variant="overline" color="accent">
             Golf Improvement
           </Text>
@@ -87,7 +87,7 @@ export function EmailStep({ initialEmail, isSessionExpired, onCodeSent }: EmailS
             <Badge tone="accent" icon={TrendingUp} label="Improve" />
           </Row>
         </Column>
-        <Illustration name="green" />
+        <TeeShotLandscape handedness="right" />
       </Card>
     </Screen>
   );

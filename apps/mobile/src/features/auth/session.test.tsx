@@ -49,3 +49,23 @@ it('explains a code request that found no connection', async () => {
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/Needs connection/);
 });
+
+it('verifies a code pasted with spaces', async () => {
+  const services = createTestServices();
+  services.authClient.verifyCode.mockRejectedValue(new ConnectionError(null));
+  await submitEmail(services, 'sam@example.com');
+
+  await fireEvent.changeText(await screen.findByLabelText('Six-digit code'), ' 123 456 ');
+  await screen.findByRole('alert');
+
+  expect(services.authClient.verifyCode).toHaveBeenCalledWith('sam@example.com', '123456');
+});
+
+it('explains an incomplete code', async () => {
+  await submitEmail(createTestServices(), 'sam@example.com');
+  await fireEvent.changeText(await screen.findByLabelText('Six-digit code'), '123');
+
+  await fireEvent.press(screen.getByRole('button', { name: 'Sign in' }));
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Enter the six digits from the email.');
+});
