@@ -18,6 +18,7 @@ import {
   Row,
   Screen,
   Text,
+  useIsShortWindow,
 } from '../../ui/index.ts';
 import { TeeShotLandscape } from '../profile/golfer-pictures.tsx';
 
@@ -29,6 +30,7 @@ interface EmailStepProps {
 
 export function EmailStep({ initialEmail, isSessionExpired, onCodeSent }: EmailStepProps): ReactNode {
   const { authClient } = useServices();
+  const isShortWindow = useIsShortWindow();
   const { control, handleSubmit, setError, formState } = useForm({
     resolver: createFormResolver(requestCodeEndpoint.requestSchema),
     defaultValues: { email: initialEmail },
@@ -75,17 +77,24 @@ export function EmailStep({ initialEmail, isSessionExpired, onCodeSent }: EmailS
           <Text variant="overline" color="accent">
             Golf Improvement
           </Text>
-          <Text role="heading" variant="largeTitle" color="onHero" maxFontSizeMultiplier={1.15}>
+          <Text
+            role="heading"
+            variant={isShortWindow ? 'title' : 'largeTitle'}
+            color="onHero"
+            maxFontSizeMultiplier={1.15}
+          >
             Every round makes the next one better
           </Text>
           <Text color="onHeroMuted">
             Your coach reads your card, finds what costs you shots and plans practice that fits your week.
           </Text>
-          <Row gap={6} canWrap>
-            <Badge tone="onHero" icon={Flag} label="Play" />
-            <Badge tone="onHero" icon={Target} label="Practice" />
-            <Badge tone="accent" icon={TrendingUp} label="Improve" />
-          </Row>
+          {!isShortWindow && (
+            <Row gap={6} canWrap>
+              <Badge tone="onHero" icon={Flag} label="Play" />
+              <Badge tone="onHero" icon={Target} label="Practice" />
+              <Badge tone="accent" icon={TrendingUp} label="Improve" />
+            </Row>
+          )}
         </Column>
         <TeeShotLandscape handedness="right" />
       </Card>

@@ -67,7 +67,7 @@ export function MembershipScreen(): ReactNode {
           <ListRow
             leading={<IconTile icon={CalendarClock} />}
             title={detail}
-            subtitle="Billed by the store you joined in. Your history stays yours, member or not."
+            subtitle="Your history stays yours, member or not."
           />
         </ListCard>
       )}

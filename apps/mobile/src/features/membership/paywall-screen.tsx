@@ -20,6 +20,7 @@ import {
   Screen,
   ScreenHeader,
   Text,
+  useIsShortWindow,
 } from '../../ui/index.ts';
 import { useOpenWebPage } from '../settings/use-open-web-page.ts';
 import { MembershipHero } from './membership-hero.tsx';
@@ -104,12 +105,13 @@ function OfferScreen({ isLapsed }: { isLapsed: boolean }): ReactNode {
 
 function WelcomeScreen(): ReactNode {
   const { haptics } = useServices();
+  const isShortWindow = useIsShortWindow();
   useEffect(() => {
     haptics.playSuccess();
   }, [haptics]);
   return (
     <Screen footer={<Button label="Let’s go" trailingIcon={ArrowRight} onPress={navigateBack} />}>
-      <Illustration name="trophy" />
+      {!isShortWindow && <Illustration name="trophy" />}
       <MembershipHero title="You’re in. It’s all unlocked." />
     </Screen>
   );

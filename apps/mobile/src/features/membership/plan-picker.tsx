@@ -24,7 +24,7 @@ export function PlanPicker({ prices, value, onChange }: PlanPickerProps): ReactN
   const savingPercent = computeAnnualSavingPercent(prices.monthly.amount, prices.annual.amount);
   const captions = { annual: `a year (${formatMonthlyEquivalent(prices.annual)}/mo)`, monthly: 'a month' };
   return (
-    <Row role="radiogroup" aria-label="Plan" align="stretch" canWrap style={styles.plans}>
+    <Row role="radiogroup" aria-label="Plan" align="stretch" style={styles.plans}>
       {(['annual', 'monthly'] as const).map((plan) => (
         <Touchable
           key={plan}
@@ -35,10 +35,14 @@ export function PlanPicker({ prices, value, onChange }: PlanPickerProps): ReactN
           onPress={() => onChange(plan)}
         >
           <Row justify="space-between">
-            <Text variant="bodyStrong">{MEMBERSHIP_PLAN_LABELS[plan]}</Text>
+            <Text variant="bodyStrong" maxFontSizeMultiplier={1.4}>
+              {MEMBERSHIP_PLAN_LABELS[plan]}
+            </Text>
             <SelectionMark isSelected={plan === value} />
           </Row>
-          <Text variant="title">{prices[plan].displayPrice}</Text>
+          <Text variant="title" numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.2}>
+            {prices[plan].displayPrice}
+          </Text>
           <Text variant="caption" color="textMuted">
             {captions[plan]}
           </Text>
@@ -58,8 +62,7 @@ export function PlanPicker({ prices, value, onChange }: PlanPickerProps): ReactN
 const useStyles = createThemedStyles((colors) => ({
   plans: { marginTop: 8 },
   plan: {
-    flexGrow: 1,
-    minWidth: '48%',
+    flex: 1,
     padding: 14,
     borderRadius: RADIUS.card,
     borderWidth: 1.5,

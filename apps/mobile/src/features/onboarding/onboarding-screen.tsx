@@ -17,6 +17,7 @@ import {
   Text,
   TextField,
   useAndroidBack,
+  useIsShortWindow,
 } from '../../ui/index.ts';
 import { useSession } from '../auth/session.tsx';
 import { LevelPicker } from '../profile/level-picker.tsx';
@@ -79,6 +80,7 @@ export function OnboardingScreen(): ReactNode {
   const { createId, clock } = useServices();
   const { endSession } = useSession();
   const enqueueMutation = useEnqueueMutation();
+  const isShortWindow = useIsShortWindow();
   const [stepIndex, setStepIndex] = useState(0);
   const [settings, setSettings] = useState(DEFAULT_SETTINGS);
   const [severitiesByArea, setSeveritiesByArea] = useState<SeveritiesByArea>({});
@@ -137,11 +139,13 @@ export function OnboardingScreen(): ReactNode {
       contentKey={step.name}
       footer={<Button label={isLastStep ? finishLabel : 'Continue'} onPress={submitStep} />}
     >
-      <Column gap={10} style={{ paddingVertical: 10 }}>
-        <Text role="heading" variant="largeTitle" maxFontSizeMultiplier={1.15}>
+      <Column gap={isShortWindow ? 2 : 10} style={{ paddingVertical: isShortWindow ? 0 : 10 }}>
+        <Text role="heading" variant={isShortWindow ? 'heading' : 'largeTitle'} maxFontSizeMultiplier={1.15}>
           {step.title}
         </Text>
-        <Text color="textMuted">{step.subtitle}</Text>
+        <Text variant={isShortWindow ? 'caption' : 'body'} color="textMuted">
+          {step.subtitle}
+        </Text>
       </Column>
       {step.name === 'name' && (
         <>

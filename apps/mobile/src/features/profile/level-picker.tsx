@@ -1,7 +1,7 @@
 import { LEVEL_LABELS, LEVELS, type Level } from '@golf/domain/skills';
 import type { ReactNode } from 'react';
 
-import { Column, Contours, PictureTile, Row, Text, useTheme } from '../../ui/index.ts';
+import { Column, Contours, PictureTile, Row, Text, useIsShortWindow, useTheme } from '../../ui/index.ts';
 import { ScoreMark } from '../rounds/score-mark.tsx';
 
 /** `holeScores` are typical scores on three par 4s. */
@@ -44,6 +44,7 @@ function LevelPicture({ level }: { level: Level }): ReactNode {
 }
 
 export function LevelPicker({ value, onChange }: { value: Level; onChange(level: Level): void }): ReactNode {
+  const pictureHeight = useIsShortWindow() ? 96 : 136;
   return (
     <Row role="radiogroup" aria-label="Level" align="stretch" canWrap>
       {LEVELS.map((level) => (
@@ -52,7 +53,7 @@ export function LevelPicker({ value, onChange }: { value: Level; onChange(level:
           title={LEVEL_LABELS[level]}
           description={LEVEL_DETAILS[level].description}
           picture={<LevelPicture level={level} />}
-          pictureHeight={116}
+          pictureHeight={pictureHeight}
           isSelected={level === value}
           onPress={() => onChange(level)}
         />

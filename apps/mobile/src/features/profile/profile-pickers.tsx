@@ -25,6 +25,7 @@ import {
   Row,
   SegmentedControl,
   Stepper,
+  useIsShortWindow,
 } from '../../ui/index.ts';
 import { HandednessPicture } from './golfer-pictures.tsx';
 
@@ -73,6 +74,7 @@ const COACH_STYLE_SAMPLES: Record<CoachStyle, string> = {
 };
 
 export function CoachStylePicker({ value, onChange }: PickerProps<CoachStyle>): ReactNode {
+  const avatarSize = useIsShortWindow() ? 44 : 68;
   return (
     <Column role="radiogroup" aria-label="Coaching style" gap={10}>
       {COACH_STYLES.map((coachStyle) => (
@@ -80,7 +82,7 @@ export function CoachStylePicker({ value, onChange }: PickerProps<CoachStyle>): 
           key={coachStyle}
           title={COACH_STYLE_LABELS[coachStyle]}
           description={COACH_STYLE_SAMPLES[coachStyle]}
-          leading={<CoachAvatar coachStyle={coachStyle} size={68} />}
+          leading={<CoachAvatar coachStyle={coachStyle} size={avatarSize} />}
           isSelected={coachStyle === value}
           onPress={() => onChange(coachStyle)}
         />
