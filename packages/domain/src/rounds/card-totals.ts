@@ -68,6 +68,11 @@ export function computePlayerTotals(round: Round, player: Player): CardTotals {
   return sumCardHoles(getCardHoles(round, player, keptHoles ?? holes));
 }
 
+/** Formats the strokes of `totals`, with a star when they include a pickup. */
+export function formatTotalStrokes({ holeCount, strokes, hasPickup }: CardTotals): string {
+  return holeCount === 0 ? '–' : `${strokes}${hasPickup ? '*' : ''}`;
+}
+
 /** Formats `totals` as "+5 thru 6". */
 export function describeProgress({ toPar, holeCount }: CardTotals): string {
   return holeCount === 0 ? 'No scores yet' : `${formatToPar(toPar)} thru ${holeCount}`;

@@ -1,4 +1,4 @@
-import type { HoleScoreValues } from './hole-score.ts';
+import { MAX_PUTTS, MAX_STROKES, type HoleScoreValues } from './hole-score.ts';
 import type { PlayerHole } from './player-card.ts';
 import type { PuttLength } from './putt-length.ts';
 
@@ -22,4 +22,13 @@ export function getUpAndDown(hole: ScoredHole): boolean | null {
 /** Returns the recorded length of the first putt, or null when `score` has no putt. */
 export function getFirstPuttLength({ putts, firstPuttLength }: HoleScoreValues): PuttLength | null {
   return putts === 0 ? null : firstPuttLength;
+}
+
+/** Returns the most putts and penalties that fit `score`: together they are fewer than its strokes. */
+export function getStatMaximums(score: HoleScoreValues): { putts: number; penalties: number } {
+  const spareStrokeCount = (score.strokes ?? MAX_STROKES) - 1;
+  return {
+    putts: Math.min(MAX_PUTTS, spareStrokeCount - (score.penalties ?? 0)),
+    penalties: spareStrokeCount - (score.putts ?? 0),
+  };
 }

@@ -1,6 +1,6 @@
 export * from './add-past-round.ts';
 export * from './card-totals.ts';
-export * from './course-best.ts';
+export * from './course-history.ts';
 export * from './game-mutations.ts';
 export * from './game-sides.ts';
 export * from './game.ts';
@@ -17,4 +17,5 @@ export * from './round-draft.ts';
 export * from './round-mutations.ts';
 export * from './round.ts';
 export * from './score-text.ts';
+export * from './scoring-breakdown.ts';
 export * from './set-hole-score.ts';

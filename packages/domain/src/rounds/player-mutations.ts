@@ -10,6 +10,7 @@ import {
   hasPlayerScored,
   isRoundMember,
   playerSetupSchema,
+  replaceHoleScore,
   replacePlayer,
   roundType,
   type Player,
@@ -26,7 +27,7 @@ function addPlayer(round: Round, player: Player): Round {
   const teamScores = round.scores
     .filter(({ playerId }) => playerId === teammateId)
     .map((score) => ({ ...score, playerId: player.id }));
-  return { ...round, players: [...round.players, player], games, scores: [...round.scores, ...teamScores] };
+  return teamScores.reduce(replaceHoleScore, { ...round, players: [...round.players, player], games });
 }
 
 function editPlayer(round: Round, player: Player, setup: PlayerSetup, isHandicapEdited = false): Round {

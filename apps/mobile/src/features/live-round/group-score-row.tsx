@@ -81,7 +81,7 @@ export function GroupScoreRow({
   const strokesNote = strokeCount === 0 ? null : upperFirst(describeReceivedStrokes(strokeCount));
 
   return (
-    <Column role="group" aria-label={`Score for ${sideName}`} gap={4}>
+    <Column role="group" aria-label={`Score for ${sideName}`} gap={3}>
       <Row gap={6}>
         <SideAvatars round={blankRound} playerIds={playerIds} size={24} />
         <Text variant="bodyStrong" numberOfLines={1} maxFontSizeMultiplier={MAX_CONTROL_TEXT_SCALE}>

@@ -12,15 +12,16 @@ import { Button, Icon, IconButton, Row, Text, type ButtonProps } from '../../ui/
 import { WolfControls } from '../games/wolf-controls.tsx';
 import { useRoundValue } from '../rounds/use-round.ts';
 import { SyncNotice } from '../sync-status/sync-notice.tsx';
-import { SCORING_CONTROL_SIZE } from './layout-metrics.ts';
+import { SCORING_CONTROL_SIZE, useIsCompact } from './layout-metrics.ts';
 import { useHoleScore, useLiveRound } from './live-round-context.ts';
 import { useFinishRound } from './use-finish-round.ts';
 
 /** Being offline is normal on a course, so it takes one line instead of a banner. */
 function ConnectionStatus(): ReactNode {
+  const isCompact = useIsCompact();
   if (useSyncStatus() !== 'offline') return <SyncNotice />;
   return (
-    <Row gap={6} justify="center" style={styles.offlineLine}>
+    <Row gap={6} justify="center" style={isCompact ? styles.compactOfflineLine : styles.offlineLine}>
       <Icon icon={CloudOff} size={15} color="textMuted" />
       <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.1}>
         No signal. Scores are saved on this phone.
@@ -111,7 +112,9 @@ export function LiveFooter({
 }
 
 const styles = StyleSheet.create({
-  offlineLine: { marginTop: -8, marginBottom: -3 },
+  // It fits in the padding below the page, so losing the signal moves no control.
+  offlineLine: { position: 'absolute', top: -9, left: 0, right: 0 },
+  compactOfflineLine: { marginTop: -8, marginBottom: -3 },
   secondaryButton: { paddingHorizontal: 18 },
   primaryButton: { flex: 1, paddingHorizontal: 10 },
 });

@@ -2,6 +2,7 @@ import {
   createUnplayedScore,
   getHoleScore,
   setHoleScore,
+  type CardHole,
   type HoleScore,
   type HoleScoreChanges,
   type Player,
@@ -20,6 +21,8 @@ interface LiveRound {
   holes: Omit<PlayerHole, 'score'>[];
   /** Strokes per hole by player id. */
   receivedStrokes: Record<string, number[]>;
+  /** The golfer's holes from their last rounds on this course, oldest first. */
+  recentCourseHoles: CardHole[];
 }
 
 export const LiveRoundContext = createContext<LiveRound | null>(null);

@@ -1,13 +1,19 @@
 import { computeCardStrokes } from '@golf/domain/formats';
-import { findNextHoleIndex, findScrambleTeam, getPlayerHoles, roundType } from '@golf/domain/rounds';
+import {
+  findNextHoleIndex,
+  findScrambleTeam,
+  getPlayerHoles,
+  listRecentCourseHoles,
+  roundType,
+} from '@golf/domain/rounds';
 import { Redirect } from 'expo-router';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 
 import { useAccount } from '../../sync/account-context.ts';
-import { useLocalValue } from '../../sync/hooks.ts';
 import { NotFoundScreen, Screen } from '../../ui/index.ts';
-import { getCurrentHoleValue } from '../rounds/current-hole.ts';
+import { selectFinishedRounds } from '../rounds/use-finished-rounds.ts';
 import { useOwnRound, useRoundValue, useRouteRoundId, type OwnRound } from '../rounds/use-round.ts';
+import { useStoredHoleIndex } from '../rounds/use-stored-hole-index.ts';
 import { HolePager } from './hole-pager.tsx';
 import { HoleStrip } from './hole-strip.tsx';
 import { LiveFooter } from './live-footer.tsx';
@@ -16,12 +22,10 @@ import { LiveRoundContext } from './live-round-context.ts';
 import { RoundMenuSheet, type MenuStep } from './round-menu-sheet.tsx';
 import { useClearedStatsNotice } from './use-cleared-stats-notice.ts';
 
-/** Returns the hole on show, which is stored so that the app reopens on it. */
+/** Returns the current `playOrderIndex`, which is stored so that the app reopens on it. */
 function useCurrentHole({ round, player }: OwnRound): [number, (playOrderIndex: number) => void] {
   const { store } = useAccount();
-  const [storedIndex, setStoredIndex] = useLocalValue(
-    useMemo(() => getCurrentHoleValue(round.id), [round.id]),
-  );
+  const [storedIndex, setStoredIndex] = useStoredHoleIndex(round.id);
   const [initialIndex] = useState(
     () => storedIndex ?? findNextHoleIndex(store.getDocument(roundType, round.id) ?? round, player),
   );
@@ -35,14 +39,20 @@ function LiveRound({ round, player }: OwnRound): ReactNode {
   const [currentIndex, setCurrentIndex] = useCurrentHole({ round, player });
   const [prefersGroupView, setPrefersGroupView] = useState(round.ownerId === player.userId);
   const [menuStep, setMenuStep] = useState<MenuStep | null>(null);
+  const { store, userId } = useAccount();
+  // Read once: a subscription to all rounds would make each score tap scale with the history.
+  const [recentCourseHoles] = useState(() =>
+    listRecentCourseHoles(round, selectFinishedRounds(store, userId)),
+  );
   const liveRound = useMemo(
     () => ({
       blankRound: round,
       player,
       holes: getPlayerHoles(round, player),
       receivedStrokes: computeCardStrokes(round),
+      recentCourseHoles,
     }),
-    [round, player],
+    [round, player, recentCourseHoles],
   );
   useClearedStatsNotice(round.id, player.id);
 

@@ -1,33 +1,37 @@
 import { chunk } from 'es-toolkit/array/chunk';
-import { range } from 'es-toolkit/math/range';
 import type { ReactNode } from 'react';
 
-import { Button, Column, Row, Sheet } from '../../ui/index.ts';
+import { Button, Column, Row, Sheet, Text } from '../../ui/index.ts';
 import { ScoreKey } from './score-key.tsx';
 
-interface NumberSheetProps<Value> {
+interface NumberSheetProps {
   title: string;
-  options: readonly Value[];
+  hint?: string;
+  /** A multiple of `columnCount` fills every row. */
+  options: readonly number[];
   columnCount?: number;
-  value: Value | null;
+  value: number | null;
   /** Other answers, such as Clear. */
   actions?: { label: string; onPress(): void }[];
-  formatOption?(option: Value): string;
-  onSelect(value: NoInfer<Value>): void;
+  formatOption?(option: number): string;
+  isOptionDisabled?(option: number): boolean;
+  onSelect(value: number): void;
   onClose(): void;
 }
 
-/** Picks one of `options`, each a number or a numeric range, in a single tap. */
-export function NumberSheet<Value extends string | number>({
+/** Picks one of `options` in a single tap. */
+export function NumberSheet({
   title,
+  hint,
   options,
   columnCount = 5,
   value,
   actions = [],
   formatOption = String,
+  isOptionDisabled,
   onSelect,
   onClose,
-}: NumberSheetProps<Value>): ReactNode {
+}: NumberSheetProps): ReactNode {
   function closeAndRun(runAction: () => void): void {
     onClose();
     runAction();
@@ -35,6 +39,7 @@ export function NumberSheet<Value extends string | number>({
 
   return (
     <Sheet isOpen title={title} onClose={onClose}>
+      {hint !== undefined && <Text color="textMuted">{hint}</Text>}
       <Column role="radiogroup" aria-label={title} gap={8}>
         {chunk(options, columnCount).map((rowOptions) => (
           <Row key={rowOptions[0]} gap={8}>
@@ -44,11 +49,9 @@ export function NumberSheet<Value extends string | number>({
                 text={formatOption(option)}
                 label={formatOption(option)}
                 isSelected={option === value}
+                isDisabled={isOptionDisabled?.(option)}
                 onPress={() => closeAndRun(() => onSelect(option))}
               />
-            ))}
-            {range(columnCount - rowOptions.length).map((index) => (
-              <Column key={index} flex={1} />
             ))}
           </Row>
         ))}

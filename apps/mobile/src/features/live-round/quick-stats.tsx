@@ -1,5 +1,5 @@
 import { getItemAt } from '@golf/domain/primitives';
-import { getGreenInRegulation, getUpAndDown, MAX_PUTTS, MAX_STROKES } from '@golf/domain/rounds';
+import { getGreenInRegulation, getStatMaximums, getUpAndDown } from '@golf/domain/rounds';
 import { range } from 'es-toolkit/math/range';
 import ArrowUpLeft from 'lucide-react-native/icons/arrow-up-left';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
@@ -7,13 +7,12 @@ import Check from 'lucide-react-native/icons/check';
 import { useState, type ReactNode } from 'react';
 
 import { Row } from '../../ui/index.ts';
-import { FirstPuttButton } from './first-putt-button.tsx';
 import { useHoleScore, useLiveRound } from './live-round-context.ts';
 import { NumberSheet } from './number-sheet.tsx';
+import { PuttingStats } from './putting-stats.tsx';
 import { StatSelector, StatTile } from './stat-controls.tsx';
 
-/** The last putts option, which stands for this many or more. */
-const MANY_PUTTS = 4;
+const PENALTY_COLUMN_COUNT = 5;
 
 const FAIRWAY_OPTIONS = [
   { value: 'left', label: 'Left', icon: ArrowUpLeft },
@@ -36,21 +35,11 @@ export function QuickStats({ playOrderIndex }: { playOrderIndex: number }): Reac
   const { player, holes } = useLiveRound();
   const { par } = getItemAt(holes, playOrderIndex);
   const [score, changeScore] = useHoleScore(player.id, playOrderIndex);
-  const [editedStat, setEditedStat] = useState<'putts' | 'penalties' | null>(null);
+  const [isPenaltySheetOpen, setIsPenaltySheetOpen] = useState(false);
 
-  const spareStrokeCount = (score.strokes ?? MAX_STROKES) - 1;
-  const maximums = {
-    putts: Math.min(MAX_PUTTS, spareStrokeCount - (score.penalties ?? 0)),
-    penalties: spareStrokeCount - (score.putts ?? 0),
-  };
-  const puttOptions = range(MANY_PUTTS + 1).map((putts) => ({
-    value: putts,
-    label:
-      putts === MANY_PUTTS && (score.putts ?? 0) < MANY_PUTTS
-        ? `${MANY_PUTTS}+`
-        : String(putts === MANY_PUTTS ? score.putts : putts),
-    isDisabled: putts > maximums.putts,
-  }));
+  const maximumPenalties = getStatMaximums(score).penalties;
+  const penaltyRowCount =
+    score.strokes === null ? 1 : Math.ceil((maximumPenalties + 1) / PENALTY_COLUMN_COUNT);
   const inferredGreen = getGreenInRegulation({ par, score: { ...score, greenInRegulation: null } });
   const inferredUpAndDown = getUpAndDown({ par, score: { ...score, upAndDown: null } });
   const isGreenHit = score.greenInRegulation ?? inferredGreen;
@@ -58,20 +47,7 @@ export function QuickStats({ playOrderIndex }: { playOrderIndex: number }): Reac
 
   return (
     <>
-      <StatSelector
-        label="Putts"
-        labelControl={
-          score.putts === 0 ? null : (
-            <FirstPuttButton
-              value={score.firstPuttLength}
-              onChange={(firstPuttLength) => changeScore({ firstPuttLength })}
-            />
-          )
-        }
-        options={puttOptions}
-        value={score.putts && Math.min(score.putts, MANY_PUTTS)}
-        onChange={(putts) => (putts === MANY_PUTTS ? setEditedStat('putts') : changeScore({ putts }))}
-      />
+      <PuttingStats score={score} onChange={changeScore} />
       {par > 3 && (
         <StatSelector
           label="Fairway"
@@ -101,16 +77,27 @@ export function QuickStats({ playOrderIndex }: { playOrderIndex: number }): Reac
           isPositive={score.sandSave}
           onPress={() => changeScore({ sandSave: getNextOverride(score.sandSave, null) })}
         />
-        <StatTile label="Penalties" value={score.penalties} onPress={() => setEditedStat('penalties')} />
+        <StatTile label="Penalties" value={score.penalties} onPress={() => setIsPenaltySheetOpen(true)} />
       </Row>
-      {editedStat && (
+      {isPenaltySheetOpen && (
         <NumberSheet
-          title={editedStat === 'putts' ? 'How many putts?' : 'Penalty strokes'}
-          options={range(maximums[editedStat] + 1)}
-          value={score[editedStat]}
-          actions={[{ label: 'Clear', onPress: () => changeScore({ [editedStat]: null }) }]}
-          onSelect={(value) => changeScore({ [editedStat]: value })}
-          onClose={() => setEditedStat(null)}
+          title="Penalty strokes"
+          hint={
+            score.strokes === null
+              ? 'Count them in your score for the hole too.'
+              : `They are part of your ${score.strokes}. Raise your score first to fit more.`
+          }
+          options={range(penaltyRowCount * PENALTY_COLUMN_COUNT)}
+          columnCount={PENALTY_COLUMN_COUNT}
+          value={score.penalties}
+          actions={
+            score.penalties === null
+              ? []
+              : [{ label: 'Clear', onPress: () => changeScore({ penalties: null }) }]
+          }
+          isOptionDisabled={(penalties) => penalties > maximumPenalties}
+          onSelect={(penalties) => changeScore({ penalties })}
+          onClose={() => setIsPenaltySheetOpen(false)}
         />
       )}
     </>

@@ -1,16 +1,14 @@
 import { canOrganizeRound } from '@golf/domain/rounds';
 import { router } from 'expo-router';
 import Flag from 'lucide-react-native/icons/flag';
-import Route from 'lucide-react-native/icons/route';
-import Table2 from 'lucide-react-native/icons/table-2';
 import Trash from 'lucide-react-native/icons/trash';
-import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 
 import { useAccount } from '../../sync/account-context.ts';
-import { Button, IconTile, ListCard, ListRow, Sheet, Text } from '../../ui/index.ts';
+import { Button, IconButton, ListCard, PictureTile, Row, Sheet, Text } from '../../ui/index.ts';
 import { describeDeletion, useDeleteRound } from '../rounds/delete-round.ts';
 import { RoundDateRow } from '../rounds/round-date-row.tsx';
+import { ShortcutPicture } from '../rounds/shortcut-picture.tsx';
 import { FinishOptions } from './finish-options.tsx';
 import { useLiveRound } from './live-round-context.ts';
 
@@ -18,10 +16,10 @@ const STEP_TITLES = { menu: 'This round', finish: 'Finish here?', delete: 'Delet
 export type MenuStep = keyof typeof STEP_TITLES;
 
 const LINKS = [
-  { path: 'scorecard', icon: Table2, title: 'Full scorecard' },
-  { path: 'game-plan', icon: Route, title: 'Game Plan' },
-  { path: 'group', icon: Users, title: 'Players and games' },
-];
+  { path: 'scorecard', pictureName: 'scorecard', title: 'Full scorecard' },
+  { path: 'game-plan', pictureName: 'course', title: 'Game Plan' },
+  { path: 'group', pictureName: 'friends', title: 'Players and games' },
+] as const;
 
 interface RoundMenuSheetProps {
   step: MenuStep;
@@ -44,29 +42,44 @@ export function RoundMenuSheet({ step, onChangeStep, onSelectHole }: RoundMenuSh
   return (
     <Sheet isOpen title={STEP_TITLES[step]} onClose={closeSheet}>
       {step === 'menu' && (
-        <ListCard>
-          {LINKS.map(({ path, icon, title }) => (
-            <ListRow
-              key={path}
-              title={title}
-              leading={<IconTile icon={icon} size={40} />}
-              onPress={() => openLink(path)}
-            />
-          ))}
-          {player.status !== 'finished' && (
-            <ListRow
-              title="Finish or leave"
-              leading={<IconTile icon={Flag} size={40} />}
-              onPress={() => onChangeStep('finish')}
-            />
+        <>
+          <Row gap={8} align="stretch">
+            {LINKS.map(({ path, pictureName, title }) => (
+              <PictureTile
+                key={path}
+                role="button"
+                columnCount={3}
+                title={title}
+                picture={<ShortcutPicture name={pictureName} />}
+                onPress={() => openLink(path)}
+              />
+            ))}
+          </Row>
+          {canOrganizeRound(blankRound, userId) && (
+            <ListCard>
+              <RoundDateRow round={blankRound} player={player} />
+            </ListCard>
           )}
-          {canOrganizeRound(blankRound, userId) && <RoundDateRow round={blankRound} player={player} />}
-          <ListRow
-            title="Delete round"
-            leading={<IconTile icon={Trash} size={40} color="danger" backgroundColor="dangerSurface" />}
-            onPress={() => onChangeStep('delete')}
-          />
-        </ListCard>
+          <Row gap={8}>
+            <IconButton
+              variant="danger"
+              size={56}
+              icon={Trash}
+              label="Delete round"
+              onPress={() => onChangeStep('delete')}
+            />
+            {player.status === 'finished' ? (
+              <Button variant="secondary" label="Back to the card" style={{ flex: 1 }} onPress={closeSheet} />
+            ) : (
+              <Button
+                icon={Flag}
+                label="Finish or leave"
+                style={{ flex: 1 }}
+                onPress={() => onChangeStep('finish')}
+              />
+            )}
+          </Row>
+        </>
       )}
       {step === 'finish' && <FinishOptions onSelectHole={onSelectHole} onClose={closeSheet} />}
       {step === 'delete' && (

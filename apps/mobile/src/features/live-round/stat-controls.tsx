@@ -2,22 +2,13 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { createThemedStyles, Icon, RADIUS, Row, Text, Touchable } from '../../ui/index.ts';
+import { createThemedStyles, Icon, MIN_TARGET_SIZE, RADIUS, Row, Text, Touchable } from '../../ui/index.ts';
 import { MAX_CONTROL_TEXT_SCALE, SCORING_CONTROL_SIZE } from './layout-metrics.ts';
-
-export function StatLabel({ text }: { text: string }): ReactNode {
-  const styles = useStyles();
-  return (
-    <Text variant="bodyStrong" maxFontSizeMultiplier={1.1} style={styles.selectorLabel}>
-      {text}
-    </Text>
-  );
-}
 
 interface StatSelectorProps<Value> {
   label: string;
-  /** Replaces the visible `label`. */
-  labelControl?: ReactNode;
+  /** `small` fits longer option labels. */
+  size?: 'regular' | 'small';
   options: readonly { value: Value; label: string; icon?: LucideIcon; isDisabled?: boolean }[];
   value: NoInfer<Value> | null;
   onChange(value: Value | null): void;
@@ -26,15 +17,18 @@ interface StatSelectorProps<Value> {
 /** An optional stat. Pressing the selected option makes it untracked again. */
 export function StatSelector<Value extends string | number>({
   label,
-  labelControl,
+  size = 'regular',
   options,
   value,
   onChange,
 }: StatSelectorProps<Value>): ReactNode {
   const styles = useStyles();
+  const isSmall = size === 'small';
   return (
     <Row gap={0}>
-      {labelControl ?? <StatLabel text={label} />}
+      <Text variant="bodyStrong" maxFontSizeMultiplier={1.1} style={styles.selectorLabel}>
+        {label}
+      </Text>
       <View role="radiogroup" aria-label={label} style={styles.track}>
         {options.map((option) => {
           const isSelected = option.value === value;
@@ -47,11 +41,16 @@ export function StatSelector<Value extends string | number>({
               aria-checked={isSelected}
               disabled={option.isDisabled}
               hasHaptic
-              style={[styles.segment, isSelected && styles.selectedSegment]}
+              style={[styles.segment, isSmall && styles.smallSegment, isSelected && styles.selectedSegment]}
               onPress={() => onChange(isSelected ? null : option.value)}
             >
               {option.icon && <Icon icon={option.icon} size={16} color={color} />}
-              <Text variant="button" color={color} maxFontSizeMultiplier={MAX_CONTROL_TEXT_SCALE}>
+              <Text
+                variant={isSmall ? 'captionStrong' : 'button'}
+                color={color}
+                numberOfLines={1}
+                maxFontSizeMultiplier={isSmall ? 1.05 : MAX_CONTROL_TEXT_SCALE}
+              >
                 {option.label}
               </Text>
             </Touchable>
@@ -98,7 +97,7 @@ const useStyles = createThemedStyles((colors) => {
     borderRadius: RADIUS.control,
   } as const;
   return {
-    selectorLabel: { width: 72 },
+    selectorLabel: { width: 70 },
     track: {
       flex: 1,
       flexDirection: 'row',
@@ -106,6 +105,7 @@ const useStyles = createThemedStyles((colors) => {
       backgroundColor: colors.surfaceMuted,
     },
     segment: { ...control, flexDirection: 'row', gap: 3 },
+    smallSegment: { minHeight: MIN_TARGET_SIZE },
     selectedSegment: { backgroundColor: colors.primary },
     tile: { ...control, borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
     positiveTile: { borderColor: colors.tint, backgroundColor: colors.tint },

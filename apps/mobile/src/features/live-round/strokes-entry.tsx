@@ -14,27 +14,34 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useServices } from '../../services/services.ts';
-import { Card, Column, IconButton, Notice, Row, Text } from '../../ui/index.ts';
+import { Card, Column, IconButton, Notice, RADIUS, Row, Text } from '../../ui/index.ts';
 import { StrokeDots } from '../rounds/stroke-dots.tsx';
 import { MAX_CONTROL_TEXT_SCALE, SCORING_CONTROL_SIZE, useIsCompact } from './layout-metrics.ts';
 import { useHoleScore, useLiveRound } from './live-round-context.ts';
 import { getQuickScores, StrokesKey } from './score-key.tsx';
 
-function useScoreCaption(score: HoleScore, par: number, receivedStrokeCount: number): string {
+interface ScoreCaption {
+  title: string;
+  detail: string | null;
+}
+
+function useScoreCaption(score: HoleScore, par: number, receivedStrokeCount: number): ScoreCaption {
   const { blankRound, player } = useLiveRound();
-  if (score.isPickedUp) {
+  const { strokes, isPickedUp, playOrderIndex } = score;
+  if (isPickedUp) {
     const { countedStrokes } = getItemAt(
       getCardHoles({ ...blankRound, scores: [score] }, player),
-      score.playOrderIndex,
+      playOrderIndex,
     );
-    return `Picked up · counts as ${countedStrokes}`;
+    return { title: 'Picked up', detail: `Counts as ${countedStrokes}` };
   }
-  if (score.strokes === null)
-    return receivedStrokeCount === 0 ? 'Tap your score' : `Your net par is ${par + receivedStrokeCount}`;
-  if (score.strokes === 1) return 'Hole in one';
-  const grossName = getScoreName(score.strokes - par);
-  const netName = getScoreName(score.strokes - receivedStrokeCount - par).toLowerCase();
-  return receivedStrokeCount === 0 ? grossName : `${grossName} · net ${netName}`;
+  const netPar = par + receivedStrokeCount;
+  if (strokes === null)
+    return { title: 'Your score', detail: netPar === par ? null : `Net par is ${netPar}` };
+  return {
+    title: strokes === 1 ? 'Hole in one' : getScoreName(strokes - par),
+    detail: netPar === par ? null : `Net ${getScoreName(strokes - netPar).toLowerCase()}`,
+  };
 }
 
 /** The golfer's own strokes: a stepper that starts from par, and one-tap scores. */
@@ -47,7 +54,7 @@ export function StrokesEntry({ playOrderIndex }: { playOrderIndex: number }): Re
   const { strokes, isPickedUp } = score;
   const receivedStrokeCount = receivedStrokes[player.id]?.[playOrderIndex] ?? 0;
   const caption = useScoreCaption(score, par, receivedStrokeCount);
-  const buttonProps = { variant: 'secondary', size: isCompact ? SCORING_CONTROL_SIZE : 68 } as const;
+  const buttonProps = { variant: 'secondary', size: SCORING_CONTROL_SIZE } as const;
   const authorId = score.fieldEdits.strokes?.authorId;
 
   function stepStrokes(difference: number): void {
@@ -57,6 +64,12 @@ export function StrokesEntry({ playOrderIndex }: { playOrderIndex: number }): Re
 
   return (
     <>
+      {authorId !== undefined && isHoleScored(score) && !isConfirmedByPlayer(score) && (
+        <Notice
+          message={`${getSideName(blankRound, [authorId]) || 'Another player'} entered this for you.`}
+          action={{ label: 'Confirm', onPress: () => changeScore({ strokes, isPickedUp }) }}
+        />
+      )}
       <Card gap={4} style={[styles.stepper, isCompact && styles.compactStepper]}>
         <IconButton
           {...buttonProps}
@@ -65,27 +78,33 @@ export function StrokesEntry({ playOrderIndex }: { playOrderIndex: number }): Re
           isDisabled={strokes === 1}
           onPress={() => stepStrokes(-1)}
         />
-        <Column flex={1} align="center" accessible aria-live="polite">
+        <Row flex={1} justify="center" gap={12} accessible aria-live="polite">
           <Text
             variant="numeral"
             color={isHoleScored(score) ? 'text' : 'borderStrong'}
             maxFontSizeMultiplier={1}
-            style={isCompact && styles.compactNumeral}
+            style={isCompact ? styles.compactNumeral : styles.numeral}
           >
             {strokes ?? (isPickedUp ? 'X' : '?')}
           </Text>
-          <Row gap={5}>
-            <StrokeDots strokeCount={receivedStrokeCount} size={6} />
-            <Text
-              variant="captionStrong"
-              color="textMuted"
-              align="center"
-              maxFontSizeMultiplier={MAX_CONTROL_TEXT_SCALE}
-            >
-              {caption}
+          <Column style={styles.caption}>
+            <Text variant="subheading" maxFontSizeMultiplier={MAX_CONTROL_TEXT_SCALE}>
+              {caption.title}
             </Text>
-          </Row>
-        </Column>
+            {caption.detail !== null && (
+              <Row gap={5}>
+                <Text
+                  variant="captionStrong"
+                  color="textMuted"
+                  maxFontSizeMultiplier={MAX_CONTROL_TEXT_SCALE}
+                >
+                  {caption.detail}
+                </Text>
+                <StrokeDots strokeCount={receivedStrokeCount} size={6} />
+              </Row>
+            )}
+          </Column>
+        </Row>
         <IconButton
           {...buttonProps}
           icon={Plus}
@@ -111,19 +130,15 @@ export function StrokesEntry({ playOrderIndex }: { playOrderIndex: number }): Re
           />
         ))}
       </Row>
-      {authorId !== undefined && isHoleScored(score) && !isConfirmedByPlayer(score) && (
-        <Notice
-          message={`${getSideName(blankRound, [authorId]) || 'Another player'} entered this for you.`}
-          action={{ label: 'Confirm', onPress: () => changeScore({ strokes, isPickedUp }) }}
-        />
-      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  stepper: { minHeight: 140, flexDirection: 'row', alignItems: 'center', paddingVertical: 8 },
-  compactStepper: { minHeight: 86, paddingVertical: 2, paddingBottom: 6, paddingHorizontal: 10 },
-  compactNumeral: { fontSize: 52, lineHeight: 54 },
+  stepper: { flexDirection: 'row', alignItems: 'center', padding: 8, borderRadius: RADIUS.pill },
+  compactStepper: { padding: 0, borderWidth: 0 },
+  numeral: { fontSize: 56, lineHeight: 60 },
+  compactNumeral: { fontSize: 46, lineHeight: 52 },
+  caption: { minWidth: 84 },
   tallKeys: { minHeight: 64 },
 });

@@ -1,9 +1,8 @@
 import { getCourseHoleCount, type CourseCard } from '@golf/domain/courses';
 import { getItemAt, toCalendarDate } from '@golf/domain/primitives';
-import { addPastRound, deleteRound, type FinishedRound } from '@golf/domain/rounds';
+import { addPastRound, deleteRound, isSameCourse, type FinishedRound } from '@golf/domain/rounds';
 import { subDays } from 'date-fns/subDays';
 import { sumBy } from 'es-toolkit/math/sumBy';
-import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
@@ -14,8 +13,9 @@ import {
   Button,
   createFormResolver,
   EmptyState,
-  FormTextField,
+  ListCard,
   navigateBack,
+  Row,
   Screen,
   ScreenHeader,
   SectionHeader,
@@ -28,12 +28,17 @@ import { useHandicapIndex } from '../handicap/use-handicap-index.ts';
 import { MembersOnly } from '../membership/members-only.tsx';
 import { useProfile } from '../profile/use-profile.ts';
 import { formatPastDate } from '../progress/format-past-date.ts';
+import { RoundRow } from '../rounds/round-row.tsx';
 import { useFinishedRounds } from '../rounds/use-finished-rounds.ts';
-import { HoleEntry, type EnteredScore, type EnteredScores } from './hole-entry.tsx';
+import { HoleEntry, type EnteredScores } from './hole-entry.tsx';
 import { createTotalSchema } from './past-round-form.ts';
 import { listPlayedHoles, RoundDetailFields, type RoundDetails } from './round-details.tsx';
+import type { EnteredScore } from './score-keypad.tsx';
+import { TotalHero } from './total-hero.tsx';
 
 const TITLE = 'Add a past round';
+const LISTED_ROUND_COUNT = 3;
+const FOOTER_BUTTON_STYLE = { flex: 1, paddingHorizontal: 8 };
 
 /** Defaults to the tees last played on `card`, and to all of its holes. */
 function createDetails(card: CourseCard, date: Date, finishedRounds: readonly FinishedRound[]): RoundDetails {
@@ -41,6 +46,25 @@ function createDetails(card: CourseCard, date: Date, finishedRounds: readonly Fi
   const lastTeeSetId = finishedRounds.findLast(({ round }) => round.courseCardId === card.id)?.teeSet.id;
   const teeSet = teeSets.find(({ id }) => id === lastTeeSetId) ?? getItemAt(teeSets, 0);
   return { card, teeSet, layout: getCourseHoleCount(card.course) === 9 ? 'front' : 'full', date };
+}
+
+/** The latest rounds on `card`, so that the golfer does not add one twice. */
+function CourseRounds({ card }: { card: CourseCard }): ReactNode {
+  const latestRounds = useFinishedRounds()
+    .filter(({ round }) => isSameCourse(round, { courseCardId: card.id, course: card.course }))
+    .slice(-LISTED_ROUND_COUNT)
+    .reverse();
+  if (latestRounds.length === 0) return null;
+  return (
+    <>
+      <SectionHeader title="Already saved here" />
+      <ListCard>
+        {latestRounds.map(({ round, player }) => (
+          <RoundRow key={round.id} round={round} player={player} />
+        ))}
+      </ListCard>
+    </>
+  );
 }
 
 function PastRoundForm(): ReactNode {
@@ -121,8 +145,8 @@ function PastRoundForm(): ReactNode {
     return (
       <>
         <HoleEntry
-          courseName={details.card.course.name}
-          holes={holes}
+          details={details}
+          handicapIndex={handicapIndex}
           scores={scores}
           onChange={setScores}
           onSave={(holeScores) => saveRound(details, null, holeScores)}
@@ -134,31 +158,28 @@ function PastRoundForm(): ReactNode {
   }
 
   const submitTotal = handleSubmit(({ totalStrokes }) => saveRound(details, totalStrokes, []));
-  const footer =
-    hasSavedRound && !hasUnsavedInput ? (
-      <Button label="Done" onPress={navigateBack} />
-    ) : (
-      <Button label="Save round" onPress={submitTotal} />
-    );
-  return (
-    <Screen header={<ScreenHeader title={TITLE} />} footer={footer}>
-      {coursePicker}
-      <RoundDetailFields details={details} onChange={setDetails} />
-      <SectionHeader title="What did you shoot?" />
-      <FormTextField
-        control={control}
-        name="totalStrokes"
-        label="Total strokes"
-        placeholder={`Par is ${par}`}
-        inputMode="numeric"
-        onSubmitEditing={() => submitTotal()}
-      />
+  const primaryAction =
+    hasSavedRound && !hasUnsavedInput
+      ? { label: 'Done', onPress: navigateBack }
+      : { label: 'Save round', onPress: submitTotal };
+  const footer = (
+    <Row gap={8} align="stretch">
       <Button
         variant="secondary"
-        icon={Grid3x3}
-        label="Enter hole by hole"
+        label="Hole by hole"
+        accessibilityLabel="Enter hole by hole"
+        style={FOOTER_BUTTON_STYLE}
         onPress={() => setIsEnteringHoles(true)}
       />
+      <Button {...primaryAction} style={FOOTER_BUTTON_STYLE} />
+    </Row>
+  );
+  return (
+    <Screen header={<ScreenHeader title={TITLE} />} footer={footer}>
+      <TotalHero control={control} par={par} holeCount={holes.length} />
+      {coursePicker}
+      <RoundDetailFields details={details} onChange={setDetails} />
+      <CourseRounds card={details.card} />
       {discardSheet}
     </Screen>
   );

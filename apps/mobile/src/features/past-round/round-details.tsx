@@ -2,10 +2,11 @@ import { getCourseHoleCount, type CourseCard, type TeeSet } from '@golf/domain/c
 import { findPlayedRating } from '@golf/domain/handicap';
 import { getItemAt } from '@golf/domain/primitives';
 import { createPlayOrder, ROUND_LAYOUTS } from '@golf/domain/rounds';
+import { listCardHoles, type CardHole } from '@golf/domain/strategy';
 import type { ReactNode } from 'react';
 
 import { useServices } from '../../services/services.ts';
-import { Column, Notice, Row, SegmentedControl, Text } from '../../ui/index.ts';
+import { Notice, Row, SegmentedControl, Text } from '../../ui/index.ts';
 import { TeePicker } from '../courses/tee-picker.tsx';
 
 type Layout = keyof typeof ROUND_LAYOUTS;
@@ -27,18 +28,10 @@ export interface RoundDetails {
   date: Date;
 }
 
-export interface PlayedHole {
-  holeNumber: number;
-  par: number;
-}
-
-export function listPlayedHoles({ teeSet, layout }: RoundDetails): PlayedHole[] {
-  return createPlayOrder({ courseHoleCount: teeSet.holes.length, ...ROUND_LAYOUTS[layout] }).map(
-    (holeNumber) => ({
-      holeNumber,
-      par: getItemAt(teeSet.holes, holeNumber - 1).par,
-    }),
-  );
+export function listPlayedHoles({ card, teeSet, layout }: RoundDetails): CardHole[] {
+  const holes = listCardHoles(card.course, teeSet.id);
+  const playOrder = createPlayOrder({ courseHoleCount: holes.length, ...ROUND_LAYOUTS[layout] });
+  return playOrder.map((holeNumber) => getItemAt(holes, holeNumber - 1));
 }
 
 /** The tees, holes and date of a past round. */
@@ -53,16 +46,21 @@ export function RoundDetailFields({
   const { course } = details.card;
   return (
     <>
-      <Column gap={6}>
-        <Text variant="captionStrong" color="textMuted">
-          Tees
-        </Text>
-        <TeePicker
-          course={course}
-          teeSetId={details.teeSet.id}
-          onChange={(teeSet) => onChange({ ...details, teeSet })}
+      <Row justify="space-between">
+        <Text variant="bodyStrong">Date played</Text>
+        <DateTimePicker
+          mode="date"
+          label="Date played"
+          value={details.date}
+          maximumDate={clock.getNow()}
+          onChange={(date) => onChange({ ...details, date })}
         />
-      </Column>
+      </Row>
+      <TeePicker
+        course={course}
+        teeSetId={details.teeSet.id}
+        onChange={(teeSet) => onChange({ ...details, teeSet })}
+      />
       {findPlayedRating(details.teeSet, listPlayedHoles(details)) === null && (
         <Notice
           tone="warning"
@@ -75,16 +73,6 @@ export function RoundDetailFields({
         value={details.layout}
         onChange={(layout) => onChange({ ...details, layout })}
       />
-      <Row justify="space-between">
-        <Text variant="bodyStrong">Date played</Text>
-        <DateTimePicker
-          mode="date"
-          label="Date played"
-          value={details.date}
-          maximumDate={clock.getNow()}
-          onChange={(date) => onChange({ ...details, date })}
-        />
-      </Row>
     </>
   );
 }

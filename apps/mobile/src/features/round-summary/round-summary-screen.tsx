@@ -1,21 +1,20 @@
 import { getCoachLine, selectRoundMoment } from '@golf/domain/coach-voice';
 import { computeLeaderboard, getRankedGames } from '@golf/domain/formats';
 import {
-  getPlayerHoles,
+  getCardHoles,
   isBestOnCourse,
   setPlayerWithdrawn,
   type FinishedRound,
   type Round,
 } from '@golf/domain/rounds';
-import { router, useIsFocused } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
+import { router } from 'expo-router';
+import Mic from 'lucide-react-native/icons/mic';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useEnqueueMutation } from '../../sync/hooks.ts';
 import {
   Button,
+  Card,
   CoachAvatar,
   IconTile,
   ListCard,
@@ -26,7 +25,6 @@ import {
   Screen,
   SectionHeader,
   Text,
-  useTheme,
 } from '../../ui/index.ts';
 import { StrokesLostCard } from '../diagnosis/strokes-lost-card.tsx';
 import { PlanComparisonCard } from '../game-plan/plan-comparison-card.tsx';
@@ -36,31 +34,34 @@ import { RoundPlanButton, RoundPlanCard } from '../practice/round-plan-card.tsx'
 import { useProfile } from '../profile/use-profile.ts';
 import { useOpenHole } from '../rounds/use-open-hole.ts';
 import { Scorecard } from '../rounds/scorecard.tsx';
+import { ScoringCard } from '../rounds/scoring-card.tsx';
 import { useFinishedRounds } from '../rounds/use-finished-rounds.ts';
 import { useRouteRound, type OwnRound } from '../rounds/use-round.ts';
 import { SyncNotice } from '../sync-status/sync-notice.tsx';
 import { VitalityChangesCard } from '../vitality/vitality-changes-card.tsx';
 import { SummaryActions } from './summary-actions.tsx';
+import { SummaryHeader } from './summary-header.tsx';
 import { SummaryHero } from './summary-hero.tsx';
 
-/** Continues the hero behind the status bar. */
-function HeroStatusBar(): ReactNode {
-  const { top } = useSafeAreaInsets();
-  return (
-    <View style={{ height: top, marginTop: -top, backgroundColor: useTheme().colors.hero }}>
-      {useIsFocused() && <StatusBar style="light" />}
-    </View>
-  );
-}
+const RECAP_ACTION = {
+  variant: 'outline',
+  size: 'small',
+  icon: Mic,
+  label: 'Tell your coach how it went',
+  onPress: () => router.push('/coaching-inputs'),
+} as const;
 
 function CoachRemark({ finishedRound }: { finishedRound: FinishedRound }): ReactNode {
   const moment = selectRoundMoment(finishedRound, useFinishedRounds());
   const { coachStyle } = useProfile();
   return (
-    <Row gap={12} style={{ paddingVertical: 2 }}>
-      <CoachAvatar coachStyle={coachStyle} size={40} />
-      <Text>“{getCoachLine(coachStyle, moment, finishedRound.round.id)}”</Text>
-    </Row>
+    <Card variant="tint" style={{ padding: 12 }}>
+      <Row gap={12}>
+        <CoachAvatar coachStyle={coachStyle} size={40} />
+        <Text>“{getCoachLine(coachStyle, moment, finishedRound.round.id)}”</Text>
+      </Row>
+      <Button {...RECAP_ACTION} />
+    </Card>
   );
 }
 
@@ -92,6 +93,7 @@ function RoundSummary({ round, player }: OwnRound): ReactNode {
   const openHole = useOpenHole(round.id);
   const finishedRounds = useFinishedRounds();
   const finishedRound = finishedRounds.find((candidate) => candidate.round.id === round.id);
+  const holes = getCardHoles(round, player, finishedRound?.holes);
 
   function resumeRound(): void {
     if (enqueueMutation(setPlayerWithdrawn, { roundId: round.id, playerId: player.id, isWithdrawn: false }))
@@ -100,7 +102,7 @@ function RoundSummary({ round, player }: OwnRound): ReactNode {
 
   return (
     <Screen
-      header={<HeroStatusBar />}
+      header={<SummaryHeader round={round} player={player} />}
       footer={
         finishedRound ? (
           <RoundPlanButton roundId={round.id} />
@@ -112,7 +114,7 @@ function RoundSummary({ round, player }: OwnRound): ReactNode {
       <SummaryHero
         round={round}
         player={player}
-        holes={finishedRound?.holes ?? getPlayerHoles(round, player)}
+        holes={holes}
         isBestOnCourse={finishedRound !== undefined && isBestOnCourse(finishedRound, finishedRounds)}
       />
       <SyncNotice />
@@ -122,7 +124,7 @@ function RoundSummary({ round, player }: OwnRound): ReactNode {
       {finishedRound?.isScramble && (
         <Notice message="A Scramble earns Vitality, and stays out of your stats and handicap." />
       )}
-      {finishedRound && <CoachRemark finishedRound={finishedRound} />}
+      {finishedRound ? <CoachRemark finishedRound={finishedRound} /> : <Button {...RECAP_ACTION} />}
       <GameResults round={round} />
       {finishedRound && (
         <>
@@ -138,7 +140,8 @@ function RoundSummary({ round, player }: OwnRound): ReactNode {
             title="Scorecard"
             action={{ label: 'Full card', onPress: () => router.push(`/rounds/${round.id}/scorecard`) }}
           />
-          <Scorecard round={round} player={player} onSelectHole={openHole} />
+          <ScoringCard holes={holes} />
+          <Scorecard round={round} player={player} hasStats onSelectHole={openHole} />
         </>
       )}
       <SummaryActions round={round} player={player} />

@@ -1,12 +1,11 @@
 import { canOrganizeRound } from '@golf/domain/rounds';
 import { router } from 'expo-router';
-import Mic from 'lucide-react-native/icons/mic';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 
 import { useAccount } from '../../sync/account-context.ts';
-import { ConfirmSheet, IconTile, ListCard, ListRow } from '../../ui/index.ts';
+import { ConfirmSheet, IconTile, ListCard, ListRow, SectionHeader } from '../../ui/index.ts';
 import { describeDeletion, useDeleteRound } from '../rounds/delete-round.ts';
 import { RoundDateRow } from '../rounds/round-date-row.tsx';
 import type { OwnRound } from '../rounds/use-round.ts';
@@ -19,12 +18,8 @@ export function SummaryActions({ round, player }: OwnRound): ReactNode {
   const closeSheet = (): void => setOpenSheet(null);
   return (
     <>
+      <SectionHeader title="Something not right?" />
       <ListCard>
-        <ListRow
-          title="Tell your coach how it went"
-          leading={<IconTile icon={Mic} size={40} />}
-          onPress={() => router.push('/coaching-inputs')}
-        />
         {player.totalStrokes === null ? (
           <ListRow
             title="Correct a handicap"

@@ -6,39 +6,29 @@ import type { ReactNode } from 'react';
 
 import { useNow } from '../../services/use-now.ts';
 import { Button, Card, Column, Row, Text } from '../../ui/index.ts';
-import { formatDay } from '../practice/format-day.ts';
+import { LiveRoundHero } from './live-round-hero.tsx';
+import { describeLiveStatus } from './round-text.ts';
 import { useOwnRounds } from './use-own-rounds.ts';
 import type { OwnRound } from './use-round.ts';
 
-const VARIANT_COLORS = {
-  hero: { overline: 'accent', title: 'onHero', detail: 'onHeroMuted', button: 'accent' },
-  tint: { overline: 'primary', title: 'text', detail: 'textMuted', button: 'primary' },
-} as const;
-
-type CardVariant = keyof typeof VARIANT_COLORS;
-
-function LiveRoundCard({ round, player, variant }: OwnRound & { variant: CardVariant }): ReactNode {
-  const colors = VARIANT_COLORS[variant];
+function LiveRoundCard({ round, player }: OwnRound): ReactNode {
   const totals = computePlayerTotals(round, player);
   const hasStarted = totals.holeCount > 0;
-  const date = formatDay(round.playedOn, toCalendarDate(useNow()));
+  const today = toCalendarDate(useNow());
   return (
-    <Card variant={variant}>
+    <Card variant="tint">
       <Row canWrap>
         <Column gap={2} style={{ flexGrow: 1, flexShrink: 1, flexBasis: 150 }}>
-          <Text variant="overline" color={colors.overline}>
-            {hasStarted ? 'In progress' : 'Up next'} · {date}
+          <Text variant="overline" color="primary">
+            {describeLiveStatus(round, hasStarted, today)}
           </Text>
-          <Text variant="heading" color={colors.title}>
-            {round.course.name}
-          </Text>
-          <Text color={colors.detail}>
+          <Text variant="heading">{round.course.name}</Text>
+          <Text color="textMuted">
             {hasStarted ? describeProgress(totals) : describePlayOrder(round.playOrder)}
             {round.players.length > 1 && ` · ${formatCount(round.players.length, 'player')}`}
           </Text>
         </Column>
         <Button
-          variant={colors.button}
           size="small"
           label={hasStarted ? 'Resume' : 'Tee off'}
           trailingIcon={ArrowRight}
@@ -50,8 +40,9 @@ function LiveRoundCard({ round, player, variant }: OwnRound & { variant: CardVar
 }
 
 /** A card for each round that the golfer has not ended. Only the first takes `variant`, as a screen has one hero. */
-export function LiveRoundCards({ variant }: { variant: CardVariant }): ReactNode {
-  return useOwnRounds('live').map((ownRound, index) => (
-    <LiveRoundCard key={ownRound.round.id} {...ownRound} variant={index === 0 ? variant : 'tint'} />
-  ));
+export function LiveRoundCards({ variant }: { variant: 'hero' | 'tint' }): ReactNode {
+  return useOwnRounds('live').map((ownRound, index) => {
+    const RoundCard = index === 0 && variant === 'hero' ? LiveRoundHero : LiveRoundCard;
+    return <RoundCard key={ownRound.round.id} {...ownRound} />;
+  });
 }

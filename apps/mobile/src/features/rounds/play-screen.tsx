@@ -1,17 +1,11 @@
 import { getGameName } from '@golf/domain/formats';
 import { getSideName } from '@golf/domain/rounds';
 import { router } from 'expo-router';
-import Backpack from 'lucide-react-native/icons/backpack';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Flag from 'lucide-react-native/icons/flag';
 import Mail from 'lucide-react-native/icons/mail';
-import MapIcon from 'lucide-react-native/icons/map';
 import Repeat from 'lucide-react-native/icons/repeat';
 import ScanLine from 'lucide-react-native/icons/scan-line';
-import Sparkles from 'lucide-react-native/icons/sparkles';
-import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { useAccount } from '../../sync/account-context.ts';
 import {
@@ -23,7 +17,7 @@ import {
   IconButton,
   ListCard,
   Notice,
-  RADIUS,
+  PictureTile,
   Row,
   Screen,
   SectionHeader,
@@ -35,6 +29,7 @@ import { SyncNotice } from '../sync-status/sync-notice.tsx';
 import { LiveRoundCards } from './live-round-cards.tsx';
 import { SideAvatars } from './player-avatar.tsx';
 import { RoundRow } from './round-row.tsx';
+import { ShortcutPicture } from './shortcut-picture.tsx';
 import { useOwnRounds } from './use-own-rounds.ts';
 import type { OwnRound } from './use-round.ts';
 
@@ -43,13 +38,13 @@ const MAX_AVATAR_COUNT = 4;
 const START_ACTION = { label: 'Start a round', icon: Flag, onPress: () => router.push('/rounds/new') };
 
 const SHORTCUTS = [
-  { title: 'Courses', icon: MapIcon, path: '/courses' },
-  { title: 'Scan a card', icon: ScanLine, path: '/courses/scan' },
-  { title: 'Your bag', icon: Backpack, path: '/bag' },
-  { title: 'Friends', icon: Users, path: '/friends' },
-  { title: 'Formats', icon: Sparkles, path: '/formats' },
-  { title: 'Event prep', icon: CalendarDays, path: '/tournaments' },
-];
+  { title: 'Courses', pictureName: 'course', path: '/courses' },
+  { title: 'Scan a card', pictureName: 'scorecard', path: '/courses/scan' },
+  { title: 'Your bag', pictureName: 'bag', path: '/bag' },
+  { title: 'Friends', pictureName: 'friends', path: '/friends' },
+  { title: 'Formats', pictureName: 'trophy', path: '/formats' },
+  { title: 'Event prep', pictureName: 'calendar', path: '/tournaments' },
+] as const;
 
 function InviteNotice(): ReactNode {
   const [invite, ...otherInvites] = useInvites().filter(({ status }) => status === 'invited');
@@ -147,13 +142,15 @@ export function PlayScreen(): ReactNode {
       <StartSection hasHistory={endedRounds.length > 0} />
       {lastGroupRound && <RepeatGroupCard {...lastGroupRound} />}
       <Row canWrap gap={8} align="stretch">
-        {SHORTCUTS.map(({ title, icon, path }) => (
-          <Card key={path} gap={6} style={styles.shortcut} onPress={() => router.push(path)}>
-            <Icon icon={icon} size={22} color="primary" />
-            <Text variant="captionStrong" align="center" maxFontSizeMultiplier={1.4}>
-              {title}
-            </Text>
-          </Card>
+        {SHORTCUTS.map(({ title, pictureName, path }) => (
+          <PictureTile
+            key={path}
+            role="button"
+            columnCount={3}
+            title={title}
+            picture={<ShortcutPicture name={pictureName} />}
+            onPress={() => router.push(path)}
+          />
         ))}
       </Row>
       {endedRounds.length > 0 && (
@@ -172,14 +169,3 @@ export function PlayScreen(): ReactNode {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  shortcut: {
-    flexGrow: 1,
-    flexBasis: '30%',
-    alignItems: 'center',
-    paddingVertical: 12,
-    paddingHorizontal: 4,
-    borderRadius: RADIUS.control,
-  },
-});

@@ -1,6 +1,12 @@
 import { getGameName } from '@golf/domain/formats';
 import { formatDate } from '@golf/domain/primitives';
-import { computePlayerTotals, formatToPar, getCardHoles, type CardHole } from '@golf/domain/rounds';
+import {
+  computePlayerTotals,
+  formatToPar,
+  formatTotalStrokes,
+  getCardHoles,
+  type CardHole,
+} from '@golf/domain/rounds';
 import { clamp } from 'es-toolkit/math/clamp';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -38,7 +44,8 @@ function ScoreBars({ holes }: { holes: CardHole[] }): ReactNode {
 
 export function RoundRow({ round, player }: OwnRound): ReactNode {
   const styles = useStyles();
-  const { holeCount, strokes, toPar, hasPickup } = computePlayerTotals(round, player);
+  const totals = computePlayerTotals(round, player);
+  const { holeCount, toPar } = totals;
   const isFinished = player.status === 'finished';
   const length = isFinished ? `${holeCount} holes` : `Stopped after ${holeCount}`;
   const [month, day] = formatDate(round.playedOn, 'short').split(' ');
@@ -62,8 +69,7 @@ export function RoundRow({ round, player }: OwnRound): ReactNode {
       {holeCount > 0 && (
         <Column align="flex-end">
           <Text variant="title" color={isFinished ? 'text' : 'textMuted'} maxFontSizeMultiplier={1.2}>
-            {strokes}
-            {hasPickup && '*'}
+            {formatTotalStrokes(totals)}
           </Text>
           <Text variant="micro" color={toPar < 0 ? 'underPar' : 'textMuted'}>
             {formatToPar(toPar)}

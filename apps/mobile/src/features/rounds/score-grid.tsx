@@ -11,13 +11,13 @@ export interface GridRow {
   key: string;
   label: string;
   /** A `course` row is short and tinted, like the printed rows of a card. */
-  kind: 'course' | 'score';
+  kind: 'course' | 'score' | 'stat';
   renderCell(playOrderIndex: number): ReactNode;
   describeCell(playOrderIndex: number): string;
   formatTotal(playOrderIndexes: number[]): string;
 }
 
-const ROW_HEIGHTS = { heading: 34, course: 26, score: 44 };
+const ROW_HEIGHTS = { heading: 34, course: 26, score: 44, stat: 26 };
 const COLUMN_WIDTHS = { label: 56, hole: 24, total: 40 };
 const MAX_GRID_SCALE = 1.6;
 
@@ -120,7 +120,7 @@ export function ScoreGrid({ playOrder, rows, onPress }: ScoreGridProps): ReactNo
   }
 
   function renderEdgeText({ kind }: GridRow, text: string): ReactNode {
-    return <GridText isSmall={kind === 'course'}>{text}</GridText>;
+    return <GridText isSmall={kind !== 'score'}>{text}</GridText>;
   }
 
   return (
@@ -166,6 +166,7 @@ const useStyles = createThemedStyles((colors) => ({
   heading: { backgroundColor: colors.hero },
   course: { backgroundColor: colors.tint },
   score: { borderTopWidth: 1, borderTopColor: colors.border },
+  stat: { borderTopWidth: 1, borderTopColor: colors.border },
   holes: { flexGrow: 1, flexDirection: 'row' },
   totals: { borderLeftWidth: 1, borderLeftColor: colors.border },
   cell: { alignItems: 'center', justifyContent: 'center' },

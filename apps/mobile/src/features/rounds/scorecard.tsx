@@ -1,6 +1,7 @@
 import { computeCardStrokes, getScoringSides } from '@golf/domain/formats';
 import { convertDistance, getItemAt, type DistanceUnit } from '@golf/domain/primitives';
 import {
+  formatTotalStrokes,
   getCardHoles,
   getPlayerHoles,
   getSidePlayers,
@@ -18,6 +19,7 @@ import { useProfile } from '../profile/use-profile.ts';
 import { getShortSideLabel } from './round-text.ts';
 import { createCourseRow, ScoreGrid, useGridScale, type GridRow } from './score-grid.tsx';
 import { describeScore, ScoreMark } from './score-mark.tsx';
+import { createStatRows } from './stat-rows.tsx';
 import { describeReceivedStrokes, StrokeDots } from './stroke-dots.tsx';
 import type { OwnRound } from './use-round.ts';
 
@@ -63,8 +65,8 @@ function createSideRow(
     describeCell: (index) =>
       `${describeScore(getItemAt(marks, index))}, ${describeReceivedStrokes(receivedStrokes[index] ?? 0)}`,
     formatTotal(indexes) {
-      const { holeCount, strokes, hasPickup } = sumCardHoles(indexes.map((index) => getItemAt(holes, index)));
-      return holeCount === 0 ? '' : `${strokes}${hasPickup ? '*' : ''}`;
+      const totals = sumCardHoles(indexes.map((index) => getItemAt(holes, index)));
+      return totals.holeCount === 0 ? '' : formatTotalStrokes(totals);
     },
   };
 }
@@ -74,6 +76,8 @@ interface ScorecardProps extends OwnRound {
   receivedStrokes?: Record<string, number[]>;
   /** Adds the distance and stroke index rows. */
   hasDetails?: boolean;
+  /** Adds the golfer's tracked quick stats below their scores. */
+  hasStats?: boolean;
   onSelectHole?(playOrderIndex: number): void;
 }
 
@@ -83,6 +87,7 @@ export function Scorecard({
   player,
   receivedStrokes = computeCardStrokes(round),
   hasDetails,
+  hasStats,
   onSelectHole,
 }: ScorecardProps): ReactNode {
   const { distanceUnit } = useProfile();
@@ -96,9 +101,10 @@ export function Scorecard({
       'Par',
       holes.map((hole) => hole.par),
     ),
-    ...getScoringSides(round).map((playerIds) =>
+    ...getScoringSides(round).flatMap((playerIds) => [
       createSideRow({ round, player }, playerIds, markSize, receivedStrokes[getItemAt(playerIds, 0)]),
-    ),
+      ...(hasStats && playerIds.includes(player.id) ? createStatRows(holes) : []),
+    ]),
   ];
   const notes = [
     Object.values(receivedStrokes).flat().some(Boolean) && 'Dots are handicap strokes.',

@@ -1,13 +1,12 @@
 import { router } from 'expo-router';
 
-import { useGuardedWrite } from '../../sync/hooks.ts';
-import { getCurrentHoleValue } from './current-hole.ts';
+import { useStoredHoleIndex } from './use-stored-hole-index.ts';
 
 /** Returns a function that leaves the current screen for Live Round, on the hole at `playOrderIndex`. */
 export function useOpenHole(roundId: string): (playOrderIndex: number) => void {
-  const runWrite = useGuardedWrite();
+  const [, setHoleIndex] = useStoredHoleIndex(roundId);
   return (playOrderIndex) => {
-    runWrite((store) => store.setLocalValue(getCurrentHoleValue(roundId), playOrderIndex));
+    setHoleIndex(playOrderIndex);
     router.dismissTo(`/rounds/${roundId}`);
   };
 }
