@@ -1,4 +1,5 @@
-import { finishRound } from '@golf/domain/rounds';
+import { toCalendarDate } from '@golf/domain/primitives';
+import { finishRound, setRoundDate } from '@golf/domain/rounds';
 import { PICKUP, type HoleEntry } from '@golf/domain/test/group-builders';
 import { createTestMember, expireMembership } from '@golf/server/test/test-account';
 
@@ -68,6 +69,7 @@ export const scenes: Scenes = {
     openLiveRound(context, { courseName: 'The Royal and Ancient Links of Upper Windermere' }),
   async 'live-round--with-plan'({ page, server }) {
     const { golfer, roundId } = await startPlannedRound(server, await createCourseGolfer(server));
+    await golfer.applyMutation(setRoundDate, { roundId, playedOn: toCalendarDate(server.clock.getNow()) });
     for (const ageInDays of [14, 7]) await addBogeyRound(golfer, ageInDays);
     await openApp(page, golfer, `/rounds/${roundId}`);
     await page.getByRole('tab', { name: /^Hole 7/ }).click();

@@ -47,6 +47,14 @@ describe('players', () => {
     expect(getHoleScore(joinedRound, CY, 0).strokes).toBe(3);
   });
 
+  it('keeps scores in hole order when a player joins a Scramble', () => {
+    const round = buildGroupRound({ game: { format: 'scramble' }, holes: Array(2).fill([4, null]) });
+
+    const { scores } = applyToRound(round, savePlayer, { player: { ...round.players[1], id: CY } });
+
+    expect(scores.map(({ playOrderIndex }) => playOrderIndex)).toEqual([0, 0, 0, 1, 1, 1]);
+  });
+
   it('removes a guest from the games', () => {
     const round = buildGroupRound({ game: { format: 'skins' }, holes: [[4, 5, 6]] });
 

@@ -1,18 +1,14 @@
 import { range } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
 
-import { buildFinishedRound, buildRoundArgs, USER_ID } from '../../test/builders.ts';
+import { buildFinishedRound, USER_ID } from '../../test/builders.ts';
 import { applyToRound, buildGroupRound, FRIEND_USER_ID, PLAYER_IDS } from '../../test/group-builders.ts';
 import {
-  addPastRound,
   computePlayerTotals,
   deleteRound,
   findFinishedRound,
   finishRound,
-  getGreenInRegulation,
-  getUpAndDown,
   setRoundDate,
-  setTotalStrokes,
 } from './index.ts';
 
 const [ANN, BOB, CY] = PLAYER_IDS;
@@ -120,43 +116,3 @@ it('keeps a friend’s scores when the owner deletes the round', () => {
   });
 });
 
-describe('a past round', () => {
-  function addRound(result) {
-    const { players, ...details } = buildRoundArgs(USER_ID);
-    const args = { ...details, player: players[0], totalStrokes: null, holeScores: [], ...result };
-    return addPastRound.applyChange(null, args, { userId: USER_ID, occurredAt: '2026-06-01T00:00:00.000Z' });
-  }
-
-  it('counts at the time it was played', () => {
-    expect(findFinishedRound(addRound({ totalStrokes: 90 }), USER_ID).finishedAt).toBe(
-      '2026-05-14T09:00:00.000Z',
-    );
-  });
-
-  it('is refused with an impossible total', () => {
-    expect(() => addRound({ totalStrokes: 9 })).toThrow('A total for 18 holes runs from 36 to 270.');
-  });
-
-  it('is refused with a hole missing', () => {
-    expect(() => addRound({ holeScores: Array(17).fill({ strokes: 5 }) })).toThrow('every hole');
-  });
-
-  it('can have its total corrected', () => {
-    const round = applyToRound(addRound({ totalStrokes: 90 }), setTotalStrokes, { totalStrokes: 88 });
-
-    expect(computePlayerTotals(round, round.players[0]).toPar).toBe(16);
-  });
-});
-
-it.each([
-  [{ strokes: 4, putts: 2 }, true, null],
-  [{ strokes: 4, putts: 1 }, false, true],
-  [{ strokes: 5, putts: 2 }, false, false],
-  [{ strokes: 5 }, null, null],
-  [{ strokes: 5, putts: 1, upAndDown: false }, false, false],
-  [{ strokes: 5, putts: 2, greenInRegulation: true }, true, null],
-])('infers from %j on a par 4: green %s, up and down %s', (changes, ...expectedStats) => {
-  const [hole] = findFinishedRound(buildFinishedRound(Array(9).fill(changes)), USER_ID).holes;
-
-  expect([getGreenInRegulation(hole), getUpAndDown(hole)]).toEqual(expectedStats);
-});

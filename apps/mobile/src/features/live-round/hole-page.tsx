@@ -2,10 +2,9 @@ import { getScoringSides } from '@golf/domain/formats';
 import { memo, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { SCREEN_MARGIN } from '../../ui/index.ts';
+import { SCREEN_MARGIN, useIsShortWindow } from '../../ui/index.ts';
 import { GamesCard } from './games-card.tsx';
 import { GroupScoreRow } from './group-score-row.tsx';
-import { useIsCompact } from './layout-metrics.ts';
 import { LiveHoleHero } from './live-hole-hero.tsx';
 import { useLiveRound } from './live-round-context.ts';
 import { QuickStats } from './quick-stats.tsx';
@@ -19,7 +18,7 @@ interface HolePageProps {
 /** The hero takes the free height, which keeps the controls at the bottom of a tall phone. */
 export const HolePage = memo(function HolePage({ playOrderIndex, isGroupView }: HolePageProps): ReactNode {
   const { blankRound } = useLiveRound();
-  const isCompact = useIsCompact();
+  const isCompact = useIsShortWindow();
   return (
     <ScrollView
       alwaysBounceVertical={false}

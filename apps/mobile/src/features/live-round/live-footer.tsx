@@ -8,17 +8,17 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useSyncStatus } from '../../sync/hooks.ts';
-import { Button, Icon, IconButton, Row, Text, type ButtonProps } from '../../ui/index.ts';
+import { Button, Icon, IconButton, Row, Text, useIsShortWindow, type ButtonProps } from '../../ui/index.ts';
 import { WolfControls } from '../games/wolf-controls.tsx';
 import { useRoundValue } from '../rounds/use-round.ts';
 import { SyncNotice } from '../sync-status/sync-notice.tsx';
-import { SCORING_CONTROL_SIZE, useIsCompact } from './layout-metrics.ts';
+import { SCORING_CONTROL_SIZE } from './layout-metrics.ts';
 import { useHoleScore, useLiveRound } from './live-round-context.ts';
 import { useFinishRound } from './use-finish-round.ts';
 
 /** Being offline is normal on a course, so it takes one line instead of a banner. */
 function ConnectionStatus(): ReactNode {
-  const isCompact = useIsCompact();
+  const isCompact = useIsShortWindow();
   if (useSyncStatus() !== 'offline') return <SyncNotice />;
   return (
     <Row gap={6} justify="center" style={isCompact ? styles.compactOfflineLine : styles.offlineLine}>

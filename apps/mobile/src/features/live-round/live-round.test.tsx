@@ -1,18 +1,19 @@
-import { ruleSetType } from '@golf/domain/formats';
-import { finishRound, roundType } from '@golf/domain/rounds';
+import { roundType } from '@golf/domain/rounds';
 import { buildFinishedRound, buildLiveRound } from '@golf/domain/test/builders';
-import { applyToRound, buildGroupRound, enterScore, FRIEND_USER_ID } from '@golf/domain/test/group-builders';
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { openStoredAccount, renderApp } from '../../../test/render-app.tsx';
 import { Touchable } from '../../ui/touchable.tsx';
+import { HoleHero } from '../rounds/hole-hero.tsx';
 
-// The real component, wrapped so that a test can see which controls rendered.
+// The real components, wrapped so that a test can see which of them rendered.
 jest.mock('../../ui/touchable.tsx', () => ({
   Touchable: jest.fn(jest.requireActual('../../ui/touchable.tsx').Touchable),
 }));
+jest.mock('../rounds/hole-hero.tsx', () => ({
+  HoleHero: jest.fn(jest.requireActual('../rounds/hole-hero.tsx').HoleHero),
+}));
 
-const withFriend = { players: [{}, { userId: FRIEND_USER_ID }] };
 
 function openRound(round, path = '') {
   return renderApp({ url: `/rounds/${round.id}${path}`, documents: [[roundType, round]] });
@@ -35,6 +36,31 @@ describe('a solo round', () => {
       'Hole 2: 5, par',
       '5, Par',
     ]);
+  });
+
+  it('does not render the hole hero after a score tap', async () => {
+    await openRound(buildLiveRound());
+    HoleHero.mockClear();
+
+    await pressControls('4, Par');
+
+    expect(HoleHero).not.toHaveBeenCalled();
+  });
+
+  it.each([
+    [240, 1],
+    [70, 0],
+  ])('at a hero height of %i shows the past scores %i times', async (height, expectedCount) => {
+    const round = buildLiveRound([], { startedAt: '2026-05-20T09:00:00.000Z' });
+    const pastRounds = [4, 7].map((strokes) => buildFinishedRound(Array(18).fill({ strokes })));
+    await renderApp({
+      url: `/rounds/${round.id}`,
+      documents: [round, ...pastRounds].map((document) => [roundType, document]),
+    });
+
+    await fireEvent(screen.getByText('Hole 1'), 'layout', { nativeEvent: { layout: { width: 390, height } } });
+
+    expect(screen.queryAllByText('Last 2 here · avg 5.5')).toHaveLength(expectedCount);
   });
 
   it('records nothing for a hole that is only passed', async () => {
@@ -63,12 +89,38 @@ describe('a solo round', () => {
     expect(screen.getByLabelText('Green: Missed')).toBeOnTheScreen();
   });
 
-  it('records the length of the first putt', async () => {
-    await openRound(buildLiveRound([{ putts: 2, firstPuttLength: 'lag' }]));
+  it('records the length of the first putt in one tap', async () => {
+    const { services } = await openRound(buildLiveRound());
 
-    await pressControls('Putts: 30+ ft first putt', '6–12 ft');
+    await pressControls('6–12 ft');
 
-    expect(screen.getByLabelText('Putts: 6–12 ft first putt')).toBeOnTheScreen();
+    expect(openStoredAccount(services).getDocuments(roundType)[0].scores).toMatchObject([{ firstPuttLength: 'medium' }]);
+  });
+
+  it('offers no first putt length after a chip-in', async () => {
+    await openRound(buildLiveRound([{ putts: 0 }]));
+
+    expect(screen.getByLabelText('6–12 ft')).toBeDisabled();
+  });
+
+  it('disables a penalty count that does not fit the strokes', async () => {
+    await openRound(buildLiveRound([{ putts: 2 }]));
+
+    await pressControls('4, Par', 'Penalties: not tracked');
+
+    expect(screen.getAllByLabelText('2').at(-1)).toBeDisabled();
+  });
+
+  it('lists the quick stats of a hole on the scorecard', async () => {
+    await openRound(buildLiveRound([{ strokes: 5, putts: 2, fairway: 'left' }]), '/scorecard');
+
+    expect(screen.getByLabelText(/^Hole 1\..*Putts 2\. Fairway left\. Green missed$/)).toBeOnTheScreen();
+  });
+
+  it('shows its next hole on the Play tab', async () => {
+    await renderApp({ url: '/play', documents: [[roundType, buildLiveRound([{ strokes: 5 }])]] });
+
+    expect(screen.getByText(/^Hole 2 · Par 5 · 498\syd$/)).toBeOnTheScreen();
   });
 
   it('keeps a nine from a round stopped after eleven holes', async () => {
@@ -96,108 +148,3 @@ describe('a solo round', () => {
   });
 });
 
-describe('a group round', () => {
-  it('locks a score that the player entered', async () => {
-    await openRound(enterScore(buildGroupRound(withFriend), 1, 0, 5, FRIEND_USER_ID));
-
-    expect(within(screen.getByLabelText('Score for Bob')).getByLabelText('4, Par')).toBeDisabled();
-  });
-
-  it('sends the confirmed value with a confirmation', async () => {
-    const { services } = await openRound(enterScore(buildGroupRound(withFriend), 0, 0, 6, FRIEND_USER_ID));
-
-    await pressControls('My stats', /^Hole 1:/, 'Confirm');
-
-    expect(openStoredAccount(services).getOutbox()).toMatchObject([
-      { mutation: { args: { changes: { strokes: 6 } } } },
-    ]);
-  });
-
-  it('keeps a typed guest when their sheet is closed', async () => {
-    await openRound(buildGroupRound(), '/group');
-    await pressControls('Add a player', 'New guest');
-    await fireEvent.changeText(screen.getByLabelText('Name'), 'Dee');
-
-    await pressControls('Close');
-
-    expect(await screen.findByText('Dee')).toBeOnTheScreen();
-  });
-
-  it('corrects a handicap after the first score', async () => {
-    await openRound(buildGroupRound({ players: [{}, { handicapIndex: 12.3 }], holes: [[4, 5]] }), '/group');
-    await pressControls('Hcp 12.3');
-    await fireEvent.changeText(screen.getByLabelText('Handicap index (optional)'), '21.3');
-
-    await pressControls('Save');
-
-    expect(await screen.findByText('Hcp 21.3')).toBeOnTheScreen();
-  });
-
-  it('lists a press on the leaderboard', async () => {
-    await openRound(buildGroupRound({ game: { format: 'nassau' }, holes: [[5, 4]] }));
-
-    await pressControls('Press', 'Leaderboard');
-
-    expect(screen.getByText('Press from 2')).toBeOnTheScreen();
-  });
-
-  it('scores the Wolf’s pick', async () => {
-    await openRound(buildGroupRound({ game: { format: 'wolf' }, holes: [[3, 4, 4]] }));
-
-    await pressControls(/^Hole 1:/);
-    await fireEvent.press(screen.getAllByLabelText('Ann picks').at(-1));
-    await pressControls('Lone Wolf ×2');
-
-    expect(screen.getByText('Ann leads by 6')).toBeOnTheScreen();
-  });
-
-  it('offers the next hole once the Wolf has picked', async () => {
-    await openRound(buildGroupRound({ playerCount: 3, game: { format: 'wolf' } }));
-
-    await fireEvent.press(screen.getAllByLabelText('Ann picks').at(-1));
-    await pressControls('With Bob');
-
-    expect(screen.getByLabelText('Next hole')).toBeOnTheScreen();
-  });
-
-  it('adds an award to the leaderboard', async () => {
-    await openRound(buildGroupRound({ playerCount: 2, game: { format: 'custom' }, holes: [[4, 4]] }));
-    await pressControls('Awards and penalties');
-
-    await fireEvent.press(within(screen.getByLabelText('Sandy')).getByLabelText('Bob'));
-
-    await pressControls('Done');
-    expect(screen.getByText('Bob leads by 1')).toBeOnTheScreen();
-  });
-
-  it('shares the results as an image', async () => {
-    const { services } = await openRound(buildGroupRound({ holes: [[4, 5]] }), '/results');
-
-    await pressControls('Share as a picture');
-
-    expect(services.imageSharer.shareView).toHaveBeenCalledWith(expect.anything(), 'Round results');
-  });
-
-  it('starts again with the same group in three taps', async () => {
-    const pastRound = buildGroupRound({ game: { format: 'skins' }, holes: Array(9).fill([4, 5]) });
-    await renderApp({
-      documents: [[roundType, applyToRound(pastRound, finishRound, { status: 'finished' })]],
-    });
-
-    await fireEvent.press(screen.getByRole('tab', { name: 'Play' }));
-    await pressControls('Same as last time', 'Start round');
-
-    expect(screen.getByText('Hole 1 is worth 1 skin')).toBeOnTheScreen();
-  });
-});
-
-it('saves a custom format built from a starter item', async () => {
-  const { services } = await renderApp({ url: '/formats/new' });
-  await fireEvent.changeText(screen.getByLabelText('Format name'), ' Sunday ');
-
-  await pressControls('Three-putt', 'Increase Three-putt points', 'Save format');
-
-  expect(openStoredAccount(services).getDocuments(ruleSetType)).toMatchObject([
-    { name: 'Sunday', items: [{ label: 'Three-putt', points: -2 }] },
-  ]);
-});

@@ -85,7 +85,7 @@ export function QuickStats({ playOrderIndex }: { playOrderIndex: number }): Reac
           hint={
             score.strokes === null
               ? 'Count them in your score for the hole too.'
-              : `They are part of your ${score.strokes}. Raise your score first to fit more.`
+              : `They count within your ${score.strokes}. If more don’t fit, raise your score first.`
           }
           options={range(penaltyRowCount * PENALTY_COLUMN_COUNT)}
           columnCount={PENALTY_COLUMN_COUNT}

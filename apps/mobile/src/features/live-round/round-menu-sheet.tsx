@@ -16,9 +16,9 @@ const STEP_TITLES = { menu: 'This round', finish: 'Finish here?', delete: 'Delet
 export type MenuStep = keyof typeof STEP_TITLES;
 
 const LINKS = [
-  { path: 'scorecard', pictureName: 'scorecard', title: 'Full scorecard' },
+  { path: 'scorecard', pictureName: 'scorecard', title: 'Scorecard' },
   { path: 'game-plan', pictureName: 'course', title: 'Game Plan' },
-  { path: 'group', pictureName: 'friends', title: 'Players and games' },
+  { path: 'group', pictureName: 'friends', title: 'Players & games' },
 ] as const;
 
 interface RoundMenuSheetProps {

@@ -14,9 +14,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useServices } from '../../services/services.ts';
-import { Card, Column, IconButton, Notice, RADIUS, Row, Text } from '../../ui/index.ts';
+import { Card, Column, IconButton, Notice, RADIUS, Row, Text, useIsShortWindow } from '../../ui/index.ts';
 import { StrokeDots } from '../rounds/stroke-dots.tsx';
-import { MAX_CONTROL_TEXT_SCALE, SCORING_CONTROL_SIZE, useIsCompact } from './layout-metrics.ts';
+import { MAX_CONTROL_TEXT_SCALE, SCORING_CONTROL_SIZE } from './layout-metrics.ts';
 import { useHoleScore, useLiveRound } from './live-round-context.ts';
 import { getQuickScores, StrokesKey } from './score-key.tsx';
 
@@ -47,7 +47,7 @@ function useScoreCaption(score: HoleScore, par: number, receivedStrokeCount: num
 /** The golfer's own strokes: a stepper that starts from par, and one-tap scores. */
 export function StrokesEntry({ playOrderIndex }: { playOrderIndex: number }): ReactNode {
   const { haptics } = useServices();
-  const isCompact = useIsCompact();
+  const isCompact = useIsShortWindow();
   const { blankRound, player, holes, receivedStrokes } = useLiveRound();
   const { par } = getItemAt(holes, playOrderIndex);
   const [score, changeScore] = useHoleScore(player.id, playOrderIndex);

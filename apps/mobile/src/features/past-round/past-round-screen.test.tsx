@@ -65,3 +65,19 @@ it('saves a back nine entered by hole', async () => {
     },
   ]);
 });
+
+it('shows a typed total against par', async () => {
+  await openScreen();
+
+  await fireEvent.changeText(await screen.findByLabelText('Total strokes'), '91');
+
+  expect(screen.getByText('+19 to par')).toBeOnTheScreen();
+});
+
+it('counts a pickup in the running total as par + 5 without a handicap', async () => {
+  await openScreen();
+
+  await pressControls('Enter hole by hole', 'Picked up', 'Score 5');
+
+  expect(screen.getByText('14 strokes · +5')).toBeOnTheScreen();
+});

@@ -3,8 +3,7 @@ import { chunk } from 'es-toolkit/array/chunk';
 import { range } from 'es-toolkit/math/range';
 import { useState, type ReactNode } from 'react';
 
-import { Row } from '../../ui/index.ts';
-import { useIsCompact } from '../live-round/layout-metrics.ts';
+import { Row, useIsShortWindow } from '../../ui/index.ts';
 import { getQuickScores, ScoreKey } from '../live-round/score-key.tsx';
 
 export type EnteredScore = Pick<HoleScoreValues, 'strokes' | 'isPickedUp'>;
@@ -20,7 +19,7 @@ export function ScoreKeypad({
   par: number;
   onEnter(score: EnteredScore): void;
 }): ReactNode {
-  const columnCount = useIsCompact() ? 6 : 4;
+  const columnCount = useIsShortWindow() ? 6 : 4;
   const [isShowingHighScores, setIsShowingHighScores] = useState(false);
 
   function enterScore(score: EnteredScore): void {

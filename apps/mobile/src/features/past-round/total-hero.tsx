@@ -88,7 +88,7 @@ export function TotalHero({ control, par, holeCount }: TotalHeroProps): ReactNod
   const total = createTotalSchema(par, holeCount).safeParse(useWatch({ control })).data;
   const toPar = total ? total.totalStrokes - par : null;
   const facts = [
-    toPar === null ? 'Type your total' : `${formatToPar(toPar)} to par`,
+    toPar === null ? `Par is ${par}` : `${formatToPar(toPar)} to par`,
     averageToPar !== null && `you average ${formatToPar(averageToPar)}`,
   ];
   return (

@@ -1,15 +1,14 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Column, Contours, createThemedStyles, RADIUS, Row, Text } from '../../ui/index.ts';
 import { useProfile } from '../profile/use-profile.ts';
 import { HoleBackdrop, type DrawnHole } from './hole-backdrop.tsx';
 import { describeCardFacts } from './round-text.ts';
 
-const MIN_MAP_HEIGHT = 100;
-const MIN_DETAILS_HEIGHT = 140;
-/** The height that a footer of two lines adds to each minimum. */
-const FOOTER_HEIGHT = 40;
+/** The heights that the text beside the map needs, at the default text size. */
+const MIN_HEIGHTS = { heading: 96, withFooter: 124, withDetails: 168 };
+const MAX_TEXT_SCALE = 1.2;
 
 interface HoleHeroProps {
   hole: DrawnHole;
@@ -26,8 +25,8 @@ export function HoleHero({ hole, action, details, footer }: HoleHeroProps): Reac
   const styles = useStyles();
   const { distanceUnit } = useProfile();
   const [height, setHeight] = useState(0);
-  const freeHeight = height - (footer ? FOOTER_HEIGHT : 0);
-  const hasMap = freeHeight >= MIN_MAP_HEIGHT;
+  const scaledHeight = height / Math.min(useWindowDimensions().fontScale, MAX_TEXT_SCALE);
+  const hasMap = scaledHeight >= (footer ? MIN_HEIGHTS.withFooter : MIN_HEIGHTS.heading);
   const heading = (
     <>
       <Text
@@ -51,8 +50,8 @@ export function HoleHero({ hole, action, details, footer }: HoleHeroProps): Reac
           <HoleBackdrop hole={hole} />
           <Column justify="space-between" style={styles.mapContent}>
             <Column>{heading}</Column>
-            <Column gap={4} style={styles.besideMap}>
-              {freeHeight >= MIN_DETAILS_HEIGHT && details}
+            <Column gap={2} style={styles.besideMap}>
+              {scaledHeight >= MIN_HEIGHTS.withDetails && details}
               {footer}
             </Column>
           </Column>
@@ -82,8 +81,9 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.card,
     backgroundColor: colors.hero,
   },
-  mapContent: { flexGrow: 1, paddingHorizontal: 16, paddingVertical: 14 },
-  besideMap: { width: '58%' },
+  // Out of the flow, so that the content never changes the height that selected it.
+  mapContent: { position: 'absolute', inset: 0, paddingHorizontal: 16, paddingVertical: 12 },
+  besideMap: { width: '62%' },
   mapAction: { position: 'absolute', right: 8, bottom: 8 },
   barContent: { paddingHorizontal: 14, paddingVertical: 3 },
   barHeading: { minHeight: 36 },

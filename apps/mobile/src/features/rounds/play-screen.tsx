@@ -13,6 +13,7 @@ import {
   Card,
   Column,
   EmptyState,
+  HeroLandscape,
   Icon,
   IconButton,
   ListCard,
@@ -111,14 +112,15 @@ function StartSection({ hasHistory }: { hasHistory: boolean }): ReactNode {
     );
   }
   return (
-    <Card variant="hero" gap={16}>
+    <Card variant="hero" gap={72}>
+<Column style={{ position: 'absolute', left: 0, right: 0, bottom: 0 }}><HeroLandscape /></Column>
       <Column gap={4}>
         <Text role="heading" variant="title" color="onHero">
           Where are you playing?
         </Text>
         <Text color="onHeroMuted">Solo or in a group, signal or not.</Text>
       </Column>
-      <Button variant="accent" {...START_ACTION} />
+      <Button variant="accent" style={{ alignSelf: 'flex-start' }} {...START_ACTION} />
     </Card>
   );
 }

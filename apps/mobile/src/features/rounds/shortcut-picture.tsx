@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
 
-import { FriendsSubject, ScorecardSubject, TrophySubject } from '../../ui/illustrations/subjects.tsx';
 import {
   Flagstick,
   Hills,
+  Illustration,
   LocationPicture,
   OBJECT_COLORS,
   Picture,
@@ -52,24 +52,16 @@ function CalendarSubject(): ReactNode {
   );
 }
 
-const SUBJECTS = {
-  scorecard: ScorecardSubject,
-  bag: BagSubject,
-  friends: FriendsSubject,
-  trophy: TrophySubject,
-  calendar: CalendarSubject,
-};
+type PictureName = 'course' | 'bag' | 'calendar' | 'scorecard' | 'friends' | 'trophy';
 
-/** The picture of a tile that leads to another screen. Subjects are scaled from the canvas of `Illustration`. */
-export function ShortcutPicture({ name }: { name: keyof typeof SUBJECTS | 'course' }): ReactNode {
+/** The picture of a tile that leads to another screen. */
+export function ShortcutPicture({ name }: { name: PictureName }): ReactNode {
   if (name === 'course') return <LocationPicture location="course" />;
-  const Subject = SUBJECTS[name];
+  if (name !== 'bag' && name !== 'calendar') return <Illustration name={name} style={{ height: '100%' }} />;
   return (
     <Picture>
       <Hills />
-      <G transform="translate(-8 -12) scale(0.5)">
-        <Subject />
-      </G>
+      <G transform="translate(-8 -12) scale(0.5)">{name === 'bag' ? <BagSubject /> : <CalendarSubject />}</G>
     </Picture>
   );
 }
