@@ -31,4 +31,3 @@ describe('a past round', () => {
     expect(computePlayerTotals(round, round.players[0]).toPar).toBe(16);
   });
 });
-

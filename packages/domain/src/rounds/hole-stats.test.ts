@@ -1,7 +1,13 @@
 import { expect, it } from 'vitest';
 
 import { buildFinishedRound, USER_ID } from '../../test/builders.ts';
-import { createUnplayedScore, findFinishedRound, getGreenInRegulation, getStatMaximums, getUpAndDown } from './index.ts';
+import {
+  createUnplayedScore,
+  findFinishedRound,
+  getGreenInRegulation,
+  getStatMaximums,
+  getUpAndDown,
+} from './index.ts';
 
 it.each([
   [{ strokes: 4, putts: 2 }, true, null],
@@ -17,7 +23,10 @@ it.each([
 });
 
 it.each([
-  [{ strokes: 5, putts: 2, penalties: 1 }, { putts: 3, penalties: 2 }],
+  [
+    { strokes: 5, putts: 2, penalties: 1 },
+    { putts: 3, penalties: 2 },
+  ],
   [{ strokes: 1 }, { putts: 0, penalties: 0 }],
   [{}, { putts: 10, penalties: 14 }],
 ])('limits the stats of %j to %j', (values, expectedMaximums) => {

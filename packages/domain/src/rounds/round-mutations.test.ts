@@ -3,13 +3,7 @@ import { describe, expect, it } from 'vitest';
 
 import { buildFinishedRound, USER_ID } from '../../test/builders.ts';
 import { applyToRound, buildGroupRound, FRIEND_USER_ID, PLAYER_IDS } from '../../test/group-builders.ts';
-import {
-  computePlayerTotals,
-  deleteRound,
-  findFinishedRound,
-  finishRound,
-  setRoundDate,
-} from './index.ts';
+import { computePlayerTotals, deleteRound, findFinishedRound, finishRound, setRoundDate } from './index.ts';
 
 const [ANN, BOB, CY] = PLAYER_IDS;
 
@@ -115,4 +109,3 @@ it('keeps a friend’s scores when the owner deletes the round', () => {
     scores: [{ strokes: 4 }, { strokes: 5 }],
   });
 });
-

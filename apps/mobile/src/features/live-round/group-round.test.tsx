@@ -66,7 +66,9 @@ describe('a group round', () => {
 
     await pressControls('Press', 'Pressed. Undo press');
 
-    expect(openStoredAccount(services).getDocuments(roundType)[0].games).toMatchObject([{ pressIndexes: [] }]);
+    expect(openStoredAccount(services).getDocuments(roundType)[0].games).toMatchObject([
+      { pressIndexes: [] },
+    ]);
   });
 
   it('offers the Wolf’s pick once', async () => {

@@ -72,10 +72,11 @@ export function LiveHoleHero({ playOrderIndex }: { playOrderIndex: number }): Re
           ),
       )}
       details={
-<>
-<HoleHistory holeNumber={cardHole.holeNumber} />
-{!plannedHole && <LayoutLink holeNumber={cardHole.holeNumber} />}
-</>}
+        <>
+          <HoleHistory holeNumber={cardHole.holeNumber} />
+          {!plannedHole && <LayoutLink holeNumber={cardHole.holeNumber} />}
+        </>
+      }
       footer={plannedHole && <HoleStrategyLine roundId={blankRound.id} playOrderIndex={playOrderIndex} />}
     />
   );
@@ -83,5 +84,11 @@ export function LiveHoleHero({ playOrderIndex }: { playOrderIndex: number }): Re
 
 const styles = StyleSheet.create({
   // The negative margin keeps a full touch target in the height of one line.
-  link: { flexDirection: 'row', alignItems: 'center', gap: 7, minHeight: MIN_TARGET_SIZE, marginVertical: -8 },
+  link: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 7,
+    minHeight: MIN_TARGET_SIZE,
+    marginVertical: -8,
+  },
 });

@@ -14,7 +14,6 @@ jest.mock('../rounds/hole-hero.tsx', () => ({
   HoleHero: jest.fn(jest.requireActual('../rounds/hole-hero.tsx').HoleHero),
 }));
 
-
 function openRound(round, path = '') {
   return renderApp({ url: `/rounds/${round.id}${path}`, documents: [[roundType, round]] });
 }
@@ -58,7 +57,9 @@ describe('a solo round', () => {
       documents: [round, ...pastRounds].map((document) => [roundType, document]),
     });
 
-    await fireEvent(screen.getByText('Hole 1'), 'layout', { nativeEvent: { layout: { width: 390, height } } });
+    await fireEvent(screen.getByTestId('hole-hero'), 'layout', {
+      nativeEvent: { layout: { width: 390, height } },
+    });
 
     expect(screen.queryAllByText('Last 2 here · avg 5.5')).toHaveLength(expectedCount);
   });
@@ -94,7 +95,9 @@ describe('a solo round', () => {
 
     await pressControls('6–12 ft');
 
-    expect(openStoredAccount(services).getDocuments(roundType)[0].scores).toMatchObject([{ firstPuttLength: 'medium' }]);
+    expect(openStoredAccount(services).getDocuments(roundType)[0].scores).toMatchObject([
+      { firstPuttLength: 'medium' },
+    ]);
   });
 
   it('offers no first putt length after a chip-in', async () => {
@@ -147,4 +150,3 @@ describe('a solo round', () => {
     expect(openStoredAccount(services).getDocuments(roundType)).toEqual([]);
   });
 });
-

@@ -44,7 +44,11 @@ export function HoleHero({ hole, action, details, footer }: HoleHeroProps): Reac
     </>
   );
   return (
-    <View style={styles.hero} onLayout={(event) => setHeight(event.nativeEvent.layout.height)}>
+    <View
+      testID="hole-hero"
+      style={styles.hero}
+      onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
+    >
       {hasMap ? (
         <>
           <HoleBackdrop hole={hole} />

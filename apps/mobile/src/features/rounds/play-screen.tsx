@@ -113,7 +113,9 @@ function StartSection({ hasHistory }: { hasHistory: boolean }): ReactNode {
   }
   return (
     <Card variant="hero" gap={72}>
-<Column style={{ position: 'absolute', left: 0, right: 0, bottom: 0 }}><HeroLandscape /></Column>
+      <Column style={{ position: 'absolute', left: 0, right: 0, bottom: 0 }}>
+        <HeroLandscape />
+      </Column>
       <Column gap={4}>
         <Text role="heading" variant="title" color="onHero">
           Where are you playing?
