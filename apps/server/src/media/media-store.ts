@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { mkdir, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, rename, rm, stat, statfs, writeFile } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
 import type { Readable } from 'node:stream';
 
@@ -37,6 +37,8 @@ export interface MediaStore {
   listAccountFiles(userId: string): Promise<StoredFile[]>;
   deleteMatchingFiles(userId: string, isMatch: (file: StoredFile) => boolean): Promise<void>;
   deleteAccountFiles(userId: string): Promise<void>;
+  /** Returns the free space of the whole volume. */
+  getFreeByteCount(): Promise<number>;
 }
 
 /** An MP4 or WebM container is detected as video even when it holds only sound. */
@@ -106,5 +108,10 @@ export function createDiskMediaStore(rootDirectory: string): MediaStore {
         await rm(join(getAccountDirectory(userId), fileName), { force: true });
     },
     deleteAccountFiles: (userId) => rm(getAccountDirectory(userId), { recursive: true, force: true }),
+    async getFreeByteCount() {
+      await mkdir(rootDirectory, { recursive: true });
+      const { bavail, bsize } = await statfs(rootDirectory);
+      return bavail * bsize;
+    },
   };
 }

@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import { globSync } from 'node:fs';
 import { truncate } from 'node:fs/promises';
+import { request } from 'node:http';
 import { dirname } from 'node:path';
 
 import { deleteMediaEndpoint, downloadUrlEndpoint, MEGABYTE, uploadUrlEndpoint } from '@golf/domain/media';
 import { MINUTE_MS } from '@golf/domain/primitives';
-import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
+import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { SAMPLE_JPEG } from '../../test/sample-media.ts';
 import { createTestMember, expireMembership, type TestAccount } from '../../test/test-account.ts';
@@ -160,6 +162,33 @@ describe('account quota', () => {
     await fillQuota(0);
 
     expect((await requestUploadUrl({ mediaKey: storedKey })).statusCode).toBe(200);
+  });
+});
+
+describe('a full media volume', () => {
+  afterEach(() => vi.restoreAllMocks());
+
+  it('issues no URL, so that a phone does not send the file', async () => {
+    vi.spyOn(server.mediaStore, 'getFreeByteCount').mockResolvedValue(100 * MEGABYTE);
+
+    expect((await requestUploadUrl()).statusCode).toBe(507);
+  });
+
+  it('lets an upload that it interrupted finish sending', async () => {
+    const content = Buffer.concat([SAMPLE_JPEG], 20 * MEGABYTE);
+    const path = await getUploadPath({ byteCount: content.length });
+    vi.spyOn(server.mediaStore, 'saveFile').mockImplementation(async (_reference, body) => {
+      for await (const chunk of body.iterator({ destroyOnReturn: false }))
+        throw new Error(`ENOSPC: no space for ${chunk.length} bytes`);
+    });
+
+    const upload = request(server.url + path, {
+      method: 'PUT',
+      headers: { authorization: `Bearer ${owner.token}` },
+    });
+    const [[response]] = await Promise.all([once(upload, 'response'), once(upload.end(content), 'finish')]);
+
+    expect(response.resume().statusCode).toBe(500);
   });
 });
 

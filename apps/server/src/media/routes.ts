@@ -35,7 +35,7 @@ function registerUploadRoutes(app: FastifyInstance, context: RouteContext): void
     const sizeProblem = findMediaSizeProblem(upload.kind, upload.byteCount);
     if (sizeProblem) throw new HttpError(413, 'sizeRefused', sizeProblem);
     await enforceRateLimit(context, UPLOAD_LIMIT, userId);
-    await enforceMediaQuota(context.mediaStore, { userId, mediaKey: upload.mediaKey }, upload.byteCount);
+    await enforceMediaQuota(context, { userId, mediaKey: upload.mediaKey }, upload.byteCount);
     return { path: createSignedPath(context, uploadRoute, { ...upload, userId }) };
   });
 
@@ -48,8 +48,14 @@ function registerUploadRoutes(app: FastifyInstance, context: RouteContext): void
       const { userId, mediaKey, ...expected } = verifySignedQuery(context, uploadRoute, request.query);
       if (userId !== session.userId) throw new HttpError(403, 'forbidden', 'You don’t have access to this.');
       // Other uploads can have finished since this URL was signed.
-      await enforceMediaQuota(context.mediaStore, { userId, mediaKey }, expected.byteCount);
-      await context.mediaStore.saveFile({ userId, mediaKey }, request.raw, expected);
+      await enforceMediaQuota(context, { userId, mediaKey }, expected.byteCount);
+      try {
+        await context.mediaStore.saveFile({ userId, mediaKey }, request.raw, expected);
+      } catch (error) {
+        // After a disk error, discard the rest. A client that sends its whole body before reading would hang.
+        if (!(error instanceof HttpError)) request.raw.resume();
+        throw error;
+      }
       await enqueueAnalysisOfUpload(context, { userId, mediaKey });
       return {};
     });
