@@ -7,18 +7,18 @@ import { users } from '../auth/tables.ts';
 import type { JobContext } from '../context.ts';
 import { roundPlayers } from '../rounds/tables.ts';
 import { documentChanges } from '../sync/tables.ts';
-import { loadAllDocuments } from './load-all-documents.ts';
+import { loadDocumentBatches } from './document-batches.ts';
 
 /** Deletes through the change log, so that the other readers' phones drop their copies. Rounds are kept. */
 async function deleteSharedDocuments(context: JobContext, userId: string): Promise<void> {
   const { documentStore } = context;
   for (const documentType of DOCUMENT_TYPES.filter((candidate) => candidate !== roundType)) {
     const repository = documentStore.getRepository(documentType);
-    for (const document of await loadAllDocuments(context, documentType, userId)) {
-      if (repository.getReaderIds(document).length === 1) continue;
-      await documentStore.runTransaction((transaction) =>
-        transaction.updateDocument(documentType, document.id, () => null),
-      );
+    for await (const documents of loadDocumentBatches(context, documentType, userId)) {
+      for (const { id } of documents.filter((document) => repository.getReaderIds(document).length > 1))
+        await documentStore.runTransaction((transaction) =>
+          transaction.updateDocument(documentType, id, () => null),
+        );
     }
   }
 }

@@ -1,10 +1,10 @@
 import { buildCourse, buildLiveRound, USER_ID } from '@golf/domain/test/builders';
 import { expect, it } from 'vitest';
 
-import { formatRoundsCsv } from './rounds-csv.ts';
+import { CSV_HEADER, formatRoundsCsv } from './rounds-csv.ts';
 
 function formatDataLines(round) {
-  return formatRoundsCsv([round], USER_ID).trimEnd().split('\r\n').slice(1);
+  return formatRoundsCsv([round], USER_ID, 1).trimEnd().split('\r\n');
 }
 
 it('writes a hole with its inferred stats', () => {
@@ -51,6 +51,6 @@ it.each([
   );
 });
 
-it('writes the headings for an account without rounds', () => {
-  expect(formatRoundsCsv([], USER_ID)).toMatch(/^\uFEFF"Round","Date"/);
+it('starts the headings with a byte order mark', () => {
+  expect(CSV_HEADER).toMatch(/^\uFEFF"Round","Date"/);
 });

@@ -11,7 +11,7 @@ import {
   type Player,
   type Round,
 } from '@golf/domain/rounds';
-import { stringify } from 'csv-stringify/sync';
+import { stringify, type Options } from 'csv-stringify/sync';
 import { sortBy, sumBy } from 'es-toolkit';
 
 const COLUMN_HEADINGS = {
@@ -35,6 +35,17 @@ const COLUMN_HEADINGS = {
   sandSave: 'Sand save',
   firstPuttLength: 'First putt',
 };
+
+const CSV_OPTIONS: Options = {
+  cast: { boolean: (value) => (value ? 'yes' : 'no') },
+  columns: COLUMN_HEADINGS,
+  escape_formulas: true,
+  quoted_string: true,
+  record_delimiter: 'windows',
+};
+
+/** Excel reads a file as UTF-8 only when it has a byte order mark. */
+export const CSV_HEADER = stringify([], { ...CSV_OPTIONS, bom: true, header: true });
 
 type CsvRow = Partial<Record<keyof typeof COLUMN_HEADINGS, string | number | boolean | null>>;
 
@@ -61,27 +72,18 @@ function getScoreRows(round: Round, player: Player): CsvRow[] {
 }
 
 /** Formats the scores of the account `userId`, oldest first. Text that a spreadsheet would run as a formula is escaped. */
-export function formatRoundsCsv(rounds: Round[], userId: string): string {
+export function formatRoundsCsv(rounds: Round[], userId: string, firstRoundNumber: number): string {
   const rows = sortBy(rounds, ['playedOn', 'startedAt']).flatMap((round, index): CsvRow[] => {
     const player = findAccountPlayer(round, userId);
     if (!player) return [];
     return getScoreRows(round, player).map((row) => ({
       ...row,
-      roundNumber: index + 1,
+      roundNumber: firstRoundNumber + index,
       playedOn: round.playedOn,
       courseName: round.course.name,
       teeName: getPlayerTeeSet(round, player).name,
       status: player.status,
     }));
   });
-  return stringify(rows, {
-    // Excel reads a file as UTF-8 only when it has a byte order mark.
-    bom: true,
-    cast: { boolean: (value) => (value ? 'yes' : 'no') },
-    columns: COLUMN_HEADINGS,
-    escape_formulas: true,
-    header: true,
-    quoted_string: true,
-    record_delimiter: 'windows',
-  });
+  return stringify(rows, CSV_OPTIONS);
 }

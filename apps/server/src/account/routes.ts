@@ -1,12 +1,14 @@
+import { Readable } from 'node:stream';
+
 import { deleteAccountEndpoint, deletionStatusEndpoint, exportDataEndpoint } from '@golf/domain/account';
 import { HOUR_MS } from '@golf/domain/primitives';
 import type { FastifyInstance } from 'fastify';
 
 import type { RouteContext } from '../context.ts';
-import { addEndpoint } from '../http/endpoints.ts';
+import { addEndpoint, parseRequestBody } from '../http/endpoints.ts';
 import { enforceRateLimit, type RateLimit } from '../http/rate-limit.ts';
 import { isAccountOpen } from './account-status.ts';
-import { exportData } from './export-data.ts';
+import { generateExportResponse } from './export-data.ts';
 import { requestDeletion } from './request-deletion.ts';
 import { registerWebPages } from './web-pages.ts';
 
@@ -15,12 +17,14 @@ const EXPORTS_PER_ACCOUNT: RateLimit = { name: 'exportData', maxCount: 20, windo
 export function registerAccountRoutes(app: FastifyInstance, context: RouteContext): void {
   const { authenticator, analytics, database } = context;
 
-  addEndpoint(app, exportDataEndpoint, async ({ format }, request) => {
+  app.post(exportDataEndpoint.path, async (request, reply) => {
+    const { format } = parseRequestBody(exportDataEndpoint, request);
     const session = await authenticator.authenticateRequest(request);
     await enforceRateLimit(context, EXPORTS_PER_ACCOUNT, session.userId);
-    const content = await exportData(context, session, format);
     analytics.captureEvent(session.userId, 'data_exported', { format });
-    return { content };
+    // A failure while streaming closes the connection, so a phone never receives a partial export as valid JSON.
+    const body = Readable.from(generateExportResponse(context, session, format), { objectMode: false });
+    return reply.type('application/json; charset=utf-8').send(body);
   });
 
   addEndpoint(app, deleteAccountEndpoint, async (_body, request) => {

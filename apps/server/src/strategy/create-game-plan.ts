@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { estimateHandicap } from '@golf/domain/diagnosis';
 import { findPlayedRating } from '@golf/domain/handicap';
 import { profileType } from '@golf/domain/profile';
@@ -15,7 +17,9 @@ import {
   generateGamePlan,
   getCourseLayoutId,
   getGamePlanId,
+  planHoles,
   type GamePlan,
+  type GamePlanRequest,
 } from '@golf/domain/strategy';
 
 import type { JobContext } from '../context.ts';
@@ -23,6 +27,16 @@ import { HttpError } from '../http/errors.ts';
 
 /** Enough for the recent trends and for a season's visits to one course. */
 const MAX_HISTORY_ROUND_COUNT = 60;
+
+/** Releases the event loop after each hole, so that live scores do not wait for the whole plan. */
+async function generateHoleByHole(request: GamePlanRequest): Promise<ReturnType<typeof generateGamePlan>> {
+  const modelHoles = [];
+  for (const modelHole of planHoles(request)) {
+    modelHoles.push(modelHole);
+    await setImmediate();
+  }
+  return generateGamePlan(request, modelHoles);
+}
 
 /** Generates and stores the plan of the account `userId` for a round, replacing any earlier one. */
 export async function createGamePlan(
@@ -51,7 +65,7 @@ export async function createGamePlan(
   ]);
   const finishedRounds = getFinishedRounds(rounds, userId);
   const holes = getPlayerHoles(round, player);
-  const content = generateGamePlan({
+  const content = await generateHoleByHole({
     holes,
     rating: findPlayedRating(getPlayerTeeSet(round, player), holes),
     teeTime,
