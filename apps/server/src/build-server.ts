@@ -17,6 +17,7 @@ import { startNotificationListener } from './database/notifications.ts';
 import { registerFriendRoutes } from './friends/routes.ts';
 import { handleError } from './http/errors.ts';
 import { registerHealthRoute } from './http/health.ts';
+import { RequestLogController } from './http/request-log.ts';
 import { registerMediaRoutes } from './media/routes.ts';
 import { registerMembershipRoutes } from './membership/routes.ts';
 import { registerPushRoutes } from './push/routes.ts';
@@ -55,7 +56,12 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Fas
   const context: RouteContext = { ...dependencies, authenticator, documentStore };
 
   const loggerInstance: FastifyBaseLogger = logger;
-  const app = Fastify({ loggerInstance, trustProxy: settings.trustedProxies, bodyLimit: MAX_REQUEST_BYTES });
+  const app = Fastify({
+    loggerInstance,
+    logController: new RequestLogController(),
+    trustProxy: settings.trustedProxies,
+    bodyLimit: MAX_REQUEST_BYTES,
+  });
   app.setErrorHandler(handleError);
   await app.register(helmet);
   await app.register(rateLimit, { max: settings.requestsPerMinute, timeWindow: MINUTE_MS });

@@ -1,15 +1,14 @@
 import { fileURLToPath } from 'node:url';
 
-import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
-import type { PgDatabase } from 'drizzle-orm/pg-core';
 import pg from 'pg';
 import type { Logger } from 'pino';
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
 
 /** The pool, or an open transaction. */
-export type Queryable = PgDatabase<NodePgQueryResultHKT>;
+export type Queryable = NodePgDatabase & { $client: pg.Pool | pg.PoolClient };
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
 

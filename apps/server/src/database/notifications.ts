@@ -1,14 +1,14 @@
-import { sql } from 'drizzle-orm';
 import pg from 'pg';
 import type { Logger } from 'pino';
 
 import type { Database, Queryable } from './database.ts';
+import { runPreparedStatement } from './prepared-query.ts';
 
 const RECONNECT_DELAY_MS = 1000;
 
 /** Sends `payload` to every server instance. PostgreSQL limits it to 8,000 bytes. */
 export async function sendNotification(database: Queryable, channel: string, payload: string): Promise<void> {
-  await database.execute(sql`select pg_notify(${channel}, ${payload})`);
+  await runPreparedStatement(database, 'select pg_notify($1, $2)', [channel, payload]);
 }
 
 interface ListenerOptions {

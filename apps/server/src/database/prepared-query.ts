@@ -1,6 +1,9 @@
-import { getTableColumns, sql, type SQL } from 'drizzle-orm';
-import type { PgTable } from 'drizzle-orm/pg-core';
-import { mapValues, snakeCase } from 'es-toolkit';
+import { hash } from 'node:crypto';
+
+import { DrizzleQueryError, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
+import { mapValues, memoize, snakeCase } from 'es-toolkit';
+import type { QueryResult, QueryResultRow } from 'pg';
 
 import type { Queryable } from './database.ts';
 
@@ -17,6 +20,27 @@ export function definePreparedQuery<Query>(
     queriesByDatabase.set(database, query);
     return query;
   };
+}
+
+const getStatementName = memoize((text: string) => hash('sha1', text));
+
+/** Runs SQL that Drizzle does not build. Each connection prepares `text` once, so it must not contain values. */
+export async function runPreparedStatement<Row extends QueryResultRow>(
+  database: Queryable,
+  text: string,
+  values: unknown[] = [],
+): Promise<QueryResult<Row>> {
+  return database.$client.query<Row>({ name: getStatementName(text), text }, values).catch((error: Error) => {
+    throw new DrizzleQueryError(text, values, error);
+  });
+}
+
+/**
+ * Matches `column` against the placeholder `ids`. The subquery hides the array's length from the planner, which
+ * otherwise plans a prepared query again at every execution with a short array.
+ */
+export function matchAnyId(column: PgColumn): SQL {
+  return sql`${column} = any(array(select unnest(${sql.placeholder('ids')}::uuid[])))`;
 }
 
 /** Selects whole rows of `table` from the placeholder `rowsJson`, so that one prepared insert takes any number. */

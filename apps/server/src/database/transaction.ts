@@ -1,13 +1,13 @@
-import { sql } from 'drizzle-orm';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import type pg from 'pg';
 
 import { DRIZZLE_OPTIONS, type Database, type Queryable } from './database.ts';
 import { DatabaseUnavailableError } from './errors.ts';
+import { runPreparedStatement } from './prepared-query.ts';
 
 const BEGIN_STATEMENTS = {
-  readWrite: sql`begin`,
-  snapshot: sql`begin isolation level repeatable read, read only`,
+  readWrite: 'begin',
+  snapshot: 'begin isolation level repeatable read, read only',
 };
 
 /** One instance for each connection, so that its prepared queries are built once. */
@@ -28,12 +28,12 @@ export async function runDatabaseTransaction<Result>(
   const transaction = queryablesByClient.get(client) ?? drizzle(client, DRIZZLE_OPTIONS);
   queryablesByClient.set(client, transaction);
   try {
-    await transaction.execute(BEGIN_STATEMENTS[mode]);
+    await runPreparedStatement(transaction, BEGIN_STATEMENTS[mode]);
     const result = await runQueries(transaction);
-    await transaction.execute(sql`commit`);
+    await runPreparedStatement(transaction, 'commit');
     return result;
   } catch (error) {
-    await transaction.execute(sql`rollback`);
+    await runPreparedStatement(transaction, 'rollback');
     throw error;
   } finally {
     client.release();

@@ -1,9 +1,9 @@
-import { sql } from 'drizzle-orm';
-import { fromDrizzle, PgBoss, type Queue, type SendOptions } from 'pg-boss';
+import { PgBoss, type Queue, type SendOptions } from 'pg-boss';
 import type { Logger } from 'pino';
 import type { z } from 'zod';
 
 import type { Queryable } from '../database/database.ts';
+import { runPreparedStatement } from '../database/prepared-query.ts';
 
 /** A job is retried when its worker has sent no heartbeat for this long. */
 const HEARTBEAT_TIMEOUT_SECONDS = 30;
@@ -49,7 +49,11 @@ export async function openJobQueue(databaseUrl: string, logger: Logger): Promise
   return {
     async enqueueJob(database, job, data, options) {
       await ensureQueue(job);
-      await boss.send(job.name, data, { ...options, db: fromDrizzle(database, sql) });
+      // Every shared score enqueues a job, and planning pg-boss's insert costs more than running it.
+      await boss.send(job.name, data, {
+        ...options,
+        db: { executeSql: (text, values) => runPreparedStatement(database, text, values) },
+      });
     },
     async handleJobs(job, handleJob) {
       await ensureQueue(job);

@@ -1,9 +1,10 @@
 import { membershipType, type Membership, type StoreName } from '@golf/domain/membership';
 import { idSchema } from '@golf/domain/primitives';
-import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, type SQL } from 'drizzle-orm';
 import { compact, isEqual, uniq } from 'es-toolkit';
 
 import { isAccountOpen } from '../account/account-status.ts';
+import { acquireAdvisoryLock } from '../database/advisory-lock.ts';
 import type { Queryable } from '../database/database.ts';
 import type { SyncTransaction } from '../sync/repository.ts';
 import type { StoreSubscription } from './purchase-verifier.ts';
@@ -60,10 +61,8 @@ export async function saveSubscription(
 ): Promise<{ ownerId: string | null; hasChanged: boolean }> {
   const { database } = transaction;
   const { plan, expiresAt, renewalStatus, accountToken, replacedSubscriptionId } = subscription;
-  // Unlike a row lock, an advisory lock also orders two accounts' claims to a subscription that is not stored yet.
-  await database.execute(
-    sql`select pg_advisory_xact_lock(hashtextextended(${key.storeName + key.subscriptionId}, 0))`,
-  );
+  // This also orders two accounts' claims to a subscription that is not stored yet.
+  await acquireAdvisoryLock(database, key.storeName + key.subscriptionId);
   const [storedRow] = await database.select().from(subscriptions).where(matchSubscription(key));
   // A slow response must not overwrite the state that a later request read.
   if (storedRow && storedRow.checkedAt > checkedAt) return { ownerId: storedRow.userId, hasChanged: false };

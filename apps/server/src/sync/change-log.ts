@@ -1,9 +1,10 @@
 import type { PullRequest, ScoreChange } from '@golf/domain/api';
+import { getItemAt } from '@golf/domain/primitives';
 import { and, desc, eq, sql } from 'drizzle-orm';
-import { union, uniqBy } from 'es-toolkit';
+import { union } from 'es-toolkit';
 
 import type { Queryable } from '../database/database.ts';
-import { definePreparedQuery, getExcludedValues, selectJsonRows } from '../database/prepared-query.ts';
+import { definePreparedQuery, runPreparedStatement } from '../database/prepared-query.ts';
 import { documentChanges, userVersions } from './tables.ts';
 
 export interface ChangeEntry {
@@ -19,6 +20,10 @@ export interface RecordedChange {
   scoreChange: ScoreChange | null;
 }
 
+interface ChangeVersions extends Pick<RecordedChange, 'versionsByUserId'> {
+  changeIndex: number;
+}
+
 /** The state of an account that has no change yet. */
 const INITIAL_USER_VERSION = { version: 0, syncEpoch: '00000000-0000-0000-0000-000000000000' };
 
@@ -30,33 +35,31 @@ const getVersionQuery = definePreparedQuery((database) =>
     .prepare('select_user_version'),
 );
 
-/** Adds 1 for each occurrence in `userIds`. Rows are locked in userId order to prevent deadlocks. */
-const getIncrementQuery = definePreparedQuery((database) =>
-  database
-    .insert(userVersions)
-    .select(
-      sql`select user_id, count(*), gen_random_uuid()
-        from unnest(${sql.placeholder('userIds')}::uuid[]) as user_id group by user_id order by user_id`,
-    )
-    .onConflictDoUpdate({
-      target: userVersions.userId,
-      set: { version: sql`${userVersions.version} + excluded.version` },
-    })
-    .returning({ userId: userVersions.userId, version: userVersions.version })
-    .prepare('increment_user_versions'),
-);
-
-const getUpsertChangesQuery = definePreparedQuery((database) => {
-  const { userId, entityType, entityId, isRemoved, version } = documentChanges;
-  return database
-    .insert(documentChanges)
-    .select(selectJsonRows(documentChanges))
-    .onConflictDoUpdate({
-      target: [userId, entityType, entityId],
-      set: getExcludedValues({ isRemoved, version }),
-    })
-    .prepare('upsert_document_changes');
-});
+/**
+ * `$1` has a row for each change and each user whom it affects. Version rows are locked in user_id order to
+ * prevent deadlocks. A document that changed twice keeps its newest row in the log.
+ */
+const RECORD_CHANGES_STATEMENT = `
+  with changes as (
+    select * from json_to_recordset($1)
+      as (change_index integer, user_id uuid, entity_type text, entity_id uuid, is_removed boolean)
+  ), last_versions as (
+    insert into user_versions (user_id, version)
+    select user_id, count(*) from changes group by user_id order by user_id
+    on conflict (user_id) do update set version = user_versions.version + excluded.version
+    returning user_id, version as last_version
+  ), versioned_changes as (
+    select *, last_version + 1 - row_number() over (partition by user_id order by change_index desc) as version
+    from changes join last_versions using (user_id)
+  ), logged_changes as (
+    insert into document_changes (user_id, entity_type, entity_id, is_removed, version)
+    select distinct on (user_id, entity_type, entity_id) user_id, entity_type, entity_id, is_removed, version
+    from versioned_changes order by user_id, entity_type, entity_id, version desc
+    on conflict (user_id, entity_type, entity_id)
+      do update set is_removed = excluded.is_removed, version = excluded.version
+  )
+  select change_index as "changeIndex", json_object_agg(user_id, version) as "versionsByUserId"
+  from versioned_changes group by change_index order by change_index`;
 
 export async function getUserVersion(
   database: Queryable,
@@ -105,29 +108,23 @@ export async function listDocumentIds(
   return rows.map((row) => row.entityId);
 }
 
-function getAffectedUserIds(entry: ChangeEntry): string[] {
-  return union(entry.previousReaderIds, entry.readerIds);
-}
-
 /** Gives each of `entries` the next version of every affected user. Must be a transaction's last write. */
 export async function recordChanges(database: Queryable, entries: ChangeEntry[]): Promise<RecordedChange[]> {
   if (entries.length === 0) return [];
-  const lastVersions = await getIncrementQuery(database).execute({
-    userIds: entries.flatMap(getAffectedUserIds),
-  });
-  const changes = entries.map((entry): ChangeEntry & RecordedChange => ({ ...entry, versionsByUserId: {} }));
-
-  const rows: (typeof documentChanges.$inferInsert)[] = [];
-  for (const { userId, version: lastVersion } of lastVersions) {
-    const newestFirst = changes.filter((change) => getAffectedUserIds(change).includes(userId)).reverse();
-    for (const [offset, { entityType, entityId, readerIds, versionsByUserId }] of newestFirst.entries()) {
-      const version = lastVersion - offset;
-      versionsByUserId[userId] = version;
-      rows.push({ userId, entityType, entityId, version, isRemoved: !readerIds.includes(userId) });
-    }
-  }
-  // A document that changed twice keeps its newest row.
-  const newestRows = uniqBy(rows, (row) => row.userId + row.entityType + row.entityId);
-  await getUpsertChangesQuery(database).execute({ rowsJson: JSON.stringify(newestRows) });
-  return changes.map(({ versionsByUserId, scoreChange }) => ({ versionsByUserId, scoreChange }));
+  const changeRows = entries.flatMap(({ entityType, entityId, previousReaderIds, readerIds }, changeIndex) =>
+    union(previousReaderIds, readerIds).map((userId) => ({
+      change_index: changeIndex,
+      user_id: userId,
+      entity_type: entityType,
+      entity_id: entityId,
+      is_removed: !readerIds.includes(userId),
+    })),
+  );
+  const { rows } = await runPreparedStatement<ChangeVersions>(database, RECORD_CHANGES_STATEMENT, [
+    JSON.stringify(changeRows),
+  ]);
+  return rows.map(({ changeIndex, versionsByUserId }) => ({
+    versionsByUserId,
+    scoreChange: getItemAt(entries, changeIndex).scoreChange,
+  }));
 }

@@ -1,12 +1,20 @@
 import type { DocumentType, SyncDocument } from '@golf/domain/sync';
-import { sql } from 'drizzle-orm';
 import type { Logger } from 'pino';
 
+import { acquireAdvisoryLock } from '../database/advisory-lock.ts';
 import type { Database, Queryable } from '../database/database.ts';
 import { runDatabaseTransaction } from '../database/transaction.ts';
-import { listDocumentIds, recordChanges, type ChangeEntry } from './change-log.ts';
+import { listDocumentIds, recordChanges, type ChangeEntry, type RecordedChange } from './change-log.ts';
 import { publishChanges } from './change-notifications.ts';
 import { loadReadableDocuments, type DocumentRepository, type SyncTransaction } from './repository.ts';
+
+type DocumentWriter<Result> = (transaction: SyncTransaction) => Promise<Result>;
+
+interface RecordedResult<Result> {
+  result: Result;
+  /** Oldest first. */
+  changes: RecordedChange[];
+}
 
 /** The only path by which documents are written, for pushed mutations and server-side changes alike. */
 export interface DocumentStore {
@@ -25,7 +33,9 @@ export interface DocumentStore {
     userId: string,
     maxCount: number,
   ): Promise<Document[]>;
-  runTransaction<Result>(writeDocuments: (transaction: SyncTransaction) => Promise<Result>): Promise<Result>;
+  runTransaction<Result>(writeDocuments: DocumentWriter<Result>): Promise<Result>;
+  /** Like `runTransaction`, and also returns the versions that its changes received. */
+  runRecordedTransaction<Result>(writeDocuments: DocumentWriter<Result>): Promise<RecordedResult<Result>>;
 }
 
 export function createDocumentStore(
@@ -47,10 +57,7 @@ export function createDocumentStore(
       database: transactionDatabase,
       async updateDocument(documentType, id, computeDocument) {
         const repository = getRepository(documentType);
-        // Unlike a row lock, an advisory lock also covers a document that does not exist yet.
-        await transactionDatabase.execute(
-          sql`select pg_advisory_xact_lock(hashtextextended(${documentType.name + id}, 0))`,
-        );
+        await acquireAdvisoryLock(transactionDatabase, documentType.name + id);
         const [previousDocument = null] = await repository.loadDocuments(transactionDatabase, [id]);
         const document = await computeDocument(previousDocument);
         if (document === previousDocument) return document;
@@ -72,6 +79,23 @@ export function createDocumentStore(
     return transaction;
   }
 
+  async function runRecordedTransaction<Result>(
+    writeDocuments: DocumentWriter<Result>,
+  ): Promise<RecordedResult<Result>> {
+    const recordedResult = await runDatabaseTransaction(database, async (transactionDatabase) => {
+      const entries: ChangeEntry[] = [];
+      return {
+        result: await writeDocuments(createSyncTransaction(transactionDatabase, entries)),
+        changes: await recordChanges(transactionDatabase, entries),
+      };
+    });
+    // NOTIFY inside the transaction would serialize all commits. Phones that miss one catch up by pulling.
+    await publishChanges(database, recordedResult.changes).catch((error: unknown) =>
+      logger.warn({ err: error }, 'change notification failed'),
+    );
+    return recordedResult;
+  }
+
   return {
     getRepository,
     async findDocument(documentType, id, userId) {
@@ -87,19 +111,7 @@ export function createDocumentStore(
       const ids = await listDocumentIds(database, { userId, entityType: documentType.name, maxCount });
       return loadReadableDocuments(database, getRepository(documentType), ids, userId);
     },
-    async runTransaction(writeDocuments) {
-      const { result, changes } = await runDatabaseTransaction(database, async (transactionDatabase) => {
-        const entries: ChangeEntry[] = [];
-        return {
-          result: await writeDocuments(createSyncTransaction(transactionDatabase, entries)),
-          changes: await recordChanges(transactionDatabase, entries),
-        };
-      });
-      // NOTIFY inside the transaction would serialize all commits. Phones that miss one catch up by pulling.
-      await publishChanges(database, changes).catch((error: unknown) =>
-        logger.warn({ err: error }, 'change notification failed'),
-      );
-      return result;
-    },
+    runTransaction: async (writeDocuments) => (await runRecordedTransaction(writeDocuments)).result,
+    runRecordedTransaction,
   };
 }

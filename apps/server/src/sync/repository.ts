@@ -1,9 +1,10 @@
 import type { ScoreChange } from '@golf/domain/api';
 import type { DocumentType, SyncDocument } from '@golf/domain/sync';
-import { eq, inArray } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 
 import type { Queryable } from '../database/database.ts';
+import { definePreparedQuery, matchAnyId } from '../database/prepared-query.ts';
 
 /** A database transaction whose document writes reach phones when it commits. */
 export interface SyncTransaction {
@@ -61,11 +62,18 @@ export function createTableRepository<Document extends SyncDocument>(
   getOwnerId: (document: Document) => string,
 ): DocumentRepository<Document> {
   const untypedTable: PgTable = table;
+  const getSelectQuery = definePreparedQuery((database) =>
+    database
+      .select()
+      .from(untypedTable)
+      .where(matchAnyId(table.id))
+      .prepare(`select_${documentType.name}_documents`),
+  );
   return {
     documentType,
     getReaderIds: (document) => [getOwnerId(document)],
     async loadDocuments(database, ids) {
-      const rows = await database.select().from(untypedTable).where(inArray(table.id, ids));
+      const rows = await getSelectQuery(database).execute({ ids });
       return rows.map((row) => documentType.schema.parse(row));
     },
     async saveDocument(database, document) {
