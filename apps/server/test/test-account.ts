@@ -6,7 +6,7 @@ import { createProfile, type ProfileSettings } from '@golf/domain/profile';
 import type { DocumentType, Mutation, SyncDocument } from '@golf/domain/sync';
 import { buildProfileSettings } from '@golf/domain/test/builders';
 
-import { createSession } from '../src/auth/sessions.ts';
+import { createSession, hashToken } from '../src/auth/sessions.ts';
 import type { JobContext } from '../src/context.ts';
 import { pushMutations } from '../src/sync/push.ts';
 import { grantMembership } from './grant-membership.ts';
@@ -30,11 +30,12 @@ export async function createTestAccount(
   email = `${randomUUID()}@example.com`,
 ): Promise<TestAccount> {
   const session = await createSession(context.database, email, context.clock.getNow());
+  const verifiedSession = { ...session, tokenHash: hashToken(session.token) };
   const account: TestAccount = {
     ...session,
     async pushMutation({ name }, args, occurredAt = context.clock.getNow()) {
       const queuedMutation = { mutationId: randomUUID(), name, args, occurredAt: occurredAt.toISOString() };
-      return getItemAt(await pushMutations(context, session.userId, [queuedMutation]), 0);
+      return getItemAt(await pushMutations(context, verifiedSession, [queuedMutation]), 0);
     },
     async applyMutation(mutation, args, occurredAt) {
       const result = await account.pushMutation(mutation, args, occurredAt);

@@ -23,6 +23,8 @@ export const sessions = pgTable(
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
     expiresAt: instant().notNull(),
+    /** The session's first sync after its latest membership and that membership's offline allowance ended. */
+    lapseSyncedAt: instant(),
   },
   (table) => [index().on(table.userId)],
 );

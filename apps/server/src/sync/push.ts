@@ -2,6 +2,7 @@ import type { MutationResult, QueuedMutation } from '@golf/domain/api';
 import { MutationRejection } from '@golf/domain/sync';
 
 import { countMutation } from '../analytics/count-mutation.ts';
+import type { VerifiedSession } from '../auth/authenticator.ts';
 import type { JobContext } from '../context.ts';
 import { isInvalidDataError, isTransientError } from '../database/errors.ts';
 import { applyMutation } from './apply-mutation.ts';
@@ -11,14 +12,24 @@ import { findRecordedRejection, recordFailure, recordFinalResult } from './mutat
 /** An unexpected error becomes a rejection at this attempt, so that it cannot block a phone's outbox. */
 const MAX_ATTEMPT_COUNT = 5;
 
-/** Applies `queuedMutation` exactly once. Returns its rejection, or null when applied. Throws when it should be retried. */
+interface MutationOutcome {
+  mutationId: string;
+  /** Null when the mutation is applied. */
+  rejection: MutationRejection | null;
+  /** The account's version after the mutation. Absent when this request changed nothing. */
+  version?: number;
+}
+
+/** Applies `queuedMutation` exactly once. Throws when it should be retried. */
 async function processMutation(
   context: JobContext,
-  userId: string,
+  session: VerifiedSession,
   queuedMutation: QueuedMutation,
-): Promise<MutationRejection | null> {
+): Promise<MutationOutcome> {
   const { database, documentStore, logger } = context;
-  const key = { userId, mutationId: queuedMutation.mutationId };
+  const { userId } = session;
+  const { mutationId } = queuedMutation;
+  const key = { userId, mutationId };
 
   async function convertToRejection(error: unknown): Promise<MutationRejection> {
     if (error instanceof MutationRejection) return error;
@@ -31,36 +42,39 @@ async function processMutation(
   }
 
   try {
-    const isFirstResult = await documentStore.runTransaction(async (transaction) => {
-      if (!(await recordFinalResult(transaction.database, key, null))) return false;
-      await applyMutation(context, transaction, userId, queuedMutation);
-      return true;
-    });
+    const { result: isFirstResult, changes } = await documentStore.runRecordedTransaction(
+      async (transaction) => {
+        if (!(await recordFinalResult(transaction.database, key, null))) return false;
+        await applyMutation(context, transaction, session, queuedMutation);
+        return true;
+      },
+    );
     if (isFirstResult) {
       countMutation(context.analytics, userId, queuedMutation.name);
-      return null;
+      const versions = changes.flatMap((change) => change.versionsByUserId[userId] ?? []);
+      return { mutationId, rejection: null, version: versions.at(-1) };
     }
   } catch (error) {
     await recordFinalResult(database, key, await convertToRejection(error));
   }
-  return findRecordedRejection(database, key);
+  return { mutationId, rejection: await findRecordedRejection(database, key) };
 }
 
 /** Processes `mutations` in order, one transaction each, and stops at the first that should be retried. */
 export async function pushMutations(
   context: JobContext,
-  userId: string,
+  session: VerifiedSession,
   mutations: QueuedMutation[],
 ): Promise<MutationResult[]> {
-  const rejectionsByMutationId = new Map<string, MutationRejection | null>();
+  const outcomes: MutationOutcome[] = [];
   try {
-    for (const mutation of mutations)
-      rejectionsByMutationId.set(mutation.mutationId, await processMutation(context, userId, mutation));
+    for (const mutation of mutations) outcomes.push(await processMutation(context, session, mutation));
   } catch (error) {
     context.logger.error({ err: error }, 'push stopped at a failed mutation');
   }
-  const { version } = await getUserVersion(context.database, userId);
-  return [...rejectionsByMutationId].map(([mutationId, rejection]) =>
+  const version =
+    outcomes.at(-1)?.version ?? (await getUserVersion(context.database, session.userId)).version;
+  return outcomes.map(({ mutationId, rejection }) =>
     rejection
       ? { status: 'rejected', mutationId, code: rejection.code, message: rejection.message }
       : { status: 'applied', mutationId, version },

@@ -14,7 +14,7 @@ export const MEMBERSHIP_PLAN_LABELS: Record<MembershipPlan, string> = {
 export const RENEWAL_STATUSES = ['renewing', 'canceled', 'billingIssue', 'refunded'] as const;
 export type RenewalStatus = (typeof RENEWAL_STATUSES)[number];
 
-const OFFLINE_ALLOWANCE_MS = 72 * HOUR_MS;
+export const OFFLINE_ALLOWANCE_MS = 72 * HOUR_MS;
 
 /** `id` is the account's userId. Only the server writes this document. */
 const membershipSchema = z.object({

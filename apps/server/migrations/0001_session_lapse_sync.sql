@@ -1,0 +1,1 @@
+ALTER TABLE "sessions" ADD COLUMN "lapse_synced_at" timestamp with time zone;
