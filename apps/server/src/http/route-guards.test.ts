@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import { Readable } from 'node:stream';
 
 import { friendCodeEndpoint } from '@golf/domain/friends';
@@ -9,21 +8,13 @@ import { buildRoundArgs } from '@golf/domain/test/builders';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 
 import { submitNewCard } from '../../test/course-submissions.ts';
+import { recordRoutes } from '../../test/record-routes.ts';
 import { SAMPLE_JPEG } from '../../test/sample-media.ts';
 import { createTestMember, expireMembership } from '../../test/test-account.ts';
 import { startTestServer } from '../../test/test-server.ts';
 import { getUserVersion } from '../sync/change-log.ts';
 
-const registeredRoutes = [];
-function recordRoutes({ fastify }) {
-  fastify.addHook(
-    'onRoute',
-    ({ method, url }) => method !== 'HEAD' && registeredRoutes.push(`${method} ${url}`),
-  );
-}
-subscribe('fastify.initialization', recordRoutes);
-const server = await startTestServer();
-unsubscribe('fastify.initialization', recordRoutes);
+const { server, registeredRoutes } = await recordRoutes(startTestServer);
 afterAll(server.stop);
 
 // Wherever a request names a record, it names one of this owner's.
