@@ -76,11 +76,20 @@ export const scenes: Scenes = {
   'round-setup--group': (context) => openRepeatSetup(context),
   async 'round-setup--strokes'(context) {
     await openRepeatSetup(context);
-    await context.page.getByText('Dots are handicap strokes.').scrollIntoViewIfNeeded();
+    await context.page
+      .getByRole('img', { name: /^Holes with strokes/ })
+      .last()
+      .scrollIntoViewIfNeeded();
   },
   'round-setup--add-player': (context) => openDemo(context, '/rounds/new', 'Add a player'),
   'round-setup--guest': (context) => openRepeatSetup(context, /^Priya/),
   'round-setup--formats': (context) => openRepeatSetup(context, 'Add a game'),
+  'round-setup--too-few-players': (context) => openDemo(context, '/rounds/new', /^Add a game/, /^Skins/),
+  async 'round-setup--teams'(context) {
+    await openRepeatSetup(context, 'Add a game', /^Best Ball/);
+    await tapRadio(context.page, /^Jordan/);
+  },
+  'round-setup--wolf': (context) => openRepeatSetup(context, 'Add a game', /^Wolf/),
   'round-setup--nassau': (context) => openRepeatSetup(context, /^Nassau/),
   'round-setup--custom': (context) => openRepeatSetup(context, 'Add a game', /^Custom/),
   async 'group-scorecard--nassau-and-skins'(context) {
@@ -111,6 +120,7 @@ export const scenes: Scenes = {
   },
   'group-results--share': (context) => openDemo(context, '/play', /18 holes · Nassau/, 'Share results'),
   'friends--populated': (context) => openDemo(context, '/friends'),
+  'friends--link-page': ({ page }) => page.goto('/add-friend?code=K7M1Q0X4'),
   'friends--from-link': (context) => openAsNewMember(context, '/friends?code=K7M1Q0X4'),
   async 'friends--offline'(context) {
     await context.page.route('**/v1/friends/*', (route) => route.abort());
@@ -120,5 +130,7 @@ export const scenes: Scenes = {
   'invites--open': (context) => openDemo(context, '/invites'),
   'invites--empty': (context) => openAsNewMember(context, '/invites'),
   'custom-formats--empty': (context) => openAsNewMember(context, '/formats'),
+  'custom-formats--saved': (context) => openDemo(context, '/formats'),
+  'custom-formats--new': (context) => openAsNewMember(context, '/formats/new'),
   'custom-formats--editor': (context) => openDemo(context, '/formats', /Saturday dots/),
 };

@@ -49,6 +49,11 @@ export const deleteRuleSet = defineDeleteMutation('deleteRuleSet', ruleSetType);
 
 export const ruleSetMutations: Mutation[] = [saveRuleSet, deleteRuleSet];
 
+/** Adds `step` to `points`, skipping zero, so that an award of 1 steps down to a penalty of 1. */
+export function stepRulePoints(points: number, step: 1 | -1): number {
+  return points + step === 0 ? step : points + step;
+}
+
 /** Summarizes `rules`, such as "Stableford · Greenie, Sandy". */
 export function describeRules({ base, items }: CustomRules): string {
   return `${CUSTOM_BASE_NAMES[base]} · ${items.map(({ label }) => label).join(', ')}`;

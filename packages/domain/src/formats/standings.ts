@@ -61,6 +61,17 @@ export function rankResults(results: SideResult[], unit: StandingUnit): Standing
   }));
 }
 
+/** Returns the sides ranked first. There are none while all of `standings` are tied. */
+export function getLeaders(standings: Standing[]): Standing[] {
+  const leaders = standings.filter(({ rank }) => rank === 1);
+  return leaders.length < standings.length ? leaders : [];
+}
+
+export function formatRank({ rank, isTied, value }: Standing): string {
+  if (value === null) return '–';
+  return isTied ? `T${rank}` : String(rank);
+}
+
 export function describeLeader(standings: Standing[], isFinal: boolean): string {
   const leader = getItemAt(standings, 0);
   const runnerUpValue = standings[1]?.value ?? null;

@@ -43,6 +43,7 @@ export function CourseEditor({ source, initialDraft, photos }: CourseEditorProps
 
   const stepProps = {
     draft,
+    photos,
     header: (
       <ScreenHeader
         title={TITLES[source.kind]}
@@ -67,11 +68,11 @@ export function CourseEditor({ source, initialDraft, photos }: CourseEditorProps
       {steps[stepIndex] === 'details' && (
         <DetailsStep
           {...stepProps}
-          message={isBlank ? 'A name and the pars are enough to tee off.' : 'Save it and it’s ready to play.'}
+          message={isBlank ? 'A name and pars are enough to play.' : 'Save it and it’s ready to play.'}
         />
       )}
-      {steps[stepIndex] === 'holes' && <HolesStep {...stepProps} photos={photos} />}
-      {steps[stepIndex] === 'tees' && <TeesStep {...stepProps} photos={photos} />}
+      {steps[stepIndex] === 'holes' && <HolesStep {...stepProps} />}
+      {steps[stepIndex] === 'tees' && <TeesStep {...stepProps} />}
       {discardSheet}
     </>
   );

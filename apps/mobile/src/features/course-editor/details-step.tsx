@@ -1,36 +1,71 @@
-import type { CourseDraft } from '@golf/domain/course-drafts';
 import { courseSchema } from '@golf/domain/courses';
+import { HOLES_PER_NINE } from '@golf/domain/scorecards';
+import { range } from 'es-toolkit/math/range';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import {
   Button,
   Card,
+  ColorSchemeContext,
   Column,
+  Flagstick,
+  Hills,
+  OBJECT_COLORS,
+  Picture,
+  PictureTile,
+  PineTree,
+  RADIUS,
   Row,
   Screen,
   SegmentedControl,
   Text,
+  TEXT_STYLES,
   TextField,
-  type ButtonProps,
+  useTheme,
 } from '../../ui/index.ts';
-import { CourseThumbnail } from '../courses/course-thumbnail.tsx';
 import { PositionPicker } from '../courses/position-picker.tsx';
+import type { StepProps } from './step-props.ts';
 
-const HOLE_COUNT_OPTIONS = [
-  { value: 9, label: '9 holes' },
-  { value: 18, label: '18 holes' },
-];
 const UNIT_OPTIONS = [
-  { value: 'yards', label: 'Yards' },
-  { value: 'meters', label: 'Meters' },
+  { value: 'yards', label: 'Card in yards' },
+  { value: 'meters', label: 'Card in meters' },
 ] as const;
 
-export interface StepProps {
-  draft: CourseDraft;
-  header: ReactNode;
-  /** A step calls its `onPress` once the step's own input is valid. */
-  finishButton: ButtonProps;
-  onChange(changes: Partial<CourseDraft>): void;
+/** Shows `children` on a club's entrance sign. The landscape behind it takes up spare height. */
+function EntranceSign({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <Column justify="flex-end" style={styles.scene}>
+      <View style={StyleSheet.absoluteFill}>
+        <Picture>
+          <Hills />
+          <PineTree x={30} y={40} scale={0.7} />
+          <PineTree x={48} y={38} scale={0.5} />
+          <PineTree x={128} y={44} scale={0.7} />
+        </Picture>
+      </View>
+      <Card variant="hero" gap={8} style={styles.sign}>
+        <ColorSchemeContext value="dark">{children}</ColorSchemeContext>
+      </Card>
+      <View style={styles.posts} />
+    </Column>
+  );
+}
+
+function FlagsPicture({ flagCount }: { flagCount: number }): ReactNode {
+  return (
+    <Picture>
+      <Hills />
+      {range(flagCount).map((index) => (
+        <Flagstick
+          key={index}
+          x={16 + 15 * (index % HOLES_PER_NINE)}
+          y={index < HOLES_PER_NINE ? 73 : 52}
+          scale={0.5}
+        />
+      ))}
+    </Picture>
+  );
 }
 
 export function DetailsStep({
@@ -40,6 +75,7 @@ export function DetailsStep({
   message,
   onChange,
 }: StepProps & { message: string }): ReactNode {
+  const { colorScheme } = useTheme();
   const [hasTriedToFinish, setHasTriedToFinish] = useState(false);
   const nameProblem = courseSchema.shape.name.safeParse(draft.name).error?.issues[0]?.message;
 
@@ -50,55 +86,66 @@ export function DetailsStep({
 
   return (
     <Screen header={header} footer={<Button {...finishButton} onPress={finishStep} />}>
-      <Card variant="hero">
-        <Row gap={14}>
-          <Column flex={1} gap={4}>
-            <Text role="heading" variant="heading" color="onHero">
-              Which course is it?
-            </Text>
-            <Text variant="caption" color="onHeroMuted">
-              {message}
-            </Text>
-          </Column>
-          <CourseThumbnail courseName="" size={64} />
-        </Row>
-      </Card>
-      <TextField
-        label="Course name"
-        autoFocus={draft.name === ''}
-        autoCapitalize="words"
-        autoCorrect={false}
-        returnKeyType="done"
-        value={draft.name}
-        errorMessage={hasTriedToFinish ? nameProblem : undefined}
-        onChangeText={(name) => onChange({ name })}
-      />
-      <SegmentedControl
-        label="Holes"
-        options={HOLE_COUNT_OPTIONS}
-        value={draft.holeCount}
-        onChange={(holeCount) => onChange({ holeCount })}
-      />
-      <Column gap={6}>
-        <Text variant="captionStrong" color="textMuted">
-          The card’s distances are in
+      <EntranceSign>
+        <Text role="heading" variant="overline" color="accent" align="center">
+          Which course is it?
         </Text>
-        <SegmentedControl
-          label="Distance unit"
-          options={UNIT_OPTIONS}
-          value={draft.distanceUnit}
-          onChange={(distanceUnit) => onChange({ distanceUnit })}
+        <TextField
+          label="Course name"
+          isLabelHidden
+          placeholder="Course name"
+          autoFocus={draft.name === ''}
+          autoCapitalize="words"
+          autoCorrect={false}
+          returnKeyType="done"
+          keyboardAppearance={colorScheme}
+          maxFontSizeMultiplier={1.2}
+          style={styles.nameInput}
+          value={draft.name}
+          errorMessage={hasTriedToFinish ? nameProblem : undefined}
+          onChangeText={(name) => onChange({ name })}
         />
-      </Column>
-      <Column gap={6}>
-        <Text variant="captionStrong" color="textMuted">
-          Location
+        <Text variant="caption" color="onHeroMuted" align="center">
+          {message}
         </Text>
+      </EntranceSign>
+      <Row role="radiogroup" aria-label="Holes">
+        {[9, 18].map((holeCount) => (
+          <PictureTile
+            key={holeCount}
+            title={`${holeCount} holes`}
+            picture={<FlagsPicture flagCount={holeCount} />}
+            pictureHeight={62}
+            isSelected={draft.holeCount === holeCount}
+            onPress={() => onChange({ holeCount })}
+          />
+        ))}
+      </Row>
+      <SegmentedControl
+        label="Distance unit"
+        options={UNIT_OPTIONS}
+        value={draft.distanceUnit}
+        onChange={(distanceUnit) => onChange({ distanceUnit })}
+      />
+      <Column gap={6}>
         <PositionPicker value={draft} onChange={onChange} />
-        <Text variant="caption" color="textMuted">
-          Optional. It adds typical weather to your game plan.
+        <Text variant="caption" color="textMuted" align="center">
+          Optional. A location adds typical weather to your game plan.
         </Text>
       </Column>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  scene: { flexGrow: 1, padding: 12, borderRadius: RADIUS.hero, overflow: 'hidden' },
+  sign: { padding: 12, borderWidth: 2, borderColor: OBJECT_COLORS.gold },
+  posts: {
+    height: 22,
+    marginHorizontal: 56,
+    borderLeftWidth: 10,
+    borderRightWidth: 10,
+    borderColor: OBJECT_COLORS.wood,
+  },
+  nameInput: { ...TEXT_STYLES.subheading, fontSize: 20, paddingHorizontal: 8, textAlign: 'center' },
+});

@@ -137,7 +137,7 @@ export function NineTiles({ draft, entry, nineIndex }: TileProps & { nineIndex: 
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  nine: { flexGrow: 1, maxHeight: 150 },
+  nine: { flexGrow: 1, maxHeight: 190 },
   tile: {
     flex: 1,
     minHeight: 50,

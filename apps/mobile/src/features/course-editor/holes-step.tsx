@@ -1,64 +1,54 @@
 import {
   findBlockingCell,
+  getCell,
   getRow,
   HOLE_FIELDS,
   listUncertainCells,
-  type CourseDraft,
 } from '@golf/domain/course-drafts';
 import { MAX_TEE_COUNT } from '@golf/domain/courses';
 import { getItemAt } from '@golf/domain/primitives';
 import { HOLES_PER_NINE } from '@golf/domain/scorecards';
 import { range } from 'es-toolkit/math/range';
 import { capitalize } from 'es-toolkit/string/capitalize';
-import Gauge from 'lucide-react-native/icons/gauge';
 import Plus from 'lucide-react-native/icons/plus';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import {
-  Chip,
-  Column,
-  IconTile,
-  ListCard,
-  ListRow,
-  Screen,
-  SCREEN_MARGIN,
-  SegmentedControl,
-} from '../../ui/index.ts';
+import { Chip, Column, Screen, SCREEN_MARGIN, SegmentedControl } from '../../ui/index.ts';
 import { TeeChips } from '../courses/tee-chips.tsx';
-import type { StepProps } from './details-step.tsx';
 import { NineTiles } from './hole-tiles.tsx';
 import { HolesFooter } from './holes-footer.tsx';
-import { PhotoViewer, type EditorPhoto } from './photo-viewer.tsx';
-import { TeeSheet } from './tee-sheet.tsx';
+import { PhotoViewer } from './photo-viewer.tsx';
+import type { StepProps } from './step-props.ts';
+import { TeeCard } from './tee-card.tsx';
 import { useCellEntry } from './use-cell-entry.ts';
+import { useTeeSheet } from './use-tee-sheet.tsx';
 
 /** The height of the header, both nines and the keypad. With less, only the selected nine is shown. */
 const FULL_GRID_HEIGHT = 590;
-const PHOTO_HEIGHT_SHARE = 0.185;
+const PHOTO_HEIGHT_FRACTION = 0.185;
 
-/** The correction grid: one row of the card at a time, beneath the photo. `photos` has one entry, or one for each nine. */
-export function HolesStep({
-  draft,
-  header,
-  finishButton,
-  photos,
-  onChange,
-}: StepProps & { photos: EditorPhoto[] }): ReactNode {
+/** The correction grid: one row of the card at a time, beneath the photo. */
+export function HolesStep({ draft, header, finishButton, photos, onChange }: StepProps): ReactNode {
   const entry = useCellEntry(draft, onChange);
-  const [editedTeeIndex, setEditedTeeIndex] = useState<number | null>(null);
+  const { teeSheet, openTeeSheet } = useTeeSheet(draft, (editedDraft, teeIndex) => {
+    const isNewTee = teeIndex === draft.tees.length;
+    const needsDistances =
+      isNewTee && getCell(editedDraft, { teeIndex, field: 'distance', holeIndex: 0 }).value === null;
+    onChange(editedDraft);
+    entry.selectRow({ teeIndex, field: needsDistances ? 'distance' : entry.row.field }, editedDraft);
+  });
   const windowHeight = useWindowDimensions().height;
   const insets = useSafeAreaInsets();
   const { row, selectedCell } = entry;
-  const { name: teeName, rating } = getItemAt(draft.tees, row.teeIndex);
   const { cells } = getRow(draft, row);
   const uncertainCells = listUncertainCells(draft);
 
   const selectedNineIndex = Math.floor((selectedCell?.holeIndex ?? 0) / HOLES_PER_NINE);
   const photo = photos[selectedNineIndex] ?? photos[0];
-  const photoHeight = photo ? windowHeight * PHOTO_HEIGHT_SHARE : 0;
+  const photoHeight = photo ? windowHeight * PHOTO_HEIGHT_FRACTION : 0;
   const isCompact =
     selectedCell !== null && windowHeight - photoHeight - insets.top - insets.bottom < FULL_GRID_HEIGHT;
   const nineIndexes = isCompact ? [selectedNineIndex] : range(draft.holeCount / HOLES_PER_NINE);
@@ -74,13 +64,6 @@ export function HolesStep({
     const blockingCell = findBlockingCell(draft);
     if (blockingCell) entry.selectCell(blockingCell);
     else finishButton.onPress();
-  }
-
-  function saveTees(editedDraft: CourseDraft, teeIndex: number): void {
-    const isNewTee = editedTeeIndex === draft.tees.length;
-    onChange(editedDraft);
-    entry.selectRow({ teeIndex, field: isNewTee ? 'distance' : row.field }, editedDraft);
-    setEditedTeeIndex(null);
   }
 
   return (
@@ -115,7 +98,7 @@ export function HolesStep({
           onSelect={(teeIndex) => entry.selectRow({ ...row, teeIndex }, draft)}
         >
           {draft.tees.length < MAX_TEE_COUNT && (
-            <Chip icon={Plus} label="More tees" onPress={() => setEditedTeeIndex(draft.tees.length)} />
+            <Chip icon={Plus} label="More tees" onPress={() => openTeeSheet(draft.tees.length)} />
           )}
         </TeeChips>
         <SegmentedControl
@@ -129,28 +112,10 @@ export function HolesStep({
           <NineTiles key={nineIndex} draft={draft} entry={entry} nineIndex={nineIndex} />
         ))}
         {!selectedCell && (
-          <ListCard>
-            <ListRow
-              title={`${teeName} tees`}
-              subtitle={
-                rating
-                  ? `Rating ${rating.courseRating.toFixed(1)} for 18 holes · Slope ${rating.slopeRating}`
-                  : 'Add the rating and slope for your handicap'
-              }
-              leading={<IconTile icon={Gauge} />}
-              onPress={() => setEditedTeeIndex(row.teeIndex)}
-            />
-          </ListCard>
+          <TeeCard draft={draft} teeIndex={row.teeIndex} onPress={() => openTeeSheet(row.teeIndex)} />
         )}
       </Column>
-      {editedTeeIndex !== null && (
-        <TeeSheet
-          draft={draft}
-          teeIndex={editedTeeIndex}
-          onSave={saveTees}
-          onClose={() => setEditedTeeIndex(null)}
-        />
-      )}
+      {teeSheet}
     </Screen>
   );
 }

@@ -14,22 +14,31 @@ import {
   type TeeDetails,
 } from '@golf/domain/course-drafts';
 import { isWomensTee, MAX_TEE_COUNT } from '@golf/domain/courses';
+import Plus from 'lucide-react-native/icons/plus';
+import Split from 'lucide-react-native/icons/split';
+import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 
 import { useServices } from '../../services/services.ts';
 import {
   Button,
+  Card,
+  Chip,
+  ColorSchemeContext,
   Column,
   createFormResolver,
   FormTextField,
-  ListCard,
-  ListRow,
   Row,
   Sheet,
   Text,
+  TEXT_STYLES,
+  useTheme,
   useToast,
 } from '../../ui/index.ts';
+import { TeeMarker } from '../courses/tee-marker.tsx';
+
+const NUMERAL_FIELD_PROPS = { placeholder: '–', maxFontSizeMultiplier: 1.2, style: TEXT_STYLES.title };
 
 interface TeeSheetProps {
   draft: CourseDraft;
@@ -42,6 +51,7 @@ interface TeeSheetProps {
 
 export function TeeSheet({ draft, teeIndex, onSave, onClose }: TeeSheetProps): ReactNode {
   const { createId } = useServices();
+  const { colorScheme } = useTheme();
   const showToast = useToast();
   const tee = draft.tees[teeIndex];
   const unusedName = COMMON_TEE_NAMES.find((name) => !draft.tees.some((other) => other.name === name)) ?? '';
@@ -54,14 +64,17 @@ export function TeeSheet({ draft, teeIndex, onSave, onClose }: TeeSheetProps): R
     resolver: createFormResolver(createTeeFormSchema(draft.holeCount)),
     defaultValues: createTeeFormValues(tee ?? { ...UNRATED_TEE, name: unusedName }, draft.holeCount),
   });
+  const teeName = useWatch({ control, name: 'name' });
+  const fieldProps = { control, keyboardAppearance: colorScheme };
 
   function applyDetails(details: TeeDetails): CourseDraft {
     return tee ? updateTee(draft, teeIndex, details) : addTee(draft, createId(), details);
   }
   const saveTee = handleSubmit((details) => onSave(applyDetails(details), teeIndex));
-  const saveWithOwnPars = handleSubmit((details) =>
-    onSave(separatePars(applyDetails(details), teeIndex), teeIndex),
-  );
+  const saveWithOwnPars = handleSubmit((details) => {
+    onSave(separatePars(applyDetails(details), teeIndex), teeIndex);
+    showToast({ message: `${details.name} tees now have their own pars and indexes.` });
+  });
   const saveWithWomensTee = handleSubmit((details) =>
     onSave(addWomensTee(applyDetails(details), teeIndex, createId()), draft.tees.length),
   );
@@ -79,7 +92,8 @@ export function TeeSheet({ draft, teeIndex, onSave, onClose }: TeeSheetProps): R
       <Row align="flex-start">
         <Column flex={1}>
           <FormTextField
-            control={control}
+            {...fieldProps}
+            {...NUMERAL_FIELD_PROPS}
             name={`${field}.courseRating`}
             label={ratingLabel}
             keyboardType="decimal-pad"
@@ -88,7 +102,8 @@ export function TeeSheet({ draft, teeIndex, onSave, onClose }: TeeSheetProps): R
         </Column>
         <Column flex={1}>
           <FormTextField
-            control={control}
+            {...fieldProps}
+            {...NUMERAL_FIELD_PROPS}
             name={`${field}.slopeRating`}
             label={slopeLabel}
             keyboardType="number-pad"
@@ -100,24 +115,6 @@ export function TeeSheet({ draft, teeIndex, onSave, onClose }: TeeSheetProps): R
   }
 
   const isEighteen = draft.holeCount === 18;
-  const options = [
-    isEighteen && !areNinesShown && { title: 'Add nine-hole ratings', onPress: () => setAreNinesShown(true) },
-    tee &&
-      !isWomensTee(tee) &&
-      draft.tees.length < MAX_TEE_COUNT && {
-        title: 'Add a women’s version',
-        subtitle: 'Same distances, with its own pars and rating',
-        onPress: saveWithWomensTee,
-      },
-    tee &&
-      hasSharedPars(draft, teeIndex) && {
-        title: 'Use separate pars and indexes',
-        subtitle: 'They’re now shared with other tees',
-        onPress: saveWithOwnPars,
-      },
-    tee && draft.tees.length > 1 && { title: 'Remove these tees', onPress: deleteTee },
-  ].filter((option) => typeof option === 'object');
-
   const footer = (
     <Row gap={8}>
       <Button variant="secondary" label="Cancel" onPress={onClose} />
@@ -131,31 +128,49 @@ export function TeeSheet({ draft, teeIndex, onSave, onClose }: TeeSheetProps): R
       footer={footer}
       onClose={() => (isDirty ? saveTee() : onClose())}
     >
-      <FormTextField
-        control={control}
-        name="name"
-        label="Tee name"
-        autoCapitalize="words"
-        selectTextOnFocus
-      />
-      {renderRating('rating', 'Course rating', 'Slope')}
-      <Text variant="caption" color="textMuted">
-        Optional, but a round needs them to count toward your handicap.
-        {!isEighteen && ' Enter the 9-hole or the 18-hole rating, whichever the card shows.'}
-      </Text>
-      {isEighteen && areNinesShown && (
-        <>
-          {renderRating('frontNineRating', 'Front nine rating', 'Front nine slope')}
-          {renderRating('backNineRating', 'Back nine rating', 'Back nine slope')}
-        </>
-      )}
-      {options.length > 0 && (
-        <ListCard>
-          {options.map((option) => (
-            <ListRow key={option.title} {...option} />
-          ))}
-        </ListCard>
-      )}
+      <Card variant="hero" style={{ padding: 14 }}>
+        <ColorSchemeContext value="dark">
+          <Row align="flex-start">
+            <TeeMarker teeName={teeName} size={54} />
+            <Column flex={1}>
+              <FormTextField
+                {...fieldProps}
+                name="name"
+                label="Tee name"
+                isLabelHidden
+                placeholder="Tee name"
+                autoCapitalize="words"
+                selectTextOnFocus
+                maxFontSizeMultiplier={1.2}
+                style={TEXT_STYLES.heading}
+              />
+            </Column>
+          </Row>
+          {renderRating('rating', 'Course rating', 'Slope')}
+          {isEighteen && areNinesShown && (
+            <>
+              {renderRating('frontNineRating', 'Front nine rating', 'Front nine slope')}
+              {renderRating('backNineRating', 'Back nine rating', 'Back nine slope')}
+            </>
+          )}
+          <Text variant="caption" color="onHeroMuted">
+            Optional, but a round needs them to count toward your handicap.
+            {!isEighteen && ' Enter the 9-hole or the 18-hole rating, whichever the card shows.'}
+          </Text>
+        </ColorSchemeContext>
+      </Card>
+      <Row canWrap gap={8}>
+        {isEighteen && !areNinesShown && (
+          <Chip icon={Plus} label="Nine-hole ratings" onPress={() => setAreNinesShown(true)} />
+        )}
+        {tee && hasSharedPars(draft, teeIndex) && (
+          <Chip icon={Split} label="Own pars" onPress={saveWithOwnPars} />
+        )}
+        {tee && !isWomensTee(tee) && draft.tees.length < MAX_TEE_COUNT && (
+          <Chip icon={Plus} label="Women’s version" onPress={saveWithWomensTee} />
+        )}
+        {tee && draft.tees.length > 1 && <Chip icon={Trash} label="Remove" onPress={deleteTee} />}
+      </Row>
     </Sheet>
   );
 }

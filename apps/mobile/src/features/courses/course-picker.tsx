@@ -1,15 +1,15 @@
-import { filterCourseCards, type CourseCard } from '@golf/domain/courses';
+import { filterCourseCards, type CourseCard, type Position } from '@golf/domain/courses';
 import { router } from 'expo-router';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import PencilLine from 'lucide-react-native/icons/pencil-line';
-import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 
 import { getErrorMessage } from '../../services/api-client.ts';
 import { useServices } from '../../services/services.ts';
-import { Button, Column, LoadingState, Notice, Row, SectionHeader, Sheet, Text } from '../../ui/index.ts';
+import { Column, LoadingState, Notice, SectionHeader, Sheet, Text } from '../../ui/index.ts';
 import { CourseRow } from './course-row.tsx';
 import { CourseSearchField } from './course-search-field.tsx';
+import { NewCardTiles } from './new-card-tiles.tsx';
+import { NO_POSITION, PositionPicker } from './position-picker.tsx';
 import { useCourseCards } from './use-course-cards.ts';
 import { useCopyLibraryCourse, useLibrarySearch } from './use-course-library.ts';
 
@@ -22,16 +22,44 @@ interface CourseChoicesProps {
   onCreate(cardId: string | null): void;
 }
 
+interface LibraryResultsProps extends Pick<CourseChoicesProps, 'onCreate'> {
+  query: string;
+  position: Position | null;
+  /** Their library courses are left out. */
+  listedCards: CourseCard[];
+}
+
+function LibraryResults({ query, position, listedCards, onCreate }: LibraryResultsProps): ReactNode {
+  const copyLibraryCourse = useCopyLibraryCourse();
+  const search = useLibrarySearch(query, position, true);
+  const courses = search.data?.filter(({ id }) => !listedCards.some((card) => card.libraryCourseId === id));
+  return (
+    <>
+      {search.isPending && <LoadingState label="Searching" blockHeights={[140]} />}
+      {search.isError && (
+        <Notice
+          icon={CloudOff}
+          message={getErrorMessage(search.error)}
+          action={{ label: 'Retry', onPress: search.refetch }}
+        />
+      )}
+      {courses?.length === 0 && (
+        <Text color="textMuted">No other course matches. Scan its card to add it.</Text>
+      )}
+      {courses?.map((entry) => (
+        <CourseRow key={entry.id} entry={entry} onPress={() => onCreate(copyLibraryCourse(entry))} />
+      ))}
+    </>
+  );
+}
+
 function CourseChoices({ onSelect, onCreate }: CourseChoicesProps): ReactNode {
   const { createId } = useServices();
   const [query, setQuery] = useState('');
-  const isSearching = query.trim() !== '';
+  const [origin, setOrigin] = useState(NO_POSITION);
   const cards = filterCourseCards(useCourseCards(), query);
-  const copyLibraryCourse = useCopyLibraryCourse();
-  const search = useLibrarySearch(query, null, isSearching);
-  const libraryCourses = search.data?.filter(({ id }) => !cards.some((card) => card.libraryCourseId === id));
 
-  function createCard(pathname: '/courses/scan' | '/courses/new'): void {
+  function createCard(pathname: string): void {
     const newCardId = createId();
     onCreate(newCardId);
     router.push({ pathname, params: { newCardId } });
@@ -40,49 +68,25 @@ function CourseChoices({ onSelect, onCreate }: CourseChoicesProps): ReactNode {
   return (
     <Column gap={10}>
       <CourseSearchField query={query} onChange={setQuery} />
-      <Row gap={8} canWrap>
-        <Button
-          variant="secondary"
-          size="small"
-          icon={ScanLine}
-          label="Scan a card"
-          style={{ flexGrow: 1 }}
-          onPress={() => createCard('/courses/scan')}
-        />
-        <Button
-          variant="secondary"
-          size="small"
-          icon={PencilLine}
-          label="Enter by hand"
-          style={{ flexGrow: 1 }}
-          onPress={() => createCard('/courses/new')}
-        />
-      </Row>
+      <PositionPicker value={origin} onChange={setOrigin} />
+      {origin.position && (
+        <LibraryResults query={query} position={origin.position} listedCards={[]} onCreate={onCreate} />
+      )}
+      {cards.length > 0 && <SectionHeader title="Your courses" />}
       {cards.slice(0, MAX_LISTED_CARD_COUNT).map((card) => (
         <CourseRow key={card.id} entry={card} onPress={() => onSelect(card)} />
       ))}
       {cards.length > MAX_LISTED_CARD_COUNT && (
         <Text color="textMuted">Search to find your other cards.</Text>
       )}
-      {isSearching && (
+      {!origin.position && query.trim() !== '' && (
         <>
           <SectionHeader title="In the library" />
-          {search.isPending && <LoadingState label="Searching" blockHeights={[86]} />}
-          {search.isError && (
-            <Notice
-              icon={CloudOff}
-              message={getErrorMessage(search.error)}
-              action={{ label: 'Retry', onPress: search.refetch }}
-            />
-          )}
-          {libraryCourses?.length === 0 && (
-            <Text color="textMuted">No other course matches. Scan its card to add it.</Text>
-          )}
-          {libraryCourses?.map((entry) => (
-            <CourseRow key={entry.id} entry={entry} onPress={() => onCreate(copyLibraryCourse(entry))} />
-          ))}
+          <LibraryResults query={query} position={null} listedCards={cards} onCreate={onCreate} />
         </>
       )}
+      <SectionHeader title="Add a course" />
+      <NewCardTiles onSelect={createCard} />
     </Column>
   );
 }

@@ -1,17 +1,21 @@
 import { describeCourse, type Course, type ReviewState } from '@golf/domain/courses';
+import { getItemAt } from '@golf/domain/primitives';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 
-import { Card, Column, Icon, Row, Text } from '../../ui/index.ts';
+import { Badge, Card, Column, Icon, Row, Text, useTheme } from '../../ui/index.ts';
 import { useProfile } from '../profile/use-profile.ts';
+import { useFinishedRounds } from '../rounds/use-finished-rounds.ts';
+import { describeCourseRecord } from './course-record.ts';
 import { CourseThumbnail } from './course-thumbnail.tsx';
+import { HoleLengthChart } from './hole-length-chart.tsx';
 import { ReviewBadge } from './review-badge.tsx';
 
 const KILOMETERS_PER_MILE = 1.609344;
 
 interface CourseRowProps {
   /** A Course Card or a library course. */
-  entry: { course: Course; townName: string | null; distanceKilometers?: number | null };
+  entry: { id: string; course: Course; townName: string | null; distanceKilometers?: number | null };
   reviewState?: ReviewState;
   /** Replaces the chevron. */
   actionLabel?: string;
@@ -19,14 +23,16 @@ interface CourseRowProps {
 }
 
 export function CourseRow({ entry, reviewState = 'draft', actionLabel, onPress }: CourseRowProps): ReactNode {
+  const { sceneColors } = useTheme();
   const { course, townName, distanceKilometers = null } = entry;
   const [unitKilometers, unit] =
     useProfile().distanceUnit === 'yards' ? [KILOMETERS_PER_MILE, 'mi'] : [1, 'km'];
   const distanceText =
     distanceKilometers !== null && `${Math.max(1, Math.round(distanceKilometers / unitKilometers))} ${unit}`;
   const locationText = [distanceText, townName].filter(Boolean).join(' · ');
+  const record = describeCourseRecord(entry, useFinishedRounds());
   return (
-    <Card style={{ padding: 12 }} onPress={onPress}>
+    <Card gap={8} style={{ padding: 12 }} onPress={onPress}>
       <Row gap={12}>
         <CourseThumbnail courseName={course.name} size={60} />
         <Column flex={1} gap={1} align="flex-start">
@@ -41,11 +47,6 @@ export function CourseRow({ entry, reviewState = 'draft', actionLabel, onPress }
               {locationText}
             </Text>
           )}
-          {reviewState !== 'draft' && (
-            <Row style={{ marginTop: 5 }}>
-              <ReviewBadge reviewState={reviewState} />
-            </Row>
-          )}
         </Column>
         {actionLabel ? (
           <Text variant="captionStrong" color="primary" style={{ marginRight: 4 }}>
@@ -55,6 +56,17 @@ export function CourseRow({ entry, reviewState = 'draft', actionLabel, onPress }
           <Icon icon={ChevronRight} size={18} color="textMuted" />
         )}
       </Row>
+      <HoleLengthChart
+        holes={getItemAt(course.teeSets, 0).holes}
+        maxBarHeight={34}
+        color={sceneColors.fairway}
+      />
+      {(record !== null || reviewState !== 'draft') && (
+        <Row canWrap gap={6}>
+          {record !== null && <Badge tone="accent" label={record} />}
+          {reviewState !== 'draft' && <ReviewBadge reviewState={reviewState} />}
+        </Row>
+      )}
     </Card>
   );
 }

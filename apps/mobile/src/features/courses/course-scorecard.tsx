@@ -8,6 +8,19 @@ import { Card, Column, Row, Text } from '../../ui/index.ts';
 import { createCourseRow, ScoreGrid } from '../rounds/score-grid.tsx';
 import { TeeChips } from './tee-chips.tsx';
 
+export function CourseFigure({ label, value }: { label: string; value?: string | number | null }): ReactNode {
+  return (
+    <Column align="center" accessible>
+      <Text variant="heading" maxFontSizeMultiplier={1.1}>
+        {value ?? '–'}
+      </Text>
+      <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.1}>
+        {label}
+      </Text>
+    </Column>
+  );
+}
+
 /** The printed card of `course`, one tee at a time. */
 export function CourseScorecard({ course }: { course: Course }): ReactNode {
   const [chosenIndex, setChosenIndex] = useState(0);
@@ -39,16 +52,9 @@ export function CourseScorecard({ course }: { course: Course }): ReactNode {
     <>
       <TeeChips tees={course.teeSets} selectedIndex={teeIndex} onSelect={setChosenIndex} />
       <Card style={{ paddingHorizontal: 0 }}>
-        <Row gap={0}>
-          {figures.map(({ label, value }) => (
-            <Column key={label} flex={1} align="center" accessible>
-              <Text variant="heading" maxFontSizeMultiplier={1.2}>
-                {value ?? '–'}
-              </Text>
-              <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.2}>
-                {label}
-              </Text>
-            </Column>
+        <Row gap={0} justify="space-around">
+          {figures.map((figure) => (
+            <CourseFigure key={figure.label} {...figure} />
           ))}
         </Row>
       </Card>

@@ -1,6 +1,6 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import {
   createThemedStyles,
@@ -11,19 +11,7 @@ import {
   Text,
   Touchable,
 } from '../../ui/index.ts';
-
-const MARKER_COLORS: Record<string, string> = {
-  black: '#1A1A1A',
-  blue: '#2B7FD9',
-  white: '#FFFFFF',
-  yellow: '#F5D33B',
-  gold: '#D2A336',
-  red: '#DB4437',
-  green: '#2FA563',
-  silver: '#B9C0C4',
-  orange: '#EE8A2B',
-  purple: '#8660D6',
-};
+import { TeeMarker } from './tee-marker.tsx';
 
 interface TeeChipsProps {
   tees: readonly { id: string; name: string; needsCheck?: boolean }[];
@@ -54,9 +42,6 @@ export function TeeChips({ tees, selectedIndex, children, onSelect }: TeeChipsPr
     >
       {tees.map(({ id, name, needsCheck }, index) => {
         const isSelected = index === selectedIndex;
-        const markerColor = Object.entries(MARKER_COLORS).find(([colorName]) =>
-          name.toLowerCase().startsWith(colorName),
-        )?.[1];
         return (
           <Touchable
             key={id}
@@ -69,7 +54,7 @@ export function TeeChips({ tees, selectedIndex, children, onSelect }: TeeChipsPr
             }
             onPress={() => onSelect(index)}
           >
-            {markerColor && <View style={[styles.marker, { backgroundColor: markerColor }]} />}
+            <TeeMarker teeName={name} />
             <Text variant="captionStrong">{name}</Text>
             {needsCheck && <Icon icon={TriangleAlert} size={15} color="onWarning" />}
           </Touchable>
@@ -95,5 +80,4 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   selectedChip: { borderColor: colors.primary, backgroundColor: colors.tint },
-  marker: { width: 14, height: 14, borderRadius: 7, borderWidth: 1, borderColor: colors.borderStrong },
 }));

@@ -6,7 +6,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Clock from 'lucide-react-native/icons/clock';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useNow } from '../../services/use-now.ts';
 import { useAccount } from '../../sync/account-context.ts';
@@ -18,7 +18,7 @@ import {
   Column,
   ConfirmSheet,
   EmptyState,
-  Illustration,
+  LocationPicture,
   Notice,
   Row,
   Screen,
@@ -44,10 +44,10 @@ function InviteCard({
 }): ReactNode {
   const date = formatDay(summary.playedOn, toCalendarDate(useNow()));
   return (
-    <Card>
-      <Column justify="center" style={styles.picture}>
-        <Illustration name="green" />
-      </Column>
+    <Card style={styles.card}>
+      <View style={styles.picture}>
+        <LocationPicture location="course" style={StyleSheet.absoluteFill} />
+      </View>
       <Column align="center" gap={2} style={styles.heading}>
         <Avatar name={summary.organizerName} colorIndex={1} size={60} />
         <Text variant="captionStrong" color="positive" align="center">
@@ -145,6 +145,7 @@ export function InvitesScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  picture: { height: 130, marginTop: -16, marginHorizontal: -16, overflow: 'hidden' },
+  card: { flexGrow: 1 },
+  picture: { flexGrow: 1, minHeight: 130, marginTop: -16, marginHorizontal: -16 },
   heading: { marginTop: -42 },
 });

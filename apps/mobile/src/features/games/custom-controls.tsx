@@ -1,12 +1,13 @@
-import { formatStandingValue } from '@golf/domain/formats';
 import { getSideName, setCustomEvent, type GameOfFormat } from '@golf/domain/rounds';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 
 import { useEnqueueMutation } from '../../sync/hooks.ts';
-import { Badge, Button, Chip, Column, Row, Sheet, Text } from '../../ui/index.ts';
+import { Badge, Button, Card, Row, Sheet, Text } from '../../ui/index.ts';
 import type { GameControlsProps } from './game-controls-props.ts';
+import { PlayerTile, TILE_ROW_PROPS } from './player-tile.tsx';
+import { PointsBadge } from './points-badge.tsx';
 
 export function CustomControls({
   blankRound,
@@ -20,14 +21,15 @@ export function CustomControls({
     (event) => event.playOrderIndex === playOrderIndex && playerIds.includes(event.playerId),
   );
 
-  function renderPlayerChip(ruleItemLabel: string, playerId: string): ReactNode {
+  function renderPlayer(ruleItemLabel: string, playerId: string): ReactNode {
     const event = { playerId, playOrderIndex, ruleItemLabel };
     const isRecorded = holeEvents.some((other) => isEqual(other, event));
     return (
-      <Chip
+      <PlayerTile
         key={playerId}
         role="checkbox"
-        label={getSideName(blankRound, [playerId])}
+        round={blankRound}
+        playerId={playerId}
         isSelected={isRecorded}
         onPress={() =>
           enqueueMutation(setCustomEvent, {
@@ -69,18 +71,15 @@ export function CustomControls({
           onClose={() => setIsSheetOpen(false)}
         >
           {game.rules.items.map(({ label, points }) => (
-            <Column key={label} role="group" aria-label={label} gap={8} style={{ paddingBottom: 6 }}>
-              <Row>
+            <Card key={label} gap={6} style={{ padding: 10 }}>
+              <Row gap={8}>
+                <PointsBadge points={points} />
                 <Text variant="subheading">{label}</Text>
-                <Badge
-                  tone={points > 0 ? 'positive' : 'error'}
-                  label={formatStandingValue(points, 'signedPoints')}
-                />
               </Row>
-              <Row canWrap gap={6}>
-                {playerIds.map((playerId) => renderPlayerChip(label, playerId))}
+              <Row {...TILE_ROW_PROPS} role="group" aria-label={label}>
+                {playerIds.map((playerId) => renderPlayer(label, playerId))}
               </Row>
-            </Column>
+            </Card>
           ))}
         </Sheet>
       )}

@@ -1,11 +1,5 @@
-import {
-  computeLeaderboard,
-  computeReceivedStrokes,
-  getGameName,
-  getRankedGames,
-} from '@golf/domain/formats';
+import { computeLeaderboard, computeReceivedStrokes, getRankedGames } from '@golf/domain/formats';
 import { getItemAt } from '@golf/domain/primitives';
-import type { Game } from '@golf/domain/rounds';
 import { router, useLocalSearchParams } from 'expo-router';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
@@ -13,7 +7,6 @@ import type { ReactNode } from 'react';
 import {
   Button,
   Card,
-  Chip,
   Column,
   Icon,
   IconButton,
@@ -22,7 +15,6 @@ import {
   Screen,
   ScreenHeader,
   SectionHeader,
-  SegmentedControl,
   Text,
 } from '../../ui/index.ts';
 import { useOpenHole } from '../rounds/use-open-hole.ts';
@@ -31,40 +23,11 @@ import { useRouteRound, useRouteRoundId } from '../rounds/use-round.ts';
 import { SyncNotice } from '../sync-status/sync-notice.tsx';
 import { FORMAT_ICONS } from './format-icons.ts';
 import { GameGrid } from './game-grid.tsx';
+import { GameSelector } from './game-selector.tsx';
 import { getGameTitle } from './game-text.ts';
-import { MatchCard } from './match-card.tsx';
-import { StandingsCard } from './standings-card.tsx';
-
-const MAX_SEGMENT_COUNT = 3;
-
-function GameSelector({ games, selectedGameId }: { games: Game[]; selectedGameId: string }): ReactNode {
-  const options = games.map((game) => ({ value: game.id, label: getGameName(game) }));
-  const selectGame = (gameId: string): void => router.setParams({ gameId });
-  if (games.length === 1) return null;
-  if (games.length <= MAX_SEGMENT_COUNT)
-    return (
-      <SegmentedControl
-        variant="tabs"
-        label="Game"
-        options={options}
-        value={selectedGameId}
-        onChange={selectGame}
-      />
-    );
-  return (
-    <Row role="radiogroup" aria-label="Game" canWrap gap={6}>
-      {options.map(({ value, label }) => (
-        <Chip
-          key={value}
-          role="radio"
-          label={label}
-          isSelected={value === selectedGameId}
-          onPress={() => selectGame(value)}
-        />
-      ))}
-    </Row>
-  );
-}
+import { MatchScore } from './match-score.tsx';
+import { NassauBets } from './nassau-bets.tsx';
+import { StandingsList } from './standings-list.tsx';
 
 export function LeaderboardScreen(): ReactNode {
   const ownRound = useRouteRound();
@@ -88,7 +51,7 @@ export function LeaderboardScreen(): ReactNode {
             <IconButton
               icon={Share}
               label="Share results"
-              onPress={() => router.push(`/rounds/${round.id}/results`)}
+              onPress={() => router.push(`/rounds/${round.id}/results?gameId=${game.id}`)}
             />
           }
         />
@@ -100,7 +63,11 @@ export function LeaderboardScreen(): ReactNode {
       }
     >
       <SyncNotice offlineMessage="No signal. Scores from other phones may be behind." />
-      <GameSelector games={games} selectedGameId={game.id} />
+      <GameSelector
+        games={games}
+        selectedGameId={game.id}
+        onSelect={(id) => router.setParams({ gameId: id })}
+      />
       <Card variant="hero">
         <Row>
           <Column flex={1} gap={2}>
@@ -113,12 +80,13 @@ export function LeaderboardScreen(): ReactNode {
           </Column>
           <Icon icon={FORMAT_ICONS[game.format]} size={30} color="accent" />
         </Row>
+        {isMatch ? (
+          <MatchScore {...ownRound} game={game} leaderboard={leaderboard} />
+        ) : (
+          <StandingsList key={game.id} {...ownRound} leaderboard={leaderboard} />
+        )}
       </Card>
-      {isMatch ? (
-        <MatchCard {...ownRound} game={game} leaderboard={leaderboard} />
-      ) : (
-        <StandingsCard key={game.id} {...ownRound} leaderboard={leaderboard} />
-      )}
+      {game.format === 'nassau' && <NassauBets round={round} game={game} />}
       {!isPlainCard && <GameGrid {...ownRound} leaderboard={leaderboard} />}
       <SectionHeader title="Scorecard" />
       <Scorecard

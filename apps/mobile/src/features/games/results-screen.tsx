@@ -1,103 +1,108 @@
-import { computeLeaderboard, createFieldGame, formatStandingValue } from '@golf/domain/formats';
-import { formatDate } from '@golf/domain/primitives';
-import type { Game, Round } from '@golf/domain/rounds';
-import Share from 'lucide-react-native/icons/share';
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
-
 import {
-  Button,
-  Column,
-  Contours,
-  createThemedStyles,
-  Icon,
-  NotFoundScreen,
-  RADIUS,
-  Row,
-  Screen,
-  ScreenHeader,
-  Text,
-} from '../../ui/index.ts';
+  computeLeaderboard,
+  createFieldGame,
+  formatRank,
+  formatStandingValue,
+  getLeaders,
+  type Leaderboard,
+} from '@golf/domain/formats';
+import { getItemAt } from '@golf/domain/primitives';
+import type { Game, Round } from '@golf/domain/rounds';
+import { without } from 'es-toolkit/array/without';
+import { useLocalSearchParams } from 'expo-router';
+import { use, type ReactNode } from 'react';
+
+import { Column, NotFoundScreen, RADIUS, Row, useTheme } from '../../ui/index.ts';
+import { SideAvatars } from '../rounds/player-avatar.tsx';
 import { useRouteRound } from '../rounds/use-round.ts';
-import { useShareImage } from '../sharing/use-share-image.ts';
-import { FORMAT_ICONS } from './format-icons.ts';
+import { CardText, CardThemeContext } from '../sharing/card-theme.tsx';
+import { ShareScreen } from '../sharing/share-screen.tsx';
 import { getGameTitle } from './game-text.ts';
-import { formatRank } from './standings-card.tsx';
 
-function GameResult({ round, game }: { round: Round; game: Game }): ReactNode {
-  const styles = useStyles();
-  const { headline, standings, unit } = computeLeaderboard(round, game);
-  return (
-    <Column gap={4} style={styles.game}>
-      <Row gap={6}>
-        <Icon icon={FORMAT_ICONS[game.format]} size={15} color="accent" />
-        <Text variant="overline" color="accent">
-          {getGameTitle(game)}
-        </Text>
-      </Row>
-      <Text role="heading" variant="heading" color="onHero">
-        {headline}
-      </Text>
-      {standings.map((standing) => (
-        <Row key={standing.playerIds.join()} accessible>
-          <Text variant="caption" color="onHeroMuted" style={styles.rank}>
-            {formatRank(standing)}
-          </Text>
-          <Text color="onHero" style={{ flex: 1 }}>
-            {standing.name}
-          </Text>
-          <Text variant="bodyStrong" color="onHero" isTabular>
-            {formatStandingValue(standing.value, unit)}
-          </Text>
-        </Row>
-      ))}
-    </Column>
-  );
-}
+/** The heights of the podium's steps by rank. Sides beyond them are left off the card. */
+const STEP_HEIGHTS = [74, 58, 48, 40];
+const MAX_OTHER_GAME_COUNT = 3;
 
-/** Every game of a round on one card, which is shared as an image. */
-export function ResultsScreen(): ReactNode {
-  const styles = useStyles();
-  const round = useRouteRound()?.round;
-  const { viewRef, isSharing, shareImage } = useShareImage('Round results');
-  if (!round) return <NotFoundScreen />;
-
+/** Returns the games of `round`, followed by gross scores unless one of them already shows those. */
+function getResultGames(round: Round): Game[] {
   const hasGrossScores = round.games.some(
     (game) => game.format === 'scramble' || (game.format === 'strokePlay' && !game.isNet),
   );
-  const games = hasGrossScores ? round.games : [...round.games, createFieldGame(round)];
+  return hasGrossScores ? round.games : [...round.games, createFieldGame(round)];
+}
+
+function Podium({
+  round,
+  leaderboard: { standings, unit },
+}: {
+  round: Round;
+  leaderboard: Leaderboard;
+}): ReactNode {
+  const { highlight, skyTop } = use(CardThemeContext);
+  const { text: textColor } = useTheme().colors;
   return (
-    <Screen
-      header={<ScreenHeader title="Results" />}
-      footer={<Button icon={Share} label="Share as a picture" isLoading={isSharing} onPress={shareImage} />}
-    >
-      <View style={styles.frame}>
-        <View ref={viewRef} collapsable={false} style={styles.picture}>
-          <Contours />
-          <Column gap={2} style={styles.title}>
-            <Text role="heading" variant="title" color="onHero">
-              {round.course.name}
-            </Text>
-            <Text variant="caption" color="onHeroMuted">
-              {formatDate(round.playedOn, 'long')}
-            </Text>
+    <Row gap={6} align="flex-end">
+      {standings.slice(0, STEP_HEIGHTS.length).map((standing) => {
+        const { playerIds, name, rank, value } = standing;
+        const isLeader = getLeaders(standings).includes(standing);
+        const textStyle = { color: isLeader ? skyTop : textColor };
+        return (
+          <Column key={playerIds.join()} accessible flex={1} align="center" gap={2}>
+            <SideAvatars round={round} playerIds={playerIds} size={playerIds.length > 2 ? 22 : 38} />
+            <CardText variant="captionStrong" style={{ maxWidth: '100%' }}>
+              {name}
+            </CardText>
+            <Column
+              align="center"
+              justify="center"
+              style={{
+                alignSelf: 'stretch',
+                height: STEP_HEIGHTS[rank - 1],
+                borderRadius: RADIUS.small,
+                backgroundColor: isLeader ? highlight : `${textColor}1F`,
+              }}
+            >
+              <CardText variant={isLeader ? 'largeTitle' : 'subheading'} style={textStyle}>
+                {formatStandingValue(value, unit)}
+              </CardText>
+              <CardText variant="micro" style={[textStyle, { position: 'absolute', top: 4, left: 7 }]}>
+                {formatRank(standing)}
+              </CardText>
+            </Column>
           </Column>
-          {games.map((game) => (
-            <GameResult key={game.id} round={round} game={game} />
-          ))}
-          <Text variant="overline" color="onHeroMuted" align="center">
-            Golf Improvement
-          </Text>
-        </View>
-      </View>
-    </Screen>
+        );
+      })}
+    </Row>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  frame: { borderRadius: RADIUS.hero, overflow: 'hidden' },
-  picture: { gap: 10, padding: 14, backgroundColor: colors.hero },
-  title: { padding: 6 },
-  game: { padding: 14, borderRadius: RADIUS.control, backgroundColor: colors.heroControl },
-  rank: { minWidth: 20 },
-}));
+/** A share card with the podium of the route's `gameId`, or of the first game, and a line for each other game. */
+export function ResultsScreen(): ReactNode {
+  const round = useRouteRound()?.round;
+  const { gameId } = useLocalSearchParams<{ gameId?: string }>();
+  if (!round) return <NotFoundScreen />;
+
+  const games = getResultGames(round);
+  const mainGame = games.find(({ id }) => id === gameId) ?? getItemAt(games, 0);
+  const leaderboard = computeLeaderboard(round, mainGame);
+  return (
+    <ShareScreen overline={getGameTitle(mainGame)} title={round.course.name} date={round.playedOn}>
+      <CardText role="heading" variant="bodyStrong" isHighlighted adjustsFontSizeToFit>
+        {leaderboard.headline}
+      </CardText>
+      <Podium round={round} leaderboard={leaderboard} />
+      <Column gap={2}>
+        {without(games, mainGame)
+          .slice(0, MAX_OTHER_GAME_COUNT)
+          .map((game) => (
+            <CardText key={game.id} variant="micro">
+              <CardText variant="micro" isHighlighted>
+                {getGameTitle(game)}:
+              </CardText>{' '}
+              {computeLeaderboard(round, game).headline}
+            </CardText>
+          ))}
+      </Column>
+    </ShareScreen>
+  );
+}

@@ -18,13 +18,16 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import { useController, useFieldArray, useForm } from 'react-hook-form';
+import { useController, useFieldArray, useForm, type Control } from 'react-hook-form';
 
 import { useServices } from '../../services/services.ts';
 import { useDocument, useEnqueueMutation } from '../../sync/hooks.ts';
 import {
   Button,
+  Card,
   Chip,
+  ColorSchemeContext,
+  Column,
   createFormResolver,
   FormTextField,
   IconButton,
@@ -37,12 +40,15 @@ import {
   SectionHeader,
   SegmentedControl,
   Text,
+  TEXT_STYLES,
   useDiscardGuard,
+  useTheme,
   useToast,
 } from '../../ui/index.ts';
 import { MembersOnly } from '../membership/members-only.tsx';
 import { useRequireMembership } from '../membership/use-membership.ts';
-import { RuleItemCard } from './rule-item-card.tsx';
+import { BasePicture } from './format-picture.tsx';
+import { RuleItemTile } from './rule-item-tile.tsx';
 
 const BASE_OPTIONS = CUSTOM_BASES.map((base) => ({ value: base, label: CUSTOM_BASE_NAMES[base] }));
 
@@ -53,6 +59,40 @@ const BASE_DESCRIPTIONS: Record<CustomBase, string> = {
   skins: 'Each skin is a point. Awards add points and penalties take them.',
 };
 
+/** The name and scoring base of the format. */
+function RuleSetHero({ control }: { control: Control<CustomRules> }): ReactNode {
+  const { colorScheme } = useTheme();
+  const { value: base, onChange: setBase } = useController({ control, name: 'base' }).field;
+  return (
+    <Card variant="hero" style={{ padding: 12 }}>
+      <ColorSchemeContext value="dark">
+        <FormTextField
+          control={control}
+          name="name"
+          label="Format name"
+          isLabelHidden
+          placeholder="Name your game"
+          keyboardAppearance={colorScheme}
+          maxFontSizeMultiplier={1.2}
+          style={TEXT_STYLES.title}
+        />
+        <SegmentedControl label="Scoring base" options={BASE_OPTIONS} value={base} onChange={setBase} />
+      </ColorSchemeContext>
+      <Row gap={12}>
+        <BasePicture base={base} />
+        <Column flex={1}>
+          <Text variant="overline" color="accent">
+            Scoring base
+          </Text>
+          <Text variant="caption" color="onHeroMuted">
+            {BASE_DESCRIPTIONS[base]}
+          </Text>
+        </Column>
+      </Row>
+    </Card>
+  );
+}
+
 function RuleSetEditor({ ruleSet }: { ruleSet: RuleSet | null }): ReactNode {
   const { createId } = useServices();
   const enqueueMutation = useEnqueueMutation();
@@ -62,7 +102,6 @@ function RuleSetEditor({ ruleSet }: { ruleSet: RuleSet | null }): ReactNode {
     resolver: createFormResolver(customRulesSchema),
     defaultValues: ruleSet ?? { name: '', base: 'none', items: [] },
   });
-  const { value: base, onChange: setBase } = useController({ control, name: 'base' }).field;
   const { fields, append, remove } = useFieldArray({ control, name: 'items' });
   const { discardSheet, disableGuard } = useDiscardGuard(formState.isDirty);
   const itemsError = formState.errors.items?.root?.message ?? formState.errors.items?.message;
@@ -99,17 +138,18 @@ function RuleSetEditor({ ruleSet }: { ruleSet: RuleSet | null }): ReactNode {
       }
       footer={<Button label="Save format" onPress={handleSubmit(saveRules)} />}
     >
-      <FormTextField control={control} name="name" label="Format name" placeholder="Saturday dots" />
-      <SectionHeader title="Scoring base" />
-      <SegmentedControl label="Scoring base" options={BASE_OPTIONS} value={base} onChange={setBase} />
-      <Text variant="caption" color="textMuted">
-        {BASE_DESCRIPTIONS[base]}
-      </Text>
+      <RuleSetHero control={control} />
       <SectionHeader title="Awards and penalties" />
       {itemsError !== undefined && <Notice tone="error" message={itemsError} />}
-      {fields.map(({ id }, index) => (
-        <RuleItemCard key={id} control={control} index={index} onRemove={() => remove(index)} />
-      ))}
+      {fields.length === 0 ? (
+        <Text color="textMuted">Tap the ones your group plays for, or make up your own.</Text>
+      ) : (
+        <Row canWrap gap={8} align="stretch">
+          {fields.map(({ id }, index) => (
+            <RuleItemTile key={id} control={control} index={index} onRemove={() => remove(index)} />
+          ))}
+        </Row>
+      )}
       {fields.length < MAX_RULE_ITEM_COUNT && (
         <Row canWrap gap={8}>
           {STARTER_RULE_ITEMS.filter(({ label }) => !fields.some((field) => field.label === label)).map(

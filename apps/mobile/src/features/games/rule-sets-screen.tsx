@@ -1,11 +1,40 @@
-import { describeRules } from '@golf/domain/formats';
+import { CUSTOM_BASE_NAMES, type RuleSet } from '@golf/domain/formats';
 import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 
-import { Button, EmptyState, IconTile, ListCard, ListRow, Screen, ScreenHeader } from '../../ui/index.ts';
-import { FORMAT_ICONS } from './format-icons.ts';
+import { Button, Card, Column, EmptyState, Icon, Row, Screen, ScreenHeader, Text } from '../../ui/index.ts';
+import { BasePicture } from './format-picture.tsx';
+import { PointsBadge } from './points-badge.tsx';
 import { useRuleSets } from './use-rule-sets.ts';
+
+function RuleSetCard({ ruleSet: { id, name, base, items } }: { ruleSet: RuleSet }): ReactNode {
+  return (
+    <Card style={{ padding: 12 }} onPress={() => router.push(`/formats/${id}`)}>
+      <Row gap={12}>
+        <BasePicture base={base} />
+        <Column flex={1}>
+          <Text variant="heading" maxFontSizeMultiplier={1.15}>
+            {name}
+          </Text>
+          <Text variant="caption" color="textMuted">
+            {CUSTOM_BASE_NAMES[base]}
+          </Text>
+        </Column>
+        <Icon icon={ChevronRight} size={18} color="textMuted" />
+      </Row>
+      <Row canWrap gap={8}>
+        {items.map(({ label, points }) => (
+          <Row key={label} gap={8} style={{ minWidth: '48%', maxWidth: '100%' }}>
+            <PointsBadge points={points} />
+            <Text variant="bodyStrong">{label}</Text>
+          </Row>
+        ))}
+      </Row>
+    </Card>
+  );
+}
 
 export function RuleSetsScreen(): ReactNode {
   const ruleSets = useRuleSets();
@@ -21,17 +50,7 @@ export function RuleSetsScreen(): ReactNode {
           message="Save the awards and penalties you play for, like greenies and three-putts, and add them to any round."
         />
       ) : (
-        <ListCard>
-          {ruleSets.map((ruleSet) => (
-            <ListRow
-              key={ruleSet.id}
-              title={ruleSet.name}
-              subtitle={describeRules(ruleSet)}
-              leading={<IconTile icon={FORMAT_ICONS.custom} />}
-              onPress={() => router.push(`/formats/${ruleSet.id}`)}
-            />
-          ))}
-        </ListCard>
+        ruleSets.map((ruleSet) => <RuleSetCard key={ruleSet.id} ruleSet={ruleSet} />)
       )}
     </Screen>
   );

@@ -9,11 +9,26 @@ import {
 import { useState, type ReactNode } from 'react';
 
 import { useEnqueueMutation } from '../../sync/hooks.ts';
-import { Button, Column, IconTile, OptionCard, Sheet, Text, type ButtonProps } from '../../ui/index.ts';
-import { SideAvatars } from '../rounds/player-avatar.tsx';
+import {
+  Button,
+  Card,
+  ColorSchemeContext,
+  IconTile,
+  OptionCard,
+  Row,
+  Sheet,
+  Text,
+  type ButtonProps,
+} from '../../ui/index.ts';
 import { useRoundValue } from '../rounds/use-round.ts';
 import { FORMAT_ICONS } from './format-icons.ts';
 import type { GameControlsProps } from './game-controls-props.ts';
+import { PlayerTile, TILE_ROW_PROPS } from './player-tile.tsx';
+
+const SOLO_OPTIONS = [
+  { title: 'Lone Wolf ×2', description: 'Take on the rest after seeing their tee shots.', isBlind: false },
+  { title: 'Blind Wolf ×3', description: 'Go alone before anyone tees off.', isBlind: true },
+];
 
 function describeChoice(round: Round, { wolfId, partnerId, isBlind }: WolfChoice): string {
   const wolfName = getSideName(round, [wolfId]);
@@ -38,11 +53,6 @@ export function WolfControls({
 
   const getName = (playerId: string): string => getSideName(blankRound, [playerId]);
   const currentChoice = findWolfChoice(game, playOrderIndex);
-  const options = [
-    ...otherIds.map((partnerId) => ({ title: `With ${getName(partnerId)}`, partnerId, isBlind: false })),
-    { title: 'Lone Wolf ×2', partnerId: null, isBlind: false },
-    { title: 'Blind Wolf ×3', partnerId: null, isBlind: true },
-  ];
 
   function saveChoice(choice: WolfChoice): void {
     setIsSheetOpen(false);
@@ -59,24 +69,35 @@ export function WolfControls({
       />
       {isSheetOpen && (
         <Sheet isOpen title={`${getName(wolfId)} is the Wolf`} onClose={() => setIsSheetOpen(false)}>
-          <Text color="textMuted">Tee order: {[wolfId, ...otherIds].map(getName).join(', ')}</Text>
-          <Column role="radiogroup" aria-label="The Wolf’s pick" gap={6}>
-            {options.map(({ title, partnerId, isBlind }) => (
-              <OptionCard
-                key={partnerId ?? title}
-                title={title}
-                leading={
-                  partnerId === null ? (
-                    <IconTile icon={FORMAT_ICONS.wolf} size={32} color="accent" backgroundColor="hero" />
-                  ) : (
-                    <SideAvatars round={blankRound} playerIds={[partnerId]} size={32} />
-                  )
-                }
-                isSelected={currentChoice?.partnerId === partnerId && currentChoice.isBlind === isBlind}
-                onPress={() => saveChoice({ playOrderIndex, wolfId, partnerId, isBlind })}
-              />
-            ))}
-          </Column>
+          <Card variant="hero" gap={8}>
+            <Text variant="overline" color="accent" align="center">
+              Pick a partner, in tee order
+            </Text>
+            <ColorSchemeContext value="dark">
+              <Row {...TILE_ROW_PROPS} justify="space-evenly">
+                {otherIds.map((partnerId) => (
+                  <PlayerTile
+                    key={partnerId}
+                    role="radio"
+                    accessibilityLabel={`With ${getName(partnerId)}`}
+                    round={blankRound}
+                    playerId={partnerId}
+                    isSelected={currentChoice?.partnerId === partnerId}
+                    onPress={() => saveChoice({ playOrderIndex, wolfId, partnerId, isBlind: false })}
+                  />
+                ))}
+              </Row>
+            </ColorSchemeContext>
+          </Card>
+          {SOLO_OPTIONS.map(({ isBlind, ...texts }) => (
+            <OptionCard
+              key={texts.title}
+              {...texts}
+              leading={<IconTile icon={FORMAT_ICONS.wolf} color="accent" backgroundColor="hero" />}
+              isSelected={currentChoice?.partnerId === null && currentChoice.isBlind === isBlind}
+              onPress={() => saveChoice({ playOrderIndex, wolfId, partnerId: null, isBlind })}
+            />
+          ))}
         </Sheet>
       )}
     </>

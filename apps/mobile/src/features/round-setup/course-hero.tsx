@@ -1,43 +1,13 @@
-import { computeTotalDistance, computeTotalPar, type TeeHole } from '@golf/domain/courses';
+import { computeTotalDistance, computeTotalPar } from '@golf/domain/courses';
 import { convertDistance, formatDistance, getItemAt } from '@golf/domain/primitives';
 import { describePlayOrder, getPlayerTeeSet } from '@golf/domain/rounds';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import Flag from 'lucide-react-native/icons/flag';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
-import { Card, Column, Icon, IconButton, RADIUS, Row, Text, useTheme } from '../../ui/index.ts';
+import { Card, ColorSchemeContext, Column, IconButton, Row, Text, useTheme } from '../../ui/index.ts';
+import { HoleLengthChart } from '../courses/hole-length-chart.tsx';
 import { useProfile } from '../profile/use-profile.ts';
 import type { OwnRound } from '../rounds/use-round.ts';
-
-const MAX_BAR_HEIGHT = 44;
-
-/** Draws each of `holes` as a bar of its length. Those of `playOrder` are highlighted, with a flag on the first. */
-function HoleLengthChart({ holes, playOrder }: { holes: TeeHole[]; playOrder: number[] }): ReactNode {
-  const { colors } = useTheme();
-  const hasDistances = computeTotalDistance(holes) !== null;
-  const lengths = holes.map(({ par, distance }) => (hasDistances && distance ? distance : par - 2));
-  return (
-    <Row aria-hidden gap={0} align="flex-end" style={{ height: MAX_BAR_HEIGHT + 34 }}>
-      {lengths.map((length, index) => (
-        <Column key={index} flex={1} align="center" gap={2}>
-          {playOrder[0] === index + 1 && <Icon icon={Flag} size={13} color="onHero" />}
-          <View
-            style={{
-              width: '60%',
-              height: (MAX_BAR_HEIGHT * length) / Math.max(...lengths),
-              borderRadius: RADIUS.small,
-              backgroundColor: playOrder.includes(index + 1) ? colors.accent : colors.heroControl,
-            }}
-          />
-          <Text variant="micro" color="onHeroMuted" maxFontSizeMultiplier={1} style={{ fontSize: 9 }}>
-            {index + 1}
-          </Text>
-        </Column>
-      ))}
-    </Row>
-  );
-}
 
 /** The course of a draft `round`, as `player` will play it. */
 export function CourseHero({
@@ -45,6 +15,7 @@ export function CourseHero({
   player,
   onChangeCourse,
 }: OwnRound & { onChangeCourse(): void }): ReactNode {
+  const { colors } = useTheme();
   const { distanceUnit } = useProfile();
   const { course, playOrder } = round;
   const { holes, rating } = getPlayerTeeSet(round, player);
@@ -71,7 +42,9 @@ export function CourseHero({
       <Text variant="caption" color="onHeroMuted">
         {facts.filter(Boolean).join(' · ')}
       </Text>
-      <HoleLengthChart holes={holes} playOrder={playOrder} />
+      <ColorSchemeContext value="dark">
+        <HoleLengthChart holes={holes} maxBarHeight={44} color={colors.accent} playOrder={playOrder} />
+      </ColorSchemeContext>
     </Card>
   );
 }

@@ -1,5 +1,4 @@
 import {
-  computeReceivedStrokes,
   describeRules,
   getDefaultAllowancePercent,
   isPlayedOffLowest,
@@ -7,17 +6,14 @@ import {
   STARTER_RULES,
 } from '@golf/domain/formats';
 import {
-  findSidesProblem,
   getSideName,
   getSidePlayers,
-  removeEmptySides,
   type CustomRules,
   type Game,
   type GameOfFormat,
   type Round,
 } from '@golf/domain/rounds';
 import { uniqWith } from 'es-toolkit/array/uniqWith';
-import { sum } from 'es-toolkit/math/sum';
 import { pick } from 'es-toolkit/object/pick';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { router } from 'expo-router';
@@ -59,19 +55,12 @@ interface GameOptionsProps<EditedGame extends Game = Game> {
 }
 
 function describeStrokes(round: Round, game: Game): string {
-  const playedGame = removeEmptySides(game);
-  if (findSidesProblem(playedGame) !== null) return 'Choose the sides to see the strokes.';
-  const strokeCounts = Object.entries(computeReceivedStrokes(round, playedGame)).map(
-    ([playerId, strokes]) => `${getSideName(round, [playerId])} ${sum(strokes)}`,
-  );
   const idsWithoutHandicap = getSidePlayers(round, game.sides.flat()).flatMap(({ id, handicapIndex }) =>
     handicapIndex === null ? id : [],
   );
-  const warning =
-    idsWithoutHandicap.length > 0
-      ? ` No handicap yet for ${getSideName(round, idsWithoutHandicap)}, so they play off zero.`
-      : '';
-  return `Strokes${isPlayedOffLowest(game) ? ' off the lowest' : ''}: ${strokeCounts.join(', ')}.${warning}`;
+  if (idsWithoutHandicap.length > 0)
+    return `No handicap yet for ${getSideName(round, idsWithoutHandicap)}, so they play off zero.`;
+  return isPlayedOffLowest(game) ? 'Strokes come off the lowest handicap.' : 'Net scores count.';
 }
 
 function HandicapOptions({ round, game, onChange }: GameOptionsProps): ReactNode {

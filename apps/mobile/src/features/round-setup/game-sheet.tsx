@@ -1,49 +1,13 @@
-import { createGame, FORMAT_DETAILS, GAME_FORMATS } from '@golf/domain/formats';
-import {
-  removeEmptySides,
-  removeGame,
-  saveGame,
-  type Game,
-  type GameFormat,
-  type Round,
-} from '@golf/domain/rounds';
-import { useIsFocused } from 'expo-router';
+import { createGame, findFormatProblem, FORMAT_DETAILS } from '@golf/domain/formats';
+import { removeEmptySides, removeGame, saveGame, type Game, type GameFormat } from '@golf/domain/rounds';
 import { useState, type ReactNode } from 'react';
 
 import { useServices } from '../../services/services.ts';
-import { Badge, Button, IconTile, ListCard, ListRow, Notice, Sheet, Text } from '../../ui/index.ts';
-import { FORMAT_ICONS } from '../games/format-icons.ts';
+import { Button, Notice, Sheet, Text } from '../../ui/index.ts';
 import { ConfirmButton } from './confirm-button.tsx';
+import { FormatPicker } from './format-picker.tsx';
 import { GameOptions } from './game-options.tsx';
 import type { RoundEditor } from './round-editor.ts';
-
-function FormatList({ round, onSelect }: { round: Round; onSelect(format: GameFormat): void }): ReactNode {
-  return (
-    <ListCard>
-      {GAME_FORMATS.map((format) => {
-        const { name, description, minPlayerCount } = FORMAT_DETAILS[format];
-        const isPlayable = round.players.length >= minPlayerCount;
-        return (
-          <ListRow
-            key={format}
-            title={name}
-            subtitle={description}
-            leading={
-              <IconTile
-                icon={FORMAT_ICONS[format]}
-                size={40}
-                color={isPlayable ? 'accent' : 'textMuted'}
-                backgroundColor={isPlayable ? 'hero' : 'surfaceMuted'}
-              />
-            }
-            trailing={!isPlayable && <Badge label={`Needs ${minPlayerCount}`} />}
-            onPress={isPlayable ? () => onSelect(format) : undefined}
-          />
-        );
-      })}
-    </ListCard>
-  );
-}
 
 interface GameSheetProps {
   editor: RoundEditor;
@@ -58,8 +22,6 @@ export function GameSheet({
   onClose,
 }: GameSheetProps): ReactNode {
   const { createId } = useServices();
-  // The sheet hides, and keeps its state, while the format editor is on top.
-  const isFocused = useIsFocused();
   const [game, setGame] = useState(savedGame);
   const [refusal, setRefusal] = useState<string | null>(null);
 
@@ -68,13 +30,17 @@ export function GameSheet({
     else setRefusal(editRefusal);
   }
 
+  function selectFormat(format: GameFormat): void {
+    const problem = findFormatProblem(round, format);
+    setRefusal(problem);
+    if (problem === null) setGame(createGame(createId(), format, round.players));
+  }
+
+  const refusalNotice = refusal !== null && <Notice tone="error" message={refusal} />;
   if (!game) {
     return (
-      <Sheet isOpen title="Add a game" onClose={onClose}>
-        <FormatList
-          round={round}
-          onSelect={(format) => setGame(createGame(createId(), format, round.players))}
-        />
+      <Sheet isOpen title="Add a game" footer={refusalNotice} onClose={onClose}>
+        <FormatPicker round={round} onSelect={selectFormat} />
       </Sheet>
     );
   }
@@ -83,7 +49,7 @@ export function GameSheet({
   const playedGame = removeEmptySides(game);
   const footer = (
     <>
-      {refusal !== null && <Notice tone="error" message={refusal} />}
+      {refusalNotice}
       <Button
         label={savedGame ? 'Save' : 'Add game'}
         onPress={() => handleResult(applyEdit(saveGame, { roundId: round.id, game: playedGame }))}
@@ -91,7 +57,7 @@ export function GameSheet({
     </>
   );
   return (
-    <Sheet isOpen={isFocused} title={name} footer={footer} onClose={onClose}>
+    <Sheet isOpen title={name} footer={footer} onClose={onClose}>
       <Text color="textMuted">{description}</Text>
       <GameOptions
         round={round}

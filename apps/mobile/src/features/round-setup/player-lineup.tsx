@@ -7,17 +7,17 @@ import {
   type Round,
 } from '@golf/domain/rounds';
 import { range } from 'es-toolkit/math/range';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { useAccount } from '../../sync/account-context.ts';
-import { createThemedStyles, Icon, Row, Text, Touchable } from '../../ui/index.ts';
-import { SideAvatars } from '../rounds/player-avatar.tsx';
+import { Row } from '../../ui/index.ts';
+import { EmptySlotTile, PlayerTile, TILE_ROW_PROPS } from '../games/player-tile.tsx';
 
 const FOURSOME_SIZE = 4;
-const AVATAR_SIZE = 58;
-const TEXT_PROPS = { align: 'center', numberOfLines: 1, maxFontSizeMultiplier: 1.25 } as const;
+
+export function describeHandicap(handicapIndex: number | null): string {
+  return handicapIndex === null ? 'No Hcp' : `Hcp ${formatHandicapIndex(handicapIndex)}`;
+}
 
 function describeStatus({ status, userId, inviteStatus }: Player): string | null {
   if (status === 'abandoned') return 'Left';
@@ -33,85 +33,29 @@ export function PlayerLineup({
   round: Round;
   onSelect(player: Player | null): void;
 }): ReactNode {
-  const styles = useStyles();
   const { userId } = useAccount();
   const isOrganizer = canOrganizeRound(round, userId);
-
-  function renderPlayer(player: Player): ReactNode {
-    const status = describeStatus(player);
-    const content = (
-      <>
-        <SideAvatars round={round} playerIds={[player.id]} size={AVATAR_SIZE} />
-        <Text variant="bodyStrong" {...TEXT_PROPS} style={styles.name}>
-          {player.userId === userId ? 'You' : getShortName(round.players, player)}
-        </Text>
-        <Text variant="caption" color="textMuted" {...TEXT_PROPS}>
-          {player.handicapIndex === null ? 'No Hcp' : `Hcp ${formatHandicapIndex(player.handicapIndex)}`}
-        </Text>
-        <Text variant="caption" color="textMuted" {...TEXT_PROPS} numberOfLines={2}>
-          {getPlayerTeeSet(round, player).name}
-        </Text>
-        {status !== null && (
-          <View style={styles.status}>
-            <Text variant="micro" maxFontSizeMultiplier={1.1}>
-              {status}
-            </Text>
-          </View>
-        )}
-      </>
-    );
-    return isOrganizer || player.userId === userId ? (
-      <Touchable key={player.id} style={styles.slot} onPress={() => onSelect(player)}>
-        {content}
-      </Touchable>
-    ) : (
-      <View key={player.id} accessible style={styles.slot}>
-        {content}
-      </View>
-    );
-  }
-
   return (
-    <Row canWrap gap={0} align="flex-start" style={styles.lineup}>
-      {round.players.map(renderPlayer)}
+    <Row {...TILE_ROW_PROPS}>
+      {round.players.map((player) => (
+        <PlayerTile
+          key={player.id}
+          round={round}
+          playerId={player.id}
+          name={player.userId === userId ? 'You' : getShortName(round.players, player)}
+          captions={[describeHandicap(player.handicapIndex), getPlayerTeeSet(round, player).name]}
+          tag={describeStatus(player)}
+          onPress={isOrganizer || player.userId === userId ? () => onSelect(player) : undefined}
+        />
+      ))}
       {isOrganizer &&
         range(round.players.length, FOURSOME_SIZE).map((index) => (
-          <Touchable
+          <EmptySlotTile
             key={index}
-            aria-label={`Add player ${index + 1}`}
-            style={styles.slot}
+            accessibilityLabel={`Add player ${index + 1}`}
             onPress={() => onSelect(null)}
-          >
-            <View style={styles.emptyAvatar}>
-              <Icon icon={Plus} color="textMuted" />
-            </View>
-          </Touchable>
+          />
         ))}
     </Row>
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  lineup: { rowGap: 12 },
-  slot: { width: '25%', alignItems: 'center' },
-  name: { marginTop: 8, maxWidth: '100%' },
-  status: {
-    position: 'absolute',
-    top: AVATAR_SIZE - 12,
-    paddingHorizontal: 7,
-    borderRadius: 9,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  emptyAvatar: {
-    width: AVATAR_SIZE,
-    height: AVATAR_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: AVATAR_SIZE / 2,
-    borderWidth: 1.5,
-    borderStyle: 'dashed',
-    borderColor: colors.borderStrong,
-  },
-}));

@@ -25,6 +25,7 @@ import { useDraftEditor } from './round-editor.ts';
 import { useRoundDraft } from './use-round-draft.ts';
 
 const TITLE = 'New round';
+const REPEAT_NOTE = 'Handicaps are from last time. A friend’s updates if they accept before play starts.';
 
 function DraftSections({
   draft,
@@ -46,10 +47,7 @@ function DraftSections({
         />
       )}
       <HolesPicker draft={draft} onChange={onChange} />
-      <GroupEditor
-        {...useDraftEditor(draft, onChange)}
-        playersNote={isRepeat ? 'Their handicaps are from last time. Tap to update.' : undefined}
-      />
+      <GroupEditor {...useDraftEditor(draft, onChange)} playersNote={isRepeat ? REPEAT_NOTE : undefined} />
     </>
   );
 }

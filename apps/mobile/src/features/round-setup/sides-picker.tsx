@@ -1,11 +1,22 @@
-import { getShortName, SIDE_LIMITS, type Game, type Round } from '@golf/domain/rounds';
-import { without } from 'es-toolkit/array/without';
+import { computeReceivedStrokes, movePlayer, swapPlayers } from '@golf/domain/formats';
+import {
+  findSidesProblem,
+  getSideName,
+  removeEmptySides,
+  SIDE_LIMITS,
+  type Game,
+  type Round,
+} from '@golf/domain/rounds';
 import { xor } from 'es-toolkit/array/xor';
 import { clamp } from 'es-toolkit/math/clamp';
 import { range } from 'es-toolkit/math/range';
-import type { ReactNode } from 'react';
+import { sum } from 'es-toolkit/math/sum';
+import { mapValues } from 'es-toolkit/object/mapValues';
+import { Fragment, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 
-import { Chip, Column, Row, Text } from '../../ui/index.ts';
+import { Button, Card, ColorSchemeContext, MIN_TARGET_SIZE, Row, Text } from '../../ui/index.ts';
+import { EmptySlotTile, PlayerTile, TILE_ROW_PROPS } from '../games/player-tile.tsx';
 
 interface SidesPickerProps {
   round: Round;
@@ -14,70 +25,152 @@ interface SidesPickerProps {
   onChange(sides: string[][]): void;
 }
 
-function PlayerChips({
-  round,
-  label,
-  selectedIds,
-  isOrdered,
-  onToggle,
-}: {
-  round: Round;
-  label: string;
-  selectedIds: string[];
-  isOrdered?: boolean;
-  onToggle(playerId: string): void;
-}): ReactNode {
+/** Returns a caption such as "Gets 5" by player id. A gross game and one with invalid sides have none. */
+function getStrokeCaptions(round: Round, game: Game): Record<string, string[]> {
+  const playedGame = removeEmptySides(game);
+  if (findSidesProblem(playedGame) !== null) return {};
+  return mapValues(computeReceivedStrokes(round, playedGame), (strokes) => [
+    `${sum(strokes) < 0 ? 'Gives' : 'Gets'} ${Math.abs(sum(strokes))}`,
+  ]);
+}
+
+function EntrantsPicker({ round, game, onChange }: SidesPickerProps): ReactNode {
+  const entrantIds = game.sides.flat();
+  const captionsById = getStrokeCaptions(round, game);
+  const isOrdered = game.format === 'wolf';
   return (
-    <Column role="group" aria-label={label} gap={6}>
-      <Text variant="captionStrong" color="textMuted">
-        {label}
+    <>
+      <Text variant="overline" color="accent">
+        {isOrdered ? 'Who’s in, in the order you pick them' : 'Who’s in'}
       </Text>
-      <Row canWrap gap={6}>
-        {round.players.map((player) => {
-          const position = selectedIds.indexOf(player.id) + 1;
-          const name = getShortName(round.players, player);
-          return (
-            <Chip
-              key={player.id}
-              role="checkbox"
-              label={isOrdered && position > 0 ? `${position}. ${name}` : name}
-              isSelected={position > 0}
-              onPress={() => onToggle(player.id)}
-            />
-          );
-        })}
+      <Row {...TILE_ROW_PROPS}>
+        {round.players.map(({ id }) => (
+          <PlayerTile
+            key={id}
+            role="checkbox"
+            round={round}
+            playerId={id}
+            captions={[
+              ...(isOrdered && entrantIds.includes(id) ? [`Wolf ${entrantIds.indexOf(id) + 1}`] : []),
+              ...(captionsById[id] ?? []),
+            ]}
+            isSelected={entrantIds.includes(id)}
+            onPress={() => onChange(xor(entrantIds, [id]).map((entrantId) => [entrantId]))}
+          />
+        ))}
       </Row>
-    </Column>
+    </>
   );
 }
 
-export function SidesPicker({ round, game: { format, sides }, onChange }: SidesPickerProps): ReactNode {
-  const { maxSideCount, maxSideSize } = SIDE_LIMITS[format];
-  if (round.players.length === 1) return null;
+/** The first tap selects a player. The second swaps them with another, or moves them to an empty slot. */
+function TeamsPicker({ round, game, onChange }: SidesPickerProps): ReactNode {
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const { maxSideCount, maxSideSize } = SIDE_LIMITS[game.format];
+  const teamCount = clamp(Math.max(game.sides.length, Math.ceil(round.players.length / 2)), 2, maxSideCount);
+  const teams = range(teamCount).map((index) => game.sides[index] ?? []);
+  const excludedIds = round.players.map(({ id }) => id).filter((id) => !teams.flat().includes(id));
+  const captionsById = getStrokeCaptions(round, game);
+  const isSideBySide = maxSideCount === 2;
+  const teamTileWidth = isSideBySide ? '50%' : '25%';
 
-  if (maxSideSize === 1) {
+  function changeTeams(sides: string[][]): void {
+    setSelectedId(null);
+    onChange(sides);
+  }
+
+  function renderPlayer(playerId: string, width?: typeof teamTileWidth): ReactNode {
     return (
-      <PlayerChips
+      <PlayerTile
+        key={playerId}
+        role="radio"
         round={round}
-        label={format === 'wolf' ? 'Who’s in, in the order you pick them' : 'Who’s in'}
-        selectedIds={sides.flat()}
-        isOrdered={format === 'wolf'}
-        onToggle={(playerId) => onChange(xor(sides.flat(), [playerId]).map((id) => [id]))}
+        playerId={playerId}
+        captions={captionsById[playerId]}
+        width={width}
+        isSelected={playerId === selectedId}
+        onPress={() =>
+          selectedId === null
+            ? setSelectedId(playerId)
+            : changeTeams(swapPlayers(teams, selectedId, playerId))
+        }
       />
     );
   }
 
-  const teamCount = clamp(Math.max(sides.length, Math.ceil(round.players.length / 2)), 2, maxSideCount);
-  const teams = range(teamCount).map((index) => sides[index] ?? []);
-  return teams.map((team, index) => (
-    <PlayerChips
-      key={index}
-      round={round}
-      label={`${maxSideCount === 2 ? 'Side' : 'Team'} ${index + 1}`}
-      selectedIds={team}
-      onToggle={(playerId) =>
-        onChange(teams.map((other) => (other === team ? xor(other, [playerId]) : without(other, playerId))))
-      }
-    />
-  ));
+  return (
+    <>
+      <View style={{ flexDirection: isSideBySide ? 'row' : 'column', gap: 4 }}>
+        {teams.map((team, index) => (
+          <Fragment key={index}>
+            {index > 0 && (
+              <Text
+                variant="heading"
+                color="accent"
+                align="center"
+                maxFontSizeMultiplier={1}
+                style={isSideBySide && { marginTop: 16 }}
+              >
+                vs
+              </Text>
+            )}
+            <Row
+              {...TILE_ROW_PROPS}
+              role="group"
+              aria-label={`Side ${index + 1}`}
+              justify="center"
+              flex={isSideBySide ? 1 : undefined}
+            >
+              {team.map((playerId) => renderPlayer(playerId, teamTileWidth))}
+              {selectedId === null && team.length === 0 && <EmptySlotTile width={teamTileWidth} />}
+              {selectedId !== null && team.length < maxSideSize && !team.includes(selectedId) && (
+                <EmptySlotTile
+                  accessibilityLabel={`Move to side ${index + 1}`}
+                  width={teamTileWidth}
+                  onPress={() => changeTeams(movePlayer(teams, selectedId, index))}
+                />
+              )}
+            </Row>
+          </Fragment>
+        ))}
+      </View>
+      {excludedIds.length > 0 && (
+        <>
+          <Text variant="overline" color="onHeroMuted" align="center">
+            Sitting out
+          </Text>
+          <Row {...TILE_ROW_PROPS} justify="center">
+            {excludedIds.map((playerId) => renderPlayer(playerId))}
+          </Row>
+        </>
+      )}
+      <Row justify="center" style={{ minHeight: MIN_TARGET_SIZE, marginBottom: -6 }}>
+        <Text variant="caption" color="onHeroMuted" aria-live="polite">
+          {selectedId === null
+            ? 'Tap two players to swap them.'
+            : `Swap ${getSideName(round, [selectedId])} with whom?`}
+        </Text>
+        {selectedId !== null && !excludedIds.includes(selectedId) && (
+          <Button
+            variant="onHero"
+            size="small"
+            label="Sit out"
+            onPress={() => changeTeams(movePlayer(teams, selectedId, null))}
+          />
+        )}
+      </Row>
+    </>
+  );
+}
+
+export function SidesPicker(props: SidesPickerProps): ReactNode {
+  if (props.round.players.length === 1) return null;
+  const hasTeams = SIDE_LIMITS[props.game.format].maxSideSize > 1;
+  return (
+    <Card variant="hero" gap={8} style={{ padding: 14 }}>
+      <ColorSchemeContext value="dark">
+        {hasTeams ? <TeamsPicker {...props} /> : <EntrantsPicker {...props} />}
+      </ColorSchemeContext>
+    </Card>
+  );
 }

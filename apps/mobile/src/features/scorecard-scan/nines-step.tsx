@@ -1,31 +1,13 @@
-import { assembleCard, getReadValues } from '@golf/domain/scorecards';
-import { sum } from 'es-toolkit/math/sum';
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import { useState, type ReactNode } from 'react';
 
-import {
-  Button,
-  Column,
-  EmptyState,
-  OptionCard,
-  Screen,
-  ScreenHeader,
-  Text,
-  useDiscardGuard,
-} from '../../ui/index.ts';
+import { Button, Column, EmptyState, Screen, ScreenHeader, Text, useDiscardGuard } from '../../ui/index.ts';
+import { NineOption } from './nine-option.tsx';
 import { ScanProblemNotice } from './scan-problem-notice.tsx';
 import type { PhotographedNine, ScorecardScan } from './use-scorecard-scan.ts';
 
 const ORDINALS = ['First', 'Second', 'Third', 'Fourth', 'Fifth'];
-const ROLES = [' · holes 1–9', ' · holes 10–18'];
-
-function describeNine(nine: PhotographedNine): string {
-  const { parRows, tees } = assembleCard([nine]);
-  const pars = getReadValues(parRows[0]?.cells ?? []);
-  const distances = getReadValues(tees[0]?.cells ?? []);
-  return `Par ${sum(pars)} · starts ${(distances.length > 0 ? distances : pars).slice(0, 3).join(', ')}`;
-}
 
 interface NinesStepProps {
   scan: ScorecardScan;
@@ -87,21 +69,20 @@ export function ChooseNinesStep({ scan: { nines }, onChoose }: NinesStepProps): 
         />
       }
     >
-      <Column gap={6} style={{ marginVertical: 8 }}>
-        <Text role="heading" variant="largeTitle">
-          Which nines are you playing?
+      <Column gap={6}>
+        <Text role="heading" variant="title">
+          Which nines today?
         </Text>
         <Text color="textMuted">
           This card has {nines.length * 9} holes. Tap one or two nines in playing order.
         </Text>
       </Column>
       {nines.map((nine, index) => (
-        <OptionCard
+        <NineOption
           key={index}
-          role="checkbox"
-          title={`${ORDINALS[index]} nine${ROLES[chosenNines.indexOf(nine)] ?? ''}`}
-          description={describeNine(nine)}
-          isSelected={chosenNines.includes(nine)}
+          nine={nine}
+          title={`${ORDINALS[index]} nine`}
+          choiceIndex={chosenNines.indexOf(nine)}
           onPress={() => toggleNine(nine)}
         />
       ))}
