@@ -161,7 +161,7 @@ describe('a scanned card', () => {
 it.each([
   [{}, null],
   [{ name: 'Tee 1' }, 'We couldn’t read this name.'],
-  [UNRATED_TEE, 'Add them to count toward your handicap.'],
+  [UNRATED_TEE, 'Add the rating and slope to count toward your handicap.'],
   [{ rating: { courseRating: 60.8, slopeRating: 125 } }, 'That’s unusual for this length.'],
 ])('reports for a scanned tee with %j: %s', (changes, expectedProblem) => {
   expect(findTeeProblem(updateTee(buildDraft(), 0, changes), 0)).toBe(expectedProblem);

@@ -60,8 +60,8 @@ export function createDraftFromScan(
     tee: ScannedTee,
     teeName: string,
     rating: TeeRating | null,
-    parIndex: number,
-    strokeIndexIndex: number,
+    parRowIndex: number,
+    strokeIndexRowIndex: number,
   ): TeeDraft {
     const fullRating = rating && rating.courseRating >= MIN_EIGHTEEN_HOLE_RATING ? rating : null;
     return {
@@ -71,8 +71,8 @@ export function createDraftFromScan(
         ? expandNineHoleRating(rating)
         : { ...UNRATED_TEE, rating: fullRating }),
       rowIndexes: {
-        par: parIndex,
-        strokeIndex: parRows.length + strokeIndexIndex,
+        par: parRowIndex,
+        strokeIndex: parRows.length + strokeIndexRowIndex,
         distance: rows.indexOf(tee),
       },
     };
@@ -104,7 +104,7 @@ export function createDraftFromScan(
 export function findTeeProblem(draft: CourseDraft, teeIndex: number): string | null {
   const { name, rating } = getItemAt(draft.tees, teeIndex);
   if (/^Tee \d/.test(name)) return 'We couldn’t read this name.';
-  if (rating === null) return 'Add them to count toward your handicap.';
+  if (rating === null) return 'Add the rating and slope to count toward your handicap.';
   const distanceRow = getRow(draft, { teeIndex, field: 'distance' });
   if (getReadValues(distanceRow.cells).length === 0) return null;
   return isRatingLikely(rating.courseRating, estimateTotalYards(distanceRow, draft.distanceUnit))

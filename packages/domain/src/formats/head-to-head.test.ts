@@ -3,11 +3,25 @@ import { expect, it } from 'vitest';
 
 import { USER_ID } from '../../test/builders.ts';
 import { buildGroupRound, FRIEND_USER_ID } from '../../test/group-builders.ts';
-import { findHeadToHeadResult } from './head-to-head.ts';
+import { findAccountPlayer } from '../rounds/index.ts';
+import { computeHeadToHeadResults } from './head-to-head.ts';
 
 function buildRound([ownIndex, friendIndex], holes, game) {
   const players = [{ handicapIndex: ownIndex }, { userId: FRIEND_USER_ID, handicapIndex: friendIndex }];
   return buildGroupRound({ players, holes, game });
+}
+
+function listResults(rounds, userId, friendId) {
+  const finishedRounds = rounds.map((round) => ({
+    round,
+    player: findAccountPlayer(round, userId),
+    isScramble: round.games[0]?.format === 'scramble',
+  }));
+  return computeHeadToHeadResults(finishedRounds).get(friendId) ?? [];
+}
+
+function findResult(round, userId, friendId) {
+  return listResults([round], userId, friendId)[0] ?? null;
 }
 
 it.each([
@@ -16,7 +30,7 @@ it.each([
   ['equal cards as a tie', [10, 10], Array(18).fill([5, 5]), 'tied'],
   ['nothing while a score is missing', [10, 10], [...Array(17).fill([4, 5]), [4, null]], null],
 ])('compares %s', (_title, handicapIndexes, holes, expectedResult) => {
-  expect(findHeadToHeadResult(buildRound(handicapIndexes, holes), USER_ID, FRIEND_USER_ID)).toBe(
+  expect(findResult(buildRound(handicapIndexes, holes), USER_ID, FRIEND_USER_ID)).toBe(
     expectedResult,
   );
 });
@@ -24,7 +38,13 @@ it.each([
 it('ignores a Scramble', () => {
   const round = buildRound([10, 20], Array(18).fill([4, null]), { format: 'scramble' });
 
-  expect(findHeadToHeadResult(round, USER_ID, FRIEND_USER_ID)).toBeNull();
+  expect(findResult(round, USER_ID, FRIEND_USER_ID)).toBeNull();
+});
+
+it('keeps the latest 20 results, oldest first', () => {
+  const [won, tied, lost] = [4, 5, 6].map((strokes) => buildRound([10, 10], Array(18).fill([strokes, 5])));
+
+  expect(listResults([lost, ...Array(19).fill(tied), won], USER_ID, FRIEND_USER_ID)).toEqual([...Array(19).fill('tied'), 'won']);
 });
 
 it('gives the friend the opposite result', async () => {
@@ -36,10 +56,10 @@ it('gives the friend the opposite result', async () => {
     fc.property(fc.tuple(handicapIndex, handicapIndex), holes, (handicapIndexes, entries) => {
       const round = buildRound(handicapIndexes, entries);
       const expectedResult = { won: 'lost', tied: 'tied', lost: 'won' }[
-        findHeadToHeadResult(round, USER_ID, FRIEND_USER_ID)
+        findResult(round, USER_ID, FRIEND_USER_ID)
       ];
 
-      expect(findHeadToHeadResult(round, FRIEND_USER_ID, USER_ID)).toBe(expectedResult);
+      expect(findResult(round, FRIEND_USER_ID, USER_ID)).toBe(expectedResult);
     }),
     { seed: 4, numRuns: 30 },
   );

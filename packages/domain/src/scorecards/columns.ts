@@ -33,6 +33,8 @@ interface NineCandidate {
 const MIN_LINE_LENGTH = 5;
 const MIN_VISIBLE_HOLE_COUNT = 5;
 const MAX_TOTAL_COLUMN_COUNT = 3;
+/** A cluster whose `holeScore` exceeds this is a hole's column. */
+const HOLE_SCORE_THRESHOLD = 0.5;
 
 function scoreValue(value: number): number {
   if (value <= 18) return 0.4;
@@ -72,7 +74,7 @@ function traceNine(clusters: Cluster[], startX: number, pitch: number): NineCand
     if (!cluster) continue;
     const hasHoleNumber = cluster.values.some((value) => value === holeIndex + 1 || value === holeIndex + 10);
     score += cluster.holeScore + (hasHoleNumber ? 0.5 : 0);
-    if (cluster.holeScore > 0.5) visibleCount += 1;
+    if (cluster.holeScore > HOLE_SCORE_THRESHOLD) visibleCount += 1;
   }
   if (visibleCount < MIN_VISIBLE_HOLE_COUNT) return null;
   const nextCluster = clusters.find((cluster) => cluster.x > x + 0.6 * pitch && cluster.x < x + 2 * pitch);
@@ -115,7 +117,7 @@ export function findColumns(lines: Token[][]): { columns: Column[]; pitch: numbe
   const clusters = clusterTokens(tableLines.flat(), pitch);
   // A nine starts at a column, or one pitch before it when its first hole is hidden.
   const candidates = clusters
-    .filter((cluster) => cluster.holeScore > 0.5)
+    .filter((cluster) => cluster.holeScore > HOLE_SCORE_THRESHOLD)
     .flatMap(({ x }) => [traceNine(clusters, x, pitch), traceNine(clusters, x - pitch, pitch)])
     .filter((candidate) => candidate !== null);
 

@@ -147,11 +147,11 @@ export function levelWords(boxes: readonly WordBox[]): Page {
 
   const angle = estimateGridAngle(getCellCenters(words));
   // The axis-aligned box of a tilted word includes part of the word's height.
-  const heightShare = CHARACTER_ASPECT_RATIO * Math.abs(Math.sin(angle));
+  const heightFraction = CHARACTER_ASPECT_RATIO * Math.abs(Math.sin(angle));
   let page: Page = {
     words: words.map((word) => ({
       ...word,
-      width: word.width / (Math.cos(angle) + heightShare / word.text.length),
+      width: word.width / (Math.cos(angle) + heightFraction / word.text.length),
     })),
     toPhotoPoint: ({ x, y }) => ({ x: x + originX, y: y + originY }),
   };

@@ -51,8 +51,8 @@ export function readLine(
   }
 
   for (const { digits, secondValue, x, y, width } of line) {
-    const reach = Math.max(width / 2 + 0.2 * pitch, 0.55 * pitch);
-    const coveredColumns = columns.filter((column) => Math.abs(column.x - x) < reach);
+    const maxDistance = Math.max(width / 2 + 0.2 * pitch, 0.55 * pitch);
+    const coveredColumns = columns.filter((column) => Math.abs(column.x - x) < maxDistance);
     const nearestColumn = minBy(coveredColumns, (column) => Math.abs(column.x - x));
     if (!nearestColumn) continue;
 

@@ -28,8 +28,8 @@ const MAX_COORDINATE = 100_000;
 const MAX_NINE_COUNT = 4;
 
 /** In columns. A label is wide beside a row, and one or two lines high above a column. */
-const HORIZONTAL_LABEL_REACH = 7;
-const VERTICAL_LABEL_REACH = 1.8;
+const MAX_HORIZONTAL_LABEL_DISTANCE = 7;
+const MAX_VERTICAL_LABEL_DISTANCE = 1.8;
 
 interface Interpretation {
   nines: ScannedNine[];
@@ -75,11 +75,11 @@ function findBestInterpretation(page: Page): Interpretation | undefined {
       digitWidthPixels: digitWidth,
     };
     const tokenPage = { words: tokens, toPhotoPoint };
-    for (const [tablePage, labelReach] of [
-      [tokenPage, HORIZONTAL_LABEL_REACH],
-      [transposePage(tokenPage, digitWidth), VERTICAL_LABEL_REACH],
+    for (const [tablePage, maxLabelDistance] of [
+      [tokenPage, MAX_HORIZONTAL_LABEL_DISTANCE],
+      [transposePage(tokenPage, digitWidth), MAX_VERTICAL_LABEL_DISTANCE],
     ] as const) {
-      const nines = readTable(tablePage, digitWidth, labelReach);
+      const nines = readTable(tablePage, digitWidth, maxLabelDistance);
       interpretations.push({ nines, tokens, textLayout });
       const isConclusive = nines.every((nine) => nine.rows.filter(hasMatchingTotal).length >= 2);
       if (nines.length > 0 && isConclusive) return interpretations.at(-1);

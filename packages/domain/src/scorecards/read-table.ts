@@ -24,7 +24,7 @@ interface Table {
   columns: Column[];
   pitch: number;
   /** How far a row's label can be from its first hole, in columns. */
-  labelReach: number;
+  maxLabelDistance: number;
 }
 
 /** Returns the height of the possibly bent `line` at `x`. */
@@ -54,13 +54,13 @@ function assignTexts(lines: Token[][], texts: Token[], rowPitch: number): Token[
 
 /** Returns the row that `line` holds in each nine of the table, or null where it holds none. */
 function readRows(
-  { page, columns, pitch, labelReach }: Table,
+  { page, columns, pitch, maxLabelDistance }: Table,
   line: Token[],
   texts: Token[],
 ): (NineRow | null)[] {
   const startX = getItemAt(columns, 0).x - pitch / 2;
   const tokens = [...texts, ...line];
-  const label = joinText(tokens.filter(({ x }) => x < startX && x > startX - labelReach * pitch));
+  const label = joinText(tokens.filter(({ x }) => x < startX && x > startX - maxLabelDistance * pitch));
   const ratings = findRatings(joinText(tokens)).map(({ rating }) => rating);
   const offset = median(line.map((token) => token.y));
   const getReadings = memoize((kind: RowKind) => readLine(line, columns, pitch, kind));
@@ -91,7 +91,7 @@ function readRows(
 }
 
 /** Reads the nines of a table on `page` whose holes run from left to right. */
-export function readTable(page: Page<Token>, digitWidth: number, labelReach: number): ScannedNine[] {
+export function readTable(page: Page<Token>, digitWidth: number, maxLabelDistance: number): ScannedNine[] {
   const [numbers, texts] = partition(page.words, (token) => token.digits !== '');
   // Widely spaced digits are merged pars or stroke indexes, which cannot be split before the columns are known.
   const getSingleNumbers = (tokens: Token[]): Token[] =>
@@ -106,7 +106,7 @@ export function readTable(page: Page<Token>, digitWidth: number, labelReach: num
   if (columns.length === 0) return [];
 
   const textsByLine = assignTexts(lines, texts, rowPitch);
-  const table = { page, columns, pitch, labelReach };
+  const table = { page, columns, pitch, maxLabelDistance };
   const rowsByLine = lines.map((line, index) => readRows(table, line, getItemAt(textsByLine, index)));
   const nines = getItemAt(rowsByLine, 0).flatMap((_row, nineIndex) => {
     const rows = rowsByLine.flatMap((lineRows) => lineRows[nineIndex] ?? []);

@@ -69,18 +69,18 @@ function fillUnreadCell(cells: ScannedCell[], total: number, estimates: Estimate
 
 /** Corrects the cell that explains a sum that is `shortfall` too low, or else flags them all. */
 function resolveMismatch(cells: ScannedCell[], shortfall: number, estimates: Estimates): ScannedCell[] {
-  const suspects = cells.flatMap(({ value, isUncertain }, index) => {
+  const candidates = cells.flatMap(({ value, isUncertain }, index) => {
     const correctedValue = (value ?? 0) + shortfall;
     const deviation = computeDeviation(correctedValue, estimates[index]);
     const gain = computeDeviation(value ?? 0, estimates[index]) - deviation;
-    const isSuspect =
+    const isCandidate =
       isUncertain || gain > OUTLIER_DEVIATION || differsByOneDigit(value ?? 0, correctedValue);
-    if (!isSuspect || deviation > 2 * OUTLIER_DEVIATION) return [];
+    if (!isCandidate || deviation > 2 * OUTLIER_DEVIATION) return [];
     return [{ index, correctedValue, gain: gain + (isUncertain ? OUTLIER_DEVIATION : 0) }];
   });
-  const [likelySuspect, ...otherLikelySuspects] = suspects.filter(({ gain }) => gain > MIN_CORRECTION_GAIN);
-  if (likelySuspect && otherLikelySuspects.length === 0)
-    return replaceValue(cells, likelySuspect.index, likelySuspect.correctedValue);
+  const [likelyCandidate, ...otherLikelyCandidates] = candidates.filter(({ gain }) => gain > MIN_CORRECTION_GAIN);
+  if (likelyCandidate && otherLikelyCandidates.length === 0)
+    return replaceValue(cells, likelyCandidate.index, likelyCandidate.correctedValue);
   return cells.map((cell) => ({ ...cell, isUncertain: true }));
 }
 

@@ -34,11 +34,11 @@ export function selectParRows(rows: NineRow[], lengths: HoleLengths): NineRow[] 
   const hasLabeledRow = rows.some((row) => isParLabel(row.label));
   return rows.filter(({ label, cells, totals: [total] }) => {
     if (isParLabel(label)) return true;
-    const misfitCount = cells.filter(
+    const mismatchCount = cells.filter(
       ({ value }, index) => value !== null && !fitsLength(value, lengths[index]),
     ).length;
-    if (total) return total <= MAX_NINE_PAR && misfitCount <= 2;
-    return !hasLabeledRow && misfitCount <= 1 && getReadValues(cells).length >= 6;
+    if (total) return total <= MAX_NINE_PAR && mismatchCount <= 2;
+    return !hasLabeledRow && mismatchCount <= 1 && getReadValues(cells).length >= 6;
   });
 }
 
@@ -74,17 +74,17 @@ export function repairPars(cells: ScannedCell[], total: number | null, lengths: 
   if (unreadCount === 0 && sum(getReadValues(cells)) === total)
     return cells.map((cell) => ({ ...cell, isUncertain: false }));
 
-  const isMisfit = ({ value }: ScannedCell, index: number): boolean =>
+  const isMismatch = ({ value }: ScannedCell, index: number): boolean =>
     value !== null && !fitsLength(value, lengths[index]);
   const filledCells = cells.map((cell, index) => {
-    if (isMisfit(cell, index)) return { ...cell, isUncertain: true };
+    if (isMismatch(cell, index)) return { ...cell, isUncertain: true };
     const canInfer = Boolean(lengths[index]) || (total !== null && unreadCount === 1);
     return cell.value === null && canInfer ? inferPar(cell, lengths[index]) : cell;
   });
   if (total === null || filledCells.some((cell) => cell.value === null)) return filledCells;
 
   const correctedCells = filledCells.map((cell, index) =>
-    isMisfit(cell, index) ? inferPar(cell, lengths[index]) : cell,
+    isMismatch(cell, index) ? inferPar(cell, lengths[index]) : cell,
   );
   return (
     adjustToTotal(filledCells, total, lengths) ??

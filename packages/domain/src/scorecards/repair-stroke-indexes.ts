@@ -10,12 +10,12 @@ const ALL_INDEXES = range(1, 19);
 /** Returns the set from which the stroke indexes of one nine are drawn. One misread cell is tolerated. */
 function findIndexSet(cells: ScannedCell[]): number[] {
   const values = getReadValues(cells);
-  const countOutsiders = (indexSet: number[]): number =>
+  const countNonMembers = (indexSet: number[]): number =>
     values.filter((value) => !indexSet.includes(value)).length;
   const indexSets = values.length >= 4 ? [ODD_INDEXES, EVEN_INDEXES, NINE_HOLE_INDEXES] : [];
   return (
-    indexSets.find((indexSet) => countOutsiders(indexSet) === 0) ??
-    indexSets.find((indexSet) => countOutsiders(indexSet) === 1 && values.length >= 7) ??
+    indexSets.find((indexSet) => countNonMembers(indexSet) === 0) ??
+    indexSets.find((indexSet) => countNonMembers(indexSet) === 1 && values.length >= 7) ??
     ALL_INDEXES
   );
 }

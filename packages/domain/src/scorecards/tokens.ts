@@ -35,12 +35,12 @@ function parseNumber(text: string): Pick<Token, 'digits' | 'secondValue'> {
   return { digits: isNumber ? digits : '', secondValue: null };
 }
 
-/** Returns the position of the part of `word` from `startShare` to `endShare` of its width. */
-export function sliceWord(word: Word, startShare: number, endShare: number): Omit<Word, 'text'> {
+/** Returns the position of the part of `word` from `startFraction` to `endFraction` of its width. */
+export function sliceWord(word: Word, startFraction: number, endFraction: number): Omit<Word, 'text'> {
   return {
-    x: word.x + ((startShare + endShare) / 2 - 0.5) * word.width,
+    x: word.x + ((startFraction + endFraction) / 2 - 0.5) * word.width,
     y: word.y,
-    width: (endShare - startShare) * word.width,
+    width: (endFraction - startFraction) * word.width,
   };
 }
 

@@ -1,12 +1,10 @@
-import { findHeadToHeadResult, type HeadToHeadResult } from '@golf/domain/formats';
+import { HEAD_TO_HEAD_ROUND_COUNT, type HeadToHeadResult } from '@golf/domain/formats';
 import type { Friend } from '@golf/domain/friends';
 import UserMinus from 'lucide-react-native/icons/user-minus';
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
-import { useAccount } from '../../sync/account-context.ts';
 import { Badge, Card, Column, IconButton, Row, Text, useTheme } from '../../ui/index.ts';
 import { Avatar } from '../rounds/player-avatar.tsx';
-import { useFinishedRounds } from '../rounds/use-finished-rounds.ts';
 
 const RECENT_RESULT_COUNT = 5;
 const RESULT_BADGES = {
@@ -15,26 +13,24 @@ const RESULT_BADGES = {
   lost: { label: 'L', tone: 'error' },
 } as const;
 
-function describeRecord(winCount: number, lossCount: number): string {
-  if (winCount === lossCount) return `All square, ${winCount}–${lossCount}`;
-  return `You ${winCount > lossCount ? 'lead' : 'trail'} ${winCount}–${lossCount}`;
+function describeRecord(winCount: number, lossCount: number, roundCount: number): string {
+  if (roundCount === 0) return 'No rounds together yet';
+  const score = `${winCount}–${lossCount}${roundCount === HEAD_TO_HEAD_ROUND_COUNT ? ` over the last ${roundCount}` : ''}`;
+  if (winCount === lossCount) return `All square, ${score}`;
+  return `You ${winCount > lossCount ? 'lead' : 'trail'} ${score}`;
 }
 
 interface FriendCardProps {
   friend: Friend;
   colorIndex: number;
+  /** Oldest first. */
+  results: HeadToHeadResult[];
   onRemove(): void;
 }
 
 /** A friend, with the golfer's record against them. */
-export function FriendCard({ friend, colorIndex, onRemove }: FriendCardProps): ReactNode {
+export function FriendCard({ friend, colorIndex, results, onRemove }: FriendCardProps): ReactNode {
   const { colors } = useTheme();
-  const { userId } = useAccount();
-  const finishedRounds = useFinishedRounds();
-  const results = useMemo(
-    () => finishedRounds.flatMap(({ round }) => findHeadToHeadResult(round, userId, friend.userId) ?? []),
-    [finishedRounds, userId, friend.userId],
-  );
   const recentResults = results.slice(-RECENT_RESULT_COUNT);
   const countResults = (kind: HeadToHeadResult): number => results.filter((result) => result === kind).length;
 
@@ -45,9 +41,7 @@ export function FriendCard({ friend, colorIndex, onRemove }: FriendCardProps): R
         <Column flex={1}>
           <Text variant="subheading">{friend.name}</Text>
           <Text variant="caption" color="textMuted">
-            {results.length === 0
-              ? 'No rounds together yet'
-              : describeRecord(countResults('won'), countResults('lost'))}
+            {describeRecord(countResults('won'), countResults('lost'), results.length)}
           </Text>
         </Column>
         <IconButton variant="secondary" icon={UserMinus} label={`Remove ${friend.name}`} onPress={onRemove} />

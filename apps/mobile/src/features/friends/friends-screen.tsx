@@ -1,11 +1,13 @@
+import { computeHeadToHeadResults } from '@golf/domain/formats';
 import { deleteFriendship } from '@golf/domain/friends';
 import { router, useLocalSearchParams } from 'expo-router';
 import Mail from 'lucide-react-native/icons/mail';
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 
 import { useAccount } from '../../sync/account-context.ts';
 import { useEnqueueMutation } from '../../sync/hooks.ts';
 import { ConfirmSheet, EmptyState, IconButton, Screen, ScreenHeader, SectionHeader } from '../../ui/index.ts';
+import { useFinishedRounds } from '../rounds/use-finished-rounds.ts';
 import { AddFriendForm } from './add-friend-form.tsx';
 import { FriendCard } from './friend-card.tsx';
 import { FriendCodeCard } from './friend-code-card.tsx';
@@ -16,6 +18,8 @@ export function FriendsScreen(): ReactNode {
   const { code = '' } = useLocalSearchParams<{ code?: string }>();
   const enqueueMutation = useEnqueueMutation();
   const friends = useFriends();
+  const finishedRounds = useFinishedRounds();
+  const resultsByUserId = useMemo(() => computeHeadToHeadResults(finishedRounds), [finishedRounds]);
   const [friendToRemove, setFriendToRemove] = useState<ListedFriend | null>(null);
 
   function removeFriend({ friendshipId }: ListedFriend): void {
@@ -49,6 +53,7 @@ export function FriendsScreen(): ReactNode {
               key={friend.friendshipId}
               friend={friend}
               colorIndex={index + 1}
+              results={resultsByUserId.get(friend.userId) ?? []}
               onRemove={() => setFriendToRemove(friend)}
             />
           ))}
