@@ -30,9 +30,7 @@ it.each([
   ['equal cards as a tie', [10, 10], Array(18).fill([5, 5]), 'tied'],
   ['nothing while a score is missing', [10, 10], [...Array(17).fill([4, 5]), [4, null]], null],
 ])('compares %s', (_title, handicapIndexes, holes, expectedResult) => {
-  expect(findResult(buildRound(handicapIndexes, holes), USER_ID, FRIEND_USER_ID)).toBe(
-    expectedResult,
-  );
+  expect(findResult(buildRound(handicapIndexes, holes), USER_ID, FRIEND_USER_ID)).toBe(expectedResult);
 });
 
 it('ignores a Scramble', () => {
@@ -44,7 +42,10 @@ it('ignores a Scramble', () => {
 it('keeps the latest 20 results, oldest first', () => {
   const [won, tied, lost] = [4, 5, 6].map((strokes) => buildRound([10, 10], Array(18).fill([strokes, 5])));
 
-  expect(listResults([lost, ...Array(19).fill(tied), won], USER_ID, FRIEND_USER_ID)).toEqual([...Array(19).fill('tied'), 'won']);
+  expect(listResults([lost, ...Array(19).fill(tied), won], USER_ID, FRIEND_USER_ID)).toEqual([
+    ...Array(19).fill('tied'),
+    'won',
+  ]);
 });
 
 it('gives the friend the opposite result', async () => {

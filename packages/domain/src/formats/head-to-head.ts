@@ -22,13 +22,17 @@ interface FullCard {
 function findFullCard(round: Round, player: Player): FullCard | null {
   const holes = getCardHoles(round, player);
   const { holeCount, toPar } = sumCardHoles(holes);
-  return holeCount === holes.length ? { toPar, courseHandicap: findCourseHandicap(round, player, holes) } : null;
+  return holeCount === holes.length
+    ? { toPar, courseHandicap: findCourseHandicap(round, player, holes) }
+    : null;
 }
 
 /** Compares net scores when both cards have a handicap, otherwise gross scores. */
 function compareCards(own: FullCard, other: FullCard): HeadToHeadResult {
   const receivedStrokes =
-    own.courseHandicap === null || other.courseHandicap === null ? 0 : own.courseHandicap - other.courseHandicap;
+    own.courseHandicap === null || other.courseHandicap === null
+      ? 0
+      : own.courseHandicap - other.courseHandicap;
   const margin = other.toPar - own.toPar + receivedStrokes;
   if (margin === 0) return 'tied';
   return margin > 0 ? 'won' : 'lost';
@@ -47,7 +51,8 @@ export function computeHeadToHeadResults(
       if (laterResults.length === HEAD_TO_HEAD_ROUND_COUNT) continue;
       ownCard ??= findFullCard(round, player);
       const opponentCard = findFullCard(round, opponent);
-      if (ownCard && opponentCard) resultsByUserId.set(opponent.userId, [compareCards(ownCard, opponentCard), ...laterResults]);
+      if (ownCard && opponentCard)
+        resultsByUserId.set(opponent.userId, [compareCards(ownCard, opponentCard), ...laterResults]);
     }
   }
   return resultsByUserId;

@@ -49,6 +49,12 @@ export const deleteRuleSet = defineDeleteMutation('deleteRuleSet', ruleSetType);
 
 export const ruleSetMutations: Mutation[] = [saveRuleSet, deleteRuleSet];
 
+/** Explains an item that has the `label` of a starter item. Any other is named by the sign of its `points`. */
+export function describeRuleItem({ label, points }: RuleItem): string {
+  const starterItem = STARTER_RULE_ITEMS.find((item) => item.label === label);
+  return starterItem?.description ?? (points > 0 ? 'Award' : 'Penalty');
+}
+
 /** Adds `step` to `points`, skipping zero, so that an award of 1 steps down to a penalty of 1. */
 export function stepRulePoints(points: number, step: 1 | -1): number {
   return points + step === 0 ? step : points + step;

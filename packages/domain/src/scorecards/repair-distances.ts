@@ -78,7 +78,9 @@ function resolveMismatch(cells: ScannedCell[], shortfall: number, estimates: Est
     if (!isCandidate || deviation > 2 * OUTLIER_DEVIATION) return [];
     return [{ index, correctedValue, gain: gain + (isUncertain ? OUTLIER_DEVIATION : 0) }];
   });
-  const [likelyCandidate, ...otherLikelyCandidates] = candidates.filter(({ gain }) => gain > MIN_CORRECTION_GAIN);
+  const [likelyCandidate, ...otherLikelyCandidates] = candidates.filter(
+    ({ gain }) => gain > MIN_CORRECTION_GAIN,
+  );
   if (likelyCandidate && otherLikelyCandidates.length === 0)
     return replaceValue(cells, likelyCandidate.index, likelyCandidate.correctedValue);
   return cells.map((cell) => ({ ...cell, isUncertain: true }));

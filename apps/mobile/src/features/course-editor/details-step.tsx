@@ -3,6 +3,7 @@ import { HOLES_PER_NINE } from '@golf/domain/scorecards';
 import { range } from 'es-toolkit/math/range';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Circle, Rect } from 'react-native-svg';
 
 import {
   Button,
@@ -38,10 +39,11 @@ function EntranceSign({ children }: { children: ReactNode }): ReactNode {
     <Column justify="flex-end" style={styles.scene}>
       <View style={StyleSheet.absoluteFill}>
         <Picture>
+          <Circle cx={104} cy={26} r={9} fill={useTheme().sceneColors.sun} />
           <Hills />
-          <PineTree x={30} y={40} scale={0.7} />
-          <PineTree x={48} y={38} scale={0.5} />
-          <PineTree x={128} y={44} scale={0.7} />
+          <PineTree x={46} y={40} scale={0.5} />
+          <PineTree x={58} y={39} scale={0.35} />
+          <Flagstick x={92} y={58} scale={0.7} />
         </Picture>
       </View>
       <Card variant="hero" gap={8} style={styles.sign}>
@@ -55,12 +57,12 @@ function EntranceSign({ children }: { children: ReactNode }): ReactNode {
 function FlagsPicture({ flagCount }: { flagCount: number }): ReactNode {
   return (
     <Picture>
-      <Hills />
+      <Rect width={160} height={100} fill={useTheme().sceneColors.fairway} />
       {range(flagCount).map((index) => (
         <Flagstick
           key={index}
-          x={16 + 15 * (index % HOLES_PER_NINE)}
-          y={index < HOLES_PER_NINE ? 73 : 52}
+          x={12 + 13 * (index % HOLES_PER_NINE)}
+          y={index < HOLES_PER_NINE ? 47 : 70}
           scale={0.5}
         />
       ))}

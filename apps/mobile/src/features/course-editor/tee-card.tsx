@@ -6,9 +6,11 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 
-import { Card, Column, Icon, Notice, Row, Text } from '../../ui/index.ts';
+import { Card, Column, Icon, Notice, Row, Text, useIsShortWindow } from '../../ui/index.ts';
 import { CourseFigure } from '../courses/course-scorecard.tsx';
 import { TeeMarker } from '../courses/tee-marker.tsx';
+
+const TALL_WINDOW_CARD_HEIGHT = 84;
 
 interface TeeCardProps {
   draft: CourseDraft;
@@ -21,8 +23,15 @@ export function TeeCard({ draft, teeIndex, warning, onPress }: TeeCardProps): Re
   const { name, rating } = getItemAt(draft.tees, teeIndex);
   const distances = getReadValues(getRow(draft, { teeIndex, field: 'distance' }).cells);
   return (
-    <Card style={{ padding: 12 }} onPress={onPress}>
-      <Row>
+    <Card
+      style={{
+        padding: 12,
+        justifyContent: 'center',
+        minHeight: useIsShortWindow() ? 0 : TALL_WINDOW_CARD_HEIGHT,
+      }}
+      onPress={onPress}
+    >
+      <Row gap={12}>
         <TeeMarker teeName={name} size={32} />
         <Column flex={1}>
           <Text variant="bodyStrong" maxFontSizeMultiplier={1.2}>

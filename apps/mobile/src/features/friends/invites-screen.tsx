@@ -18,7 +18,7 @@ import {
   Column,
   ConfirmSheet,
   EmptyState,
-  LocationPicture,
+  Illustration,
   Notice,
   Row,
   Screen,
@@ -46,7 +46,7 @@ function InviteCard({
   return (
     <Card style={styles.card}>
       <View style={styles.picture}>
-        <LocationPicture location="course" style={StyleSheet.absoluteFill} />
+        <Illustration name="friends" style={StyleSheet.absoluteFill} />
       </View>
       <Column align="center" gap={2} style={styles.heading}>
         <Avatar name={summary.organizerName} colorIndex={1} size={60} />

@@ -28,6 +28,7 @@ export function CustomControls({
       <PlayerTile
         key={playerId}
         role="checkbox"
+        accessibilityLabel={getSideName(blankRound, [playerId])}
         round={blankRound}
         playerId={playerId}
         isSelected={isRecorded}

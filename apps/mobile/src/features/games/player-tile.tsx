@@ -79,7 +79,7 @@ export function AvatarTile({
       {content}
     </Touchable>
   ) : (
-    <View accessible style={style}>
+    <View accessible={name !== undefined} style={style}>
       {content}
     </View>
   );

@@ -1,11 +1,10 @@
-import { STARTER_RULE_ITEMS, stepRulePoints } from '@golf/domain/formats';
+import { describeRuleItem, stepRulePoints } from '@golf/domain/formats';
 import { MAX_RULE_POINTS, type CustomRules } from '@golf/domain/rounds';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
-import { useWindowDimensions } from 'react-native';
 
 import {
   Card,
@@ -19,9 +18,7 @@ import {
   Text,
 } from '../../ui/index.ts';
 import { PointsBadge } from './points-badge.tsx';
-
-/** At the default text size. Larger text leaves room for one tile in a row. */
-const MIN_TILE_WIDTH = 145;
+import { useTileStyle } from './use-tile-style.ts';
 
 interface RuleItemTileProps {
   control: Control<CustomRules>;
@@ -31,19 +28,14 @@ interface RuleItemTileProps {
 
 export function RuleItemTile({ control, index, onRemove }: RuleItemTileProps): ReactNode {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const tileStyle = useTileStyle();
   const label = useWatch({ control, name: `items.${index}.label` });
   const { value: points, onChange: setPoints } = useController({
     control,
     name: `items.${index}.points`,
   }).field;
-  const starterItem = STARTER_RULE_ITEMS.find((item) => item.label === label);
   return (
-    <Card
-      variant="tint"
-      gap={6}
-      style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }, points < 0 && styles.penaltyTile]}
-    >
+    <Card variant="tint" gap={6} style={[styles.tile, tileStyle, points < 0 && styles.penaltyTile]}>
       <Row gap={0} align="flex-start" style={{ marginRight: -10 }}>
         <Column flex={1}>
           <FormTextField
@@ -58,7 +50,7 @@ export function RuleItemTile({ control, index, onRemove }: RuleItemTileProps): R
         <IconButton variant="link" icon={X} label={`Remove ${label || 'item'}`} onPress={onRemove} />
       </Row>
       <Text variant="caption" color="textMuted" style={{ flexGrow: 1 }}>
-        {starterItem?.description ?? (points > 0 ? 'Award' : 'Penalty')}
+        {describeRuleItem({ label, points })}
       </Text>
       <Row gap={0} justify="space-between" style={{ marginHorizontal: -4 }}>
         <IconButton
@@ -80,7 +72,7 @@ export function RuleItemTile({ control, index, onRemove }: RuleItemTileProps): R
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  tile: { flexGrow: 1, padding: 12, paddingTop: 2, paddingBottom: 8 },
+  tile: { padding: 12, paddingTop: 2, paddingBottom: 8 },
   penaltyTile: { backgroundColor: colors.dangerSurface },
   nameInput: {
     minHeight: MIN_TARGET_SIZE,

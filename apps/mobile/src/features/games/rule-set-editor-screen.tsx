@@ -1,102 +1,47 @@
 import {
-  CUSTOM_BASE_NAMES,
   deleteRuleSet,
   ruleSetType,
   saveRuleSet,
   STARTER_RULE_ITEMS,
   type RuleSet,
 } from '@golf/domain/formats';
-import {
-  CUSTOM_BASES,
-  customRulesSchema,
-  MAX_RULE_ITEM_COUNT,
-  type CustomBase,
-  type CustomRules,
-} from '@golf/domain/rounds';
+import { customRulesSchema, MAX_RULE_ITEM_COUNT, type CustomRules } from '@golf/domain/rounds';
 import { useLocalSearchParams } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import { useController, useFieldArray, useForm, type Control } from 'react-hook-form';
+import { useFieldArray, useForm } from 'react-hook-form';
 
 import { useServices } from '../../services/services.ts';
 import { useDocument, useEnqueueMutation } from '../../sync/hooks.ts';
 import {
   Button,
   Card,
-  Chip,
-  ColorSchemeContext,
-  Column,
   createFormResolver,
-  FormTextField,
   IconButton,
   navigateBack,
   NotFoundScreen,
   Notice,
+  RADIUS,
   Row,
   Screen,
   ScreenHeader,
   SectionHeader,
-  SegmentedControl,
-  Text,
-  TEXT_STYLES,
   useDiscardGuard,
-  useTheme,
   useToast,
 } from '../../ui/index.ts';
 import { MembersOnly } from '../membership/members-only.tsx';
 import { useRequireMembership } from '../membership/use-membership.ts';
-import { BasePicture } from './format-picture.tsx';
+import { RuleItemSummary } from './rule-item-summary.tsx';
 import { RuleItemTile } from './rule-item-tile.tsx';
-
-const BASE_OPTIONS = CUSTOM_BASES.map((base) => ({ value: base, label: CUSTOM_BASE_NAMES[base] }));
-
-const BASE_DESCRIPTIONS: Record<CustomBase, string> = {
-  none: 'Only awards and penalties count. Most points wins.',
-  strokePlay: 'Awards take strokes off and penalties add them. Lowest wins.',
-  stableford: 'Awards add to the Stableford points and penalties take from them.',
-  skins: 'Each skin is a point. Awards add points and penalties take them.',
-};
-
-/** The name and scoring base of the format. */
-function RuleSetHero({ control }: { control: Control<CustomRules> }): ReactNode {
-  const { colorScheme } = useTheme();
-  const { value: base, onChange: setBase } = useController({ control, name: 'base' }).field;
-  return (
-    <Card variant="hero" style={{ padding: 12 }}>
-      <ColorSchemeContext value="dark">
-        <FormTextField
-          control={control}
-          name="name"
-          label="Format name"
-          isLabelHidden
-          placeholder="Name your game"
-          keyboardAppearance={colorScheme}
-          maxFontSizeMultiplier={1.2}
-          style={TEXT_STYLES.title}
-        />
-        <SegmentedControl label="Scoring base" options={BASE_OPTIONS} value={base} onChange={setBase} />
-      </ColorSchemeContext>
-      <Row gap={12}>
-        <BasePicture base={base} />
-        <Column flex={1}>
-          <Text variant="overline" color="accent">
-            Scoring base
-          </Text>
-          <Text variant="caption" color="onHeroMuted">
-            {BASE_DESCRIPTIONS[base]}
-          </Text>
-        </Column>
-      </Row>
-    </Card>
-  );
-}
+import { RuleSetHero } from './rule-set-hero.tsx';
+import { useTileStyle } from './use-tile-style.ts';
 
 function RuleSetEditor({ ruleSet }: { ruleSet: RuleSet | null }): ReactNode {
   const { createId } = useServices();
   const enqueueMutation = useEnqueueMutation();
   const requireMembership = useRequireMembership();
+  const tileStyle = useTileStyle();
   const showToast = useToast();
   const { control, handleSubmit, formState } = useForm<CustomRules>({
     resolver: createFormResolver(customRulesSchema),
@@ -139,31 +84,41 @@ function RuleSetEditor({ ruleSet }: { ruleSet: RuleSet | null }): ReactNode {
       footer={<Button label="Save format" onPress={handleSubmit(saveRules)} />}
     >
       <RuleSetHero control={control} />
-      <SectionHeader title="Awards and penalties" />
       {itemsError !== undefined && <Notice tone="error" message={itemsError} />}
-      {fields.length === 0 ? (
-        <Text color="textMuted">Tap the ones your group plays for, or make up your own.</Text>
-      ) : (
-        <Row canWrap gap={8} align="stretch">
-          {fields.map(({ id }, index) => (
-            <RuleItemTile key={id} control={control} index={index} onRemove={() => remove(index)} />
-          ))}
-        </Row>
+      {fields.length > 0 && (
+        <>
+          <SectionHeader title="Awards and penalties" />
+          <Row canWrap gap={8} align="stretch">
+            {fields.map(({ id }, index) => (
+              <RuleItemTile key={id} control={control} index={index} onRemove={() => remove(index)} />
+            ))}
+          </Row>
+        </>
       )}
       {fields.length < MAX_RULE_ITEM_COUNT && (
-        <Row canWrap gap={8}>
-          {STARTER_RULE_ITEMS.filter(({ label }) => !fields.some((field) => field.label === label)).map(
-            ({ label, points }) => (
-              <Chip
-                key={label}
-                icon={Plus}
-                label={label}
-                onPress={() => append({ label, points }, { shouldFocus: false })}
-              />
-            ),
-          )}
-          <Chip icon={Pencil} label="Your own" onPress={() => append({ label: '', points: 1 })} />
-        </Row>
+        <>
+          <SectionHeader title="Tap to add an award or penalty" />
+          <Row canWrap gap={8} align="stretch">
+            {STARTER_RULE_ITEMS.filter(({ label }) => !fields.some((field) => field.label === label)).map(
+              ({ label, points }) => (
+                <Card
+                  key={label}
+                  style={[tileStyle, { padding: 10 }]}
+                  onPress={() => append({ label, points }, { shouldFocus: false })}
+                >
+                  <RuleItemSummary item={{ label, points }} />
+                </Card>
+              ),
+            )}
+            <Button
+              variant="secondary"
+              icon={Pencil}
+              label="Your own"
+              style={[tileStyle, { borderRadius: RADIUS.card }]}
+              onPress={() => append({ label: '', points: 1 })}
+            />
+          </Row>
+        </>
       )}
       {discardSheet}
     </Screen>

@@ -6,30 +6,33 @@ import type { ReactNode } from 'react';
 
 import { Button, Card, Column, EmptyState, Icon, Row, Screen, ScreenHeader, Text } from '../../ui/index.ts';
 import { BasePicture } from './format-picture.tsx';
-import { PointsBadge } from './points-badge.tsx';
+import { RuleItemSummary } from './rule-item-summary.tsx';
 import { useRuleSets } from './use-rule-sets.ts';
+import { useTileStyle } from './use-tile-style.ts';
 
 function RuleSetCard({ ruleSet: { id, name, base, items } }: { ruleSet: RuleSet }): ReactNode {
+  const tileStyle = useTileStyle();
   return (
-    <Card style={{ padding: 12 }} onPress={() => router.push(`/formats/${id}`)}>
-      <Row gap={12}>
-        <BasePicture base={base} />
-        <Column flex={1}>
-          <Text variant="heading" maxFontSizeMultiplier={1.15}>
-            {name}
-          </Text>
-          <Text variant="caption" color="textMuted">
-            {CUSTOM_BASE_NAMES[base]}
-          </Text>
-        </Column>
-        <Icon icon={ChevronRight} size={18} color="textMuted" />
-      </Row>
-      <Row canWrap gap={8}>
-        {items.map(({ label, points }) => (
-          <Row key={label} gap={8} style={{ minWidth: '48%', maxWidth: '100%' }}>
-            <PointsBadge points={points} />
-            <Text variant="bodyStrong">{label}</Text>
-          </Row>
+    <Card style={{ padding: 0 }} gap={0} onPress={() => router.push(`/formats/${id}`)}>
+      <Card variant="hero" style={{ borderRadius: 0, padding: 14 }}>
+        <Row gap={12}>
+          <BasePicture base={base} />
+          <Column flex={1}>
+            <Text variant="overline" color="accent" maxFontSizeMultiplier={1.15}>
+              {CUSTOM_BASE_NAMES[base]}
+            </Text>
+            <Text variant="heading" color="onHero" maxFontSizeMultiplier={1.15}>
+              {name}
+            </Text>
+          </Column>
+          <Icon icon={ChevronRight} size={18} color="onHeroMuted" />
+        </Row>
+      </Card>
+      <Row canWrap gap={14} align="flex-start" style={{ padding: 14 }}>
+        {items.map((item) => (
+          <Column key={item.label} style={tileStyle}>
+            <RuleItemSummary item={item} />
+          </Column>
         ))}
       </Row>
     </Card>
@@ -51,6 +54,11 @@ export function RuleSetsScreen(): ReactNode {
         />
       ) : (
         ruleSets.map((ruleSet) => <RuleSetCard key={ruleSet.id} ruleSet={ruleSet} />)
+      )}
+      {ruleSets.length > 0 && (
+        <Text variant="caption" color="textMuted" align="center">
+          To play one, start a round and add a Custom game.
+        </Text>
       )}
     </Screen>
   );

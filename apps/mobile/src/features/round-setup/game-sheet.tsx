@@ -36,7 +36,7 @@ export function GameSheet({
     if (problem === null) setGame(createGame(createId(), format, round.players));
   }
 
-  const refusalNotice = refusal !== null && <Notice tone="error" message={refusal} />;
+  const refusalNotice = refusal !== null && <Notice tone={game ? 'error' : 'warning'} message={refusal} />;
   if (!game) {
     return (
       <Sheet isOpen title="Add a game" footer={refusalNotice} onClose={onClose}>

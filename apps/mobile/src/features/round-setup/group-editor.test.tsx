@@ -68,7 +68,7 @@ it('shows the course handicap of a typed index', async () => {
   await openGroup({ playerCount: 1 });
   await pressControls('button', 'Add a player', /^New guest/);
 
-  await fireEvent.changeText(screen.getByLabelText('Handicap index'), '22');
+  await fireEvent.changeText(screen.getByLabelText('Handicap index (optional)'), '22');
 
   // 22 × 125 / 113 + (70.8 − 72)
   expect(screen.getByText('23')).toBeOnTheScreen();

@@ -63,7 +63,7 @@ export function GroupEditor({ playersNote, ...editor }: RoundEditor & { playersN
         <FormatRow
           format="matchPlay"
           title="Add a game"
-          detail="Skins, Nassau, Wolf, Stableford and more"
+          detail="Skins, Nassau, Wolf and more"
           onPress={addGame}
         />
       )}

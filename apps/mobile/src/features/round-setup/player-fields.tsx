@@ -24,7 +24,7 @@ function getHint(round: Round, { id, userId }: PlayerSetup): string {
     return 'Tees are fixed once a player has a score. Correcting the handicap changes net results on every hole.';
   const inviteStatus = round.players.find((player) => player.id === id)?.inviteStatus ?? 'invited';
   if (userId === null || inviteStatus !== 'invited')
-    return 'The handicap is optional. It gives strokes in net games.';
+    return 'Net games apply their own allowance to this handicap.';
   return round.scores.some(isHoleScored)
     ? 'Leave the handicap blank to use their own when they accept.'
     : 'Their current handicap replaces this one if they accept before play starts.';
@@ -61,7 +61,8 @@ export function PlayerFields({ round, setup, control }: PlayerFieldsProps): Reac
             control={control}
             name="handicapIndex"
             label="Handicap index"
-            placeholder="None"
+            aria-label="Handicap index (optional)"
+            placeholder="Optional"
             keyboardType="numbers-and-punctuation"
           />
         </Column>

@@ -25,7 +25,7 @@ import { useDraftEditor } from './round-editor.ts';
 import { useRoundDraft } from './use-round-draft.ts';
 
 const TITLE = 'New round';
-const REPEAT_NOTE = 'Handicaps are from last time. A friend’s updates if they accept before play starts.';
+const REPEAT_NOTE = 'Handicaps are from last time. Friends bring their current one when they accept.';
 
 function DraftSections({
   draft,

@@ -66,11 +66,12 @@ function EntrantsPicker({ round, game, onChange }: SidesPickerProps): ReactNode 
 /** The first tap selects a player. The second swaps them with another, or moves them to an empty slot. */
 function TeamsPicker({ round, game, onChange }: SidesPickerProps): ReactNode {
   const [selectedId, setSelectedId] = useState<string | null>(null);
-  const { maxSideCount, maxSideSize } = SIDE_LIMITS[game.format];
+  const { minSideCount, maxSideCount, maxSideSize } = SIDE_LIMITS[game.format];
   const teamCount = clamp(Math.max(game.sides.length, Math.ceil(round.players.length / 2)), 2, maxSideCount);
   const teams = range(teamCount).map((index) => game.sides[index] ?? []);
   const excludedIds = round.players.map(({ id }) => id).filter((id) => !teams.flat().includes(id));
   const captionsById = getStrokeCaptions(round, game);
+  const slotCount = Math.min(maxSideSize, round.players.length - (minSideCount - 1));
   const isSideBySide = maxSideCount === 2;
   const teamTileWidth = isSideBySide ? '50%' : '25%';
 
@@ -122,14 +123,16 @@ function TeamsPicker({ round, game, onChange }: SidesPickerProps): ReactNode {
               flex={isSideBySide ? 1 : undefined}
             >
               {team.map((playerId) => renderPlayer(playerId, teamTileWidth))}
-              {selectedId === null && team.length === 0 && <EmptySlotTile width={teamTileWidth} />}
-              {selectedId !== null && team.length < maxSideSize && !team.includes(selectedId) && (
+              {range(team.length, slotCount).map((slotIndex) => (
                 <EmptySlotTile
+                  key={slotIndex}
                   accessibilityLabel={`Move to side ${index + 1}`}
                   width={teamTileWidth}
-                  onPress={() => changeTeams(movePlayer(teams, selectedId, index))}
+                  onPress={
+                    selectedId === null ? undefined : () => changeTeams(movePlayer(teams, selectedId, index))
+                  }
                 />
-              )}
+              ))}
             </Row>
           </Fragment>
         ))}
@@ -147,8 +150,8 @@ function TeamsPicker({ round, game, onChange }: SidesPickerProps): ReactNode {
       <Row justify="center" style={{ minHeight: MIN_TARGET_SIZE, marginBottom: -6 }}>
         <Text variant="caption" color="onHeroMuted" aria-live="polite">
           {selectedId === null
-            ? 'Tap two players to swap them.'
-            : `Swap ${getSideName(round, [selectedId])} with whom?`}
+            ? 'Tap a player to change sides.'
+            : `Now tap where ${getSideName(round, [selectedId])} goes.`}
         </Text>
         {selectedId !== null && !excludedIds.includes(selectedId) && (
           <Button

@@ -3,7 +3,7 @@ import { range } from 'es-toolkit/math/range';
 import { sum } from 'es-toolkit/math/sum';
 import type { ReactNode } from 'react';
 
-import { Column, PictureTile, Row, Text, useTheme } from '../../ui/index.ts';
+import { Column, PictureTile, Row, Text, useIsShortWindow, useTheme } from '../../ui/index.ts';
 
 interface NineOptionProps {
   nine: ScannedNine;
@@ -15,7 +15,9 @@ interface NineOptionProps {
 
 /** A nine with its first rows of distances and pars, by which the golfer finds it on the paper card. */
 export function NineOption({ nine, title, choiceIndex, onPress }: NineOptionProps): ReactNode {
-  const { colors } = useTheme();
+  const { colors, sceneColors } = useTheme();
+  const maxBarHeight = useIsShortWindow() ? 44 : 96;
+  const isSelected = choiceIndex >= 0;
   const { parRows, tees } = assembleCard([nine]);
   const [parCells, distanceCells] = [parRows[0]?.cells ?? [], tees[0]?.cells ?? []];
   const maxDistance = Math.max(1, ...getReadValues(distanceCells));
@@ -25,11 +27,11 @@ export function NineOption({ nine, title, choiceIndex, onPress }: NineOptionProp
       flex={1}
       gap={0}
       align="flex-end"
-      style={{ padding: 8, paddingRight: 34, backgroundColor: colors.hero }}
+      style={{ padding: 8, paddingRight: 34, backgroundColor: sceneColors.sky }}
     >
       {range(HOLES_PER_NINE).map((index) => (
         <Column key={index} aria-hidden flex={1} align="center" gap={2}>
-          <Text variant="micro" color="onHero" maxFontSizeMultiplier={1}>
+          <Text variant="micro" maxFontSizeMultiplier={1}>
             {distanceCells[index]?.value}
           </Text>
           <Column
@@ -37,12 +39,17 @@ export function NineOption({ nine, title, choiceIndex, onPress }: NineOptionProp
             style={{
               width: 22,
               minHeight: 22,
-              height: (62 * (distanceCells[index]?.value ?? 0)) / maxDistance,
+              height: (maxBarHeight * (distanceCells[index]?.value ?? 0)) / maxDistance,
               borderRadius: 8,
-              backgroundColor: colors.accent,
+              backgroundColor: isSelected ? colors.primary : sceneColors.farHill,
             }}
           >
-            <Text variant="bodyStrong" color="onAccent" align="center" maxFontSizeMultiplier={1}>
+            <Text
+              variant="bodyStrong"
+              color={isSelected ? 'onPrimary' : 'text'}
+              align="center"
+              maxFontSizeMultiplier={1}
+            >
               {parCells[index]?.value}
             </Text>
           </Column>
@@ -56,8 +63,8 @@ export function NineOption({ nine, title, choiceIndex, onPress }: NineOptionProp
         role="checkbox"
         title={`${title} · Par ${sum(getReadValues(parCells))}${holesText}`}
         picture={picture}
-        pictureHeight={96}
-        isSelected={choiceIndex >= 0}
+        pictureHeight={maxBarHeight + 34}
+        isSelected={isSelected}
         onPress={onPress}
       />
     </Row>
