@@ -5,6 +5,7 @@ import type { Page } from '@playwright/test';
 
 import { openApp, tapButton } from '../../support/device.ts';
 import { addBogeyRound } from '../../support/past-rounds.ts';
+import { addWeeklyTotals } from '../../support/progress.ts';
 import type { SceneContext, Scenes } from '../scene.ts';
 
 const LONG_PRESS_MS = 600;
@@ -58,6 +59,7 @@ export const scenes: Scenes = {
   'home--first-use': (context) => openAsNewMember(context, '/'),
   'home--fading': (context) => openAfterOneRound(context, '/'),
   'diagnosis--populated': (context) => openDemo(context, '/diagnosis'),
+  'diagnosis--scrolled': async (context) => scrollToText(await openDemo(context, '/diagnosis'), '3. '),
   'diagnosis--one-round': (context) => openAfterOneRound(context, '/diagnosis'),
   'diagnosis--first-use': (context) => openAsNewMember(context, '/diagnosis'),
   'progress--vitality': (context) => openDemo(context, '/progress'),
@@ -68,23 +70,29 @@ export const scenes: Scenes = {
     await page.waitForTimeout(LONG_PRESS_MS);
   },
   'progress--insights': async (context) =>
-    scrollToText(await openDemo(context, '/progress'), 'Breakthroughs'),
+    scrollToText(await openDemo(context, '/progress'), 'More drills'),
+  'progress--breakthroughs': async (context) => scrollToText(await openDemo(context, '/progress'), 'See all'),
   'progress--recurring-faults': async (context) =>
     scrollToText(await openWithRecurringFault(context, '/progress'), 'Keeps returning'),
   'progress--first-use': (context) => openAsNewMember(context, '/progress'),
   'progress--one-round': (context) => openAfterOneRound(context, '/progress'),
   'stats--populated': (context) => openDemo(context, '/progress?section=stats'),
+  'stats--fairways': async (context) => scrollToText(await openDemo(context, '/progress?section=stats'), 'Left'),
   'stats--tiles': async (context) =>
     scrollToText(await openDemo(context, '/progress?section=stats'), 'Three-putts'),
   'stats--trend': async (context) => tapButton(await openDemo(context, '/progress?section=stats'), /^Greens/),
   'stats--one-round': (context) => openAfterOneRound(context, '/progress?section=stats'),
   'stats--empty': (context) => openAsNewMember(context, '/progress?section=stats'),
   'timeline--populated': (context) => openDemo(context, '/progress?section=history'),
-  async 'timeline--entry'(context) {
-    await tapButton(await openWithRecurringFault(context, '/progress?section=history'), /^Lesson notes/);
-  },
+  'timeline--notes': (context) => openWithRecurringFault(context, '/progress?section=history'),
   'timeline--empty': (context) => openAsNewMember(context, '/progress?section=history'),
   'handicap--populated': (context) => openDemo(context, '/handicap'),
+  async 'handicap--full-record'({ page, server }) {
+    const golfer = await createTestMember(server);
+    await addWeeklyTotals(golfer, [84, 93, 90, 96, 88, 91, 85, 94, 89, 87, 98, 90, 86, 92, 83, 89, 95, 85, 88, 84]);
+    await openApp(page, golfer, '/handicap');
+    await scrollToText(page, 'Drops out next');
+  },
   'handicap--working': async (context) => tapButton(await openDemo(context, '/handicap'), /Nines of/),
   'handicap--need-rounds': (context) => openAfterOneRound(context, '/progress?section=handicap'),
   'past-round--total': (context) => openDemo(context, '/past-round'),

@@ -1,8 +1,9 @@
+import { answerPracticeQuestion } from '@golf/domain/rules';
 import type { Outcome } from '@golf/domain/test/rules-builders';
 import { createTestMember, expireMembership } from '@golf/server/test/test-account';
 
 import { seedRulesStreak } from '../../../dev/server/seed/rules.ts';
-import { openApp } from '../../support/device.ts';
+import { openApp, tapButton } from '../../support/device.ts';
 import { createNonMember } from '../../support/membership.ts';
 import { answerPracticeSet, answerQuestion } from '../../support/rules.ts';
 import type { SceneContext, Scenes } from '../scene.ts';
@@ -28,7 +29,6 @@ async function openDemoAtButton(
 }
 
 export const scenes: Scenes = {
-  'home--daily-rule': (context) => openDemoAtButton(context, '/', /^Daily rule/),
   'rules-range--first-use': async ({ page, server }) =>
     openApp(page, await createTestMember(server), '/rules'),
   'rules-range--populated': async ({ page, getDemoGolfer }) => openApp(page, await getDemoGolfer(), '/rules'),
@@ -40,6 +40,12 @@ export const scenes: Scenes = {
   async 'daily-rule--selected'(context) {
     await openWithStreak(context, '/rules/daily');
     await context.page.getByRole('radio').first().click();
+  },
+  async 'rules-practice--term'({ page, server }) {
+    const golfer = await createTestMember(server);
+    await golfer.applyMutation(answerPracticeQuestion, { id: crypto.randomUUID(), questionId: 'on-the-cart-path', chosenIndex: 1 });
+    await openApp(page, golfer, '/rules/practice?scope=review');
+    await tapButton(page, 'Club-length');
   },
   'daily-rule--correct': (context) => answerDailyRule(context, 'correct'),
   'daily-rule--wrong': (context) => answerDailyRule(context, 'wrong'),

@@ -40,6 +40,13 @@ export function buildScoredRound(
   );
 }
 
+/** Builds a round of 90 with two putts a hole, apart from `threePuttCount` three-putts. */
+export function buildPuttingRound(ageInDays: number, threePuttCount: number): Round {
+  return buildScoredRound((_par, index) => ({ strokes: 5, putts: index < threePuttCount ? 3 : 2 }), {
+    startedAt: getInstantDaysAgo(ageInDays),
+  });
+}
+
 export function buildTotalRound(totalStrokes: number, overrides: RoundOverrides = {}): Round {
   const args = buildRoundArgs(USER_ID, overrides);
   return requireDocument(

@@ -8,10 +8,12 @@ import type { Profile } from '../profile/index.ts';
 import { getFinishedRounds, type FinishedRound, type Round } from '../rounds/index.ts';
 import { CATEGORIES, type Category, type FaultCode } from '../skills/index.ts';
 import {
+  computeRoundStats,
   computeStrokesLost,
   hasPersonalHoleScores,
   scaleToFullRound,
   type Baseline,
+  type RoundStats,
   type StrokesLost,
 } from '../stats/index.ts';
 import { computeVitality, type Vitality } from '../vitality/index.ts';
@@ -49,6 +51,7 @@ export interface Diagnosis {
   strokesLost: StrokesLost | null;
   /** The latest rounds with hole scores, at most 10, oldest first. */
   sampleRounds: FinishedRound[];
+  sampleStats: RoundStats;
   /** The sample size of `strokesLost`. */
   trackedHoleCount: number;
   /** Whether fewer than 54 holes have quick stats, so that the level counts too. */
@@ -95,10 +98,12 @@ export function computeDiagnosis(record: GolferRecord, now: Date, roundId?: stri
     .filter(hasPersonalHoleScores)
     .slice(-SAMPLE_ROUND_COUNT);
   const holes = sampleRounds.flatMap((round) => round.holes);
+  const stats = computeRoundStats(holes);
   const strokesLost = computeStrokesLost(sampleRounds, baseline);
   const trackedHoleCount = strokesLost?.holeCount ?? 0;
+  const shotSample = { holes, stats, baseline, handedness: profile.handedness };
   const signals = [
-    ...(strokesLost ? getShotSignals(strokesLost, { holes, baseline, handedness: profile.handedness }) : []),
+    ...(strokesLost ? getShotSignals(strokesLost, shotSample) : []),
     ...getPatternSignals(sampleRounds, baseline),
     ...getHistorySignals(historyEntries, now),
     ...getLevelSignals(profile.level, 1 - trackedHoleCount / RELIABLE_HOLE_COUNT),
@@ -119,6 +124,7 @@ export function computeDiagnosis(record: GolferRecord, now: Date, roundId?: stri
     baseline,
     strokesLost: strokesLost && scaleToFullRound(strokesLost),
     sampleRounds,
+    sampleStats: stats,
     trackedHoleCount,
     hasFewRounds: trackedHoleCount < RELIABLE_HOLE_COUNT,
     sampleNote: describeSample(trackedHoleCount, sampleRounds.length),

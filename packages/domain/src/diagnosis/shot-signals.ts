@@ -2,9 +2,10 @@ import { formatCount } from '../primitives/index.ts';
 import type { Handedness } from '../profile/index.ts';
 import type { PlayerHole } from '../rounds/index.ts';
 import {
-  computeRoundStats,
   computeStatValue,
+  countFairwayResults,
   describeBaseline,
+  findDominantMissSide,
   roundStrokesLost,
   scaleToFullRound,
   SHOT_CATEGORIES,
@@ -18,8 +19,6 @@ import {
 import { computeSampleWeight, type Signal } from './signal.ts';
 
 const MIN_REPORTED_LOSS = 0.3;
-const MIN_MISS_COUNT = 6;
-const DOMINANT_MISS_FRACTION = 0.65;
 const MIN_BUNKER_COUNT = 4;
 
 const SUBJECTS: Record<ShotCategory, string> = {
@@ -38,7 +37,7 @@ interface ShotSample {
 
 type Finding = Pick<Signal, 'text' | 'faultCodes'>;
 
-function isBelowBaseline(statKey: StatKey, { stats, baseline }: ShotSample): boolean {
+function isWorseThanBaseline(statKey: StatKey, { stats, baseline }: ShotSample): boolean {
   const value = computeStatValue(statKey, stats[statKey]) ?? baseline[statKey];
   return STATS[statKey].unit === 'percent' ? value < baseline[statKey] : value > baseline[statKey];
 }
@@ -54,15 +53,9 @@ function describeTeeShots({ holes, stats, handedness }: ShotSample): Finding {
   const { count, holeCount } = stats.fairways;
   if (holeCount === 0)
     return { text: 'Mark your fairways as you play to see where your drives go.', faultCodes: [] };
-  const misses = holes.filter(
-    ({ par, score }) => par > 3 && (score.fairway === 'left' || score.fairway === 'right'),
-  );
-  const dominantSide = (['left', 'right'] as const).find(
-    (side) =>
-      misses.length >= MIN_MISS_COUNT &&
-      misses.filter(({ score }) => score.fairway === side).length >= misses.length * DOMINANT_MISS_FRACTION,
-  );
-  const penalizedCount = misses.filter(({ score }) => score.penalties).length;
+  const dominantSide = findDominantMissSide(countFairwayResults(holes));
+  const penalizedCounts = countFairwayResults(holes.filter(({ score }) => score.penalties));
+  const penalizedCount = penalizedCounts.left + penalizedCounts.right;
   const penaltyClause =
     penalizedCount > 0 ? `, and ${formatCount(penalizedCount, 'miss', 'misses')} came with a penalty` : '';
   const text = `You hit ${count} of ${formatCount(holeCount, 'fairway')}${penaltyClause}.`;
@@ -85,7 +78,7 @@ function describeShortGame(sample: ShotSample): Finding {
   const { count, holeCount } = sample.stats.upAndDowns;
   if (holeCount === 0) return { text: 'No up-and-down chances are on your cards yet.', faultCodes: [] };
   const hasBunkerTrouble =
-    sample.stats.sandSaves.holeCount >= MIN_BUNKER_COUNT && isBelowBaseline('sandSaves', sample);
+    sample.stats.sandSaves.holeCount >= MIN_BUNKER_COUNT && isWorseThanBaseline('sandSaves', sample);
   return {
     text: `You got up and down ${formatCount(count, 'time')} in ${holeCount}, where a ${describeBaseline(sample.baseline)} manages ${computeExpectedCount('upAndDowns', sample)}.`,
     faultCodes: hasBunkerTrouble ? ['chipDistance', 'bunkerPlay'] : ['chipDistance'],
@@ -96,7 +89,7 @@ function describePutting(sample: ShotSample): Finding {
   const { putts, threePutts } = sample.stats;
   if (putts.holeCount === 0)
     return { text: 'Count your putts as you play to see what they cost.', faultCodes: [] };
-  if (isBelowBaseline('threePutts', sample)) {
+  if (isWorseThanBaseline('threePutts', sample)) {
     return {
       text: `You three-putted ${threePutts.count} of ${threePutts.holeCount} greens, where a ${describeBaseline(sample.baseline)} three-putts ${computeExpectedCount('threePutts', sample)}.`,
       faultCodes: ['puttingPace'],
@@ -117,9 +110,8 @@ const DESCRIBERS: Record<ShotCategory, (sample: ShotSample) => Finding> = {
   putting: describePutting,
 };
 
-/** Turns `strokesLost` into one signal per kind of shot, with the stat behind it in `context.holes`. */
-export function getShotSignals(strokesLost: StrokesLost, context: Omit<ShotSample, 'stats'>): Signal[] {
-  const sample = { ...context, stats: computeRoundStats(context.holes) };
+/** Turns `strokesLost` into one signal per kind of shot, with the stat behind it in `sample`. */
+export function getShotSignals(strokesLost: StrokesLost, sample: ShotSample): Signal[] {
   const lossesPerRound = roundStrokesLost(scaleToFullRound(strokesLost)).byCategory;
   return SHOT_CATEGORIES.map((category) => {
     const loss = lossesPerRound[category];

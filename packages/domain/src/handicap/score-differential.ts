@@ -27,6 +27,18 @@ export function computeScoreDifferential(score: RatedScore): number {
   return divideRoundingHalfUp(numerator, denominator) / 10;
 }
 
+/** Returns the highest adjusted gross score whose differential at `rating` is at most `scoreDifferential`. */
+export function computeMaxGrossScore(
+  scoreDifferential: number,
+  rating: Omit<RatedScore, 'adjustedGrossScore'>,
+): number {
+  const nearestScore = Math.round(
+    rating.courseRating + (scoreDifferential * rating.slopeRating) / STANDARD_SLOPE_RATING,
+  );
+  const nearestDifferential = computeScoreDifferential({ ...rating, adjustedGrossScore: nearestScore });
+  return nearestDifferential > scoreDifferential ? nearestScore - 1 : nearestScore;
+}
+
 /** Adds the unrounded differentials of `firstNine` and `secondNine`, then rounds to one decimal. */
 export function combineNineHoleScores(firstNine: RatedScore, secondNine: RatedScore): number {
   const first = computeDifferentialFraction(firstNine);

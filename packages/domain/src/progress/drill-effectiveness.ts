@@ -1,6 +1,5 @@
 import { groupBy } from 'es-toolkit/array/groupBy';
 import { orderBy } from 'es-toolkit/array/orderBy';
-import { mean } from 'es-toolkit/math/mean';
 import { meanBy } from 'es-toolkit/math/meanBy';
 
 import type { DrillLog } from '../practice/index.ts';
@@ -34,11 +33,11 @@ export interface DrillEffect {
   isProvisional: boolean;
 }
 
+/** Means over the drills that had a round in both windows. */
 export interface MetricChange {
   metricKey: MetricKey;
-  change: number;
-  /** How many of the drills had a round in both windows. */
-  sampleCount: number;
+  valueBefore: number;
+  valueAfter: number;
 }
 
 function measureDrill(logs: readonly DrillLog[], history: VitalityHistory, nowMs: number): DrillEffect {
@@ -91,7 +90,12 @@ export function computeMetricChange(
 
   const changes = effect.timesMs.flatMap((timeMs) => {
     const [valueBefore, valueAfter] = [measureWindow(timeMs - WINDOW_MS), measureWindow(timeMs)];
-    return valueBefore === null || valueAfter === null ? [] : valueAfter - valueBefore;
+    return valueBefore === null || valueAfter === null ? [] : { valueBefore, valueAfter };
   });
-  return changes.length === 0 ? null : { metricKey, change: mean(changes), sampleCount: changes.length };
+  if (changes.length === 0) return null;
+  return {
+    metricKey,
+    valueBefore: meanBy(changes, (change) => change.valueBefore),
+    valueAfter: meanBy(changes, (change) => change.valueAfter),
+  };
 }

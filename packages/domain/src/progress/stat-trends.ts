@@ -6,13 +6,12 @@ import {
   computeRoundStats,
   computeStatValue,
   hasPersonalHoleScores,
-  STAT_KEYS,
   STATS,
+  type StatKey,
 } from '../stats/index.ts';
 import type { TrendPoint } from '../vitality/index.ts';
 
-export const METRIC_KEYS = ['scoreToPar', ...STAT_KEYS] as const;
-export type MetricKey = (typeof METRIC_KEYS)[number];
+export type MetricKey = 'scoreToPar' | StatKey;
 
 export const METRICS: Record<MetricKey, { label: string; unit: 'percent' | 'perRound' }> = {
   scoreToPar: { label: 'Score to par', unit: 'perRound' },

@@ -1,5 +1,6 @@
 export * from './answer.ts';
 export * from './daily-question.ts';
+export * from './glossary.ts';
 export * from './mastery.ts';
 export * from './mutations.ts';
 export * from './practice-set.ts';

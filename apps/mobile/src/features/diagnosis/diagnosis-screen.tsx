@@ -1,81 +1,67 @@
-import type { Priority, Signal } from '@golf/domain/diagnosis';
 import { CATEGORY_LABELS } from '@golf/domain/skills';
 import { router } from 'expo-router';
-import type { LucideIcon } from 'lucide-react-native';
-import Activity from 'lucide-react-native/icons/activity';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Flag from 'lucide-react-native/icons/flag';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import {
   AiNotice,
   Button,
-  Card,
-  CategoryTile,
-  Column,
-  Icon,
+  CategoryPicture,
+  ListCard,
+  ListRow,
   Notice,
-  Row,
+  RADIUS,
   Screen,
   ScreenHeader,
-  Text,
+  SectionHeader,
 } from '../../ui/index.ts';
 import { openPlanner } from './open-planner.ts';
+import { RecentStrokesLostCard } from './strokes-lost-card.tsx';
+import { TopPriorityCard } from './top-priority-card.tsx';
 import { useDiagnosis } from './use-diagnosis.ts';
 
-const SOURCE_ICONS: Record<Signal['source'], LucideIcon> = {
-  rounds: Flag,
-  history: NotebookPen,
-  level: Lightbulb,
-  vitality: Activity,
-};
-
-function PriorityCard({ priority, rank }: { priority: Priority; rank: number }): ReactNode {
-  const { category, headline, evidence } = priority;
-  return (
-    <Card variant={rank === 1 ? 'tint' : 'surface'} gap={10} onPress={() => openPlanner(category)}>
-      <Row gap={12}>
-        <CategoryTile category={category} />
-        <Column flex={1} gap={2}>
-          <Text variant="overline" color="textMuted">
-            {rank} · {CATEGORY_LABELS[category]}
-          </Text>
-          <Text variant="subheading">{headline}</Text>
-        </Column>
-        <Icon icon={ChevronRight} size={18} color="textMuted" />
-      </Row>
-      {evidence.map(({ source, text }) => (
-        <Row key={text} gap={8} align="flex-start">
-          <Icon icon={SOURCE_ICONS[source]} size={16} color="textMuted" />
-          <Text variant="caption">{text}</Text>
-        </Row>
-      ))}
-    </Card>
-  );
-}
-
 export function DiagnosisScreen(): ReactNode {
-  const { priorities, topPriority, sampleNote, hasFewRounds, strokesLost, sampleRounds } = useDiagnosis();
+  const diagnosis = useDiagnosis();
+  const { priorities, topPriority, sampleNote, hasFewRounds, strokesLost, sampleRounds } = diagnosis;
   const hasPuttLengths = sampleRounds.some(({ holes }) => holes.some(({ score }) => score.firstPuttLength));
   return (
     <Screen
       header={<ScreenHeader title="What to work on" />}
       footer={<Button label="Build a plan" onPress={() => openPlanner(topPriority.category)} />}
     >
-      <Notice message={sampleNote} tone={hasFewRounds ? 'warning' : 'neutral'} />
-      {strokesLost && !hasPuttLengths && (
-        <Text variant="caption" color="textMuted">
-          Tap “+ Length” under Putts as you score. Your first putt’s length tells a poor chip from a missed
-          putt.
-        </Text>
+      {strokesLost && <RecentStrokesLostCard diagnosis={diagnosis} />}
+      <TopPriorityCard diagnosis={diagnosis} />
+      {hasFewRounds && <Notice message={sampleNote} tone="warning" />}
+      {!strokesLost && (
+        <RecentStrokesLostCard
+          diagnosis={diagnosis}
+          footer={<Button variant="link" icon={Plus} label="Add a past round" onPress={() => router.push('/past-round')} />}
+        />
       )}
-      {priorities.map((priority, index) => (
-        <PriorityCard key={priority.category} priority={priority} rank={index + 1} />
-      ))}
+      <SectionHeader title="After that" />
+      <ListCard>
+        {priorities.slice(1).map(({ category, reason }, index) => (
+          <ListRow
+            key={category}
+            title={`${index + 2}. ${CATEGORY_LABELS[category]}`}
+            subtitle={reason}
+            leading={<CategoryPicture category={category} style={styles.picture} />}
+            onPress={() => openPlanner(category)}
+          />
+        ))}
+      </ListCard>
+      {strokesLost && !hasPuttLengths && (
+        <Notice
+          icon={Lightbulb}
+          message="Add your first putt’s length as you score. It tells a poor chip from a missed putt."
+        />
+      )}
       <Button variant="link" label="Update my pain points" onPress={() => router.push('/pain-points')} />
       <AiNotice />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ picture: { width: 56, height: 48, borderRadius: RADIUS.small } });

@@ -5,7 +5,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Card, Column, Divider, ListRow, Row, Sheet, Text } from '../../ui/index.ts';
-import type { HandicapData } from '../progress/progress-data.ts';
+import type { HandicapData } from './handicap-data.ts';
 
 export function formatDifferential(scoreDifferential: number): string {
   return scoreDifferential.toFixed(1).replace('-', '−');

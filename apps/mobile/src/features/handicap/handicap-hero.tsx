@@ -4,7 +4,6 @@ import { range } from 'es-toolkit/math/range';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { useServices } from '../../services/services.ts';
 import {
@@ -12,14 +11,14 @@ import {
   Card,
   ColorSchemeContext,
   Column,
-  createThemedStyles,
   Row,
   Text,
   useTheme,
 } from '../../ui/index.ts';
+import { StepBar } from '../loops/step-bar.tsx';
 import { formatPastDate } from '../progress/format-past-date.ts';
-import type { HandicapData } from '../progress/progress-data.ts';
 import { TrendChart } from '../progress/trend-chart.tsx';
+import type { HandicapData } from './handicap-data.ts';
 
 const REQUIRED_NINE_COUNT = MIN_DIFFERENTIAL_COUNT * 2;
 
@@ -32,18 +31,13 @@ function describeSelection({ countingEntries, recentEntries }: HandicapData): st
 }
 
 function PendingEstimate({ entries, unpairedNine }: HandicapData): ReactNode {
-  const styles = useStyles();
   const nineCount = entries.length * 2 + (unpairedNine ? 1 : 0);
   return (
     <>
       <Text role="heading" variant="largeTitle" color="onHero">
         {`Need ${MIN_DIFFERENTIAL_COUNT} rounds`}
       </Text>
-      <Row gap={5} aria-hidden>
-        {range(REQUIRED_NINE_COUNT).map((index) => (
-          <View key={index} style={[styles.segment, index < nineCount && styles.filledSegment]} />
-        ))}
-      </Row>
+      <StepBar isOnHero completions={range(REQUIRED_NINE_COUNT).map((index) => index < nineCount)} />
       <Column gap={2}>
         <Text variant="bodyStrong" color="onHero">
           {`${nineCount * 9} of ${REQUIRED_NINE_COUNT * 9} holes played`}
@@ -114,8 +108,3 @@ export function HandicapHero({ data }: { data: HandicapData }): ReactNode {
     </Card>
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  segment: { flex: 1, height: 8, borderRadius: 4, backgroundColor: colors.heroControl },
-  filledSegment: { backgroundColor: colors.accent },
-}));

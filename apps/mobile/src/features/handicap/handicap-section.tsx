@@ -1,5 +1,5 @@
 import type { DifferentialEntry } from '@golf/domain/handicap';
-import { formatCount } from '@golf/domain/primitives';
+import { formatCount, getItemAt } from '@golf/domain/primitives';
 import { computeRoundScore } from '@golf/domain/stats';
 import { parseISO } from 'date-fns/parseISO';
 import { uniq } from 'es-toolkit/array/uniq';
@@ -10,12 +10,14 @@ import { useMemo, useState, type ReactNode } from 'react';
 
 import { useNow } from '../../services/use-now.ts';
 import { Button, Column, Icon, ListCard, ListRow, Notice, Row, SectionHeader, Text } from '../../ui/index.ts';
+import { CourseThumbnail } from '../courses/course-thumbnail.tsx';
 import { formatPastDate } from '../progress/format-past-date.ts';
-import { computeHandicapData } from '../progress/progress-data.ts';
 import { TitledCard } from '../progress/titled-card.tsx';
 import { useFinishedRounds } from '../rounds/use-finished-rounds.ts';
 import { DifferentialSheet, formatDifferential } from './differential-sheet.tsx';
+import { computeHandicapData } from './handicap-data.ts';
 import { HandicapHero } from './handicap-hero.tsx';
+import { OutlookCard } from './outlook-card.tsx';
 
 interface DifferentialRowProps {
   entry: DifferentialEntry;
@@ -26,11 +28,13 @@ interface DifferentialRowProps {
 
 function DifferentialRow({ entry, isCounting, now, onPress }: DifferentialRowProps): ReactNode {
   const rounds = entry.ratedRounds.map((ratedRound) => ratedRound.finishedRound);
+  const courseNames = uniq(rounds.map(({ round }) => round.course.name));
   const scores = rounds.map((round) => computeRoundScore(round).strokes).join(' and ');
   return (
     <ListRow
-      title={uniq(rounds.map(({ round }) => round.course.name)).join(' and ')}
+      title={courseNames.join(' and ')}
       subtitle={`${formatPastDate(parseISO(entry.playedOn), now)} · ${rounds.length === 1 ? 'Score' : 'Nines of'} ${scores}`}
+      leading={<CourseThumbnail courseName={getItemAt(courseNames, 0)} size={40} />}
       trailing={
         <Column align="flex-end">
           <Text variant="subheading" color={isCounting ? 'text' : 'textMuted'}>
@@ -62,6 +66,7 @@ export function HandicapSection(): ReactNode {
   return (
     <>
       <HandicapHero data={data} />
+      <OutlookCard data={data} now={now} />
       <Button
         variant={handicapIndex === null ? 'primary' : 'secondary'}
         icon={Plus}

@@ -9,7 +9,7 @@ import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 
 import { useNow } from '../../services/use-now.ts';
-import { AiNotice, Button, Card, CoachAvatar, Column, Row, Text } from '../../ui/index.ts';
+import { Button, Card, CoachAvatar, Column, createThemedStyles, Row, Text } from '../../ui/index.ts';
 import { useDiagnosis } from '../diagnosis/use-diagnosis.ts';
 import { useOpenPlans, usePlanActions, usePlanProposal } from '../practice/use-plans.ts';
 import { useProfile } from '../profile/use-profile.ts';
@@ -34,6 +34,7 @@ function listDrillIds(plan: PlanDraft): string[] {
 
 /** The top priority with its evidence, and a plan for it that starts in one tap. */
 export function PriorityHero(): ReactNode {
+  const styles = useStyles();
   const { coachStyle } = useProfile();
   const today = toCalendarDate(useNow());
   const diagnosis = useDiagnosis();
@@ -52,55 +53,69 @@ export function PriorityHero(): ReactNode {
     else saveAndStartPlan(proposal, { source: 'planner' });
   }
 
+  // The limits on text scale keep Start in view on a small phone.
   return (
-    <Column gap={8}>
-      <Card variant="hero">
-        <Row>
-          <CoachAvatar coachStyle={coachStyle} size={42} />
-          <Column flex={1}>
-            <Text variant="overline" color="accent">
-              Work on this next
-            </Text>
-            <Text variant="caption" color="onHeroMuted">
-              {describeBasis(diagnosis)}
-            </Text>
-          </Column>
-          <Button
-            variant="onHero"
-            size="small"
-            label="Why?"
-            accessibilityLabel="Why this advice?"
-            onPress={() => router.push('/diagnosis')}
-          />
-        </Row>
-        <Column gap={6}>
-          <Text role="heading" variant="title" color="onHero">
-            {headline}
+    <Card variant="hero" gap={10}>
+      <Row>
+        <Column flex={1}>
+          <Text variant="overline" color="accent" maxFontSizeMultiplier={1.2}>
+            Work on this next
           </Text>
-          <Text color="onHeroMuted" style={{ fontSize: 14, lineHeight: 20 }}>
-            {reason} {getCoachLine(coachStyle, hasData ? 'priority' : 'noData', today)}
+          <Text variant="caption" color="onHeroMuted" maxFontSizeMultiplier={1.2}>
+            {describeBasis(diagnosis)}
           </Text>
         </Column>
-        <Row>
-          <Column flex={1}>
-            <Text variant="bodyStrong" color="onHero">
-              {proposal.title}
-            </Text>
-            <Text variant="caption" color="onHeroMuted">
-              {sumMinutes(proposal.items)} min · {PRACTICE_LOCATION_LABELS[proposal.location]}
-            </Text>
-          </Column>
-          <Button
-            variant="accent"
-            icon={Play}
-            label="Start"
-            accessibilityLabel="Start practice"
-            style={{ minHeight: 48 }}
-            onPress={startPractice}
-          />
-        </Row>
-      </Card>
-      <AiNotice />
-    </Column>
+        <Button
+          variant="onHero"
+          size="small"
+          label="Why?"
+          accessibilityLabel="Why this advice?"
+          onPress={() => router.push('/diagnosis')}
+        />
+      </Row>
+      <Column gap={6}>
+        <Text role="heading" variant="title" color="onHero" maxFontSizeMultiplier={1.15}>
+          {headline}
+        </Text>
+        <Text color="onHeroMuted" style={styles.reason}>
+          {reason}
+        </Text>
+      </Column>
+      <Row>
+        <Column flex={1}>
+          <Text variant="bodyStrong" color="onHero" maxFontSizeMultiplier={1.3}>
+            {proposal.title}
+          </Text>
+          <Text variant="caption" color="onHeroMuted" maxFontSizeMultiplier={1.2}>
+            {sumMinutes(proposal.items)} min · {PRACTICE_LOCATION_LABELS[proposal.location]}
+          </Text>
+        </Column>
+        <Button
+          variant="accent"
+          icon={Play}
+          label="Start"
+          accessibilityLabel="Start practice"
+          style={styles.start}
+          onPress={startPractice}
+        />
+      </Row>
+      <Row style={styles.coach}>
+        <CoachAvatar coachStyle={coachStyle} size={40} />
+        <Column flex={1} gap={2}>
+          <Text variant="caption" color="onHero">
+            {getCoachLine(coachStyle, hasData ? 'priority' : 'noData', today)}
+          </Text>
+          <Text variant="micro" color="onHeroMuted">
+            AI may be wrong. Practice safely.
+          </Text>
+        </Column>
+      </Row>
+    </Card>
   );
 }
+
+const useStyles = createThemedStyles((colors) => ({
+  reason: { fontSize: 14, lineHeight: 20 },
+  start: { minHeight: 48 },
+  coach: { margin: -18, marginTop: 4, paddingHorizontal: 18, paddingVertical: 10, backgroundColor: colors.heroControl },
+}));

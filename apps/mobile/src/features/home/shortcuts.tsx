@@ -6,7 +6,7 @@ import Target from 'lucide-react-native/icons/target';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Button, RADIUS, Row } from '../../ui/index.ts';
+import { IconTile, Row, Text, Touchable } from '../../ui/index.ts';
 
 const SHORTCUTS = [
   { label: 'Ask Coach', icon: MessageCircle, path: '/coach' },
@@ -17,28 +17,17 @@ const SHORTCUTS = [
 
 export function Shortcuts(): ReactNode {
   return (
-    <Row canWrap gap={12} align="stretch">
+    <Row gap={4} align="flex-start">
       {SHORTCUTS.map(({ label, icon, path }) => (
-        <Button
-          key={path}
-          variant="outline"
-          size="small"
-          label={label}
-          icon={icon}
-          style={styles.shortcut}
-          onPress={() => router.navigate(path)}
-        />
+        <Touchable key={path} style={styles.shortcut} onPress={() => router.navigate(path)}>
+          <IconTile icon={icon} size={52} />
+          <Text variant="micro" align="center" maxFontSizeMultiplier={1.4}>
+            {label}
+          </Text>
+        </Touchable>
       ))}
     </Row>
   );
 }
 
-const styles = StyleSheet.create({
-  shortcut: {
-    flexBasis: '45%',
-    flexGrow: 1,
-    minHeight: 56,
-    paddingHorizontal: 12,
-    borderRadius: RADIUS.card,
-  },
-});
+const styles = StyleSheet.create({ shortcut: { flex: 1, alignItems: 'center', gap: 6, paddingTop: 6 } });

@@ -9,7 +9,7 @@ import { formatPastDate } from './format-past-date.ts';
 interface ChartReadoutProps {
   value: number;
   caption: string;
-  isPositive: boolean;
+  isPositive?: boolean;
   /** Replaces `value` and `caption` while a finger is on the chart. */
   scrubbedPoint: TrendPoint | undefined;
   formatValue(value: number): string;

@@ -10,69 +10,52 @@ import {
 import type { FinishedRound } from '@golf/domain/rounds';
 import { CATEGORY_LABELS } from '@golf/domain/skills';
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import {
-  Button,
-  CATEGORY_COLORS,
-  CategoryTile,
-  Column,
-  ProgressBar,
-  Row,
-  Text,
-  Touchable,
-} from '../../ui/index.ts';
+import { Button, Column, Row, Text, Touchable } from '../../ui/index.ts';
+import { SetupDiagram } from '../drills/diagram/setup-diagram.tsx';
 import { formatChange } from './format-change.ts';
+import { formatMetric } from './format-metric.ts';
 import { TitledCard } from './titled-card.tsx';
 
 const INITIAL_ROW_COUNT = 3;
 const PAGE_SIZE = 10;
 
-function describeMetricChange({ metricKey, change, sampleCount }: MetricChange): string {
-  const { label, unit } = METRICS[metricKey];
-  const changeText =
-    Math.abs(change) < 0.05
-      ? 'unchanged'
-      : `${formatChange(change)} ${unit === 'percent' ? 'percentage points' : 'a round'}`;
-  return `${label} ${changeText} afterward (${formatCount(sampleCount, 'time')})`;
+function describeMetricChange({ metricKey, valueBefore, valueAfter }: MetricChange): string {
+  const textBefore = formatMetric(metricKey, valueBefore);
+  const textAfter = formatMetric(metricKey, valueAfter);
+  const outcome = textBefore === textAfter ? `stayed at ${textAfter}` : `went from ${textBefore} to ${textAfter}`;
+  return `${METRICS[metricKey].label} ${outcome}`;
 }
 
 interface EffectRowProps {
   effect: DrillEffect;
-  metricChange: MetricChange | null;
-  largestChange: number;
+  finishedRounds: readonly FinishedRound[];
 }
 
-function EffectRow({ effect, metricChange, largestChange }: EffectRowProps): ReactNode {
+function EffectRow({ effect, finishedRounds }: EffectRowProps): ReactNode {
   const { drillId, category, vitalityChange, timesMs, isProvisional } = effect;
-  const name = findDrill(drillId)?.name ?? `${CATEGORY_LABELS[category]} drill`;
+  const metricChange = useMemo(() => computeMetricChange(effect, finishedRounds), [effect, finishedRounds]);
+  const drill = findDrill(drillId);
   return (
     <Touchable style={styles.row} onPress={() => router.push(`/drills/${drillId}`)}>
-      <CategoryTile category={category} size={40} />
-      <Column flex={1} gap={4}>
-        <Row justify="space-between" align="baseline">
-          <Text variant="bodyStrong">
-            {name}
-            <Text variant="caption" color="textMuted">
-              {` · ${formatCount(timesMs.length, 'time')}${isProvisional ? ', so far' : ''}`}
-            </Text>
+      {drill && <SetupDiagram diagram={drill.diagram} isThumbnail />}
+      <Column flex={1}>
+        <Text variant="bodyStrong" maxFontSizeMultiplier={1.3}>{drill?.name ?? `${CATEGORY_LABELS[category]} drill`}</Text>
+        <Row gap={4} canWrap style={styles.figures}>
+          <Text variant="captionStrong" color={vitalityChange > 0 ? 'positive' : 'textMuted'}>
+            {formatChange(vitalityChange)} Vitality{isProvisional && ' so far'}
           </Text>
-          <Text variant="bodyStrong" isTabular style={styles.change}>
-            {formatChange(vitalityChange)}
+          <Text variant="caption" color="textMuted">
+            (done {timesMs.length}×)
           </Text>
         </Row>
-        <Column aria-hidden>
-          <ProgressBar
-            label={name}
-            fraction={vitalityChange / largestChange}
-            color={CATEGORY_COLORS[category]}
-            height={6}
-          />
-        </Column>
-        <Text variant="caption" color="textMuted">
-          {metricChange ? describeMetricChange(metricChange) : 'No rounds before and after to compare'}
-        </Text>
+        {metricChange && (
+          <Text variant="caption" color="textMuted">
+            {describeMetricChange(metricChange)}
+          </Text>
+        )}
       </Column>
     </Touchable>
   );
@@ -101,18 +84,16 @@ export function DrillEffectsCard({
       </TitledCard>
     );
   }
-  const largestChange = Math.max(1, ...effects.map((effect) => effect.vitalityChange));
   return (
     <TitledCard
       title="Drills that helped"
-      caption={`Average Vitality change in the ${EFFECT_WINDOW_DAYS} days after each drill. Rounds and other drills play a part too.`}
+      caption={`What changed, on average, in the ${EFFECT_WINDOW_DAYS} days after each. Rounds and other drills play a part too.`}
     >
       {effects.slice(0, rowCount).map((effect) => (
         <EffectRow
           key={effect.drillId}
           effect={effect}
-          metricChange={computeMetricChange(effect, finishedRounds)}
-          largestChange={largestChange}
+          finishedRounds={finishedRounds}
         />
       ))}
       {effects.length > rowCount && (
@@ -129,5 +110,5 @@ export function DrillEffectsCard({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 4 },
-  change: { flexShrink: 0 },
+  figures: { rowGap: 0 },
 });

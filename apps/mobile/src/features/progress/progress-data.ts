@@ -1,10 +1,4 @@
-import { getHandicapEstimate, getVitalityHistory, type GolferRecord } from '@golf/domain/diagnosis';
-import {
-  getCountingEntries,
-  RECENT_DIFFERENTIAL_COUNT,
-  type DifferentialEntry,
-  type HandicapEstimate,
-} from '@golf/domain/handicap';
+import { getVitalityHistory, type GolferRecord } from '@golf/domain/diagnosis';
 import type { StageAttempt } from '@golf/domain/loops';
 import type { PracticePlan } from '@golf/domain/practice';
 import {
@@ -13,19 +7,14 @@ import {
   computeMetricTrend,
   listBreakthroughs,
   listRecurringFaults,
-  METRIC_KEYS,
   type Breakthrough,
   type DrillEffect,
-  type MetricKey,
   type MetricTrend,
   type RecurringFault,
   type TimelineItem,
 } from '@golf/domain/progress';
 import type { FinishedRound } from '@golf/domain/rounds';
-import type { TrendPoint } from '@golf/domain/vitality';
-import { parseISO } from 'date-fns/parseISO';
-
-const HANDICAP_POINT_COUNT = 40;
+import { computeScoreFrequencies, countFairwayResults, STAT_KEYS, type FairwayCounts, type ScoreFrequency, type StatKey } from '@golf/domain/stats';
 
 interface ProgressInsights {
   drillEffects: DrillEffect[];
@@ -45,10 +34,24 @@ export function computeInsights(
   };
 }
 
-export type KeyedTrend = MetricTrend & { metricKey: MetricKey };
+export type StatTrend = MetricTrend & { statKey: StatKey };
 
-export function computeMetricTrends(finishedRounds: readonly FinishedRound[]): KeyedTrend[] {
-  return METRIC_KEYS.map((metricKey) => ({ metricKey, ...computeMetricTrend(metricKey, finishedRounds) }));
+interface StatsData {
+  scoreTrend: MetricTrend;
+  statTrends: StatTrend[];
+  scoreFrequencies: ScoreFrequency[];
+  fairwayCounts: FairwayCounts;
+}
+
+/** The trends come from `finishedRounds`, and the distributions from the holes of `sampleRounds`. */
+export function computeStatsData(finishedRounds: readonly FinishedRound[], sampleRounds: readonly FinishedRound[]): StatsData {
+  const holes = sampleRounds.flatMap((round) => round.holes);
+  return {
+    scoreTrend: computeMetricTrend('scoreToPar', finishedRounds),
+    statTrends: STAT_KEYS.map((statKey) => ({ statKey, ...computeMetricTrend(statKey, finishedRounds) })),
+    scoreFrequencies: computeScoreFrequencies(holes),
+    fairwayCounts: countFairwayResults(holes),
+  };
 }
 
 export function computeTimeline(
@@ -57,25 +60,4 @@ export function computeTimeline(
   stageAttempts: readonly StageAttempt[],
 ): TimelineItem[] {
   return buildTimeline({ ...record, plans, breakthroughs: listBreakthroughs(record, stageAttempts) });
-}
-
-export interface HandicapData extends HandicapEstimate {
-  /** The latest 20, newest first. */
-  recentEntries: DifferentialEntry[];
-  countingEntries: DifferentialEntry[];
-  trendPoints: TrendPoint[];
-}
-
-export function computeHandicapData(finishedRounds: readonly FinishedRound[]): HandicapData {
-  const estimate = getHandicapEstimate(finishedRounds);
-  return {
-    ...estimate,
-    recentEntries: estimate.entries.slice(-RECENT_DIFFERENTIAL_COUNT).reverse(),
-    countingEntries: getCountingEntries(estimate.entries),
-    trendPoints: estimate.entries
-      .slice(-HANDICAP_POINT_COUNT)
-      .flatMap(({ playedOn, handicapIndex }) =>
-        handicapIndex === null ? [] : { timeMs: parseISO(playedOn).getTime(), value: handicapIndex },
-      ),
-  };
 }

@@ -1,33 +1,40 @@
 import { getItemAt } from '@golf/domain/primitives';
-import { METRICS, RECENT_ROUND_COUNT, type MetricKey } from '@golf/domain/progress';
-import { describeBaseline } from '@golf/domain/stats';
+import { RECENT_ROUND_COUNT } from '@golf/domain/progress';
+import { describeBaseline, STATS, type StatKey } from '@golf/domain/stats';
 import { router } from 'expo-router';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import { useMemo, useState, type ReactNode } from 'react';
 
 import { Button, Card, Row, SectionHeader, Sheet, Text } from '../../ui/index.ts';
-import { StrokesLostBars } from '../diagnosis/strokes-lost-bars.tsx';
+import { RecentStrokesLostCard } from '../diagnosis/strokes-lost-card.tsx';
 import { useDiagnosis } from '../diagnosis/use-diagnosis.ts';
 import { useFinishedRounds } from '../rounds/use-finished-rounds.ts';
-import { MetricChart, MetricTile } from './metric-views.tsx';
+import { FairwayCard } from './fairway-card.tsx';
+import { MetricChart } from './metric-chart.tsx';
 import { NoRoundsState } from './no-rounds-state.tsx';
-import { computeMetricTrends } from './progress-data.ts';
+import { computeStatsData } from './progress-data.ts';
+import { ScoringHero } from './scoring-hero.tsx';
+import { StatTile } from './stat-tile.tsx';
 import { TitledCard } from './titled-card.tsx';
 
-const STAT_DEFINITIONS: Partial<Record<MetricKey, string>> = {
+const STAT_DEFINITIONS: Record<StatKey, string> = {
   fairways: 'How often your tee shot on a par 4 or 5 finishes on the fairway.',
   greens: 'How often you reach the green with two putts left for par.',
   upAndDowns: 'How often you miss the green, then need only one chip and one putt.',
   sandSaves: 'How often you need only two shots from a bunker by the green.',
+  putts: 'Your putts over 18 holes. Fewer is better.',
+  threePutts: 'Greens where you took three putts or more, over 18 holes. Fewer is better.',
+  penalties: 'Your penalty strokes over 18 holes. Fewer is better.',
 };
 
 export function StatsSection(): ReactNode {
   const finishedRounds = useFinishedRounds();
-  const { baseline, strokesLost, trackedHoleCount } = useDiagnosis();
-  const [scoreTrend, ...statTrends] = useMemo(() => computeMetricTrends(finishedRounds), [finishedRounds]);
+  const diagnosis = useDiagnosis();
+  const { baseline, sampleRounds } = diagnosis;
+  const { scoreTrend, statTrends, scoreFrequencies, fairwayCounts } = useMemo(() => computeStatsData(finishedRounds, sampleRounds), [finishedRounds, sampleRounds]);
   // The sheet keeps its stat while it closes.
   const [sheet, setSheet] = useState({ isOpen: false, trendIndex: 0 });
-  if (!scoreTrend || scoreTrend.points.length === 0) {
+  if (scoreTrend.points.length === 0) {
     return (
       <NoRoundsState
         illustration="scorecard"
@@ -36,36 +43,25 @@ export function StatsSection(): ReactNode {
       />
     );
   }
-  const sheetTrend = getItemAt(statTrends, sheet.trendIndex);
-  const definition = STAT_DEFINITIONS[sheetTrend.metricKey];
-  const baselineName = describeBaseline(baseline);
+  const { statKey, points } = getItemAt(statTrends, sheet.trendIndex);
   return (
     <>
-      <TitledCard
-        title="Where your shots go"
-        caption={
-          strokesLost
-            ? `Shots a round against a ${baselineName}, estimated from ${trackedHoleCount} recent holes and adjusted for course difficulty.`
-            : 'Add putts and fairways as you score, and this shows which part of your game costs the most.'
-        }
-      >
-        {strokesLost && <StrokesLostBars strokesLost={strokesLost} />}
-        <Button
-          variant="secondary"
-          size="small"
-          label="What to work on"
-          trailingIcon={ArrowRight}
-          onPress={() => router.push('/diagnosis')}
-        />
-      </TitledCard>
-      <TitledCard title="Score to par">
-        <MetricChart trend={scoreTrend} baseline={baseline} />
-      </TitledCard>
-      <SectionHeader title={`Against a ${baselineName}`} />
+      <ScoringHero scoreTrend={scoreTrend} frequencies={scoreFrequencies} />
+      <RecentStrokesLostCard
+        diagnosis={diagnosis}
+        footer={<Button variant="link" size="small" label="What to work on" trailingIcon={ArrowRight} onPress={() => router.push('/diagnosis')} />}
+      />
+      {scoreTrend.points.length > 1 && (
+        <TitledCard title="Score to par, round by round">
+          <MetricChart metricKey="scoreToPar" points={scoreTrend.points} baseline={baseline} />
+        </TitledCard>
+      )}
+      <FairwayCard counts={fairwayCounts} />
+      <SectionHeader title={`Against a ${describeBaseline(baseline)}`} />
       <Row canWrap gap={12} align="stretch">
         {statTrends.map((trend, trendIndex) => (
-          <MetricTile
-            key={trend.metricKey}
+          <StatTile
+            key={trend.statKey}
             trend={trend}
             baseline={baseline}
             onPress={() => setSheet({ isOpen: true, trendIndex })}
@@ -74,16 +70,16 @@ export function StatsSection(): ReactNode {
       </Row>
       <Text variant="caption" color="textMuted" align="center">
         Your last {RECENT_ROUND_COUNT} rounds, per 18 holes, with the trend from the {RECENT_ROUND_COUNT}{' '}
-        before. Targets are Shot Scope’s published averages.
+        before. Handicap averages are Shot Scope’s.
       </Text>
       <Sheet
         isOpen={sheet.isOpen}
-        title={METRICS[sheetTrend.metricKey].label}
+        title={STATS[statKey].label}
         onClose={() => setSheet({ ...sheet, isOpen: false })}
       >
-        {definition !== undefined && <Text color="textMuted">{definition}</Text>}
+        <Text color="textMuted">{STAT_DEFINITIONS[statKey]}</Text>
         <Card>
-          <MetricChart trend={sheetTrend} baseline={baseline} />
+          <MetricChart metricKey={statKey} points={points} baseline={baseline} />
         </Card>
       </Sheet>
     </>

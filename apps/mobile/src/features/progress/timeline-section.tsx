@@ -1,21 +1,18 @@
-import type { HistoryEntry } from '@golf/domain/history';
 import { stageAttemptType } from '@golf/domain/loops';
 import { practicePlanType } from '@golf/domain/practice';
-import { formatDate } from '@golf/domain/primitives';
 import type { TimelineItem } from '@golf/domain/progress';
 import { FlashList } from '@shopify/flash-list';
-import { isSameMonth } from 'date-fns/isSameMonth';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { useDocuments } from '../../sync/hooks.ts';
-import { Chip, Column, SCREEN_CONTENT_STYLE, SCREEN_MARGIN, Text } from '../../ui/index.ts';
+import { Chip, Column, SCREEN_CONTENT_STYLE, SCREEN_MARGIN } from '../../ui/index.ts';
 import { useGolferRecord } from '../diagnosis/use-diagnosis.ts';
 import { SyncNotice } from '../sync-status/sync-notice.tsx';
 import { NoRoundsState } from './no-rounds-state.tsx';
 import { computeTimeline } from './progress-data.ts';
-import { EntrySheet, TimelineRow } from './timeline-row.tsx';
+import { TimelineRow } from './timeline-row.tsx';
 
 const FILTERS: { type: TimelineItem['type']; label: string }[] = [
   { type: 'round', label: 'Rounds' },
@@ -31,7 +28,6 @@ export function TimelineSection(): ReactNode {
   const record = useGolferRecord();
   const plans = useDocuments(practicePlanType);
   const { filter: selectedType } = useLocalSearchParams<{ filter?: string }>();
-  const [openEntry, setOpenEntry] = useState<HistoryEntry | null>(null);
   const stageAttempts = useDocuments(stageAttemptType);
   const allItems = useMemo(
     () => computeTimeline(record, plans, stageAttempts),
@@ -40,20 +36,6 @@ export function TimelineSection(): ReactNode {
   const filters = FILTERS.filter(({ type }) => allItems.some((item) => item.type === type));
   const activeFilter = filters.find(({ type }) => type === selectedType);
   const items = activeFilter ? allItems.filter((item) => item.type === activeFilter.type) : allItems;
-
-  function renderItem({ item, index }: { item: TimelineItem; index: number }): ReactElement {
-    const previousItem = items[index - 1];
-    return (
-      <>
-        {(!previousItem || !isSameMonth(previousItem.occurredAt, item.occurredAt)) && (
-          <Text role="heading" variant="subheading" style={styles.month}>
-            {formatDate(item.occurredAt, 'monthAndYear')}
-          </Text>
-        )}
-        <TimelineRow item={item} onOpenEntry={setOpenEntry} />
-      </>
-    );
-  }
 
   const header = (
     <Column gap={12}>
@@ -87,12 +69,11 @@ export function TimelineSection(): ReactNode {
     </Column>
   );
   return (
-    <>
-      <FlashList
+<FlashList
         data={items}
         keyExtractor={(item) => item.id}
         getItemType={(item) => item.type}
-        renderItem={renderItem}
+        renderItem={({ item, index }) => <TimelineRow item={item} previousItem={items[index - 1]} />}
         contentContainerStyle={SCREEN_CONTENT_STYLE}
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={header}
@@ -104,13 +85,10 @@ export function TimelineSection(): ReactNode {
           />
         }
       />
-      {openEntry && <EntrySheet entry={openEntry} onClose={() => setOpenEntry(null)} />}
-    </>
   );
 }
 
 const styles = StyleSheet.create({
-  month: { paddingTop: 14, paddingBottom: 10 },
   filters: { marginHorizontal: -SCREEN_MARGIN },
   filterContent: { gap: 8, paddingHorizontal: SCREEN_MARGIN },
 });

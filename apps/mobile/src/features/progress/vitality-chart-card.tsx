@@ -1,25 +1,12 @@
 import { formatCount, getItemAt } from '@golf/domain/primitives';
-import { CATEGORIES, CATEGORY_LABELS, type Category } from '@golf/domain/skills';
+import { CATEGORY_LABELS, type Category } from '@golf/domain/skills';
 import { computeVitalitySeries, VITALITY_ROUND_CAP, type VitalityScore } from '@golf/domain/vitality';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import { useMemo, useState, type ReactNode } from 'react';
 
 import { useNow } from '../../services/use-now.ts';
-import {
-  Badge,
-  Card,
-  CATEGORY_COLORS,
-  CategoryIcon,
-  Column,
-  createThemedStyles,
-  ProgressRing,
-  RADIUS,
-  Row,
-  SegmentedControl,
-  Text,
-  Touchable,
-} from '../../ui/index.ts';
+import { Badge, Card, CATEGORY_COLORS, Column, Row, SegmentedControl, Text } from '../../ui/index.ts';
 import { useVitality, useVitalityHistory } from '../vitality/use-vitality.ts';
 import { ChartReadout } from './chart-readout.tsx';
 import { formatChange } from './format-change.ts';
@@ -40,13 +27,7 @@ function ProtectionBadge({ value, isFading, protectedDayCount }: VitalityScore):
   return <Badge tone="positive" icon={ShieldCheck} label={`Protected ${duration}`} />;
 }
 
-interface VitalityChartCardProps {
-  category: Category;
-  onSelectCategory(category: Category): void;
-}
-
-export function VitalityChartCard({ category, onSelectCategory }: VitalityChartCardProps): ReactNode {
-  const styles = useStyles();
+export function VitalityChartCard({ category }: { category: Category }): ReactNode {
   const vitality = useVitality();
   const steps = useVitalityHistory()[category];
   const now = useNow();
@@ -58,31 +39,6 @@ export function VitalityChartCard({ category, onSelectCategory }: VitalityChartC
   const changeText = `${formatChange(value - firstPoint.value)} since ${formatPastDate(new Date(firstPoint.timeMs), now)}`;
   return (
     <Card>
-      <Row role="radiogroup" aria-label="Category" gap={0} style={styles.categories}>
-        {CATEGORIES.map((option) => (
-          <Touchable
-            key={option}
-            role="radio"
-            aria-label={`${CATEGORY_LABELS[option]}, ${vitality[option].value}`}
-            aria-checked={option === category}
-            hasHaptic
-            style={[styles.category, option === category && styles.selectedCategory]}
-            onPress={() => onSelectCategory(option)}
-          >
-            <Column aria-hidden>
-              <ProgressRing
-                label={CATEGORY_LABELS[option]}
-                fraction={vitality[option].value / 100}
-                color={CATEGORY_COLORS[option]}
-                size={38}
-                strokeWidth={3.5}
-              >
-                <CategoryIcon category={option} size={16} />
-              </ProgressRing>
-            </Column>
-          </Touchable>
-        ))}
-      </Row>
       <Column>
         <Row justify="space-between" canWrap gap={4}>
           <Text role="heading" variant="subheading">
@@ -117,16 +73,3 @@ export function VitalityChartCard({ category, onSelectCategory }: VitalityChartC
     </Card>
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  categories: { marginHorizontal: -8, marginTop: -8 },
-  category: {
-    flex: 1,
-    alignItems: 'center',
-    paddingVertical: 7,
-    borderRadius: RADIUS.control,
-    borderWidth: 1.5,
-    borderColor: colors.surface,
-  },
-  selectedCategory: { backgroundColor: colors.background, borderColor: colors.primary },
-}));

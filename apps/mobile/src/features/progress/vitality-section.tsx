@@ -7,10 +7,12 @@ import { useNow } from '../../services/use-now.ts';
 import { useDocuments } from '../../sync/hooks.ts';
 import { EmptyState } from '../../ui/index.ts';
 import { useGolferRecord } from '../diagnosis/use-diagnosis.ts';
-import { BreakthroughsCard, RecurringFaultsCard } from './insight-cards.tsx';
 import { DrillEffectsCard } from './drill-effects-card.tsx';
+import { LatestBreakthroughs } from './latest-breakthroughs.tsx';
 import { computeInsights } from './progress-data.ts';
+import { RecurringFaultsCard } from './recurring-faults-card.tsx';
 import { VitalityChartCard } from './vitality-chart-card.tsx';
+import { VitalityHero } from './vitality-hero.tsx';
 
 export function VitalitySection(): ReactNode {
   const record = useGolferRecord();
@@ -21,11 +23,8 @@ export function VitalitySection(): ReactNode {
     () => computeInsights(record, stageAttempts, now),
     [record, stageAttempts, now],
   );
-  if (
-    [record.finishedRounds, record.drillLogs, record.historyEntries, breakthroughs].every(
-      (items) => items.length === 0,
-    )
-  ) {
+  const sources = [record.finishedRounds, record.drillLogs, record.historyEntries, breakthroughs];
+  if (sources.every((items) => items.length === 0)) {
     return (
       <EmptyState
         illustration="chart"
@@ -38,15 +37,14 @@ export function VitalitySection(): ReactNode {
       />
     );
   }
+  const selectedCategory = CATEGORIES.find((category) => category === params.category) ?? 'putting';
   return (
     <>
-      <VitalityChartCard
-        category={CATEGORIES.find((category) => category === params.category) ?? 'putting'}
-        onSelectCategory={(category) => router.setParams({ category })}
-      />
+      <VitalityHero selectedCategory={selectedCategory} onSelectCategory={(category) => router.setParams({ category })} />
+      <VitalityChartCard category={selectedCategory} />
       <DrillEffectsCard effects={drillEffects} finishedRounds={record.finishedRounds} />
-      <BreakthroughsCard breakthroughs={breakthroughs} now={now} />
       <RecurringFaultsCard faults={recurringFaults} now={now} />
+      <LatestBreakthroughs breakthroughs={breakthroughs} now={now} />
     </>
   );
 }

@@ -1,3 +1,4 @@
+import type { RulesAnswer } from '@golf/domain/rules';
 import { router } from 'expo-router';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -16,11 +17,15 @@ const STATUSES = {
   wrong: { icon: CircleX, color: 'danger', label: 'Missed. See why' },
 } as const;
 
+export function getDailyStatus(answer: RulesAnswer | null): (typeof STATUSES)[keyof typeof STATUSES] {
+  if (!answer) return STATUSES.unanswered;
+  return answer.isCorrect ? STATUSES.correct : STATUSES.wrong;
+}
+
 /** Today's scenario. The `featured` variant leads a screen, under a full-width picture. */
 export function DailyRuleCard({ variant = 'compact' }: { variant?: 'compact' | 'featured' }): ReactNode {
   const { question, answer, streak } = useDailyRule();
-  const answeredStatus = answer?.isCorrect ? STATUSES.correct : STATUSES.wrong;
-  const status = answer ? answeredStatus : STATUSES.unanswered;
+  const status = getDailyStatus(answer);
   return (
     <Card gap={10} onPress={() => router.push('/rules/daily')}>
       {variant === 'featured' && <TopicIllustration topic={question.topic} style={styles.banner} />}
@@ -31,7 +36,7 @@ export function DailyRuleCard({ variant = 'compact' }: { variant?: 'compact' | '
             <Text variant="overline" color="textMuted">
               Daily rule
             </Text>
-            <StreakBadge streak={streak} />
+            {streak > 0 && <StreakBadge streak={streak} />}
           </Row>
           <Text variant={variant === 'featured' ? 'heading' : 'subheading'}>{question.title}</Text>
         </Column>

@@ -1,4 +1,6 @@
+import type { GlossaryEntry } from '@golf/domain/loops';
 import {
+  findRulesTerms,
   FORM_OF_PLAY_LABELS,
   RULES_TOPIC_LABELS,
   type RulesAnswer,
@@ -9,6 +11,7 @@ import { AccessibilityInfo, StyleSheet, useWindowDimensions } from 'react-native
 
 import { useServices } from '../../services/services.ts';
 import { Badge, Button, Column, RADIUS, Row, Screen, Text, type ButtonProps } from '../../ui/index.ts';
+import { GlossaryChips } from '../drills/glossary-chips.tsx';
 import { GradedChoice, SelectableChoice } from './choice-row.tsx';
 import { TopicIllustration } from './illustrations/topic-illustration.tsx';
 import { describeVerdict, RulingCard } from './ruling-card.tsx';
@@ -40,14 +43,16 @@ export function QuestionScreen({
   const { haptics } = useServices();
   const hasBanner = useWindowDimensions().height >= SHORT_WINDOW_HEIGHT;
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
-  const { topic, formOfPlay, choices, correctIndex } = question;
+  const [selectedTerm, setSelectedTerm] = useState<GlossaryEntry | null>(null);
+  const { topic, formOfPlay, scenario, choices, correctIndex, explanation } = question;
+  const visibleTexts = [formOfPlay && FORM_OF_PLAY_LABELS[formOfPlay], scenario, ...choices, answer && explanation];
 
   function submitChoice(): void {
     if (selectedIndex === null || !onSubmit(selectedIndex)) return;
     const isCorrect = selectedIndex === correctIndex;
     if (isCorrect) haptics.playSuccess();
     AccessibilityInfo.announceForAccessibility(
-      `${describeVerdict(isCorrect)}. ${choices[correctIndex]}. ${question.explanation}`,
+      `${describeVerdict(isCorrect)}. ${choices[correctIndex]}. ${explanation}`,
     );
   }
 
@@ -77,7 +82,7 @@ export function QuestionScreen({
             </Text>
           </Column>
         </Row>
-        <Text style={styles.scenario}>{question.scenario}</Text>
+        <Text style={styles.scenario}>{scenario}</Text>
       </Column>
       {answer ? (
         <Column gap={8}>
@@ -104,6 +109,7 @@ export function QuestionScreen({
           ))}
         </Column>
       )}
+      <GlossaryChips entries={findRulesTerms(visibleTexts.join(' '))} selectedEntry={selectedTerm} onSelect={setSelectedTerm} />
       {answer && children}
     </Screen>
   );

@@ -35,6 +35,23 @@ it('extends the streak offline with a correct answer', async () => {
   expect(screen.getByRole('heading', { name: '2-day streak' })).toBeOnTheScreen();
 });
 
+it('reports a reset streak after a wrong answer', async () => {
+  await renderApp({ url: '/rules/daily' });
+
+  await answerQuestion(dailyQuestion, 'wrong');
+
+  expect(screen.getByRole('heading', { name: 'Streak reset' })).toBeOnTheScreen();
+});
+
+it('defines a rules term of the scenario', async () => {
+  const missedAnswer = buildPracticeAnswer(findRulesQuestion('on-the-cart-path'), 'wrong');
+  await renderApp({ url: '/rules/practice?scope=review', documents: [[rulesAnswerType, missedAnswer]] });
+
+  await pressButton('Nearest point of complete relief');
+
+  expect(screen.getByText('The closest spot where the problem is no longer in your way.')).toBeOnTheScreen();
+});
+
 it('keeps a daily answer after a restart', async () => {
   const { services } = await renderApp({ url: '/rules/daily' });
 

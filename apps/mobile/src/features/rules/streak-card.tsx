@@ -13,8 +13,13 @@ import { useDailyRule } from './use-daily-rule.ts';
 
 const WEEK_DAY_OFFSETS = range(-6, 1);
 
+function getStreakTitle(answer: RulesAnswer | null, streak: number): string {
+  if (streak > 0) return `${streak}-day streak`;
+  return answer ? 'Streak reset' : 'Start a streak';
+}
+
 function describeNextStep(answer: RulesAnswer | null, streak: number): string {
-  if (answer) return answer.isCorrect ? 'A new question arrives tomorrow.' : 'Start a new streak tomorrow.';
+  if (answer) return answer.isCorrect ? 'A new question arrives tomorrow.' : 'Tomorrow’s rule starts a new one.';
   return streak > 0
     ? 'Get today’s rule right to keep it going.'
     : 'One question a day, the same for everyone.';
@@ -75,7 +80,7 @@ export function StreakCard(): ReactNode {
           <Row gap={6}>
             <Icon icon={Flame} size={26} color={streak > 0 ? 'accent' : 'onHeroMuted'} />
             <Text role="heading" variant="title" color="onHero">
-              {streak === 0 && !answer ? 'Start a streak' : `${streak}-day streak`}
+              {getStreakTitle(answer, streak)}
             </Text>
           </Row>
           {longestStreak > 0 && <Badge tone="onHero" icon={Trophy} label={`Best ${longestStreak}`} />}

@@ -7,13 +7,12 @@ import {
   type PlayerHole,
 } from '@golf/domain/rounds';
 import { computeRoundStats, STATS } from '@golf/domain/stats';
-import { chunk } from 'es-toolkit/array/chunk';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Column, NotFoundScreen, RADIUS, Row, useTheme } from '../../ui/index.ts';
+import { HoleMarks } from '../progress/hole-marks.tsx';
 import { describeTees } from '../rounds/round-text.ts';
-import { ScoreMark } from '../rounds/score-mark.tsx';
 import { useFinishedRounds } from '../rounds/use-finished-rounds.ts';
 import { CardText } from './card-theme.tsx';
 import { CardFigure } from './share-card.tsx';
@@ -28,23 +27,7 @@ function HoleDetails({ holes }: { holes: PlayerHole[] }): ReactNode {
   const stats = computeRoundStats(holes);
   return (
     <>
-      <Column
-        gap={6}
-        style={{ padding: 10, borderRadius: RADIUS.control, backgroundColor: colors.surface + PANEL_ALPHA }}
-      >
-        {chunk(holes, 9).map((nine, index) => (
-          <Row key={index} gap={0} justify="space-between">
-            {nine.map(({ playOrderIndex, par, score }) => (
-              <ScoreMark
-                key={playOrderIndex}
-                strokes={score.strokes}
-                isPickedUp={score.isPickedUp}
-                par={par}
-              />
-            ))}
-          </Row>
-        ))}
-      </Column>
+      <HoleMarks holes={holes} style={{ borderRadius: RADIUS.control, backgroundColor: colors.surface + PANEL_ALPHA }} />
       <Row gap={26}>
         {CARD_STAT_KEYS.filter((key) => stats[key].holeCount > 0).map((key) => (
           <Column key={key}>

@@ -19,14 +19,14 @@ import {
   Text,
 } from '../../ui/index.ts';
 import { useProfile } from '../profile/use-profile.ts';
+import { describeVitality } from './describe-vitality.ts';
 import { useVitality } from './use-vitality.ts';
 
 /** The six Vitality bars. Pressing the card opens their charts. */
 export function VitalityCard(): ReactNode {
   const vitality = useVitality();
   const { coachStyle } = useProfile();
-  const fadingCategories = CATEGORIES.filter((category) => vitality[category].isFading);
-  const [fadingCategory] = fadingCategories;
+  const fadingCategory = CATEGORIES.find((category) => vitality[category].isFading);
   return (
     <Card
       gap={10}
@@ -35,15 +35,7 @@ export function VitalityCard(): ReactNode {
       <Row justify="space-between" canWrap gap={6}>
         <Text variant="subheading">Skill Vitality</Text>
         {fadingCategory ? (
-          <Badge
-            tone="warning"
-            icon={TrendingDown}
-            label={
-              fadingCategories.length === 1
-                ? `${CATEGORY_LABELS[fadingCategory]} is fading`
-                : `${fadingCategories.length} skills are fading`
-            }
-          />
+          <Badge tone="warning" icon={TrendingDown} label={describeVitality(vitality)} />
         ) : (
           <Icon icon={ChevronRight} size={18} color="textMuted" />
         )}

@@ -2,69 +2,27 @@ import { countCalendarDays, toCalendarDate } from '@golf/domain/primitives';
 import {
   RECURRENCE_DAY_COUNT,
   RECURRENCE_WINDOW_DAYS,
-  type Breakthrough,
   type RecurringFault,
 } from '@golf/domain/progress';
 import { FAULTS } from '@golf/domain/skills';
-import { uniqBy } from 'es-toolkit/array/uniqBy';
-import { router } from 'expo-router';
-import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import {
-  Button,
   CATEGORY_COLORS,
   CategoryTile,
   Column,
   createThemedStyles,
-  IconTile,
   ListRow,
+  Row,
+  Text,
 } from '../../ui/index.ts';
 import { openPlanner } from '../diagnosis/open-planner.ts';
-import { formatPastDate } from './format-past-date.ts';
 import { TitledCard } from './titled-card.tsx';
 
-const BREAKTHROUGH_COUNT = 3;
 const DOT_SIZE = 10;
-
-export function BreakthroughsCard({
-  breakthroughs,
-  now,
-}: {
-  breakthroughs: readonly Breakthrough[];
-  now: Date;
-}): ReactNode {
-  if (breakthroughs.length === 0)
-    return (
-      <TitledCard
-        title="Breakthroughs"
-        caption="Beat your best round or drill score, pass a loop stage or clear a swing fault, and it shows here."
-      />
-    );
-  return (
-    <TitledCard title="Breakthroughs">
-      <Column>
-        {uniqBy(breakthroughs, ({ kind }) => kind)
-          .slice(0, BREAKTHROUGH_COUNT)
-          .map(({ id, title, detail, occurredAt }) => (
-            <ListRow
-              key={id}
-              title={title}
-              subtitle={`${detail} · ${formatPastDate(new Date(occurredAt), now)}`}
-              leading={<IconTile icon={Sparkles} size={40} color="onAccent" backgroundColor="accent" />}
-            />
-          ))}
-      </Column>
-      <Button
-        variant="secondary"
-        size="small"
-        label="All breakthroughs"
-        onPress={() => router.setParams({ section: 'history', filter: 'breakthrough' })}
-      />
-    </TitledCard>
-  );
-}
+/** Aligns a track with the text of its row. */
+const TRACK_INSET = 52;
 
 function FaultRow({ faultCode, calendarDates, now }: RecurringFault & { now: Date }): ReactNode {
   const styles = useStyles();
@@ -112,14 +70,22 @@ export function RecurringFaultsCard({
       {faults.map((fault) => (
         <FaultRow key={fault.faultCode} {...fault} now={now} />
       ))}
+      {faults.length > 0 && (
+        <Row aria-hidden justify="space-between" style={styles.axis}>
+          {[`${RECURRENCE_WINDOW_DAYS} days ago`, 'Today'].map((label) => (
+            <Text key={label} variant="micro" color="textMuted">{label}</Text>
+          ))}
+        </Row>
+      )}
     </TitledCard>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  axis: { marginLeft: TRACK_INSET },
   track: {
     height: 2,
-    marginLeft: 52,
+    marginLeft: TRACK_INSET,
     marginRight: DOT_SIZE / 2,
     marginBottom: 6,
     justifyContent: 'center',

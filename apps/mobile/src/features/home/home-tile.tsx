@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card, Column, Row, Text, useTheme } from '../../ui/index.ts';
+
+/** Keeps the longest words whole in half the width of a small phone. */
+const MAX_TILE_TEXT_SCALE = 1.2;
+
+interface HomeTileProps {
+  overline: string;
+  title: string;
+  caption: string;
+  /** Fills the top of the tile. */
+  picture: ReactNode;
+  accessibilityLabel?: string;
+  onPress(): void;
+}
+
+/** Two fit side by side in a `Row` with `canWrap`. An odd one takes the full width. */
+export function HomeTile({ overline, title, caption, picture, ...cardProps }: HomeTileProps): ReactNode {
+  return (
+    <Card gap={0} style={styles.tile} {...cardProps}>
+      <View style={styles.picture}>{picture}</View>
+      <Column gap={2} style={styles.text}>
+        <Text variant="overline" color="textMuted" numberOfLines={2} maxFontSizeMultiplier={MAX_TILE_TEXT_SCALE}>
+          {overline}
+        </Text>
+        <Text variant="subheading" maxFontSizeMultiplier={1.1}>
+          {title}
+        </Text>
+        <Text variant="caption" color="textMuted" numberOfLines={3} maxFontSizeMultiplier={MAX_TILE_TEXT_SCALE}>
+          {caption}
+        </Text>
+      </Column>
+    </Card>
+  );
+}
+
+/** A tile's picture made of `children` in a row, over `background` or a plain sky. */
+export function TileBanner({ background, children }: { background?: ReactNode; children: ReactNode }): ReactNode {
+  return (
+    <Column flex={1} style={{ backgroundColor: useTheme().sceneColors.sky }}>
+      {background}
+      <Row gap={6} style={styles.banner}>{children}</Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flexBasis: '45%', flexGrow: 1, padding: 0 },
+  picture: { height: 84 },
+  banner: { position: 'absolute', inset: 0, paddingHorizontal: 10 },
+  text: { padding: 12 },
+});
