@@ -84,11 +84,12 @@ test('the plan of a golfer without inputs addresses none of the tested faults', 
 });
 
 for (const { inputName, addInput, faultCode, expectedAdvice, question, expectedAnswer } of INPUT_CASES) {
-  test(`${inputName} becomes the advice on Home, with a plan for it`, async ({ page, server }) => {
+  test(`${inputName} replaces the priority that Home plans for`, async ({ page, server }) => {
     const golfer = await createTestMember(server, SETTINGS);
-    await addInput(golfer, server);
-
     await openApp(page, golfer);
+    await page.getByRole('heading', { name: 'Let’s start with your irons' }).waitFor();
+
+    await addInput(golfer, server);
 
     await expect(page.getByText(expectedAdvice)).toBeVisible();
     expect(await startProposedPlan(page, golfer)).toContain(faultCode);

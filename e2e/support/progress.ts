@@ -7,7 +7,15 @@ import type { TestAccount } from '@golf/server/test/test-account';
 export async function addWeeklyTotals(golfer: TestAccount, scores: number[]): Promise<void> {
   for (const [index, totalStrokes] of scores.entries()) {
     const startDate = new Date(Date.now() - (scores.length - index) * 7 * DAY_MS);
-    const args = buildRoundArgs(golfer.userId, { startedAt: startDate.toISOString(), playedOn: toCalendarDate(startDate) });
-    await golfer.applyMutation(addPastRound, { ...args, player: getItemAt(args.players, 0), totalStrokes, holeScores: [] });
+    const args = buildRoundArgs(golfer.userId, {
+      startedAt: startDate.toISOString(),
+      playedOn: toCalendarDate(startDate),
+    });
+    await golfer.applyMutation(addPastRound, {
+      ...args,
+      player: getItemAt(args.players, 0),
+      totalStrokes,
+      holeScores: [],
+    });
   }
 }

@@ -59,7 +59,7 @@ export const scenes: Scenes = {
   'home--first-use': (context) => openAsNewMember(context, '/'),
   'home--fading': (context) => openAfterOneRound(context, '/'),
   'diagnosis--populated': (context) => openDemo(context, '/diagnosis'),
-  'diagnosis--scrolled': async (context) => scrollToText(await openDemo(context, '/diagnosis'), '3. '),
+  'diagnosis--scrolled': async (context) => scrollToText(await openDemo(context, '/diagnosis'), 'Update my pain points'),
   'diagnosis--one-round': (context) => openAfterOneRound(context, '/diagnosis'),
   'diagnosis--first-use': (context) => openAsNewMember(context, '/diagnosis'),
   'progress--vitality': (context) => openDemo(context, '/progress'),
@@ -69,15 +69,15 @@ export const scenes: Scenes = {
     await page.mouse.down();
     await page.waitForTimeout(LONG_PRESS_MS);
   },
-  'progress--insights': async (context) =>
-    scrollToText(await openDemo(context, '/progress'), 'More drills'),
+  'progress--drills': async (context) => scrollToText(await openDemo(context, '/progress'), 'sessions)'),
   'progress--breakthroughs': async (context) => scrollToText(await openDemo(context, '/progress'), 'See all'),
   'progress--recurring-faults': async (context) =>
     scrollToText(await openWithRecurringFault(context, '/progress'), 'Keeps returning'),
   'progress--first-use': (context) => openAsNewMember(context, '/progress'),
   'progress--one-round': (context) => openAfterOneRound(context, '/progress'),
   'stats--populated': (context) => openDemo(context, '/progress?section=stats'),
-  'stats--fairways': async (context) => scrollToText(await openDemo(context, '/progress?section=stats'), 'Left'),
+  'stats--fairways': async (context) =>
+    scrollToText(await openDemo(context, '/progress?section=stats'), 'Left'),
   'stats--tiles': async (context) =>
     scrollToText(await openDemo(context, '/progress?section=stats'), 'Three-putts'),
   'stats--trend': async (context) => tapButton(await openDemo(context, '/progress?section=stats'), /^Greens/),
@@ -89,7 +89,10 @@ export const scenes: Scenes = {
   'handicap--populated': (context) => openDemo(context, '/handicap'),
   async 'handicap--full-record'({ page, server }) {
     const golfer = await createTestMember(server);
-    await addWeeklyTotals(golfer, [84, 93, 90, 96, 88, 91, 85, 94, 89, 87, 98, 90, 86, 92, 83, 89, 95, 85, 88, 84]);
+    await addWeeklyTotals(
+      golfer,
+      [84, 93, 90, 96, 88, 91, 85, 94, 89, 87, 98, 90, 86, 92, 83, 89, 95, 85, 88, 84],
+    );
     await openApp(page, golfer, '/handicap');
     await scrollToText(page, 'Drops out next');
   },

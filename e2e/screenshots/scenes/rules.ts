@@ -43,7 +43,11 @@ export const scenes: Scenes = {
   },
   async 'rules-practice--term'({ page, server }) {
     const golfer = await createTestMember(server);
-    await golfer.applyMutation(answerPracticeQuestion, { id: crypto.randomUUID(), questionId: 'on-the-cart-path', chosenIndex: 1 });
+    await golfer.applyMutation(answerPracticeQuestion, {
+      id: crypto.randomUUID(),
+      questionId: 'on-the-cart-path',
+      chosenIndex: 1,
+    });
     await openApp(page, golfer, '/rules/practice?scope=review');
     await tapButton(page, 'Club-length');
   },

@@ -31,7 +31,11 @@ describe('listClearedFaults', () => {
   it.each([
     ['clears a fault once, after three analyses without it', buildSwayFreeEntries([4, 3, 2, 1]), ['sway']],
     ['keeps a fault absent from only two', buildSwayFreeEntries([2, 1]), []],
-    ['ignores an analysis that did not measure it', [...buildSwayFreeEntries([3, 2]), buildDatedEntry(1)], []],
+    [
+      'ignores an analysis that did not measure it',
+      [...buildSwayFreeEntries([3, 2]), buildDatedEntry(1)],
+      [],
+    ],
     ['restarts the count when it recurs', [...buildSwayFreeEntries([4, 2, 1]), ...buildSwayEntries([3])], []],
   ])('%s', (_title, laterEntries, expected) => {
     const clearedFaults = listClearedFaults([...buildSwayEntries([10]), ...laterEntries]);

@@ -21,7 +21,8 @@ const DEFINITIONS = {
   'lateral relief': 'Dropping to the side, instead of going back.',
   'Local Rule': 'An extra rule for one course, often printed on its scorecard.',
   'loose impediment': 'A natural thing that lies loose, such as a leaf or a twig.',
-  marker: 'A ball marker shows your ball’s spot, and tee markers show where to start. In a competition, your marker is the player who keeps your score.',
+  marker:
+    'A ball marker shows your ball’s spot, and tee markers show where to start. In a competition, your marker is the player who keeps your score.',
   'match play': 'A game against one opponent or side, won by winning more holes.',
   'nearest point of complete relief': 'The closest spot where the problem is no longer in your way.',
   'no play zone': 'A part of the course where play is banned, often to protect plants or wildlife.',

@@ -37,7 +37,14 @@ export function DiagnosisScreen(): ReactNode {
       {!strokesLost && (
         <RecentStrokesLostCard
           diagnosis={diagnosis}
-          footer={<Button variant="link" icon={Plus} label="Add a past round" onPress={() => router.push('/past-round')} />}
+          footer={
+            <Button
+              variant="link"
+              icon={Plus}
+              label="Add a past round"
+              onPress={() => router.push('/past-round')}
+            />
+          }
         />
       )}
       <SectionHeader title="After that" />

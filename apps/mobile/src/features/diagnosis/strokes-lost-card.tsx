@@ -6,7 +6,8 @@ import { useProfile } from '../profile/use-profile.ts';
 import { useFinishedRounds } from '../rounds/use-finished-rounds.ts';
 import { StrokesLostChart } from './strokes-lost-chart.tsx';
 
-const UNTRACKED_CAPTION = 'Add putts and fairways as you score to see which part of your game costs the most.';
+const UNTRACKED_CAPTION =
+  'Add putts and fairways as you score to see which part of your game costs the most.';
 
 /** Shows where the shots of the finished round `roundId` went. It is hidden for a scramble or a total. */
 export function StrokesLostCard({ roundId }: { roundId: string }): ReactNode {
@@ -22,10 +23,23 @@ export function StrokesLostCard({ roundId }: { roundId: string }): ReactNode {
 }
 
 /** Shows the strokes lost per round over the sample of `diagnosis`. */
-export function RecentStrokesLostCard({ diagnosis, footer }: { diagnosis: Diagnosis; footer?: ReactNode }): ReactNode {
+export function RecentStrokesLostCard({
+  diagnosis,
+  footer,
+}: {
+  diagnosis: Diagnosis;
+  footer?: ReactNode;
+}): ReactNode {
   const { strokesLost, baseline, trackedHoleCount } = diagnosis;
   const caption = strokesLost
-    ? `a round against a ${describeBaseline(baseline)}. Estimated from ${trackedHoleCount} holes.`
+    ? `a round against a ${describeBaseline(baseline)}. Estimated from ${trackedHoleCount} holes, allowing for the course.`
     : UNTRACKED_CAPTION;
-  return <StrokesLostChart title="Where your shots go" caption={caption} strokesLost={strokesLost} footer={footer} />;
+  return (
+    <StrokesLostChart
+      title="Where your shots go"
+      caption={caption}
+      strokesLost={strokesLost}
+      footer={footer}
+    />
+  );
 }

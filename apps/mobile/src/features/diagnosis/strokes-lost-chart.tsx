@@ -25,7 +25,15 @@ function findLargestLoss({ byCategory }: StrokesLost): ShotCategory | undefined 
   return maxBy(losingCategories, (category) => byCategory[category]);
 }
 
-function ShotFigure({ label, loss, isLargest }: { label: string; loss?: number; isLargest: boolean }): ReactNode {
+function ShotFigure({
+  label,
+  loss,
+  isLargest,
+}: {
+  label: string;
+  loss?: number;
+  isLargest: boolean;
+}): ReactNode {
   const styles = useStyles();
   const captionColor = isLargest ? 'surface' : 'text';
   const lossColor = (loss ?? 0) > 0 ? 'danger' : 'positive';

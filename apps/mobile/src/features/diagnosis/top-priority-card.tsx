@@ -1,11 +1,6 @@
 import type { Diagnosis, Signal } from '@golf/domain/diagnosis';
 import { CATEGORY_LABELS } from '@golf/domain/skills';
-import {
-  computeStatValue,
-  STAT_KEYS,
-  STATS,
-  type StatKey,
-} from '@golf/domain/stats';
+import { computeStatValue, STAT_KEYS, STATS, type StatKey } from '@golf/domain/stats';
 import type { LucideIcon } from 'lucide-react-native';
 import Activity from 'lucide-react-native/icons/activity';
 import Flag from 'lucide-react-native/icons/flag';
@@ -14,8 +9,18 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Card, CategoryPicture, ColorSchemeContext, Column, Icon, RADIUS, Row, Text, useTheme } from '../../ui/index.ts';
-import { BaselineBars } from '../progress/baseline-bars.tsx';
+import {
+  Card,
+  CategoryPicture,
+  ColorSchemeContext,
+  Column,
+  Icon,
+  RADIUS,
+  Row,
+  Text,
+  useTheme,
+} from '../../ui/index.ts';
+import { BaselineBars } from './baseline-bars.tsx';
 
 const SOURCE_ICONS: Record<Signal['source'], LucideIcon> = {
   rounds: Flag,
@@ -34,7 +39,11 @@ function StatComparison({ statKey, diagnosis }: { statKey: StatKey; diagnosis: D
       </Text>
       {/* The hero is dark in both themes. */}
       <ColorSchemeContext value="dark">
-        <BaselineBars statKey={statKey} value={computeStatValue(statKey, sampleStats[statKey]) ?? 0} baseline={baseline} color={colors.accent} />
+        <BaselineBars
+          statKey={statKey}
+          value={computeStatValue(statKey, sampleStats[statKey]) ?? 0}
+          baseline={baseline}
+        />
       </ColorSchemeContext>
     </Column>
   );
@@ -43,7 +52,9 @@ function StatComparison({ statKey, diagnosis }: { statKey: StatKey; diagnosis: D
 /** The top priority, with its category's stats against the baseline and its evidence. */
 export function TopPriorityCard({ diagnosis }: { diagnosis: Diagnosis }): ReactNode {
   const { category, headline, evidence } = diagnosis.topPriority;
-  const statKeys = STAT_KEYS.filter((statKey) => STATS[statKey].category === category && diagnosis.sampleStats[statKey].holeCount > 0);
+  const statKeys = STAT_KEYS.filter(
+    (statKey) => STATS[statKey].category === category && diagnosis.sampleStats[statKey].holeCount > 0,
+  );
   return (
     <Card variant="hero" gap={10}>
       <Row gap={12}>

@@ -16,7 +16,8 @@ export function DifferentialChart({ recentEntries, countingEntries, outlook }: H
   const styles = useStyles();
   const differentials = recentEntries.map((entry) => entry.scoreDifferential);
   const minDifferential = Math.min(...differentials);
-  const heightPerStroke = (MAX_BAR_HEIGHT - MIN_BAR_HEIGHT) / Math.max(1, Math.max(...differentials) - minDifferential);
+  const heightPerStroke =
+    (MAX_BAR_HEIGHT - MIN_BAR_HEIGHT) / Math.max(1, Math.max(...differentials) - minDifferential);
   return (
     <Column
       accessible
@@ -42,7 +43,11 @@ export function DifferentialChart({ recentEntries, countingEntries, outlook }: H
         ))}
       </Row>
       <Row justify="space-between">
-        <Text variant="micro" color={outlook?.expiringEntry ? 'danger' : 'textMuted'} maxFontSizeMultiplier={1.2}>
+        <Text
+          variant="micro"
+          color={outlook?.expiringEntry ? 'danger' : 'textMuted'}
+          maxFontSizeMultiplier={1.2}
+        >
           {outlook?.expiringEntry ? 'Drops out next' : 'Oldest'}
         </Text>
         <Row gap={2}>

@@ -6,15 +6,7 @@ import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { useState, type ReactNode } from 'react';
 
 import { useServices } from '../../services/services.ts';
-import {
-  Badge,
-  Card,
-  ColorSchemeContext,
-  Column,
-  Row,
-  Text,
-  useTheme,
-} from '../../ui/index.ts';
+import { Badge, Card, ColorSchemeContext, Column, Row, Text, useTheme } from '../../ui/index.ts';
 import { StepBar } from '../loops/step-bar.tsx';
 import { formatPastDate } from '../progress/format-past-date.ts';
 import { TrendChart } from '../progress/trend-chart.tsx';

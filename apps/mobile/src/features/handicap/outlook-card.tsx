@@ -1,4 +1,8 @@
-import { computeMaxGrossScore, RECENT_DIFFERENTIAL_COUNT, type NextRoundOutlook } from '@golf/domain/handicap';
+import {
+  computeMaxGrossScore,
+  RECENT_DIFFERENTIAL_COUNT,
+  type NextRoundOutlook,
+} from '@golf/domain/handicap';
 import { formatHandicapIndex } from '@golf/domain/profile';
 import { parseISO } from 'date-fns/parseISO';
 import Hourglass from 'lucide-react-native/icons/hourglass';
@@ -17,7 +21,11 @@ interface RowText {
   subtitle?: string;
 }
 
-function describeExpiry({ expiringEntry, maxHandicapIndex }: NextRoundOutlook, handicapIndex: number, now: Date): RowText {
+function describeExpiry(
+  { expiringEntry, maxHandicapIndex }: NextRoundOutlook,
+  handicapIndex: number,
+  now: Date,
+): RowText {
   const title = expiringEntry
     ? `${formatDifferential(expiringEntry.scoreDifferential)} from ${formatPastDate(parseISO(expiringEntry.playedOn), now)} drops out next`
     : `Nothing drops out until round ${RECENT_DIFFERENTIAL_COUNT + 1}`;
@@ -29,7 +37,10 @@ function describeExpiry({ expiringEntry, maxHandicapIndex }: NextRoundOutlook, h
 }
 
 /** Converts the differential to strokes on the tees of the latest 18-hole round. */
-function describeTarget({ maxCountingDifferential }: NextRoundOutlook, { recentEntries }: HandicapData): RowText {
+function describeTarget(
+  { maxCountingDifferential }: NextRoundOutlook,
+  { recentEntries }: HandicapData,
+): RowText {
   const title = `${formatDifferential(maxCountingDifferential)} or lower will count`;
   const ratedRound = recentEntries.find(({ ratedRounds }) => ratedRounds.length === 1)?.ratedRounds[0];
   if (!ratedRound) return { title };
@@ -50,7 +61,10 @@ export function OutlookCard({ data, now }: { data: HandicapData; now: Date }): R
       <DifferentialChart {...data} />
       <Column style={{ marginTop: 4, marginBottom: -8 }}>
         <Divider />
-        <ListRow leading={<IconTile icon={Hourglass} size={36} />} {...describeExpiry(outlook, handicapIndex, now)} />
+        <ListRow
+          leading={<IconTile icon={Hourglass} size={36} />}
+          {...describeExpiry(outlook, handicapIndex, now)}
+        />
         <Divider />
         <ListRow leading={<IconTile icon={Target} size={36} />} {...describeTarget(outlook, data)} />
       </Column>

@@ -29,7 +29,7 @@ export function HomeScreen(): ReactNode {
       <Row canWrap gap={12} align="stretch">
         <DailyRuleTile />
         <NextSessionTile />
-        <LoopTiles />
+        <LoopTiles hasMilestoneHero={leadingMilestone !== undefined} />
         <TournamentTile />
       </Row>
       <Shortcuts />

@@ -22,13 +22,23 @@ export function HomeTile({ overline, title, caption, picture, ...cardProps }: Ho
     <Card gap={0} style={styles.tile} {...cardProps}>
       <View style={styles.picture}>{picture}</View>
       <Column gap={2} style={styles.text}>
-        <Text variant="overline" color="textMuted" numberOfLines={2} maxFontSizeMultiplier={MAX_TILE_TEXT_SCALE}>
+        <Text
+          variant="overline"
+          color="textMuted"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_TILE_TEXT_SCALE}
+        >
           {overline}
         </Text>
         <Text variant="subheading" maxFontSizeMultiplier={1.1}>
           {title}
         </Text>
-        <Text variant="caption" color="textMuted" numberOfLines={3} maxFontSizeMultiplier={MAX_TILE_TEXT_SCALE}>
+        <Text
+          variant="caption"
+          color="textMuted"
+          numberOfLines={3}
+          maxFontSizeMultiplier={MAX_TILE_TEXT_SCALE}
+        >
           {caption}
         </Text>
       </Column>
@@ -37,11 +47,19 @@ export function HomeTile({ overline, title, caption, picture, ...cardProps }: Ho
 }
 
 /** A tile's picture made of `children` in a row, over `background` or a plain sky. */
-export function TileBanner({ background, children }: { background?: ReactNode; children: ReactNode }): ReactNode {
+export function TileBanner({
+  background,
+  children,
+}: {
+  background?: ReactNode;
+  children: ReactNode;
+}): ReactNode {
   return (
     <Column flex={1} style={{ backgroundColor: useTheme().sceneColors.sky }}>
       {background}
-      <Row gap={6} style={styles.banner}>{children}</Row>
+      <Row gap={6} style={styles.banner}>
+        {children}
+      </Row>
     </Column>
   );
 }

@@ -8,7 +8,6 @@ import { describeCompletions } from '../loops/loop-card.tsx';
 import { LoopMedal } from '../loops/loop-medal.tsx';
 import { StepBar } from '../loops/step-bar.tsx';
 import {
-  useLeadingMilestone,
   useLoopSummaries,
   useSuggestedChallengerKind,
   type LoopSummary,
@@ -40,10 +39,9 @@ function LoopTile({ summary, overline }: { summary: LoopSummary; overline: strin
 }
 
 /** The unfinished active loops. With none, it suggests a Challenger Loop unless the golfer has hidden it or is injured. */
-export function LoopTiles(): ReactNode {
+export function LoopTiles({ hasMilestoneHero }: { hasMilestoneHero: boolean }): ReactNode {
   const loops = useDocuments(loopType);
   const suggestedKind = useSuggestedChallengerKind();
-  const hasMilestoneHero = useLeadingMilestone() !== undefined;
   const openLoops = useLoopSummaries().filter(({ nextTitle }) => nextTitle !== undefined);
   const activeLoops = openLoops.filter(({ isActive }) => isActive);
 

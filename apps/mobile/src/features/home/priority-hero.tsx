@@ -117,5 +117,11 @@ export function PriorityHero(): ReactNode {
 const useStyles = createThemedStyles((colors) => ({
   reason: { fontSize: 14, lineHeight: 20 },
   start: { minHeight: 48 },
-  coach: { margin: -18, marginTop: 4, paddingHorizontal: 18, paddingVertical: 10, backgroundColor: colors.heroControl },
+  coach: {
+    margin: -18,
+    marginTop: 4,
+    paddingHorizontal: 18,
+    paddingVertical: 10,
+    backgroundColor: colors.scrim,
+  },
 }));

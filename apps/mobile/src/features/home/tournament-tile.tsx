@@ -32,7 +32,11 @@ function CountdownTile({ tournament }: { tournament: Tournament }): ReactNode {
     <HomeTile
       overline={tournament.name}
       title={describeCountdown(schedule.days.length - 1)}
-      caption={nextSession && plan ? `${formatSessionDay(nextSession.date, today)}: ${plan.title}` : 'See your plan for the day.'}
+      caption={
+        nextSession && plan
+          ? `${formatSessionDay(nextSession.date, today)}: ${plan.title}`
+          : 'See your plan for the day.'
+      }
       picture={
         <TileBanner background={background}>
           <DateTile date={tournament.date} caption="month" tone="accent" />

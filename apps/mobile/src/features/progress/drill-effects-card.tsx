@@ -14,7 +14,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button, Column, Row, Text, Touchable } from '../../ui/index.ts';
-import { SetupDiagram } from '../drills/diagram/setup-diagram.tsx';
+import { DiagramThumbnail } from '../drills/diagram/diagram-thumbnail.tsx';
 import { formatChange } from './format-change.ts';
 import { formatMetric } from './format-metric.ts';
 import { TitledCard } from './titled-card.tsx';
@@ -25,7 +25,8 @@ const PAGE_SIZE = 10;
 function describeMetricChange({ metricKey, valueBefore, valueAfter }: MetricChange): string {
   const textBefore = formatMetric(metricKey, valueBefore);
   const textAfter = formatMetric(metricKey, valueAfter);
-  const outcome = textBefore === textAfter ? `stayed at ${textAfter}` : `went from ${textBefore} to ${textAfter}`;
+  const outcome =
+    textBefore === textAfter ? `stayed at ${textAfter}` : `went from ${textBefore} to ${textAfter}`;
   return `${METRICS[metricKey].label} ${outcome}`;
 }
 
@@ -40,15 +41,17 @@ function EffectRow({ effect, finishedRounds }: EffectRowProps): ReactNode {
   const drill = findDrill(drillId);
   return (
     <Touchable style={styles.row} onPress={() => router.push(`/drills/${drillId}`)}>
-      {drill && <SetupDiagram diagram={drill.diagram} isThumbnail />}
+      {drill && <DiagramThumbnail diagram={drill.diagram} />}
       <Column flex={1}>
-        <Text variant="bodyStrong" maxFontSizeMultiplier={1.3}>{drill?.name ?? `${CATEGORY_LABELS[category]} drill`}</Text>
+        <Text variant="bodyStrong" maxFontSizeMultiplier={1.3}>
+          {drill?.name ?? `${CATEGORY_LABELS[category]} drill`}
+        </Text>
         <Row gap={4} canWrap style={styles.figures}>
           <Text variant="captionStrong" color={vitalityChange > 0 ? 'positive' : 'textMuted'}>
             {formatChange(vitalityChange)} Vitality{isProvisional && ' so far'}
           </Text>
           <Text variant="caption" color="textMuted">
-            (done {timesMs.length}×)
+            ({formatCount(timesMs.length, 'session')})
           </Text>
         </Row>
         {metricChange && (
@@ -90,11 +93,7 @@ export function DrillEffectsCard({
       caption={`What changed, on average, in the ${EFFECT_WINDOW_DAYS} days after each. Rounds and other drills play a part too.`}
     >
       {effects.slice(0, rowCount).map((effect) => (
-        <EffectRow
-          key={effect.drillId}
-          effect={effect}
-          finishedRounds={finishedRounds}
-        />
+        <EffectRow key={effect.drillId} effect={effect} finishedRounds={finishedRounds} />
       ))}
       {effects.length > rowCount && (
         <Button

@@ -5,20 +5,35 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Ellipse, Path } from 'react-native-svg';
 
-import { Card, Column, Flagstick, PineTree, ROUND_LINE, Row, Text, useTheme } from '../../ui/index.ts';
+import { BallTrack, Card, Column, Flagstick, PineTree, Row, Text, useTheme } from '../../ui/index.ts';
 
-const MAX_TRACER_WIDTH = 14;
+/** The horizontal radius of a zone in which every drive finishes. */
+const MAX_ZONE_RADIUS = 54;
+const ZONE_Y = 72;
+const TEE_Y = 122;
 
-/** Each curve starts at the tee. */
-const TRACERS = {
-  left: { label: 'Left', curve: 'q-52-124-114-44' },
-  hit: { label: 'Fairway', curve: 'q-8-98 4-62' },
-  right: { label: 'Right', curve: 'q52-124 114-44' },
+const ZONES = {
+  left: { label: 'Left', x: 68 },
+  hit: { label: 'Fairway', x: 180 },
+  right: { label: 'Right', x: 292 },
 };
 
-/** Where tee shots finish, seen from the tee. A tracer's width is its share. Hidden when fairways are untracked. */
+/** An ellipse centered on `x` whose area is proportional to `fraction`, and the line to it from the tee. */
+function LandingZone({ x, fraction }: { x: number; fraction: number }): ReactNode {
+  const { ball } = useTheme().sceneColors;
+  const radius = MAX_ZONE_RADIUS * Math.sqrt(fraction);
+  if (fraction === 0) return null;
+  return (
+    <>
+      <Ellipse cx={x} cy={ZONE_Y} rx={radius} ry={radius * 0.42} fill={ball} fillOpacity={0.35} stroke={ball} strokeWidth={1.5} />
+      <BallTrack x={x} y={ZONE_Y} curve={`q${(ZONES.hit.x - x) * 0.8} 0 ${ZONES.hit.x - x} ${TEE_Y - ZONE_Y}`} color={ball} />
+    </>
+  );
+}
+
+/** Where tee shots finish, seen from the tee. Hidden when fairways are untracked. */
 export function FairwayCard({ counts }: { counts: FairwayCounts }): ReactNode {
-  const { colors, sceneColors } = useTheme();
+  const { sceneColors } = useTheme();
   const totalCount = counts.left + counts.hit + counts.right;
   if (totalCount === 0) return null;
   const missSide = findDominantMissSide(counts);
@@ -35,7 +50,7 @@ export function FairwayCard({ counts }: { counts: FairwayCounts }): ReactNode {
       <Row gap={0}>
         {FAIRWAY_RESULTS.map((result) => (
           <Column key={result} accessible flex={1} align="center">
-            <Text variant="micro">{TRACERS[result].label}</Text>
+            <Text variant="micro">{ZONES[result].label}</Text>
             <Text variant="title" color={result === missSide ? 'danger' : 'text'} maxFontSizeMultiplier={1.2}>
               {Math.round((100 * counts[result]) / totalCount)}%
             </Text>
@@ -49,20 +64,14 @@ export function FairwayCard({ counts }: { counts: FairwayCounts }): ReactNode {
           <Path d="M152 38h56q34 30 52 94H100q18-64 52-94" fill={sceneColors.fairway} />
           <Ellipse cx={180} cy={39} rx={26} ry={4} fill={sceneColors.green} />
           <Flagstick x={194} y={39} scale={0.55} />
-          <PineTree x={20} y={70} scale={1.1} />
-          <PineTree x={44} y={52} scale={0.7} />
-          <PineTree x={318} y={52} scale={0.7} />
-          <PineTree x={342} y={72} scale={1.15} />
+          <PineTree x={16} y={54} scale={0.95} />
+          <PineTree x={40} y={46} scale={0.6} />
+          <PineTree x={322} y={46} scale={0.6} />
+          <PineTree x={346} y={54} scale={0.95} />
           {FAIRWAY_RESULTS.map((result) => (
-            <Path
-              key={result}
-              d={`M180 120${TRACERS[result].curve}`}
-              {...ROUND_LINE}
-              stroke={result === 'hit' ? sceneColors.ball : colors.accent}
-              strokeWidth={(MAX_TRACER_WIDTH * counts[result]) / totalCount}
-            />
+            <LandingZone key={result} x={ZONES[result].x} fraction={counts[result] / totalCount} />
           ))}
-          <Circle cx={180} cy={120} r={6} fill={sceneColors.ball} />
+          <Circle cx={ZONES.hit.x} cy={TEE_Y} r={6} fill={sceneColors.ball} />
         </Svg>
       </View>
     </Card>

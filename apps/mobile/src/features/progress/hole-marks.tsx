@@ -19,7 +19,13 @@ export function HoleMarks({ holes, size, style }: HoleMarksProps): ReactNode {
       {chunk(holes, 9).map((nine, index) => (
         <Row key={index} gap={0} justify="space-between">
           {nine.map(({ playOrderIndex, par, score }) => (
-            <ScoreMark key={playOrderIndex} strokes={score.strokes} isPickedUp={score.isPickedUp} par={par} size={size} />
+            <ScoreMark
+              key={playOrderIndex}
+              strokes={score.strokes}
+              isPickedUp={score.isPickedUp}
+              par={par}
+              size={size}
+            />
           ))}
         </Row>
       ))}

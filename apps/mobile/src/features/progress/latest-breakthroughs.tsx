@@ -37,7 +37,11 @@ export function LatestBreakthroughs({ breakthroughs, now }: LatestBreakthroughsP
       {uniqBy(breakthroughs, ({ kind }) => kind)
         .slice(0, MAX_CARD_COUNT)
         .map(({ id, title, detail, occurredAt }) => (
-          <BreakthroughCard key={id} title={title} detail={`${detail} · ${formatPastDate(new Date(occurredAt), now)}`} />
+          <BreakthroughCard
+            key={id}
+            title={title}
+            detail={`${detail} · ${formatPastDate(new Date(occurredAt), now)}`}
+          />
         ))}
     </Column>
   );

@@ -34,7 +34,7 @@ export function MetricChart({ metricKey, points, baseline }: MetricChartProps): 
     <Column gap={4}>
       <ChartReadout
         value={latestPoint.value}
-        caption="in your latest round"
+        caption={METRICS[metricKey].unit === 'percent' ? 'latest round' : 'latest, per 18 holes'}
         scrubbedPoint={points[scrubIndex]}
         formatValue={formatValue}
       />

@@ -14,7 +14,14 @@ import {
   type TimelineItem,
 } from '@golf/domain/progress';
 import type { FinishedRound } from '@golf/domain/rounds';
-import { computeScoreFrequencies, countFairwayResults, STAT_KEYS, type FairwayCounts, type ScoreFrequency, type StatKey } from '@golf/domain/stats';
+import {
+  computeScoreFrequencies,
+  countFairwayResults,
+  STAT_KEYS,
+  type FairwayCounts,
+  type ScoreFrequency,
+  type StatKey,
+} from '@golf/domain/stats';
 
 interface ProgressInsights {
   drillEffects: DrillEffect[];
@@ -44,7 +51,10 @@ interface StatsData {
 }
 
 /** The trends come from `finishedRounds`, and the distributions from the holes of `sampleRounds`. */
-export function computeStatsData(finishedRounds: readonly FinishedRound[], sampleRounds: readonly FinishedRound[]): StatsData {
+export function computeStatsData(
+  finishedRounds: readonly FinishedRound[],
+  sampleRounds: readonly FinishedRound[],
+): StatsData {
   const holes = sampleRounds.flatMap((round) => round.holes);
   return {
     scoreTrend: computeMetricTrend('scoreToPar', finishedRounds),

@@ -1,9 +1,5 @@
 import { countCalendarDays, toCalendarDate } from '@golf/domain/primitives';
-import {
-  RECURRENCE_DAY_COUNT,
-  RECURRENCE_WINDOW_DAYS,
-  type RecurringFault,
-} from '@golf/domain/progress';
+import { RECURRENCE_DAY_COUNT, RECURRENCE_WINDOW_DAYS, type RecurringFault } from '@golf/domain/progress';
 import { FAULTS } from '@golf/domain/skills';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -61,6 +57,7 @@ export function RecurringFaultsCard({
   faults: readonly RecurringFault[];
   now: Date;
 }): ReactNode {
+  const styles = useStyles();
   const caption =
     faults.length === 0
       ? `Nothing right now. A fault shows here once it comes up on ${RECURRENCE_DAY_COUNT} days in ${RECURRENCE_WINDOW_DAYS}.`
@@ -73,7 +70,9 @@ export function RecurringFaultsCard({
       {faults.length > 0 && (
         <Row aria-hidden justify="space-between" style={styles.axis}>
           {[`${RECURRENCE_WINDOW_DAYS} days ago`, 'Today'].map((label) => (
-            <Text key={label} variant="micro" color="textMuted">{label}</Text>
+            <Text key={label} variant="micro" color="textMuted">
+              {label}
+            </Text>
           ))}
         </Row>
       )}

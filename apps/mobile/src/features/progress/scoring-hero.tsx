@@ -10,7 +10,13 @@ import { formatChange } from './format-change.ts';
 const MAX_BAR_HEIGHT = 64;
 const MIN_BAR_HEIGHT = 3;
 
-const BUCKET_LABELS: Record<ScoreBucket, string> = { [-1]: 'Birdies', 0: 'Pars', 1: 'Bogeys', 2: 'Doubles', 3: 'Worse' };
+const BUCKET_LABELS: Record<ScoreBucket, string> = {
+  [-1]: 'Birdies',
+  0: 'Pars',
+  1: 'Bogeys',
+  2: 'Doubles',
+  3: 'Worse',
+};
 
 function ScoreHistogram({ frequencies }: { frequencies: ScoreFrequency[] }): ReactNode {
   const styles = useStyles();
@@ -54,15 +60,24 @@ export function ScoringHero({ scoreTrend, frequencies }: ScoringHeroProps): Reac
           Your average round
         </Text>
         <Row justify="space-between" canWrap gap={4}>
-          <Text variant="numeral" color="onHero" maxFontSizeMultiplier={1} style={{ fontSize: 56, lineHeight: 64 }}>
+          <Text
+            variant="numeral"
+            color="onHero"
+            maxFontSizeMultiplier={1}
+            style={{ fontSize: 56, lineHeight: 64 }}
+          >
             {formatChange(recentValue)}
           </Text>
           {previousValue !== null && (
-            <Badge tone={recentValue < previousValue ? 'accent' : 'onHero'} label={`Was ${formatChange(previousValue)}`} />
+            <Badge
+              tone={recentValue < previousValue ? 'accent' : 'onHero'}
+              label={`Was ${formatChange(previousValue)}`}
+            />
           )}
         </Row>
         <Text variant="caption" color="onHeroMuted">
-          To par over 18 holes, from {formatCount(Math.min(points.length, RECENT_ROUND_COUNT), 'recent round')}.
+          To par over 18 holes, from{' '}
+          {formatCount(Math.min(points.length, RECENT_ROUND_COUNT), 'recent round')}.
         </Text>
       </Column>
       {frequencies.length > 0 && <ScoreHistogram frequencies={frequencies} />}

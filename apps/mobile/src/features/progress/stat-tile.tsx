@@ -1,29 +1,34 @@
 import { isImprovement } from '@golf/domain/progress';
-import { formatStatValue, STATS, type Baseline } from '@golf/domain/stats';
-import TrendingDown from 'lucide-react-native/icons/trending-down';
-import TrendingUp from 'lucide-react-native/icons/trending-up';
+import { formatStatValue, STATS, type Baseline, type StatKey } from '@golf/domain/stats';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Card, CATEGORY_COLORS, CategoryIcon, Icon, Row, Text } from '../../ui/index.ts';
-import { BaselineBars } from './baseline-bars.tsx';
+import { Card, CategoryIcon, Column, ProgressBar, Row, Text, useTheme } from '../../ui/index.ts';
 import type { StatTrend } from './progress-data.ts';
 
 const MAX_TILE_TEXT_SCALE = 1.2;
+/** Where the larger of the value and the baseline sits on the bar. */
+const MAX_BAR_FRACTION = 0.85;
 
-function DirectionLabel({ statKey, recentValue, previousValue }: StatTrend): ReactNode {
-  if (recentValue === null || previousValue === null) return null;
-  const previousText = formatStatValue(statKey, previousValue);
-  if (formatStatValue(statKey, recentValue) === previousText) return null;
-  const isBetter = isImprovement(statKey, recentValue - previousValue);
-  const color = isBetter ? 'positive' : 'danger';
+/** The bar's length is `value` and its marker is `baselineValue`, so too many putts overshoot the marker. */
+function BaselineGauge({ statKey, value, baselineValue }: { statKey: StatKey; value: number; baselineValue: number }): ReactNode {
+  const { colors } = useTheme();
+  const baselineText = formatStatValue(statKey, baselineValue);
+  const isEqual = formatStatValue(statKey, value) === baselineText;
+  const isBehind = !isEqual && isImprovement(statKey, baselineValue - value);
+  const color = isBehind ? 'danger' : 'positive';
+  const advice = value > baselineValue ? 'Cut to' : 'Raise to';
+  const result = isEqual ? 'Matches' : 'Beats';
+  const scale = MAX_BAR_FRACTION / Math.max(value, baselineValue);
   return (
-    <Row gap={4}>
-      <Icon icon={recentValue > previousValue ? TrendingUp : TrendingDown} size={14} color={color} />
-      <Text variant="micro" color={color} maxFontSizeMultiplier={MAX_TILE_TEXT_SCALE}>
-        {isBetter ? 'Better' : 'Worse'}: was {previousText}
+    <>
+      <Column aria-hidden>
+        <ProgressBar label={STATS[statKey].label} fraction={value * scale} markerFraction={baselineValue * scale} color={colors[color]} />
+      </Column>
+      <Text variant="captionStrong" color={color} maxFontSizeMultiplier={MAX_TILE_TEXT_SCALE}>
+        {isBehind ? advice : result} {baselineText}
       </Text>
-    </Row>
+    </>
   );
 }
 
@@ -34,9 +39,8 @@ interface StatTileProps {
 }
 
 export function StatTile({ trend, baseline, onPress }: StatTileProps): ReactNode {
-  const { statKey, recentValue } = trend;
+  const { statKey, recentValue, previousValue } = trend;
   const { label, category } = STATS[statKey];
-  const isBehind = recentValue !== null && isImprovement(statKey, baseline[statKey] - recentValue);
   return (
     <Card gap={6} style={styles.tile} onPress={onPress}>
       <Row gap={6}>
@@ -45,23 +49,22 @@ export function StatTile({ trend, baseline, onPress }: StatTileProps): ReactNode
           {label}
         </Text>
       </Row>
+      <Row justify="space-between" align="baseline" canWrap gap={4}>
+        <Text variant="title" maxFontSizeMultiplier={1}>
+          {formatStatValue(statKey, recentValue)}
+        </Text>
+        {previousValue !== null && (
+          <Text variant="micro" color="textMuted" maxFontSizeMultiplier={MAX_TILE_TEXT_SCALE}>
+            was {formatStatValue(statKey, previousValue)}
+          </Text>
+        )}
+      </Row>
       {recentValue === null ? (
         <Text variant="caption" color="textMuted">
           Not tracked
         </Text>
       ) : (
-        <>
-          <Row justify="space-between" align="baseline" canWrap gap={4}>
-            <Text variant="title" maxFontSizeMultiplier={1}>
-              {formatStatValue(statKey, recentValue)}
-            </Text>
-            <Text variant="micro" color={isBehind ? 'danger' : 'positive'} maxFontSizeMultiplier={MAX_TILE_TEXT_SCALE}>
-              {isBehind ? 'Behind' : 'Ahead'}
-            </Text>
-          </Row>
-          <BaselineBars statKey={statKey} value={recentValue} baseline={baseline} color={CATEGORY_COLORS[category]} />
-          <DirectionLabel {...trend} />
-        </>
+        <BaselineGauge statKey={statKey} value={recentValue} baselineValue={baseline[statKey]} />
       )}
     </Card>
   );

@@ -31,7 +31,10 @@ export function StatsSection(): ReactNode {
   const finishedRounds = useFinishedRounds();
   const diagnosis = useDiagnosis();
   const { baseline, sampleRounds } = diagnosis;
-  const { scoreTrend, statTrends, scoreFrequencies, fairwayCounts } = useMemo(() => computeStatsData(finishedRounds, sampleRounds), [finishedRounds, sampleRounds]);
+  const { scoreTrend, statTrends, scoreFrequencies, fairwayCounts } = useMemo(
+    () => computeStatsData(finishedRounds, sampleRounds),
+    [finishedRounds, sampleRounds],
+  );
   // The sheet keeps its stat while it closes.
   const [sheet, setSheet] = useState({ isOpen: false, trendIndex: 0 });
   if (scoreTrend.points.length === 0) {
@@ -49,7 +52,15 @@ export function StatsSection(): ReactNode {
       <ScoringHero scoreTrend={scoreTrend} frequencies={scoreFrequencies} />
       <RecentStrokesLostCard
         diagnosis={diagnosis}
-        footer={<Button variant="link" size="small" label="What to work on" trailingIcon={ArrowRight} onPress={() => router.push('/diagnosis')} />}
+        footer={
+          <Button
+            variant="link"
+            size="small"
+            label="What to work on"
+            trailingIcon={ArrowRight}
+            onPress={() => router.push('/diagnosis')}
+          />
+        }
       />
       {scoreTrend.points.length > 1 && (
         <TitledCard title="Score to par, round by round">
@@ -69,7 +80,7 @@ export function StatsSection(): ReactNode {
         ))}
       </Row>
       <Text variant="caption" color="textMuted" align="center">
-        Your last {RECENT_ROUND_COUNT} rounds, per 18 holes, with the trend from the {RECENT_ROUND_COUNT}{' '}
+        Your last {RECENT_ROUND_COUNT} rounds, per 18 holes, and the {RECENT_ROUND_COUNT}{' '}
         before. Handicap averages are Shot Scope’s.
       </Text>
       <Sheet

@@ -29,17 +29,14 @@ import {
   Row,
   Text,
 } from '../../ui/index.ts';
+import { ENTRY_LABELS } from '../coaching-inputs/entry-labels.ts';
 import { KeyFrame } from '../swings/player/key-frame.tsx';
 import { formatSwingSetup } from '../swings/swing-texts.ts';
 import { HoleMarks } from './hole-marks.tsx';
 
 const THUMBNAIL_SIZE = 64;
 
-const NOTE_TYPES = {
-  voice: { label: 'Recap', icon: Mic },
-  painPoint: { label: 'Pain points', icon: ListChecks },
-  lessonNote: { label: 'Lesson notes', icon: NotebookPen },
-};
+const NOTE_ICONS = { voice: Mic, painPoint: ListChecks, lessonNote: NotebookPen };
 
 function RoundCard({ finishedRound }: { finishedRound: FinishedRound }): ReactNode {
   const styles = useStyles();
@@ -130,7 +127,13 @@ function SwingCard({ entry }: { entry: HistoryEntry }): ReactNode {
   const swing = useDocument(swingAnalysisType, entry.id);
   return (
     <ThumbnailCard
-      thumbnail={swing && isAnalyzed(swing) ? <KeyFrame swing={swing} event="top" /> : <IconTile icon={Video} size={THUMBNAIL_SIZE} />}
+      thumbnail={
+        swing && isAnalyzed(swing) ? (
+          <KeyFrame swing={swing} event="top" />
+        ) : (
+          <IconTile icon={Video} size={THUMBNAIL_SIZE} />
+        )
+      }
       overline="Swing"
       title={entry.faultCodes.map((faultCode) => FAULTS[faultCode].label).join(', ') || 'No faults found'}
       caption={swing ? formatSwingSetup(swing) : entry.text}
@@ -139,9 +142,8 @@ function SwingCard({ entry }: { entry: HistoryEntry }): ReactNode {
   );
 }
 
-function NoteCard({ type, entry }: { type: keyof typeof NOTE_TYPES; entry: HistoryEntry }): ReactNode {
+function NoteCard({ type, entry }: { type: keyof typeof NOTE_ICONS; entry: HistoryEntry }): ReactNode {
   const styles = useStyles();
-  const { label, icon } = NOTE_TYPES[type];
   const tags =
     entry.faultCodes.length > 0
       ? entry.faultCodes.map((faultCode) => FAULTS[faultCode])
@@ -149,9 +151,9 @@ function NoteCard({ type, entry }: { type: keyof typeof NOTE_TYPES; entry: Histo
   return (
     <Card gap={6} style={styles.note} onPress={() => router.push(`/coaching-inputs/${entry.id}`)}>
       <Row gap={6}>
-        <Icon icon={icon} size={15} color="primary" />
+        <Icon icon={NOTE_ICONS[type]} size={15} color="primary" />
         <Text variant="overline" color="primary">
-          {label}
+          {ENTRY_LABELS[type]}
         </Text>
       </Row>
       {type !== 'painPoint' && entry.text !== '' && <Text numberOfLines={3}>“{entry.text}”</Text>}
@@ -184,6 +186,11 @@ const useStyles = createThemedStyles((colors) => ({
   roundHeader: { paddingHorizontal: 14, paddingVertical: 10, backgroundColor: colors.hero },
   breakthrough: { padding: 12, borderRadius: RADIUS.card, backgroundColor: colors.accent },
   thumbnailCard: { flexDirection: 'row', alignItems: 'center', padding: 10 },
-  thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: RADIUS.small, overflow: 'hidden' },
+  thumbnail: {
+    width: THUMBNAIL_SIZE,
+    height: THUMBNAIL_SIZE,
+    borderRadius: RADIUS.small,
+    overflow: 'hidden',
+  },
   note: { padding: 14, borderTopLeftRadius: 4 },
 }));

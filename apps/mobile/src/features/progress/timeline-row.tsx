@@ -11,7 +11,9 @@ import { TimelineCard } from './timeline-cards.tsx';
 
 /** A round keeps the day on which it was played, in any time zone. */
 function getCalendarDate(item: TimelineItem): string {
-  return item.type === 'round' ? item.finishedRound.round.playedOn : toCalendarDate(new Date(item.occurredAt));
+  return item.type === 'round'
+    ? item.finishedRound.round.playedOn
+    : toCalendarDate(new Date(item.occurredAt));
 }
 
 interface TimelineRowProps {

@@ -69,22 +69,22 @@ export function TimelineSection(): ReactNode {
     </Column>
   );
   return (
-<FlashList
-        data={items}
-        keyExtractor={(item) => item.id}
-        getItemType={(item) => item.type}
-        renderItem={({ item, index }) => <TimelineRow item={item} previousItem={items[index - 1]} />}
-        contentContainerStyle={SCREEN_CONTENT_STYLE}
-        maintainVisibleContentPosition={{ disabled: true }}
-        ListHeaderComponent={header}
-        ListEmptyComponent={
-          <NoRoundsState
-            illustration="green"
-            title="Your story starts here"
-            message="Rounds, practice, swings, recaps and lesson notes all line up on this timeline."
-          />
-        }
-      />
+    <FlashList
+      data={items}
+      keyExtractor={(item) => item.id}
+      getItemType={(item) => item.type}
+      renderItem={({ item, index }) => <TimelineRow item={item} previousItem={items[index - 1]} />}
+      contentContainerStyle={SCREEN_CONTENT_STYLE}
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListHeaderComponent={header}
+      ListEmptyComponent={
+        <NoRoundsState
+          illustration="green"
+          title="Your story starts here"
+          message="Rounds, practice, swings, recaps and lesson notes all line up on this timeline."
+        />
+      }
+    />
   );
 }
 

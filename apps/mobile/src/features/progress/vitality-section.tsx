@@ -40,7 +40,10 @@ export function VitalitySection(): ReactNode {
   const selectedCategory = CATEGORIES.find((category) => category === params.category) ?? 'putting';
   return (
     <>
-      <VitalityHero selectedCategory={selectedCategory} onSelectCategory={(category) => router.setParams({ category })} />
+      <VitalityHero
+        selectedCategory={selectedCategory}
+        onSelectCategory={(category) => router.setParams({ category })}
+      />
       <VitalityChartCard category={selectedCategory} />
       <DrillEffectsCard effects={drillEffects} finishedRounds={record.finishedRounds} />
       <RecurringFaultsCard faults={recurringFaults} now={now} />

@@ -45,7 +45,12 @@ export function QuestionScreen({
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const [selectedTerm, setSelectedTerm] = useState<GlossaryEntry | null>(null);
   const { topic, formOfPlay, scenario, choices, correctIndex, explanation } = question;
-  const visibleTexts = [formOfPlay && FORM_OF_PLAY_LABELS[formOfPlay], scenario, ...choices, answer && explanation];
+  const visibleTexts = [
+    formOfPlay && FORM_OF_PLAY_LABELS[formOfPlay],
+    scenario,
+    ...choices,
+    answer && explanation,
+  ];
 
   function submitChoice(): void {
     if (selectedIndex === null || !onSubmit(selectedIndex)) return;
@@ -109,7 +114,11 @@ export function QuestionScreen({
           ))}
         </Column>
       )}
-      <GlossaryChips entries={findRulesTerms(visibleTexts.join(' '))} selectedEntry={selectedTerm} onSelect={setSelectedTerm} />
+      <GlossaryChips
+        entries={findRulesTerms(visibleTexts.join(' '))}
+        selectedEntry={selectedTerm}
+        onSelect={setSelectedTerm}
+      />
       {answer && children}
     </Screen>
   );

@@ -12,7 +12,9 @@ export function StreakBadge({ streak }: { streak: number }): ReactNode {
   return (
     <Row accessible role="img" aria-label={describeStreak(streak)} gap={3}>
       <Icon icon={Flame} size={18} color={streak > 0 ? 'underPar' : 'textMuted'} />
-      <Text variant="subheading" maxFontSizeMultiplier={1.2}>{streak}</Text>
+      <Text variant="subheading" maxFontSizeMultiplier={1.2}>
+        {streak}
+      </Text>
     </Row>
   );
 }

@@ -19,7 +19,8 @@ function getStreakTitle(answer: RulesAnswer | null, streak: number): string {
 }
 
 function describeNextStep(answer: RulesAnswer | null, streak: number): string {
-  if (answer) return answer.isCorrect ? 'A new question arrives tomorrow.' : 'Tomorrow’s rule starts a new one.';
+  if (answer)
+    return answer.isCorrect ? 'A new question arrives tomorrow.' : 'Tomorrow’s rule starts a new one.';
   return streak > 0
     ? 'Get today’s rule right to keep it going.'
     : 'One question a day, the same for everyone.';

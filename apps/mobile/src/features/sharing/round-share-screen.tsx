@@ -27,7 +27,10 @@ function HoleDetails({ holes }: { holes: PlayerHole[] }): ReactNode {
   const stats = computeRoundStats(holes);
   return (
     <>
-      <HoleMarks holes={holes} style={{ borderRadius: RADIUS.control, backgroundColor: colors.surface + PANEL_ALPHA }} />
+      <HoleMarks
+        holes={holes}
+        style={{ borderRadius: RADIUS.control, backgroundColor: colors.surface + PANEL_ALPHA }}
+      />
       <Row gap={26}>
         {CARD_STAT_KEYS.filter((key) => stats[key].holeCount > 0).map((key) => (
           <Column key={key}>

@@ -3,21 +3,22 @@ import type { ReactNode } from 'react';
 
 import { Column, ProgressBar, Row, Text, useTheme } from '../../ui/index.ts';
 
+/** A full track would read as 100%. */
+const MAX_BAR_FRACTION = 0.85;
+
 interface BaselineBarsProps {
   statKey: StatKey;
   value: number;
   baseline: Baseline;
-  /** Of the golfer's bar. */
-  color: string;
 }
 
 /** Two bars on one scale from zero, so the longer is always the larger value, whichever is better. */
-export function BaselineBars({ statKey, value, baseline, color }: BaselineBarsProps): ReactNode {
+export function BaselineBars({ statKey, value, baseline }: BaselineBarsProps): ReactNode {
   const { colors } = useTheme();
   const baselineValue = baseline[statKey];
   const baselineLabel = baseline.handicap === 0 ? 'Scratch' : `${baseline.handicap} handicap`;
   const bars = [
-    { label: 'You', value, color, textColor: 'text' },
+    { label: 'You', value, color: colors.primary, textColor: 'text' },
     { label: baselineLabel, value: baselineValue, color: colors.borderStrong, textColor: 'textMuted' },
   ] as const;
   return bars.map((bar) => (
@@ -26,12 +27,21 @@ export function BaselineBars({ statKey, value, baseline, color }: BaselineBarsPr
         <Text variant="micro" color={bar.textColor} maxFontSizeMultiplier={1.1}>
           {bar.label}
         </Text>
-        <Text variant="captionStrong" color={bar.textColor} maxFontSizeMultiplier={1.2} style={{ flexShrink: 0 }}>
+        <Text
+          variant="captionStrong"
+          color={bar.textColor}
+          maxFontSizeMultiplier={1.2}
+          style={{ flexShrink: 0 }}
+        >
           {formatStatValue(statKey, bar.value)}
         </Text>
       </Row>
       <Column aria-hidden>
-        <ProgressBar label={bar.label} fraction={bar.value / Math.max(value, baselineValue)} color={bar.color} />
+        <ProgressBar
+          label={bar.label}
+          fraction={(MAX_BAR_FRACTION * bar.value) / Math.max(value, baselineValue)}
+          color={bar.color}
+        />
       </Column>
     </Column>
   ));
