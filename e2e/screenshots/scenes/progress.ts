@@ -59,7 +59,8 @@ export const scenes: Scenes = {
   'home--first-use': (context) => openAsNewMember(context, '/'),
   'home--fading': (context) => openAfterOneRound(context, '/'),
   'diagnosis--populated': (context) => openDemo(context, '/diagnosis'),
-  'diagnosis--scrolled': async (context) => scrollToText(await openDemo(context, '/diagnosis'), 'Update my pain points'),
+  'diagnosis--scrolled': async (context) =>
+    scrollToText(await openDemo(context, '/diagnosis'), 'Update my pain points'),
   'diagnosis--one-round': (context) => openAfterOneRound(context, '/diagnosis'),
   'diagnosis--first-use': (context) => openAsNewMember(context, '/diagnosis'),
   'progress--vitality': (context) => openDemo(context, '/progress'),

@@ -9,7 +9,10 @@ import { renderApp } from '../../../test/render-app.tsx';
 function renderHandicap(scores: number[]) {
   const documents = scores.map((totalStrokes, index) => {
     const startedAt = getInstantDaysAgo(scores.length - index);
-    return [roundType, buildTotalRound(totalStrokes, { startedAt, playedOn: toCalendarDate(new Date(startedAt)) })];
+    return [
+      roundType,
+      buildTotalRound(totalStrokes, { startedAt, playedOn: toCalendarDate(new Date(startedAt)) }),
+    ];
   });
   return renderApp({ url: '/handicap', documents });
 }

@@ -7,11 +7,7 @@ import { Column, Text } from '../../ui/index.ts';
 import { describeCompletions } from '../loops/loop-card.tsx';
 import { LoopMedal } from '../loops/loop-medal.tsx';
 import { StepBar } from '../loops/step-bar.tsx';
-import {
-  useLoopSummaries,
-  useSuggestedChallengerKind,
-  type LoopSummary,
-} from '../loops/use-loops.ts';
+import { useLoopSummaries, useSuggestedChallengerKind, type LoopSummary } from '../loops/use-loops.ts';
 import { HomeTile, TileBanner } from './home-tile.tsx';
 
 function LoopTile({ summary, overline }: { summary: LoopSummary; overline: string }): ReactNode {

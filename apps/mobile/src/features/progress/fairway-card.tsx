@@ -25,8 +25,22 @@ function LandingZone({ x, fraction }: { x: number; fraction: number }): ReactNod
   if (fraction === 0) return null;
   return (
     <>
-      <Ellipse cx={x} cy={ZONE_Y} rx={radius} ry={radius * 0.42} fill={ball} fillOpacity={0.35} stroke={ball} strokeWidth={1.5} />
-      <BallTrack x={x} y={ZONE_Y} curve={`q${(ZONES.hit.x - x) * 0.8} 0 ${ZONES.hit.x - x} ${TEE_Y - ZONE_Y}`} color={ball} />
+      <Ellipse
+        cx={x}
+        cy={ZONE_Y}
+        rx={radius}
+        ry={radius * 0.42}
+        fill={ball}
+        fillOpacity={0.35}
+        stroke={ball}
+        strokeWidth={1.5}
+      />
+      <BallTrack
+        x={x}
+        y={ZONE_Y}
+        curve={`q${(ZONES.hit.x - x) * 0.8} 0 ${ZONES.hit.x - x} ${TEE_Y - ZONE_Y}`}
+        color={ball}
+      />
     </>
   );
 }

@@ -1,7 +1,12 @@
 import { historyEntryType } from '@golf/domain/history';
 import { drillLogType } from '@golf/domain/practice';
 import { roundType } from '@golf/domain/rounds';
-import { buildDatedEntry, buildDatedLog, buildPuttingRound, buildScoredRound } from '@golf/domain/test/progress-builders';
+import {
+  buildDatedEntry,
+  buildDatedLog,
+  buildPuttingRound,
+  buildScoredRound,
+} from '@golf/domain/test/progress-builders';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { renderApp } from '../../../test/render-app.tsx';

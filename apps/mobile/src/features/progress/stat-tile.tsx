@@ -11,7 +11,15 @@ const MAX_TILE_TEXT_SCALE = 1.2;
 const MAX_BAR_FRACTION = 0.85;
 
 /** The bar's length is `value` and its marker is `baselineValue`, so too many putts overshoot the marker. */
-function BaselineGauge({ statKey, value, baselineValue }: { statKey: StatKey; value: number; baselineValue: number }): ReactNode {
+function BaselineGauge({
+  statKey,
+  value,
+  baselineValue,
+}: {
+  statKey: StatKey;
+  value: number;
+  baselineValue: number;
+}): ReactNode {
   const { colors } = useTheme();
   const baselineText = formatStatValue(statKey, baselineValue);
   const isEqual = formatStatValue(statKey, value) === baselineText;
@@ -23,7 +31,12 @@ function BaselineGauge({ statKey, value, baselineValue }: { statKey: StatKey; va
   return (
     <>
       <Column aria-hidden>
-        <ProgressBar label={STATS[statKey].label} fraction={value * scale} markerFraction={baselineValue * scale} color={colors[color]} />
+        <ProgressBar
+          label={STATS[statKey].label}
+          fraction={value * scale}
+          markerFraction={baselineValue * scale}
+          color={colors[color]}
+        />
       </Column>
       <Text variant="captionStrong" color={color} maxFontSizeMultiplier={MAX_TILE_TEXT_SCALE}>
         {isBehind ? advice : result} {baselineText}

@@ -80,8 +80,8 @@ export function StatsSection(): ReactNode {
         ))}
       </Row>
       <Text variant="caption" color="textMuted" align="center">
-        Your last {RECENT_ROUND_COUNT} rounds, per 18 holes, and the {RECENT_ROUND_COUNT}{' '}
-        before. Handicap averages are Shot Scope’s.
+        Your last {RECENT_ROUND_COUNT} rounds, per 18 holes, and the {RECENT_ROUND_COUNT} before. Handicap
+        averages are Shot Scope’s.
       </Text>
       <Sheet
         isOpen={sheet.isOpen}
