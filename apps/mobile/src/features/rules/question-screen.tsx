@@ -7,17 +7,24 @@ import {
   type RulesQuestion,
 } from '@golf/domain/rules';
 import { useState, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, useWindowDimensions } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 
 import { useServices } from '../../services/services.ts';
-import { Badge, Button, Column, RADIUS, Row, Screen, Text, type ButtonProps } from '../../ui/index.ts';
+import {
+  Badge,
+  Button,
+  Column,
+  RADIUS,
+  Row,
+  Screen,
+  Text,
+  useIsShortWindow,
+  type ButtonProps,
+} from '../../ui/index.ts';
 import { GlossaryChips } from '../drills/glossary-chips.tsx';
 import { GradedChoice, SelectableChoice } from './choice-row.tsx';
 import { TopicIllustration } from './illustrations/topic-illustration.tsx';
 import { describeVerdict, RulingCard } from './ruling-card.tsx';
-
-/** Below this window height the picture is a thumbnail, to keep the choices in view. */
-const SHORT_WINDOW_HEIGHT = 760;
 
 interface QuestionScreenProps {
   header: ReactNode;
@@ -41,7 +48,8 @@ export function QuestionScreen({
   onSubmit,
 }: QuestionScreenProps): ReactNode {
   const { haptics } = useServices();
-  const hasBanner = useWindowDimensions().height >= SHORT_WINDOW_HEIGHT;
+  // A short window gets a thumbnail instead, to keep the choices in view.
+  const hasBanner = !useIsShortWindow();
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const [selectedTerm, setSelectedTerm] = useState<GlossaryEntry | null>(null);
   const { topic, formOfPlay, scenario, choices, correctIndex, explanation } = question;
