@@ -12,7 +12,8 @@ import { CLUB_FLIGHTS, computeShotSpread, estimateGolferSkill } from './golfer-s
 import type { GreenSide, HazardKind } from './hole-layout.ts';
 import { createHoleTerrain, type HazardZone, type HoleDescription } from './hole-terrain.ts';
 import { adjustForWeather } from './hole-weather.ts';
-import { createShotModel, FAIRWAY_SEARCH, rankShots, TEE_SEARCH, type ShotOption } from './rank-shots.ts';
+import { createShotModel, listUsableClubs, rankShots, type ShotOption } from './rank-shots.ts';
+import { createShotErrors } from './shot-errors.ts';
 
 /** A safe plan counts each stroke lost to trouble 2.5 times, and a bold one 0.35 times. */
 const RISK_WEIGHTS: Record<RiskLevel, number> = { safe: 1.5, balanced: 0, bold: -0.65 };
@@ -20,6 +21,7 @@ const RISK_WEIGHTS: Record<RiskLevel, number> = { safe: 1.5, balanced: 0, bold: 
 const AVERAGE_OFFLINE_STROKES = 0.75;
 const THREAT_WEIGHTS: Record<HazardKind, number> = { bunker: 0.3, trees: 0.5, water: 1, outOfBounds: 2 };
 const MIN_THREAT_STROKES = 0.015;
+const MISS_ERRORS = createShotErrors(68);
 const MISS_DEVIATIONS = 1.2;
 const MIN_MISS_DIFFERENCE_STROKES = 0.06;
 /** A golfer cannot play from the very edge of the water, nor count on a perfect strike. */
@@ -54,8 +56,8 @@ function findLayUpZone(
   { terrain, clubs }: ShotModel,
   { origin, distanceYards }: Shot,
 ): HazardZone | undefined {
-  const longestClub = clubs.find(({ clubId }) => origin.along === 0 || clubId !== 'driver');
-  if (!longestClub || distanceYards >= longestClub.distanceYards) return undefined;
+  const longestClub = getItemAt(listUsableClubs(clubs, origin), 0);
+  if (distanceYards >= longestClub.distanceYards) return undefined;
   const reachYards = origin.along + longestClub.distanceYards + CARRY_MARGIN_YARDS;
   return terrain.zones.find(
     (zone) => zone.isCarry && zone.minAlong > origin.along + distanceYards && zone.minAlong < reachYards,
@@ -68,7 +70,7 @@ function findMissSide(model: ShotModel, shot: Shot): GreenSide | null {
     evaluateShot(
       { ...model, missBias: 0, offlineStrokes: 0 },
       { ...shot, aimOffset: 0 },
-      FAIRWAY_SEARCH.errors.map(({ lateral, depth }) => ({
+      MISS_ERRORS.map(({ lateral, depth }) => ({
         lateral: lateral / 2 + lateralShift * MISS_DEVIATIONS,
         depth: depth / 2 + depthShift * MISS_DEVIATIONS,
       })),
@@ -128,7 +130,7 @@ function planShots(model: ShotModel, teeOptions: ShotOption[]): PlannedShot[] {
   while (shot.target !== 'green' && shots.length < MAX_SHOT_COUNT) {
     shot = createPlannedShot(
       model,
-      rankShots(model, { along: shot.along, offset: shot.offset }, FAIRWAY_SEARCH),
+      rankShots(model, { along: shot.along, offset: shot.offset }),
     );
     shots.push(shot);
   }
@@ -156,7 +158,7 @@ export function adviseHole(request: HoleRequest): HoleAdvice {
     riskWeight: RISK_WEIGHTS[request.riskLevel],
   });
 
-  const teeOptions = rankShots(model, { along: 0, offset: 0 }, TEE_SEARCH);
+  const teeOptions = rankShots(model, { along: 0, offset: 0 });
   const bestOption = getItemAt(teeOptions, 0);
   const nextOption = teeOptions.find(({ shot }) => shot.clubId !== bestOption.shot.clubId);
   return {

@@ -22,6 +22,8 @@ export interface Centerline {
 
 export const MIN_DOGLEG_HOLE_YARDS = 240;
 const BEND_RADIANS = toRadians(30);
+const BEND_SINE = Math.sin(BEND_RADIANS);
+const BEND_COSINE = Math.cos(BEND_RADIANS);
 const BEND_LENGTH_YARDS = 160;
 const BEND_RADIUS_YARDS = BEND_LENGTH_YARDS / BEND_RADIANS;
 const CORNER_SHARE = 0.6;
@@ -48,14 +50,19 @@ export function createCenterline(lengthYards: number, dogleg: HoleLayout['dogleg
       };
     },
     toPosition({ x, y }) {
+      if (y <= bendStart) return { along: y, offset: x };
       const radialX = BEND_RADIUS_YARDS - sign * x;
       const radialY = y - bendStart;
-      const angle = clamp(Math.atan2(radialY, radialX), 0, BEND_RADIANS);
-      const sine = Math.sin(angle);
-      const cosine = Math.cos(angle);
+      const secondLegYards = radialY * BEND_COSINE - radialX * BEND_SINE;
+      if (secondLegYards >= 0) {
+        return {
+          along: bendStart + BEND_LENGTH_YARDS + secondLegYards,
+          offset: sign * (BEND_RADIUS_YARDS - radialX * BEND_COSINE - radialY * BEND_SINE),
+        };
+      }
       return {
-        along: bendStart + angle * BEND_RADIUS_YARDS + radialY * cosine - radialX * sine,
-        offset: sign * (BEND_RADIUS_YARDS - radialX * cosine - radialY * sine),
+        along: bendStart + Math.atan2(radialY, radialX) * BEND_RADIUS_YARDS,
+        offset: sign * (BEND_RADIUS_YARDS - Math.sqrt(radialX * radialX + radialY * radialY)),
       };
     },
   };

@@ -1,3 +1,5 @@
+import { range } from 'es-toolkit/math/range';
+
 import { getItemAt } from '../primitives/index.ts';
 import { CLUBS, type Club } from './bag.ts';
 import type { HolePosition, Point } from './centerline.ts';
@@ -38,6 +40,8 @@ export interface ShotModel {
   riskWeight: number;
   /** Expected strokes from the fairway at each table step from the green. */
   fairwayStrokes: number[];
+  /** The result of `indexZonesByStep`. */
+  zonesByStep: HazardZone[][];
 }
 
 /** A swing of `clubId` that travels `distanceYards` from `origin`, aimed `aimOffset` yards right of the centerline. */
@@ -57,20 +61,37 @@ export interface ShotValue {
 
 /** Interpolates `table` at the fractional `index`, and holds its last value beyond the end. */
 function interpolateTable(table: number[], index: number): number {
-  const lowerIndex = Math.min(Math.floor(index), table.length - 2);
-  const lowerValue = getItemAt(table, lowerIndex);
-  return lowerValue + (getItemAt(table, lowerIndex + 1) - lowerValue) * Math.min(1, index - lowerIndex);
+  const lowerIndex = Math.floor(index);
+  const lowerValue = table[lowerIndex];
+  const upperValue = table[lowerIndex + 1];
+  if (lowerValue === undefined || upperValue === undefined) return getItemAt(table, table.length - 1);
+  return lowerValue + (upperValue - lowerValue) * (index - lowerIndex);
 }
 
-/** Returns the zone that holds a ball which rolled `rollYards` to `position`, or -1. */
-function findZoneIndex(zones: HazardZone[], { along, offset }: HolePosition, rollYards: number): number {
-  return zones.findIndex(
-    (zone) =>
-      along >= zone.minAlong &&
-      along - (zone.isCarry ? rollYards : 0) <= zone.maxAlong &&
-      offset >= zone.minOffset &&
-      offset <= zone.maxOffset,
+function computeRollYards({ clubId, distanceYards }: Club): number {
+  return distanceYards * (1 - CLUB_FLIGHTS[CLUBS[clubId].kind].carryShare);
+}
+
+/** Lists, for each table step from the tee, the `zones` that can catch a shot of `clubs` which would stop there. */
+export function indexZonesByStep(zones: HazardZone[], clubs: Club[]): HazardZone[][] {
+  const maxRollYards = Math.max(...clubs.map(computeRollYards));
+  const getZoneEnd = (zone: HazardZone): number => zone.maxAlong + (zone.isCarry ? maxRollYards : 0);
+  return range(0, Math.max(0, ...zones.map(getZoneEnd)) + 1, TABLE_STEP_YARDS).map((stepStart) =>
+    zones.filter((zone) => zone.minAlong < stepStart + TABLE_STEP_YARDS && getZoneEnd(zone) >= stepStart),
   );
+}
+
+/** Returns the first of `zones` that holds a ball which rolled `rollYards` to its position. */
+function findZone(
+  zones: HazardZone[],
+  { along, offset }: HolePosition,
+  rollYards: number,
+): HazardZone | null {
+  for (const zone of zones) {
+    if (offset < zone.minOffset || offset > zone.maxOffset || along < zone.minAlong) continue;
+    if (along - (zone.isCarry ? rollYards : 0) <= zone.maxAlong) return zone;
+  }
+  return null;
 }
 
 export function isAimedAtGreen(
@@ -92,9 +113,11 @@ export function createFlight(model: ShotModel, shot: Shot): (error: ShotError) =
   const { lateralYards, depthYards } = computeShotSpread(skill, clubId, distanceYards);
   // The miss pattern is measured on drives, and is weaker evidence about other shots.
   const bias = origin.along === 0 && !isAimedAtGreen(terrain, shot) ? missBias : missBias / 2;
+  const minForwardYards = distanceYards * MIN_DISTANCE_SHARE;
+  const lateralShare = lateralYards / distanceYards;
   return ({ lateral, depth }) => {
-    const forward = Math.max(distanceYards * MIN_DISTANCE_SHARE, distanceYards + depth * depthYards);
-    const sideways = ((lateral + bias) * lateralYards * forward) / distanceYards;
+    const forward = Math.max(minForwardYards, distanceYards + depth * depthYards);
+    const sideways = (lateral + bias) * lateralShare * forward;
     return {
       x: start.x + forward * directionX + sideways * directionY,
       y: start.y + forward * directionY - sideways * directionX,
@@ -104,10 +127,10 @@ export function createFlight(model: ShotModel, shot: Shot): (error: ShotError) =
 
 /** Integrates the strokes needed to hole out over the equally likely `errors` of `shot`. */
 export function evaluateShot(model: ShotModel, shot: Shot, errors: readonly ShotError[]): ShotValue {
-  const { terrain, skill, fairwayStrokes, offlineStrokes } = model;
+  const { terrain, skill, fairwayStrokes, offlineStrokes, zonesByStep } = model;
   const { zones, lengthYards, fairwayHalfWidth, fairwayStartYards } = terrain;
   const computeEndPoint = createFlight(model, shot);
-  const rollYards = shot.distanceYards * (1 - CLUB_FLIGHTS[CLUBS[shot.clubId].kind].carryShare);
+  const rollYards = computeRollYards(shot);
   const zoneCounts = zones.map(() => 0);
   let remainingSum = 0;
   let troubleSum = 0;
@@ -115,10 +138,13 @@ export function evaluateShot(model: ShotModel, shot: Shot, errors: readonly Shot
 
   for (const error of errors) {
     const position = terrain.toPosition(computeEndPoint(error));
-    const pinYards = Math.sqrt((lengthYards - position.along) ** 2 + position.offset ** 2);
-    const zoneIndex = findZoneIndex(zones, position, rollYards);
-    const zone = zoneIndex < 0 ? null : getItemAt(zones, zoneIndex);
+    const { along, offset } = position;
+    const shortYards = lengthYards - along;
+    const pinYards = Math.sqrt(shortYards * shortYards + offset * offset);
+    const nearbyZones = zonesByStep[Math.floor(along / TABLE_STEP_YARDS)];
+    const zone = nearbyZones && findZone(nearbyZones, position, rollYards);
     if (zone) {
+      const zoneIndex = zones.indexOf(zone);
       zoneCounts[zoneIndex] = getItemAt(zoneCounts, zoneIndex) + 1;
       troubleSum += HAZARD_STROKES[zone.kind];
     }
@@ -132,9 +158,8 @@ export function evaluateShot(model: ShotModel, shot: Shot, errors: readonly Shot
     } else if (!zone && pinYards <= GREEN_RADIUS_YARDS) {
       remainingSum += interpolateTable(skill.puttsByYard, pinYards);
     } else {
-      const missYards = Math.abs(position.offset) - fairwayHalfWidth;
-      const isFairway =
-        missYards <= 0 && position.along >= fairwayStartYards && position.along <= lengthYards;
+      const missYards = Math.abs(offset) - fairwayHalfWidth;
+      const isFairway = missYards <= 0 && along >= fairwayStartYards && along <= lengthYards;
       remainingSum +=
         interpolateTable(fairwayStrokes, pinYards / TABLE_STEP_YARDS) + (isFairway ? 0 : ROUGH_STROKES);
       if (missYards > PLAIN_ROUGH_YARDS)

@@ -10,7 +10,7 @@ import { STANDARD_SLOPE_RATING } from '../handicap/index.ts';
 import { getItemAt, MINUTE_MS } from '../primitives/index.ts';
 import { MAX_STROKES } from '../rounds/index.ts';
 import type { CardHole } from './card-hole.ts';
-import type { GamePlan, HolePlan } from './game-plan.ts';
+import type { GamePlan, HolePlan, HoleStrategy } from './game-plan.ts';
 import { findWeatherHour } from './hole-weather.ts';
 import { planHole, selectRecentRounds, type StrategyContext } from './plan-hole.ts';
 import { selectRoundKeys } from './round-keys.ts';
@@ -56,10 +56,8 @@ function allocateTargetScores(expectedStrokes: number[]): number[] {
   );
 }
 
-type ModelHole = ReturnType<typeof planHole>;
-
 /** Plans each of `request.holes` for the hour at which it will be reached. Lazy, so that a server can pause between holes. */
-export function* planHoles(request: GamePlanRequest): Generator<ModelHole> {
+export function* planHoles(request: GamePlanRequest): Generator<HoleStrategy> {
   const { holes, rating, teeTime, weatherDay } = request;
   const context = { ...request, slopeRating: rating?.slopeRating ?? null };
   for (const [index, hole] of holes.entries()) {
@@ -73,7 +71,7 @@ export function* planHoles(request: GamePlanRequest): Generator<ModelHole> {
 /** Sets the targets and keys of the round for `modelHoles`, the results of `planHoles`. */
 export function generateGamePlan(
   request: GamePlanRequest,
-  modelHoles: ModelHole[] = [...planHoles(request)],
+  modelHoles: HoleStrategy[] = [...planHoles(request)],
 ): Omit<GamePlan, 'id' | 'userId' | 'roundId'> {
   const { holes, rating, teeTime, weatherDay, handicapIndex, riskLevel, clubs } = request;
   const modelTotal = sumBy(modelHoles, (hole) => hole.expectedStrokes);

@@ -14,6 +14,8 @@ import type { CourseLayout } from './hole-layout.ts';
 import { createHoleWeather } from './hole-weather.ts';
 import { estimateMissBias, findUsualMiss } from './miss-pattern.ts';
 
+/** A season. The server and the phone read the same rounds, so that their advice agrees. */
+export const MAX_HISTORY_ROUND_COUNT = 60;
 const RECENT_ROUND_COUNT = 8;
 const MAX_PAST_PLAY_COUNT = 10;
 const MEAN_STROKE_INDEX = 9.5;
@@ -38,9 +40,12 @@ export function selectRecentRounds(finishedRounds: readonly FinishedRound[]): Fi
   return finishedRounds.filter(hasPersonalHoleScores).slice(-RECENT_ROUND_COUNT);
 }
 
-function listPastPlays({ finishedRounds, courseCardId }: StrategyContext, hole: CardHole): PlayerHole[] {
+type CourseHistory = Pick<StrategyContext, 'finishedRounds' | 'courseCardId'>;
+
+function listPastPlays({ finishedRounds, courseCardId }: CourseHistory, hole: CardHole): PlayerHole[] {
   if (courseCardId === null) return [];
   return finishedRounds
+    .slice(-MAX_HISTORY_ROUND_COUNT)
     .filter(
       (finishedRound) =>
         finishedRound.round.courseCardId === courseCardId && hasPersonalHoleScores(finishedRound),
@@ -49,6 +54,12 @@ function listPastPlays({ finishedRounds, courseCardId }: StrategyContext, hole: 
       holes.filter(({ holeNumber, par }) => holeNumber === hole.holeNumber && par === hole.par),
     )
     .slice(-MAX_PAST_PLAY_COUNT);
+}
+
+/** Averages the golfer's latest scores on `hole`. Null when there are none. */
+export function computePastScores(history: CourseHistory, hole: CardHole): HoleStrategy['pastScores'] {
+  const strokes = listPastPlays(history, hole).flatMap(({ score }) => score.strokes ?? []);
+  return strokes.length > 0 ? { playCount: strokes.length, averageStrokes: round(mean(strokes), 2) } : null;
 }
 
 /** A high slope, a low stroke index and past penalties are all evidence of trouble that the layout may omit. */
@@ -74,7 +85,6 @@ export function planHole(
   const { clubs, handicapIndex, riskLevel } = context;
   const description = describeCardHole(hole, context.courseLayout);
   const pastPlays = listPastPlays(context, hole);
-  const pastStrokes = pastPlays.flatMap(({ score }) => score.strokes ?? []);
   // A recent drive on this hole is in both lists, so it counts twice.
   const missBias = estimateMissBias([
     ...selectRecentRounds(context.finishedRounds).flatMap(({ holes }) => holes),
@@ -85,10 +95,7 @@ export function planHole(
     ...description,
     ...adviseHole({ ...description, clubs, handicapIndex, riskLevel, missBias, severity, weatherHour }),
     usualMiss: findUsualMiss(missBias),
-    pastScores:
-      pastStrokes.length > 0
-        ? { playCount: pastStrokes.length, averageStrokes: round(mean(pastStrokes), 2) }
-        : null,
+    pastScores: computePastScores(context, hole),
     weather: weatherHour && createHoleWeather(weatherHour, description.layout.bearingDegrees),
   };
 }

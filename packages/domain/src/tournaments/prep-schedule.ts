@@ -1,5 +1,8 @@
+import { addDays } from 'date-fns/addDays';
+import { parseISO } from 'date-fns/parseISO';
+
 import type { PracticePlan } from '../practice/index.ts';
-import { addCalendarDays, countCalendarDays } from '../primitives/index.ts';
+import { addCalendarDays, countCalendarDays, toCalendarDate } from '../primitives/index.ts';
 import type { Tournament } from './tournament.ts';
 
 export const PREP_PHASES = ['build', 'sharpen', 'rehearse', 'taper', 'event'] as const;
@@ -82,10 +85,11 @@ export function computePrepSchedule(
   const isReplanned =
     remainingDayCount > 0 && previousDate !== null && completedDates.every((date) => date < previousDate);
 
+  const eventDate = parseISO(tournament.date);
   const days: PrepDay[] = [];
   let sessionCount = completedDates.filter((date) => date < today).length;
   for (let daysToGo = remainingDayCount; daysToGo >= 0; daysToGo -= 1) {
-    const date = addCalendarDays(tournament.date, -daysToGo);
+    const date = toCalendarDate(addDays(eventDate, -daysToGo));
     const phase = getPhase(daysToGo, leadDayCount);
     const savedPlan = plans.find((plan) => plan.scheduledOn === date) ?? null;
     const isMakeUpDay = date === today && isReplanned && phase !== 'taper';

@@ -16,6 +16,7 @@ import { getItemAt } from '../primitives/index.ts';
 import { MIN_PRACTICE_MINUTES, type Category, type PracticeLocation } from '../skills/index.ts';
 import { describeShot, formatHoleNumbers, getClubName, type PlannedShot } from '../strategy/index.ts';
 import { COURSE_FEATURES } from './course-features.ts';
+import type { HolePlanner } from './hole-planner.ts';
 import type { PrepDay, PrepPhase } from './prep-schedule.ts';
 import type { Tournament } from './tournament.ts';
 
@@ -27,7 +28,7 @@ const REHEARSAL_DRILL_IDS: Record<PrepPhase, string[]> = {
   taper: ['hole-walkthrough'],
   event: ['hole-walkthrough'],
 };
-const HOLES_PER_REHEARSAL = 3;
+const HOLES_PER_REHEARSAL = 2;
 const BUILD_TOPIC_COUNT = 3;
 const MAX_LIGHT_MINUTES = 20;
 
@@ -55,7 +56,7 @@ const PACE_TOPIC: PlanPriority = {
   reason: 'This close to the event, work only on feel.',
 };
 
-/** A dreaded hole. `shots` is empty when the course or the bag is unknown. */
+/** A dreaded hole. `shots` is empty when the hole has not been planned. */
 interface Rehearsal {
   holeNumber: number;
   shots: readonly PlannedShot[];
@@ -63,7 +64,13 @@ interface Rehearsal {
 
 export interface PrepContext extends Pick<PlanRequest, 'level' | 'limitations' | 'priorities'> {
   tournament: Tournament;
-  rehearsals: readonly Rehearsal[];
+}
+
+/** Returns the dreaded holes whose turn it is on `day`. Early phases rehearse none. */
+export function listRehearsedHoles({ dreadedHoles }: Tournament, { phase, sessionIndex }: PrepDay): number[] {
+  if (REHEARSAL_DRILL_IDS[phase].length === 0) return [];
+  const groups = chunk(dreadedHoles, HOLES_PER_REHEARSAL);
+  return groups[(sessionIndex ?? 0) % groups.length] ?? [];
 }
 
 /** Describes the route to rehearse, such as "3 wood at the left half, then 6 iron". */
@@ -150,12 +157,17 @@ function createTitle(plan: PlanDraft, phase: PrepPhase, topic: Topic, rehearsals
   return (coversTopic && topic.label) || plan.title;
 }
 
-/** Returns the practice plan of `day`: the saved one, or a new one within the golfer's time, locations and injuries. */
-export function getSessionPlan(context: PrepContext, day: PrepDay): PlanDraft {
+/**
+ * Returns the practice plan of `day`: the saved one, or a new one within the golfer's time, locations and injuries.
+ * `planDreadedHole` only adds the clubs to a rehearsal's `reason`. It is slow, so omit it for a preview.
+ */
+export function getSessionPlan(context: PrepContext, day: PrepDay, planDreadedHole?: HolePlanner): PlanDraft {
   if (day.savedPlan) return day.savedPlan;
   const request = createPlanRequest(context, day);
-  const groups = chunk(context.rehearsals, HOLES_PER_REHEARSAL);
-  const rehearsals = groups[(day.sessionIndex ?? 0) % groups.length] ?? [];
+  const rehearsals = listRehearsedHoles(context.tournament, day).map((holeNumber) => ({
+    holeNumber,
+    shots: planDreadedHole?.(holeNumber)?.shots ?? [],
+  }));
   const rehearsalItem = createRehearsalItem(request, day.phase, rehearsals);
   const plan = rehearsalItem
     ? generatePlanWithRehearsal(request, rehearsalItem)

@@ -9,6 +9,7 @@ import {
   formatCount,
   idSchema,
 } from '../primitives/index.ts';
+import type { FinishedRound } from '../rounds/index.ts';
 import { MAX_PRACTICE_MINUTES, MIN_PRACTICE_MINUTES, PRACTICE_LOCATIONS } from '../skills/index.ts';
 import { holeNumberSchema } from '../strategy/index.ts';
 import { defineDeleteMutation, defineMutation, type DocumentType, type Mutation } from '../sync/index.ts';
@@ -84,6 +85,14 @@ export function listUpcomingTournaments(tournaments: readonly Tournament[], toda
     tournaments.filter(({ date }) => date >= today),
     ['date', 'name'],
   );
+}
+
+/** Returns the last of `finishedRounds` played on the day of `tournament`. */
+export function findEventRound(
+  tournament: Tournament,
+  finishedRounds: readonly FinishedRound[],
+): FinishedRound | undefined {
+  return finishedRounds.findLast(({ round }) => round.playedOn === tournament.date);
 }
 
 export function describeCountdown(daysToGo: number): string {
