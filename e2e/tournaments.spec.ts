@@ -18,11 +18,11 @@ test('builds a schedule with a rehearsal from the set-up answers', async ({ page
   for (const label of ['Continue', /^Pine Hollow/, 'Continue']) await tapButton(page, label);
   await page.getByRole('checkbox', { name: 'Fast greens' }).click();
   await tapButton(page, 'Continue');
-  await page.getByRole('checkbox', { name: 'Hole 6, Par 4' }).click();
+  await page.getByRole('checkbox', { name: 'Hole 6 Par 4' }).click();
   for (const label of ['Continue', 'Build my plan']) await tapButton(page, label);
 
   await expect(page.getByRole('heading', { name: '21 days to go' })).toBeVisible();
-  await expect(page.getByRole('button', { name: /Hole 6.*Driver down the middle, then/ })).toBeVisible();
+  await expect(page.getByText(/^Driver down the middle, then/)).toBeVisible();
 });
 
 test('keeps the first step open for a past date', async ({ page, server }) => {
@@ -35,11 +35,11 @@ test('keeps the first step open for a past date', async ({ page, server }) => {
   await expect(page.getByRole('alert')).toHaveText('That date has passed. Pick today or later.');
 });
 
-test('starts a rehearsal from Home as a real practice plan', async ({ page, server }) => {
+test('starts a rehearsal from the list as a real practice plan', async ({ page, server }) => {
   const { golfer, homeCard } = await createCourseGolfer(server);
   await seedBagAndLayouts(golfer, homeCard);
   const tournamentId = await seedTournament(server, golfer, homeCard, { daysToGo: 2 });
-  await openApp(page, golfer);
+  await openApp(page, golfer, '/tournaments');
 
   await tapButton(page, /2 days to go.*Today: Rehearse holes 3 and 7/);
   await tapButton(page, 'Start session');

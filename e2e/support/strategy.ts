@@ -15,7 +15,7 @@ import type { PreviewServer } from './preview-server.ts';
 /** Early afternoon in San Diego, where the demo course is. */
 const TEE_TIME = '2026-05-14T19:30:00.000Z';
 
-interface CourseGolfer {
+export interface CourseGolfer {
   golfer: TestAccount;
   homeCard: CourseCard;
 }

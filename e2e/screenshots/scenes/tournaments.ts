@@ -1,8 +1,11 @@
+import { countCalendarDays, getItemAt, toCalendarDate } from '@golf/domain/primitives';
+import { roundType } from '@golf/domain/rounds';
 import { createTestMember, expireMembership } from '@golf/server/test/test-account';
 
+import { seedRounds } from '../../../dev/server/seed/rounds.ts';
 import { seedBagAndLayouts, seedTournament } from '../../../dev/server/seed/strategy.ts';
 import { openApp, tapButton } from '../../support/device.ts';
-import { createCourseGolfer } from '../../support/strategy.ts';
+import { createCourseGolfer, type CourseGolfer } from '../../support/strategy.ts';
 import type { SceneContext, Scenes } from '../scene.ts';
 
 async function openTournament(
@@ -19,17 +22,30 @@ async function openTournament(
   );
 }
 
-async function openSection(context: SceneContext, name: string): Promise<void> {
-  await openTournament(context, 8);
-  await context.page.getByRole('heading', { name }).evaluate((element) => element.scrollIntoView());
+async function createRegularGolfer({ server }: SceneContext): Promise<CourseGolfer> {
+  const { golfer, homeCard } = await createCourseGolfer(server);
+  await seedRounds(server, golfer, [homeCard, homeCard]);
+  return { golfer, homeCard };
+}
+
+async function openList(context: SceneContext): Promise<void> {
+  const { page, server } = context;
+  const { golfer, homeCard } = await createRegularGolfer(context);
+  const { playedOn } = getItemAt(await golfer.listDocuments(roundType), 0);
+  const daysSinceRound = countCalendarDays(playedOn, toCalendarDate(server.clock.getNow()));
+  await seedTournament(server, golfer, homeCard);
+  await seedTournament(server, golfer, homeCard, { daysToGo: -daysSinceRound, ageInDays: 360 });
+  await seedTournament(server, golfer, homeCard, { daysToGo: -349, ageInDays: 360 });
+  await openApp(page, golfer, '/tournaments');
 }
 
 async function openFormStep(
-  { page, server }: SceneContext,
+  context: SceneContext,
   stepNumber: number,
   checkboxNames: RegExp[] = [],
 ): Promise<void> {
-  await openApp(page, (await createCourseGolfer(server)).golfer, '/tournaments/new');
+  const { page } = context;
+  await openApp(page, (await createRegularGolfer(context)).golfer, '/tournaments/new');
   await page.getByLabel('Event name').fill('Spring Medal');
   for (let step = 2; step <= stepNumber; step += 1) {
     await tapButton(page, 'Continue');
@@ -42,16 +58,11 @@ async function openFormStep(
 export const scenes: Scenes = {
   'tournaments--empty': async ({ page, server }) =>
     openApp(page, await createTestMember(server), '/tournaments'),
-  async 'tournaments--populated'({ page, server }) {
-    const { golfer, homeCard } = await createCourseGolfer(server);
-    await seedTournament(server, golfer, homeCard);
-    await seedTournament(server, golfer, homeCard, { daysToGo: -349, ageInDays: 360 });
-    await openApp(page, golfer, '/tournaments');
-  },
+  'tournaments--populated': openList,
   'tournament-form--event': (context) => openFormStep(context, 1),
   'tournament-form--course': (context) => openFormStep(context, 2),
   'tournament-form--features': (context) => openFormStep(context, 3, [/Fast greens/, /Narrow fairways/]),
-  'tournament-form--dreaded-holes': (context) => openFormStep(context, 4, [/^Hole 3,/, /^Hole 11,/]),
+  'tournament-form--dreaded-holes': (context) => openFormStep(context, 4, [/^Hole 3 /, /^Hole 11 /]),
   'tournament-form--practice': (context) => openFormStep(context, 5),
   async 'tournament-form--past-date'(context) {
     await openFormStep(context, 1);
@@ -63,12 +74,15 @@ export const scenes: Scenes = {
     await openApp(page, golfer, '/tournaments/new');
   },
   'tournament-prep--countdown': (context) => openTournament(context, 16),
-  'tournament-prep--dreaded-holes': (context) => openSection(context, 'Holes to rehearse'),
-  'tournament-prep--schedule': (context) => openSection(context, 'Day by day'),
-  async 'tournament-prep--session'(context) {
-    await openSection(context, 'Day by day');
+  async 'tournament-prep--dreaded-holes'(context) {
+    await openTournament(context, 8);
+    await context.page.getByRole('radio', { name: 'Hole 7' }).click();
+    await context.page.getByText('Holes to rehearse').evaluate((element) => element.scrollIntoView());
+  },
+  async 'tournament-prep--later-day'(context) {
+    await openTournament(context, 8);
     await context.page
-      .getByRole('button', { name: /Rehearse holes/ })
+      .getByRole('radio', { name: /Rehearse$/ })
       .first()
       .click();
   },

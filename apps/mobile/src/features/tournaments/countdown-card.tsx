@@ -6,30 +6,56 @@ import {
   type PrepSchedule,
   type Tournament,
 } from '@golf/domain/tournaments';
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Card, Column, Row, Text, useTheme } from '../../ui/index.ts';
+import { Card, Column, Row, Text } from '../../ui/index.ts';
+import { PHASE_COLORS, PrepCalendar } from './prep-calendar.tsx';
 import { formatEventDate } from './prep-text.ts';
 
-interface CountdownCardProps {
-  tournament: Pick<Tournament, 'name' | 'date'>;
-  schedule: PrepSchedule;
-  today: string;
-}
-
-export function CountdownCard({
-  tournament,
-  schedule: { days, completedSessionCount },
-  today,
-}: CountdownCardProps): ReactNode {
-  const { colors } = useTheme();
+function PhaseLegend({ days }: Pick<PrepSchedule, 'days'>): ReactNode {
   const remainingPhases = PREP_PHASES.filter((phase) => phase !== 'event')
     .map((phase) => ({ phase, dayCount: days.filter((day) => day.phase === phase).length }))
     .filter(({ dayCount }) => dayCount > 0);
   return (
-    <Card variant="hero" gap={16}>
-      <Column gap={4}>
+    <Row gap={6} align="flex-start">
+      {remainingPhases.map(({ phase, dayCount }) => (
+        <Column key={phase} flex={1}>
+          <View
+            style={{ height: 5, marginBottom: 6, borderRadius: 3, backgroundColor: PHASE_COLORS[phase] }}
+          />
+          <Text variant="captionStrong" color="onHero" maxFontSizeMultiplier={1.1}>
+            {PREP_PHASE_TEXTS[phase].label}
+          </Text>
+          <Text variant="micro" color="onHeroMuted" maxFontSizeMultiplier={1.2}>
+            {formatCount(dayCount, 'day')}
+          </Text>
+        </Column>
+      ))}
+    </Row>
+  );
+}
+
+interface CountdownCardProps extends Omit<ComponentProps<typeof PrepCalendar>, 'days'> {
+  tournament: Pick<Tournament, 'name' | 'date'>;
+  schedule: PrepSchedule;
+  today: string;
+  children?: ReactNode;
+  onPress?(): void;
+}
+
+/** The days to go, over the calendar of the days that remain. */
+export function CountdownCard({
+  tournament,
+  schedule: { days, completedSessionCount },
+  today,
+  children,
+  onPress,
+  ...calendarProps
+}: CountdownCardProps): ReactNode {
+  return (
+    <Card variant="hero" gap={14} onPress={onPress}>
+      <Column gap={2}>
         <Text variant="overline" color="accent">
           {tournament.name}
         </Text>
@@ -41,32 +67,13 @@ export function CountdownCard({
           {completedSessionCount > 0 && ` · ${formatCount(completedSessionCount, 'session')} done`}
         </Text>
       </Column>
-      {remainingPhases.length > 0 && (
-        <Row gap={6} align="flex-start">
-          {remainingPhases.map(({ phase, dayCount }, index) => (
-            <Column key={phase} flex={1}>
-              <View
-                style={{
-                  height: 6,
-                  marginBottom: 6,
-                  borderRadius: 3,
-                  backgroundColor: index === 0 ? colors.accent : colors.heroControl,
-                }}
-              />
-              <Text
-                variant="captionStrong"
-                color={index === 0 ? 'accent' : 'onHero'}
-                maxFontSizeMultiplier={1.1}
-              >
-                {PREP_PHASE_TEXTS[phase].label}
-              </Text>
-              <Text variant="micro" color="onHeroMuted" maxFontSizeMultiplier={1.2}>
-                {formatCount(dayCount, 'day')}
-              </Text>
-            </Column>
-          ))}
-        </Row>
+      {days.length > 1 && (
+        <>
+          <PrepCalendar days={days} {...calendarProps} />
+          <PhaseLegend days={days} />
+        </>
       )}
+      {children}
     </Card>
   );
 }

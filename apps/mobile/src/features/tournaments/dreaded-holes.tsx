@@ -1,28 +1,34 @@
-import { explainHolePlan, type HoleStrategy } from '@golf/domain/strategy';
-import { describeRehearsal, type Tournament } from '@golf/domain/tournaments';
+import { describeHoleFacts, explainHolePlan, isNeutralLayout } from '@golf/domain/strategy';
+import { describeRehearsal, type HolePlanner, type Tournament } from '@golf/domain/tournaments';
 import { upperFirst } from 'es-toolkit/string/upperFirst';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
+import { useState, type ReactNode } from 'react';
 
-import { Card, Column, Notice, RADIUS, SectionHeader, Text } from '../../ui/index.ts';
+import { Button, Card, Column, Notice, SectionHeader, SegmentedControl, Text } from '../../ui/index.ts';
 import { useBag } from '../bag/use-bag.ts';
 import { openLayoutEditor } from '../hole-layout/use-course-layout.ts';
-import { HoleMap } from '../hole-map/hole-map.tsx';
+import { FittedHoleMap } from '../hole-map/fitted-hole-map.tsx';
 import { useProfile } from '../profile/use-profile.ts';
 
-/** The route to rehearse on each dreaded hole, or what is missing to work one out. */
-export function DreadedHoles({
-  tournament,
-  holePlans,
-}: {
+/** More tabs than this have room only for their numbers. */
+const MAX_NAMED_TAB_COUNT = 3;
+
+interface DreadedHolesProps {
   tournament: Tournament;
-  holePlans: HoleStrategy[];
-}): ReactNode {
+  /** The hole to open on. Defaults to the first dreaded one. */
+  initialHoleNumber: number | undefined;
+  planDreadedHole: HolePlanner;
+}
+
+/** The route on one dreaded hole at a time, or what is missing to work it out. Only that hole is planned. */
+export function DreadedHoles({ tournament, initialHoleNumber, planDreadedHole }: DreadedHolesProps): ReactNode {
+  const { id, courseCardId, teeSetId, dreadedHoles } = tournament;
   const profile = useProfile();
   const bag = useBag();
-  const { id, courseCardId, teeSetId, dreadedHoles } = tournament;
-  if (dreadedHoles.length === 0) return null;
+  const [selectedNumber, setSelectedNumber] = useState(initialHoleNumber);
+  const holeNumber = dreadedHoles.find((candidate) => candidate === selectedNumber) ?? dreadedHoles[0];
+  if (holeNumber === undefined) return null;
   if (!bag)
     return (
       <Notice
@@ -30,7 +36,8 @@ export function DreadedHoles({
         action={{ label: 'Set up', onPress: () => router.push('/bag') }}
       />
     );
-  if (courseCardId === null || holePlans.length === 0) {
+  const hole = planDreadedHole(holeNumber);
+  if (courseCardId === null || !hole) {
     return (
       <Notice
         message="Choose the course to get the clubs for your dreaded holes."
@@ -38,36 +45,39 @@ export function DreadedHoles({
       />
     );
   }
+  const tabPrefix = dreadedHoles.length <= MAX_NAMED_TAB_COUNT ? 'Hole ' : '';
   return (
     <>
       <SectionHeader title="Holes to rehearse" />
-      {holePlans.map((hole) => (
-        <Card
-          key={hole.holeNumber}
-          style={styles.card}
-          onPress={() =>
-            openLayoutEditor({ courseCardId, holeNumber: hole.holeNumber, teeSetId: teeSetId ?? undefined })
-          }
-        >
-          <View style={styles.map}>
-            <HoleMap hole={hole} width={92} height={124} />
-          </View>
-          <Column flex={1} gap={3}>
-            <Text variant="overline" color="textMuted">
-              Hole {hole.holeNumber} · Par {hole.par}
-            </Text>
-            <Text variant="bodyStrong">{upperFirst(describeRehearsal(hole))}</Text>
-            <Text variant="caption" color="textMuted">
-              {explainHolePlan(hole, profile)}
-            </Text>
-          </Column>
-        </Card>
-      ))}
+      {dreadedHoles.length > 1 && (
+        <SegmentedControl
+          label="Hole"
+          variant="tabs"
+          options={dreadedHoles.map((value) => ({ value, label: `${tabPrefix}${value}` }))}
+          value={holeNumber}
+          onChange={setSelectedNumber}
+        />
+      )}
+      <Card gap={0} style={{ padding: 0 }}>
+        <FittedHoleMap hole={hole} labelUnit={profile.distanceUnit} insetTop={18} style={{ height: 340 }} />
+        <Column gap={4} style={{ padding: 16 }}>
+          <Text variant="captionStrong" color="textMuted">
+            Hole {holeNumber} · {describeHoleFacts(hole, profile.distanceUnit)}
+          </Text>
+          <Text variant="subheading">{upperFirst(describeRehearsal(hole))}</Text>
+          <Text variant="caption" color="textMuted">
+            {explainHolePlan(hole, profile)} On the day, your game plan adds the weather.
+          </Text>
+          <Button
+            variant="secondary"
+            size="small"
+            icon={PencilLine}
+            label={isNeutralLayout(hole.layout) ? 'Add the trouble' : 'Edit the layout'}
+            style={{ marginTop: 8 }}
+            onPress={() => openLayoutEditor({ courseCardId, holeNumber, teeSetId: teeSetId ?? undefined })}
+          />
+        </Column>
+      </Card>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', padding: 8, paddingRight: 14 },
-  map: { borderRadius: RADIUS.control, overflow: 'hidden' },
-});

@@ -9,23 +9,63 @@ import {
 } from '@golf/domain/tournaments';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import { useMemo, type ReactNode } from 'react';
 
 import { useNow } from '../../services/use-now.ts';
 import { useDocuments } from '../../sync/hooks.ts';
-import { Card, Column, Divider, Icon, Row, Text } from '../../ui/index.ts';
+import { Card, Column, Icon, LocationPicture, RADIUS, Row, Text } from '../../ui/index.ts';
+import { CountdownCard } from './countdown-card.tsx';
 import { DateTile } from './date-tile.tsx';
 import { formatSessionDay, summarizeSession } from './prep-text.ts';
-import { useTournamentPrep } from './use-tournament-prep.ts';
+import { useTournamentPrep, type TournamentPrep } from './use-tournament-prep.ts';
+
+function NextSession({ today, schedule, context }: TournamentPrep): ReactNode {
+  const day = findNextSession(schedule);
+  const plan = useMemo(() => day && getSessionPlan(context, day), [context, day]);
+  if (!day || !plan) return null;
+  return (
+    <Card variant="tint" style={{ flexDirection: 'row', alignItems: 'center', padding: 8, borderRadius: 18 }}>
+      <LocationPicture
+        location={plan.location}
+        style={{ width: 64, height: 48, borderRadius: RADIUS.small }}
+      />
+      <Column flex={1}>
+        <Text variant="captionStrong">
+          {formatSessionDay(day.date, today)}: {plan.title}
+        </Text>
+        <Text variant="caption" color="textMuted">
+          {summarizeSession(plan)}
+        </Text>
+      </Column>
+      <Icon icon={ChevronRight} size={18} color="textMuted" />
+    </Card>
+  );
+}
+
+interface UpcomingTournamentCardProps {
+  tournament: Tournament;
+  /** Adds the calendar, on a hero card. */
+  isFeatured?: boolean;
+}
 
 /** The countdown to `tournament` and its next practice. */
-export function UpcomingTournamentCard({ tournament }: { tournament: Tournament }): ReactNode {
-  const { today, schedule, context } = useTournamentPrep(tournament);
-  const nextSession = findNextSession(schedule);
-  const plan = useMemo(() => nextSession && getSessionPlan(context, nextSession), [context, nextSession]);
+export function UpcomingTournamentCard({ tournament, isFeatured }: UpcomingTournamentCardProps): ReactNode {
+  const prep = useTournamentPrep(tournament);
+  const openTournament = (): void => router.push(`/tournaments/${tournament.id}`);
+  if (isFeatured) {
+    return (
+      <CountdownCard
+        tournament={tournament}
+        schedule={prep.schedule}
+        today={prep.today}
+        onPress={openTournament}
+      >
+        <NextSession {...prep} />
+      </CountdownCard>
+    );
+  }
   return (
-    <Card onPress={() => router.push(`/tournaments/${tournament.id}`)}>
+    <Card onPress={openTournament}>
       <Row gap={12}>
         <DateTile date={tournament.date} caption="month" tone="accent" />
         <Column flex={1}>
@@ -33,32 +73,16 @@ export function UpcomingTournamentCard({ tournament }: { tournament: Tournament 
             {tournament.name}
           </Text>
           <Text variant="heading" maxFontSizeMultiplier={1.2}>
-            {describeCountdown(schedule.days.length - 1)}
+            {describeCountdown(prep.schedule.days.length - 1)}
           </Text>
         </Column>
-        <Icon icon={ChevronRight} size={18} color="textMuted" />
       </Row>
-      {nextSession && plan && (
-        <>
-          <Divider />
-          <Row>
-            <Icon icon={Dumbbell} size={18} color="primary" />
-            <Column flex={1}>
-              <Text variant="captionStrong">
-                {formatSessionDay(nextSession.date, today)}: {plan.title}
-              </Text>
-              <Text variant="caption" color="textMuted">
-                {summarizeSession(plan)}
-              </Text>
-            </Column>
-          </Row>
-        </>
-      )}
+      <NextSession {...prep} />
     </Card>
   );
 }
 
-/** The golfer's next tournament, for Home. It renders nothing when none is coming up. */
+/** The golfer's next tournament. It renders nothing when none is coming up. */
 export function TournamentCard(): ReactNode {
   const [tournament] = listUpcomingTournaments(useDocuments(tournamentType), toCalendarDate(useNow()));
   return tournament ? <UpcomingTournamentCard tournament={tournament} /> : null;

@@ -30,14 +30,12 @@ import {
 } from '../../ui/index.ts';
 import { MembersOnly } from '../membership/members-only.tsx';
 import { useProfile } from '../profile/use-profile.ts';
-import {
-  CourseStep,
-  EventStep,
-  FeaturesStep,
-  HolesStep,
-  PracticeStep,
-  type StepProps,
-} from './tournament-steps.tsx';
+import { CourseStep } from './form/course-step.tsx';
+import { EventStep } from './form/event-step.tsx';
+import { FeaturesStep } from './form/features-step.tsx';
+import { HolesStep } from './form/holes-step.tsx';
+import { PracticeStep } from './form/practice-step.tsx';
+import type { StepProps } from './form/step-props.ts';
 
 const DEFAULT_LEAD_DAY_COUNT = 21;
 

@@ -1,68 +1,81 @@
 import { courseCardType } from '@golf/domain/courses';
-import { deletePracticePlan } from '@golf/domain/practice';
-import { deleteTournament, findNextSession, tournamentType, type Tournament } from '@golf/domain/tournaments';
-import { FlashList } from '@shopify/flash-list';
-import { router, useLocalSearchParams } from 'expo-router';
-import Pencil from 'lucide-react-native/icons/pencil';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { useState, type ReactNode } from 'react';
-
-import { useDocument, useEnqueueMutation } from '../../sync/hooks.ts';
+import { getItemAt } from '@golf/domain/primitives';
+import { computeRoundScore } from '@golf/domain/rounds';
 import {
-  AiNotice,
-  Button,
-  Column,
-  ConfirmSheet,
-  EmptyState,
-  IconButton,
-  navigateBack,
-  NotFoundScreen,
-  Notice,
-  Screen,
-  SCREEN_CONTENT_STYLE,
-  ScreenHeader,
-  SectionHeader,
-  Sheet,
-} from '../../ui/index.ts';
+  findEventRound,
+  findNextSession,
+  getSessionPlan,
+  listRehearsedHoles,
+  PREP_PHASE_TEXTS,
+  tournamentType,
+  type Tournament,
+} from '@golf/domain/tournaments';
+import { router, useLocalSearchParams } from 'expo-router';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { useMemo, useState, type ReactNode } from 'react';
+
+import { useDocument } from '../../sync/hooks.ts';
+import { Button, Column, EmptyState, NotFoundScreen, Notice, SectionHeader, Text } from '../../ui/index.ts';
+import { PlanCard } from '../practice/plan-card.tsx';
+import { useFinishedRounds } from '../rounds/use-finished-rounds.ts';
 import { CountdownCard } from './countdown-card.tsx';
 import { DreadedHoles } from './dreaded-holes.tsx';
-import { PrepDayRow } from './prep-day-row.tsx';
 import { formatSessionDay } from './prep-text.ts';
-import { SessionCard } from './session-card.tsx';
-import { useDreadedHolePlans, useTournamentPrep } from './use-tournament-prep.ts';
+import { SessionActions } from './session-actions.tsx';
+import { TournamentFrame } from './tournament-frame.tsx';
+import { useHolePlanner } from './use-hole-planner.ts';
+import { useTournamentPrep, type TournamentPrep } from './use-tournament-prep.ts';
 
-function TournamentPrep({ tournament }: { tournament: Tournament }): ReactNode {
-  const { id, courseCardId, teeSetId } = tournament;
-  const enqueueMutation = useEnqueueMutation();
-  const courseCard = useDocument(courseCardType, courseCardId ?? '');
-  const holePlans = useDreadedHolePlans(tournament);
-  const { today, schedule, context } = useTournamentPrep(tournament, holePlans);
-  const [openDate, setOpenDate] = useState<string | null>(null);
-  const [isDeleting, setIsDeleting] = useState(false);
-  const { days } = schedule;
-  const nextSession = findNextSession(schedule);
-  const openDay = days.find((day) => day.date === openDate);
+function UpcomingTournament({ today, schedule, context }: TournamentPrep): ReactNode {
+  const { tournament } = context;
+  const courseCardId = useDocument(courseCardType, tournament.courseCardId ?? '')?.id;
+  const planDreadedHole = useHolePlanner(tournament);
+  const [selectedDate, setSelectedDate] = useState<string | null>(null);
+  const day =
+    schedule.days.find(({ date, sessionIndex }) => date === selectedDate && sessionIndex !== null) ??
+    findNextSession(schedule) ??
+    getItemAt(schedule.days, schedule.days.length - 1);
+  const plan = useMemo(() => getSessionPlan(context, day), [context, day]);
+  const dayName = formatSessionDay(day.date, today);
+  // Showing this hole also plans it, which leaves at most one more for the start of the session.
+  const [firstRehearsedHole] = listRehearsedHoles(tournament, day);
+  const phaseTexts = PREP_PHASE_TEXTS[day.phase];
 
-  function removeTournament(): void {
-    setIsDeleting(false);
-    navigateBack();
-    for (const { savedPlan } of days)
-      if (savedPlan?.status === 'planned') enqueueMutation(deletePracticePlan, { id: savedPlan.id });
-    enqueueMutation(deleteTournament, { id });
-  }
-
-  const summary = (
-    <Column gap={12}>
-      <CountdownCard tournament={tournament} schedule={schedule} today={today} />
-      {tournament.date === today && (
-        <Button
-          variant="secondary"
-          label="Set up the round"
-          onPress={() =>
-            router.push({ pathname: '/rounds/new', params: { courseCardId: courseCard?.id, teeSetId } })
-          }
-        />
-      )}
+  const footer = (
+    <>
+      <Text variant="captionStrong" align="center" numberOfLines={1} maxFontSizeMultiplier={1}>
+        {dayName}: {plan.title}
+      </Text>
+      <SessionActions
+        day={day}
+        context={context}
+        isToday={day.date === today}
+        planDreadedHole={planDreadedHole}
+      />
+    </>
+  );
+  return (
+    <TournamentFrame tournament={tournament} footer={footer}>
+      <CountdownCard
+        tournament={tournament}
+        schedule={schedule}
+        today={today}
+        selectedDate={day.date}
+        onSelect={setSelectedDate}
+      >
+        {tournament.date === today && (
+          <Button
+            variant="accent"
+            label="Set up the round"
+            onPress={() =>
+              router.push({
+                pathname: '/rounds/new',
+                params: { courseCardId, teeSetId: tournament.teeSetId },
+              })
+            }
+          />
+        )}
+      </CountdownCard>
       {schedule.isReplanned && (
         <Notice
           tone="positive"
@@ -70,96 +83,44 @@ function TournamentPrep({ tournament }: { tournament: Tournament }): ReactNode {
           message="You missed a session, so the plan has been reworked from today."
         />
       )}
-      {nextSession && (
-        <>
-          <SectionHeader
-            title={
-              nextSession.date === today
-                ? 'Today’s session'
-                : `Next session: ${formatSessionDay(nextSession.date, today)}`
-            }
-          />
-          <SessionCard day={nextSession} context={context} isToday={nextSession.date === today} />
-        </>
-      )}
-      {days.length > 0 && (
-        <>
-          <DreadedHoles tournament={tournament} holePlans={holePlans} />
-          <SectionHeader title="Day by day" />
-        </>
-      )}
-    </Column>
+      <Column gap={2}>
+        <SectionHeader title={`${dayName} · ${phaseTexts.label}`} />
+        <Text variant="caption" color="textMuted">
+          {phaseTexts.purpose}
+        </Text>
+      </Column>
+      <PlanCard plan={plan} />
+      <DreadedHoles key={firstRehearsedHole} initialHoleNumber={firstRehearsedHole} tournament={tournament} planDreadedHole={planDreadedHole} />
+    </TournamentFrame>
   );
-  const editButton = (
-    <IconButton
-      icon={Pencil}
-      label="Edit tournament"
-      onPress={() => router.push(`/tournaments/new?tournamentId=${id}`)}
-    />
+}
+
+function PastTournament({ today, schedule, context: { tournament } }: TournamentPrep): ReactNode {
+  const eventRound = findEventRound(tournament, useFinishedRounds());
+  const footer = eventRound ? (
+    <Button label="See the round" onPress={() => router.push(`/rounds/${eventRound.round.id}/summary`)} />
+  ) : (
+    <Button label="Add the round" onPress={() => router.push('/past-round')} />
   );
   return (
-    <Screen
-      header={
-        <ScreenHeader title="Tournament prep" subtitle={courseCard?.course.name} trailing={editButton} />
-      }
-      isScrollable={false}
-    >
-      <FlashList
-        data={days}
-        keyExtractor={(day) => day.date}
-        getItemType={(day) => (day.sessionIndex === null ? 'rest' : 'session')}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={SCREEN_CONTENT_STYLE}
-        ListHeaderComponent={summary}
-        renderItem={({ item, index }) => (
-          <PrepDayRow
-            day={item}
-            previousDay={days[index - 1]}
-            context={context}
-            onOpen={() => setOpenDate(item.date)}
-          />
-        )}
-        ListFooterComponent={
-          <Column gap={16} style={{ paddingTop: 16 }}>
-            {days.length > 0 ? (
-              <AiNotice />
-            ) : (
-              <EmptyState
-                illustration="trophy"
-                title="How did it go?"
-                message="If you didn’t score it here, add the card and your coach will plan from it."
-                actions={[{ label: 'Add the round', onPress: () => router.push('/past-round') }]}
-              />
-            )}
-            <Button
-              variant="danger"
-              size="small"
-              label="Delete tournament"
-              onPress={() => setIsDeleting(true)}
-            />
-          </Column>
+    <TournamentFrame tournament={tournament} footer={footer}>
+      <CountdownCard tournament={tournament} schedule={schedule} today={today} />
+      <EmptyState
+        illustration="trophy"
+        title={eventRound ? `You shot ${computeRoundScore(eventRound).strokes}` : 'How did it go?'}
+        message={
+          eventRound
+            ? 'The summary shows what to work on next.'
+            : 'Add the card and your coach will plan from it.'
         }
       />
-      {openDay && (
-        <Sheet isOpen title={formatSessionDay(openDay.date, today)} onClose={() => setOpenDate(null)}>
-          <SessionCard
-            day={openDay}
-            context={context}
-            isToday={openDay.date === today}
-            onAct={() => setOpenDate(null)}
-          />
-        </Sheet>
-      )}
-      <ConfirmSheet
-        isOpen={isDeleting}
-        title="Delete this tournament?"
-        message="Its schedule goes with it. Sessions you finished stay in your history."
-        confirmLabel="Delete"
-        onConfirm={removeTournament}
-        onClose={() => setIsDeleting(false)}
-      />
-    </Screen>
+    </TournamentFrame>
   );
+}
+
+function SavedTournament({ tournament }: { tournament: Tournament }): ReactNode {
+  const prep = useTournamentPrep(tournament);
+  return prep.schedule.days.length > 0 ? <UpcomingTournament {...prep} /> : <PastTournament {...prep} />;
 }
 
 export function TournamentScreen(): ReactNode {
@@ -167,5 +128,5 @@ export function TournamentScreen(): ReactNode {
     tournamentType,
     useLocalSearchParams<{ tournamentId: string }>().tournamentId,
   );
-  return tournament ? <TournamentPrep tournament={tournament} /> : <NotFoundScreen />;
+  return tournament ? <SavedTournament tournament={tournament} /> : <NotFoundScreen />;
 }

@@ -1,5 +1,11 @@
 import { toCalendarDate } from '@golf/domain/primitives';
-import { listUpcomingTournaments, tournamentType } from '@golf/domain/tournaments';
+import { computeRoundScore, formatToPar } from '@golf/domain/rounds';
+import {
+  findEventRound,
+  listUpcomingTournaments,
+  tournamentType,
+  type Tournament,
+} from '@golf/domain/tournaments';
 import { difference } from 'es-toolkit/array/difference';
 import { orderBy } from 'es-toolkit/array/orderBy';
 import { router } from 'expo-router';
@@ -10,17 +16,44 @@ import { useNow } from '../../services/use-now.ts';
 import { useDocuments } from '../../sync/hooks.ts';
 import {
   Button,
+  Column,
   EmptyState,
   ListCard,
   ListRow,
   Screen,
   ScreenHeader,
   SectionHeader,
+  Text,
 } from '../../ui/index.ts';
 import { useRequireMembership } from '../membership/use-membership.ts';
+import { useFinishedRounds } from '../rounds/use-finished-rounds.ts';
 import { DateTile } from './date-tile.tsx';
 import { formatEventDate } from './prep-text.ts';
 import { UpcomingTournamentCard } from './tournament-card.tsx';
+
+function PastTournamentRow({ tournament, today }: { tournament: Tournament; today: string }): ReactNode {
+  const eventRound = findEventRound(tournament, useFinishedRounds());
+  const score = eventRound && computeRoundScore(eventRound);
+  const result = score ? (
+    <Column align="center">
+      <Text variant="heading" maxFontSizeMultiplier={1.2}>
+        {score.strokes}
+      </Text>
+      <Text variant="micro" color="textMuted">
+        {formatToPar(score.toPar)}
+      </Text>
+    </Column>
+  ) : null;
+  return (
+    <ListRow
+      title={tournament.name}
+      subtitle={`${formatEventDate(tournament.date, today)}${score ? '' : ' · No score'}`}
+      leading={<DateTile date={tournament.date} caption="month" tone="neutral" />}
+      trailing={result}
+      onPress={() => router.push(`/tournaments/${tournament.id}`)}
+    />
+  );
+}
 
 export function TournamentsScreen(): ReactNode {
   const tournaments = useDocuments(tournamentType);
@@ -44,21 +77,15 @@ export function TournamentsScreen(): ReactNode {
           message="Give us the date and the holes you dread. You get a plan for every day from now to the first tee."
         />
       )}
-      {upcomingTournaments.map((tournament) => (
-        <UpcomingTournamentCard key={tournament.id} tournament={tournament} />
+      {upcomingTournaments.map((tournament, index) => (
+        <UpcomingTournamentCard key={tournament.id} tournament={tournament} isFeatured={index === 0} />
       ))}
       {pastTournaments.length > 0 && (
         <>
           <SectionHeader title="Past events" />
           <ListCard>
-            {pastTournaments.map(({ id, name, date }) => (
-              <ListRow
-                key={id}
-                title={name}
-                subtitle={formatEventDate(date, today)}
-                leading={<DateTile date={date} caption="month" tone="neutral" />}
-                onPress={() => router.push(`/tournaments/${id}`)}
-              />
+            {pastTournaments.map((tournament) => (
+              <PastTournamentRow key={tournament.id} tournament={tournament} today={today} />
             ))}
           </ListCard>
         </>
