@@ -71,7 +71,11 @@ export const scenes: Scenes = {
   'game-plan--overview': openOverview,
   async 'game-plan--keys'(context) {
     await openOverview(context);
-    await scrollToText(context, 'Off the tee');
+    await scrollToText(context, /^Be patient on/);
+  },
+  async 'game-plan--routes'(context) {
+    await openOverview(context);
+    await context.page.getByText('Tee to green').evaluate((element) => element.scrollIntoView());
   },
   'game-plan--dogleg': (context) => openHole(context, 7),
   'game-plan--par-5': (context) => openHole(context, 2),
@@ -79,10 +83,9 @@ export const scenes: Scenes = {
   'game-plan--double-hazard': (context) => openHole(context, 4),
   'game-plan--lay-up-in-meters': (context) => openHole(context, 5, { distanceUnit: 'meters' }),
   'game-plan--neutral-hole': (context) => openHole(context, 6),
-  'game-plan--neutral-par-3': (context) => openHole(context, 8),
   async 'game-plan--hole-details'(context) {
     await openHole(context, 1);
-    await scrollToText(context, 'Behind the advice');
+    await tapButton(context.page, 'Show the details');
   },
   async 'game-plan--regenerate-during-play'(context) {
     const round = await planRound(context);

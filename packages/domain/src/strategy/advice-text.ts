@@ -1,6 +1,6 @@
 import { upperFirst } from 'es-toolkit/string/upperFirst';
 
-import { formatCount, formatDistance, getItemAt, type DistanceUnit } from '../primitives/index.ts';
+import { formatDistance, getItemAt, type DistanceUnit } from '../primitives/index.ts';
 import type { ProfileSettings } from '../profile/index.ts';
 import { CLUBS, type ClubId } from './bag.ts';
 import type { AimLine, HoleAdvice, HoleStrategy, PlannedShot, RiskLevel, Side, Threat } from './game-plan.ts';
@@ -36,7 +36,9 @@ const THREAT_SUBJECTS: Record<HazardKind, string> = {
 };
 
 /** A smaller difference is within the integration error. */
-const MIN_NOTABLE_STROKES = 0.03;
+const MIN_NOTABLE_STROKES = 0.05;
+/** The model's inputs are too rough to put a figure on a smaller difference. */
+const MIN_QUOTED_STROKES = 0.15;
 const MAX_HARD_STROKE_INDEX = 4;
 
 type Reader = Pick<ProfileSettings, 'handedness' | 'distanceUnit'>;
@@ -132,34 +134,13 @@ export function explainHolePlan(hole: HoleStrategy, reader: Reader): string {
     : explainOpenHole(hole, reader);
 }
 
-function formatChance(chance: number): string {
-  return `${Math.round(chance * 100)}%`;
-}
-
 /** States what the next-best club costs, or null when the bag offers none. */
 export function describeAlternative({ alternative }: HoleAdvice): string | null {
   if (!alternative) return null;
   const { label } = CLUBS[alternative.clubId];
   const strokes = Math.abs(alternative.extraStrokes);
+  const isWorse = alternative.extraStrokes > 0;
   if (strokes < MIN_NOTABLE_STROKES) return `${label} scores about the same.`;
-  return alternative.extraStrokes > 0
-    ? `${label} costs ${strokes.toFixed(2)} shots more.`
-    : `${label} would save ${strokes.toFixed(2)} shots on average.`;
-}
-
-/** Compares how often the two tee shots find a recorded hazard. Null when neither does. */
-export function describeHazardChance({ alternative, hazardChance }: HoleAdvice): string | null {
-  if (hazardChance === 0 && !alternative?.hazardChance) return null;
-  const comparison =
-    alternative && alternative.hazardChance !== hazardChance
-      ? `, against ${formatChance(alternative.hazardChance)} with ${getClubName(alternative.clubId)}`
-      : '';
-  return `${formatChance(hazardChance)} find trouble${comparison}.`;
-}
-
-export function describePastScores({ pastScores }: HoleStrategy): string | null {
-  return (
-    pastScores &&
-    `You average ${pastScores.averageStrokes.toFixed(1)} here over ${formatCount(pastScores.playCount, 'visit')}.`
-  );
+  if (strokes < MIN_QUOTED_STROKES) return `${label} scores slightly ${isWorse ? 'worse' : 'better'}.`;
+  return `${label} ${isWorse ? 'costs' : 'would save'} about ${strokes.toFixed(1)} shots.`;
 }

@@ -1,5 +1,6 @@
 export * from './clip.ts';
 export * from './failure.ts';
+export * from './fault-trend.ts';
 export * from './faults.ts';
 export * from './findings.ts';
 export * from './playback.ts';

@@ -12,6 +12,7 @@ import {
   ScreenHeader,
   Stepper,
   Text,
+  useIsShortWindow,
   type ButtonProps,
 } from '../../ui/index.ts';
 import { useRequireMembership } from '../membership/use-membership.ts';
@@ -38,6 +39,7 @@ interface BagSetupScreenProps {
 /** Seeds a whole bag from one 7-iron distance. */
 export function BagSetupScreen({ title, secondaryAction, onSaved }: BagSetupScreenProps): ReactNode {
   const { level, distanceUnit } = useProfile();
+  const isShortWindow = useIsShortWindow();
   const saveClubs = useSaveClubs();
   const requireMembership = useRequireMembership();
   const typicalDistance = convertDistance(TYPICAL_SEVEN_IRON_YARDS[level], 'yards', distanceUnit);
@@ -69,8 +71,8 @@ export function BagSetupScreen({ title, secondaryAction, onSaved }: BagSetupScre
           onChange={setDistance}
         />
       </Card>
-      <Card variant="hero">
-        <FlightArcs clubs={clubs} />
+      <Card variant="hero" style={{ flexGrow: 1, justifyContent: 'flex-end' }}>
+        <FlightArcs clubs={clubs} canvasHeight={isShortWindow ? 90 : 190} />
         <Row justify="space-between" align="flex-start">
           {clubs
             .filter(({ clubId }) => PREVIEW_CLUB_IDS.includes(clubId))

@@ -1,16 +1,22 @@
-import type { Round } from '@golf/domain/rounds';
+import type { Player, Round } from '@golf/domain/rounds';
 import { router } from 'expo-router';
-import Route from 'lucide-react-native/icons/route';
 import { useCallback, useEffect, type ReactNode } from 'react';
 
 import { ConnectionError, getErrorMessage } from '../../services/api-client.ts';
-import { EmptyState, ErrorState, LoadingState, LockedState, Notice, OfflineState } from '../../ui/index.ts';
+import { EmptyState, ErrorState, LockedState, OfflineState } from '../../ui/index.ts';
 import { useMembershipStatus } from '../membership/use-membership.ts';
 import { AdviceRuleNotice } from './advice-rule-notice.tsx';
+import { PlanningCard } from './planning-card.tsx';
 import { usePlanGeneration } from './use-game-plan.ts';
 
+interface FirstPlanProps {
+  round: Round;
+  player: Player;
+  hasPlayStarted: boolean;
+}
+
 /** Generates a round's first plan at once, or on request when play has already started. */
-export function FirstPlan({ round, hasPlayStarted }: { round: Round; hasPlayStarted: boolean }): ReactNode {
+export function FirstPlan({ round, player, hasPlayStarted }: FirstPlanProps): ReactNode {
   const isMember = useMembershipStatus() === 'active';
   const { mutate, error, isIdle } = usePlanGeneration(round.id);
   const generatePlan = useCallback(
@@ -37,14 +43,7 @@ export function FirstPlan({ round, hasPlayStarted }: { round: Round; hasPlayStar
       />
     );
   if (error) return <ErrorState message={getErrorMessage(error)} onRetry={generatePlan} />;
-  if (!isIdle || !hasPlayStarted) {
-    return (
-      <>
-        <Notice tone="positive" icon={Route} message="Comparing clubs and lines on every hole…" />
-        <LoadingState label="Planning your round" blockHeights={[146, 204, 200]} />
-      </>
-    );
-  }
+  if (!isIdle || !hasPlayStarted) return <PlanningCard round={round} player={player} />;
   return (
     <>
       <AdviceRuleNotice />

@@ -155,7 +155,7 @@ function RoundPlan(props: RoundProps): ReactNode {
     );
   return (
     <PlanFrame {...props}>
-      <FirstPlan round={props.round} hasPlayStarted={hasPlayStarted(props)} />
+      <FirstPlan {...props} hasPlayStarted={hasPlayStarted(props)} />
     </PlanFrame>
   );
 }

@@ -1,8 +1,12 @@
 import { summarizeWeather, type HolePlan } from '@golf/domain/strategy';
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Wind from 'lucide-react-native/icons/wind';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import {
   AiNotice,
@@ -15,17 +19,24 @@ import {
   Text,
   Touchable,
 } from '../../ui/index.ts';
-import { HoleMap } from '../hole-map/hole-map.tsx';
+import { FittedHoleMap } from '../hole-map/fitted-hole-map.tsx';
 import { useMapColors } from '../hole-map/map-colors.ts';
 import { useProfile } from '../profile/use-profile.ts';
-import { HoleDetails, HoleSummary } from './hole-advice.tsx';
+import { HoleDetails } from './hole-details.tsx';
+import { HoleSummary } from './hole-summary.tsx';
 
-/** The summary, and the top of the next card as a hint to scroll. */
-const VISIBLE_PANEL_HEIGHT = 216;
-const MIN_MAP_HEIGHT = 330;
+const MIN_MAP_HEIGHT = 280;
 const PANEL_OVERLAP = RADIUS.hero;
 /** Trouble behind the green needs more room below the weather badge. */
 const MAP_INSETS_TOP = { clear: 38, guarded: 52 };
+
+function MapButton({ icon, label, onPress }: { icon: LucideIcon; label: string; onPress(): void }): ReactNode {
+  return (
+    <Touchable aria-label={label} style={[useStyles().mapButton, { backgroundColor: useMapColors().label }]} onPress={onPress}>
+      <Icon icon={icon} color="onHero" />
+    </Touchable>
+  );
+}
 
 interface HolePageProps {
   hole: HolePlan;
@@ -48,34 +59,44 @@ export function HolePage({
   const styles = useStyles();
   const mapColors = useMapColors();
   const { distanceUnit } = useProfile();
+  const scrollRef = useRef<ScrollView>(null);
+  const isMotionReduced = useReducedMotion();
   return (
-    <ScrollView style={{ width, height }} bounces={false} showsVerticalScrollIndicator={false}>
-      <HoleMap
-        hole={hole}
-        width={width}
-        height={Math.max(MIN_MAP_HEIGHT, height - VISIBLE_PANEL_HEIGHT) + PANEL_OVERLAP}
-        insetTop={hole.layout.greenHazards.long ? MAP_INSETS_TOP.guarded : MAP_INSETS_TOP.clear}
-        insetBottom={PANEL_OVERLAP + 6}
-        labelUnit={distanceUnit}
-      />
-      <Touchable
-        aria-label="Back to the overview"
-        style={[styles.overviewButton, { backgroundColor: mapColors.label }]}
-        onPress={onShowOverview}
-      >
-        <Icon icon={ChevronLeft} color="onHero" />
-      </Touchable>
-      {hole.weather && (
-        <Row gap={6} style={[styles.weather, { backgroundColor: mapColors.label }]}>
-          <Icon icon={Wind} size={15} color="onHero" />
-          <Text variant="captionStrong" color="onHero" maxFontSizeMultiplier={1}>
-            {summarizeWeather(hole.weather, distanceUnit)}
-          </Text>
-        </Row>
-      )}
+    <ScrollView ref={scrollRef} style={{ width, height }} bounces={false} showsVerticalScrollIndicator={false}>
+      <View style={{ minHeight: height }}>
+        <FittedHoleMap
+          hole={hole}
+          insetTop={hole.layout.greenHazards.long ? MAP_INSETS_TOP.guarded : MAP_INSETS_TOP.clear}
+          insetBottom={PANEL_OVERLAP + 6}
+          labelUnit={distanceUnit}
+          style={styles.map}
+        >
+          <Row justify="space-between">
+            <MapButton icon={ChevronLeft} label="Back to the overview" onPress={onShowOverview} />
+            {hole.weather && (
+              <Row gap={6} style={[styles.weather, { backgroundColor: mapColors.label }]}>
+                <Icon icon={Wind} size={15} color="onHero" />
+                <Text variant="captionStrong" color="onHero" maxFontSizeMultiplier={1}>
+                  {summarizeWeather(hole.weather, distanceUnit)}
+                </Text>
+              </Row>
+            )}
+          </Row>
+          <Row justify={onEditLayout ? 'space-between' : 'flex-end'}>
+            {onEditLayout && <MapButton icon={PencilLine} label="Edit the layout" onPress={onEditLayout} />}
+            <MapButton
+              icon={ChevronDown}
+              label="Show the details"
+              onPress={() => scrollRef.current?.scrollTo({ y: height - PANEL_OVERLAP, animated: !isMotionReduced })}
+            />
+          </Row>
+        </FittedHoleMap>
+        <View style={[styles.panel, styles.summary]}>
+          {notice}
+          <HoleSummary hole={hole} />
+        </View>
+      </View>
       <View style={styles.panel}>
-        {notice}
-        <HoleSummary hole={hole} />
         <HoleDetails hole={hole} onEditLayout={onEditLayout} />
         <AiNotice />
       </View>
@@ -84,31 +105,22 @@ export function HolePage({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  overviewButton: {
-    position: 'absolute',
-    top: 8,
-    left: SCREEN_MARGIN,
+  map: {
+    flexGrow: 1,
+    minHeight: MIN_MAP_HEIGHT,
+    justifyContent: 'space-between',
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingTop: 8,
+    paddingBottom: PANEL_OVERLAP + 12,
+  },
+  mapButton: {
     width: MIN_TARGET_SIZE,
     height: MIN_TARGET_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.pill,
   },
-  weather: {
-    position: 'absolute',
-    top: 13,
-    right: SCREEN_MARGIN,
-    height: 34,
-    paddingHorizontal: 12,
-    borderRadius: RADIUS.pill,
-  },
-  panel: {
-    gap: 12,
-    marginTop: -PANEL_OVERLAP,
-    paddingHorizontal: SCREEN_MARGIN,
-    paddingVertical: 18,
-    borderTopLeftRadius: PANEL_OVERLAP,
-    borderTopRightRadius: PANEL_OVERLAP,
-    backgroundColor: colors.background,
-  },
+  weather: { height: 34, paddingHorizontal: 12, borderRadius: RADIUS.pill },
+  panel: { gap: 12, paddingHorizontal: SCREEN_MARGIN, paddingBottom: 8, backgroundColor: colors.background },
+  summary: { marginTop: -PANEL_OVERLAP, paddingTop: 18, borderTopLeftRadius: PANEL_OVERLAP, borderTopRightRadius: PANEL_OVERLAP },
 }));

@@ -1,14 +1,10 @@
-import { formatCount, getItemAt } from '@golf/domain/primitives';
+import { formatCount } from '@golf/domain/primitives';
 import { formatToPar } from '@golf/domain/rounds';
 import {
-  describeHoleFacts,
-  describeRoundKey,
-  describeShot,
   RISK_LEVEL_LABELS,
   type GamePlan,
 } from '@golf/domain/strategy';
 import { sumBy } from 'es-toolkit/math/sumBy';
-import { upperFirst } from 'es-toolkit/string/upperFirst';
 import { router } from 'expo-router';
 import Backpack from 'lucide-react-native/icons/backpack';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -18,8 +14,6 @@ import {
   AiNotice,
   Button,
   Card,
-  CoachAvatar,
-  Column,
   IconTile,
   ListCard,
   ListRow,
@@ -29,9 +23,9 @@ import {
 } from '../../ui/index.ts';
 import { HoleLayoutsRow } from '../hole-layout/hole-layouts-row.tsx';
 import type { LayoutEditorLink } from '../hole-layout/use-course-layout.ts';
-import { useProfile } from '../profile/use-profile.ts';
 import { HoleCarousel } from './hole-carousel.tsx';
-import { NumberTile } from './number-tile.tsx';
+import { RoundKeys } from './round-keys.tsx';
+import { RouteList } from './route-list.tsx';
 
 interface PlanOverviewProps {
   gamePlan: GamePlan;
@@ -69,58 +63,16 @@ function TargetCard({ gamePlan: { holes, riskLevel }, onRegenerate }: PlanOvervi
   );
 }
 
-function KeysCard({ gamePlan: { keys, recentRoundCount } }: { gamePlan: GamePlan }): ReactNode {
-  const { coachStyle } = useProfile();
-  return (
-    <ListCard>
-      <ListRow
-        title="Three keys for the round"
-        subtitle={
-          recentRoundCount > 0
-            ? `From ${formatCount(recentRoundCount, 'recent round')}. AI may be wrong.`
-            : 'Score a round to make these personal. AI may be wrong.'
-        }
-        leading={<CoachAvatar coachStyle={coachStyle} size={36} />}
-      />
-      {keys.map((key, index) => {
-        const { title, text } = describeRoundKey(key, coachStyle);
-        return (
-          <ListRow key={key.kind} title={title} subtitle={text} leading={<NumberTile value={index + 1} />} />
-        );
-      })}
-    </ListCard>
-  );
-}
-
 export function PlanOverview(props: PlanOverviewProps): ReactNode {
   const { gamePlan, onSelectHole, layoutLink } = props;
   const { holes, clubs, weatherTownName } = gamePlan;
-  const { distanceUnit } = useProfile();
   return (
     <>
       <TargetCard {...props} />
       <HoleCarousel holes={holes} onSelect={onSelectHole} />
-      <KeysCard gamePlan={gamePlan} />
-      <SectionHeader title="Off the tee" />
-      <ListCard>
-        {holes.map((hole, index) => (
-          <ListRow
-            key={index}
-            title={upperFirst(describeShot(getItemAt(hole.shots, 0)))}
-            subtitle={describeHoleFacts(hole, distanceUnit)}
-            leading={<NumberTile value={hole.holeNumber} />}
-            trailing={
-              <Column align="center">
-                <Text variant="micro" color="textMuted" maxFontSizeMultiplier={1.2}>
-                  Target
-                </Text>
-                <Text variant="subheading">{hole.targetScore}</Text>
-              </Column>
-            }
-            onPress={() => onSelectHole(index)}
-          />
-        ))}
-      </ListCard>
+      <RoundKeys gamePlan={gamePlan} />
+      <SectionHeader title="Tee to green" />
+      <RouteList holes={holes} onSelect={onSelectHole} />
       <SectionHeader title="Sharpen this plan" />
       <ListCard>
         {layoutLink && <HoleLayoutsRow {...layoutLink} />}

@@ -15,7 +15,6 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { useDocument, useEnqueueMutation } from '../../sync/hooks.ts';
 import {
-  Column,
   IconButton,
   navigateBack,
   NotFoundScreen,
@@ -26,8 +25,9 @@ import {
   SegmentedControl,
   Sheet,
   Text,
+  useIsShortWindow,
 } from '../../ui/index.ts';
-import { HoleMap } from '../hole-map/hole-map.tsx';
+import { FittedHoleMap } from '../hole-map/fitted-hole-map.tsx';
 import { useRequireMembership } from '../membership/use-membership.ts';
 import { useProfile } from '../profile/use-profile.ts';
 import { GreenControls } from './green-controls.tsx';
@@ -43,14 +43,16 @@ const TAB_OPTIONS = [
   { value: 'green', label: 'Green' },
 ] as const;
 const TAB_CONTROLS = { shape: ShapeControls, hazards: HazardControls, green: GreenControls };
-const MAP_HEIGHT_SHARE = 0.275;
+/** Shares of the window's height. The map also takes any height that the controls leave. */
+const MIN_MAP_SHARES = { short: 0.27, tall: 0.37 };
 
 type EditorParams = { courseCardId: string; holeNumber?: string; teeSetId?: string; roundId?: string };
 
 function LayoutEditor({ course, params }: { course: Course; params: EditorParams }): ReactNode {
   const { courseCardId, teeSetId = null } = params;
   const { distanceUnit } = useProfile();
-  const { width, height } = useWindowDimensions();
+  const { height } = useWindowDimensions();
+  const minMapShare = useIsShortWindow() ? MIN_MAP_SHARES.short : MIN_MAP_SHARES.tall;
   const enqueueMutation = useEnqueueMutation();
   const requireMembership = useRequireMembership();
   const courseLayout = useCourseLayout(courseCardId);
@@ -80,15 +82,7 @@ function LayoutEditor({ course, params }: { course: Course; params: EditorParams
   );
   return (
     <Screen header={header} footer={footer} isScrollable={false}>
-      <Column gap={10} style={styles.preview}>
-        <View style={styles.map}>
-          <HoleMap
-            hole={hole}
-            width={width - 2 * SCREEN_MARGIN}
-            height={height * MAP_HEIGHT_SHARE}
-            insetTop={12}
-          />
-        </View>
+      <View style={styles.tabs}>
         <SegmentedControl
           label="Part of the hole"
           variant="tabs"
@@ -96,8 +90,9 @@ function LayoutEditor({ course, params }: { course: Course; params: EditorParams
           value={tab}
           onChange={(selectedTab) => setTab(selectedTab)}
         />
-      </Column>
-      <ScrollView key={`${holeNumber}-${tab}`} contentContainerStyle={styles.controls}>
+      </View>
+      <FittedHoleMap hole={hole} insetTop={12} style={[styles.map, { minHeight: height * minMapShare }]} />
+      <ScrollView key={`${holeNumber}-${tab}`} style={{ flexGrow: 0 }} contentContainerStyle={styles.controls}>
         <Controls
           hole={hole}
           onChange={(changes) =>
@@ -138,7 +133,7 @@ export function HoleLayoutScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  preview: { paddingHorizontal: SCREEN_MARGIN },
-  map: { borderRadius: RADIUS.hero, overflow: 'hidden' },
+  tabs: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: 10 },
+  map: { flexGrow: 1, marginHorizontal: SCREEN_MARGIN, borderRadius: RADIUS.hero },
   controls: { gap: 12, paddingHorizontal: SCREEN_MARGIN, paddingVertical: 12 },
 });

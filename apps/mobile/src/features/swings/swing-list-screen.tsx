@@ -1,8 +1,8 @@
+import { findFaultTrend } from '@golf/domain/swings';
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import Video from 'lucide-react-native/icons/video';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { useNow } from '../../services/use-now.ts';
 import {
@@ -11,10 +11,12 @@ import {
   EmptyState,
   Screen,
   SCREEN_CONTENT_STYLE,
+  SCREEN_MARGIN,
   ScreenHeader,
 } from '../../ui/index.ts';
 import { useRequireMembership } from '../membership/use-membership.ts';
-import { SwingRow } from './swing-row.tsx';
+import { FaultTrendCard } from './gallery/fault-trend-card.tsx';
+import { SwingTile, TILE_MARGIN } from './gallery/swing-tile.tsx';
 import { useSwings } from './use-swings.ts';
 
 export function SwingListScreen(): ReactNode {
@@ -41,17 +43,18 @@ export function SwingListScreen(): ReactNode {
     );
   }
 
+  const faultTrend = findFaultTrend(swings);
   return (
     <Screen header={header} footer={<Button {...filmAction} />} isScrollable={false}>
       <FlashList
         data={swings}
         keyExtractor={({ id }) => id}
         maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={SCREEN_CONTENT_STYLE}
+        numColumns={2}
+        contentContainerStyle={{ ...SCREEN_CONTENT_STYLE, paddingHorizontal: SCREEN_MARGIN - TILE_MARGIN }}
+        ListHeaderComponent={faultTrend && <FaultTrendCard faultTrend={faultTrend} now={now} style={{ marginHorizontal: TILE_MARGIN, marginBottom: 8 }} />}
         renderItem={({ item: swing }) => (
-          <View style={{ paddingBottom: 10 }}>
-            <SwingRow swing={swing} now={now} onPress={() => router.push(`/swings/${swing.id}`)} />
-          </View>
+          <SwingTile swing={swing} now={now} onPress={() => router.push(`/swings/${swing.id}`)} />
         )}
       />
     </Screen>

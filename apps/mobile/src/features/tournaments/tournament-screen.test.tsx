@@ -43,7 +43,7 @@ describe('Tournament Prep', () => {
 
   it('deletes an overdue session with its tournament', async () => {
     const tournament = buildTournament({ savedOn: '2026-05-01' });
-    const plan = buildPracticePlan({ source: 'tournament', sourceId: tournament.id, status: 'planned', scheduledOn: '2026-05-12' });
+    const plan = buildPracticePlan(['hole-walkthrough'], { source: 'tournament', sourceId: tournament.id, status: 'planned', scheduledOn: '2026-05-12' });
     const { services } = await renderTournament(tournament, [practicePlanType, plan]);
     await fireEvent.press(await screen.findByRole('button', { name: 'Delete tournament' }));
 

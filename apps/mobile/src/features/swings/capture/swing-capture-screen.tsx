@@ -1,6 +1,5 @@
 import {
   MAX_CLIP_SECONDS,
-  SWING_CLUB_LABELS,
   SWING_CLUBS,
   SWING_VIEW_LABELS,
   SWING_VIEWS,
@@ -18,7 +17,6 @@ import { useLocalValue, useSyncStatus } from '../../../sync/hooks.ts';
 import type { LocalValue } from '../../../sync/local-values.ts';
 import {
   Button,
-  Chip,
   Column,
   Notice,
   Row,
@@ -31,6 +29,7 @@ import {
 import { MembersOnly } from '../../membership/members-only.tsx';
 import { useProfile } from '../../profile/use-profile.ts';
 import { CameraGuide } from './camera-guide.tsx';
+import { ClubPicker } from './club-picker.tsx';
 import { useClipSubmission } from './use-clip-submission.ts';
 
 const TITLE = 'Film a swing';
@@ -119,17 +118,7 @@ function CaptureForm(): ReactNode {
         </Text>
       </Column>
       <SectionHeader title="Club" />
-      <Row role="radiogroup" aria-label="Club" gap={8} canWrap>
-        {SWING_CLUBS.map((club) => (
-          <Chip
-            key={club}
-            role="radio"
-            label={SWING_CLUB_LABELS[club]}
-            isSelected={club === setup.club}
-            onPress={() => setSetup({ ...setup, club })}
-          />
-        ))}
-      </Row>
+      <ClubPicker value={setup.club} onChange={(club) => setSetup({ ...setup, club })} />
     </Screen>
   );
 }

@@ -2,10 +2,11 @@ import { type AnalyzedSwing, isAnalyzed, SWING_VIEW_LABELS } from '@golf/domain/
 import { type Href, router } from 'expo-router';
 import Columns2 from 'lucide-react-native/icons/columns-2';
 import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 
 import { useNow } from '../../../services/use-now.ts';
-import { EmptyState, IconButton, Sheet } from '../../../ui/index.ts';
-import { SwingRow } from '../swing-row.tsx';
+import { EmptyState, IconButton, Row, Sheet } from '../../../ui/index.ts';
+import { SwingTile, TILE_MARGIN } from '../gallery/swing-tile.tsx';
 import { useSwings } from '../use-swings.ts';
 
 // The sheet is not virtualized. An older swing can be compared with these from its own screen.
@@ -28,14 +29,13 @@ export function CompareButton({ swing }: { swing: AnalyzedSwing }): ReactNode {
     <>
       <IconButton icon={Columns2} label="Compare with another swing" onPress={() => setIsOpen(true)} />
       <Sheet isOpen={isOpen} title="Compare with" onClose={() => setIsOpen(false)}>
-        {choices.map((other) => (
-          <SwingRow
-            key={other.id}
-            swing={other}
-            now={now}
-            onPress={() => openScreen(`/swings/compare?firstId=${swing.id}&secondId=${other.id}`)}
-          />
-        ))}
+        <Row gap={0} align="stretch" canWrap style={{ margin: -TILE_MARGIN }}>
+          {choices.map((other) => (
+            <View key={other.id} style={{ width: '50%' }}>
+              <SwingTile swing={other} now={now} onPress={() => openScreen(`/swings/compare?firstId=${swing.id}&secondId=${other.id}`)} />
+            </View>
+          ))}
+        </Row>
         {choices.length === 0 && (
           <EmptyState
             illustration="camera"

@@ -1,0 +1,105 @@
+import { formatCount, formatDistance, getItemAt } from '@golf/domain/primitives';
+import { AIM_LABELS, CLUBS, describeAlternative, describeWeather, isNeutralLayout, type HolePlan } from '@golf/domain/strategy';
+import CloudSun from 'lucide-react-native/icons/cloud-sun';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
+import type { ReactNode } from 'react';
+
+import { Card, Column, Divider, IconTile, ListCard, ListRow, Notice, ProgressRing, Row, Text, useTheme } from '../../ui/index.ts';
+import { useProfile } from '../profile/use-profile.ts';
+import { AdviceFigure } from './advice-figure.tsx';
+import { RouteStrip } from './route-strip.tsx';
+
+function RouteCard({ hole }: { hole: HolePlan }): ReactNode {
+  const { distanceUnit } = useProfile();
+  const { shots, expectedStrokes, pastScores } = hole;
+  return (
+    <Card>
+      <Text role="heading" variant="subheading">
+        Shot by shot
+      </Text>
+      <RouteStrip hole={hole} />
+      <Row align="flex-start" canWrap>
+        {shots.map(({ clubId, distanceYards, aim, missSide }, index) => (
+          <Column key={index} accessible style={{ flexGrow: distanceYards, flexBasis: 0, minWidth: 84 }}>
+            <Text variant="bodyStrong" maxFontSizeMultiplier={1.3}>{CLUBS[clubId].label}</Text>
+            <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.3}>
+              {formatDistance(distanceYards, distanceUnit)}
+              {`\n${AIM_LABELS[aim]}`}
+              {missSide && `\nMiss ${missSide}`}
+            </Text>
+          </Column>
+        ))}
+      </Row>
+      <Divider />
+      <Row>
+        <AdviceFigure label="Expected" value={expectedStrokes.toFixed(1)} />
+        {pastScores && (
+          <AdviceFigure
+            label="Your average"
+            value={`${pastScores.averageStrokes.toFixed(1)} in ${formatCount(pastScores.playCount, 'visit')}`}
+          />
+        )}
+      </Row>
+    </Card>
+  );
+}
+
+/** The chosen tee shot against the next-best club. */
+function TeeShotCard({ hole }: { hole: HolePlan }): ReactNode {
+  const { colors } = useTheme();
+  const { shots, alternative } = hole;
+  const options = [{ ...getItemAt(shots, 0), hazardChance: hole.hazardChance }, ...(alternative ? [alternative] : [])];
+  return (
+    <Card>
+      <Column gap={2}>
+        <Text role="heading" variant="subheading">
+          Off the tee
+        </Text>
+        <Text variant="caption" color="textMuted">
+          About half of your tee shots finish inside the dashed ring. {describeAlternative(hole)}
+        </Text>
+      </Column>
+      {options.some(({ hazardChance }) => hazardChance > 0) && (
+        <Row canWrap>
+          {options.map(({ clubId, hazardChance }) => (
+            <Row key={clubId} gap={8} style={{ flexGrow: 1 }}>
+              <ProgressRing label={`Trouble with ${CLUBS[clubId].label}`} fraction={hazardChance} size={52} strokeWidth={5} color={colors.danger}>
+                <Text variant="captionStrong" maxFontSizeMultiplier={1}>
+                  {Math.round(hazardChance * 100)}%
+                </Text>
+              </ProgressRing>
+              <Column>
+                <Text variant="bodyStrong">{CLUBS[clubId].label}</Text>
+                <Text variant="caption" color="textMuted">
+                  finds trouble
+                </Text>
+              </Column>
+            </Row>
+          ))}
+        </Row>
+      )}
+    </Card>
+  );
+}
+
+/** The following shots and the evidence. `onEditLayout` is absent when the round has no Course Card. */
+export function HoleDetails({ hole, onEditLayout }: { hole: HolePlan; onEditLayout?(): void }): ReactNode {
+  const { distanceUnit } = useProfile();
+  return (
+    <>
+      {onEditLayout && isNeutralLayout(hole.layout) && (
+        <ListCard>
+          <ListRow
+            title="Add water, sand or a dogleg"
+            subtitle="This is a plain hole until you describe it."
+            leading={<IconTile icon={PencilLine} />}
+            onPress={onEditLayout}
+          />
+        </ListCard>
+      )}
+      <RouteCard hole={hole} />
+      <TeeShotCard hole={hole} />
+      {hole.weather && <Notice icon={CloudSun} message={describeWeather(hole.weather, distanceUnit)} />}
+    </>
+  );
+}
