@@ -128,10 +128,7 @@ function planShots(model: ShotModel, teeOptions: ShotOption[]): PlannedShot[] {
   let shot = createPlannedShot(model, teeOptions);
   const shots = [shot];
   while (shot.target !== 'green' && shots.length < MAX_SHOT_COUNT) {
-    shot = createPlannedShot(
-      model,
-      rankShots(model, { along: shot.along, offset: shot.offset }),
-    );
+    shot = createPlannedShot(model, rankShots(model, { along: shot.along, offset: shot.offset }));
     shots.push(shot);
   }
   return shots;

@@ -52,7 +52,11 @@ const DRIVE_SEARCH: SearchSettings = {
   errors: createShotErrors(178),
 };
 // Aim lines on a green are close together, so telling them apart takes more points than on a fairway.
-const TEE_TO_GREEN_SEARCH: SearchSettings = { ...DRIVE_SEARCH, shortlistCount: 2, errors: createShotErrors(466) };
+const TEE_TO_GREEN_SEARCH: SearchSettings = {
+  ...DRIVE_SEARCH,
+  shortlistCount: 2,
+  errors: createShotErrors(466),
+};
 const APPROACH_SEARCH: SearchSettings = { ...DRIVE_SEARCH, fullSwingCount: 4, shortlistCount: 2 };
 const ADVANCE_SEARCH: SearchSettings = { ...APPROACH_SEARCH, errors: createShotErrors(68) };
 const TABLE_SEARCH: SearchSettings = {
@@ -95,7 +99,11 @@ function listSwings({ clubs, terrain }: ShotModel, origin: HolePosition, fullSwi
 }
 
 /** Evaluates each swing from `origin` down the middle, and the best ones on the other aim lines. The best is first. */
-export function rankShots(model: ShotModel, origin: HolePosition, search = selectSearch(model, origin)): ShotOption[] {
+export function rankShots(
+  model: ShotModel,
+  origin: HolePosition,
+  search = selectSearch(model, origin),
+): ShotOption[] {
   function evaluateOption({ clubId, distanceYards }: Club, aim: AimLine): ShotOption {
     const halfWidth = isAimedAtGreen(model.terrain, { clubId, distanceYards, origin })
       ? GREEN_AIM_YARDS

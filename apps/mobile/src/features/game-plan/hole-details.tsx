@@ -1,10 +1,29 @@
 import { formatCount, formatDistance, getItemAt } from '@golf/domain/primitives';
-import { AIM_LABELS, CLUBS, describeAlternative, describeWeather, isNeutralLayout, type HolePlan } from '@golf/domain/strategy';
+import {
+  AIM_LABELS,
+  CLUBS,
+  describeAlternative,
+  describeWeather,
+  isNeutralLayout,
+  type HolePlan,
+} from '@golf/domain/strategy';
 import CloudSun from 'lucide-react-native/icons/cloud-sun';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import type { ReactNode } from 'react';
 
-import { Card, Column, Divider, IconTile, ListCard, ListRow, Notice, ProgressRing, Row, Text, useTheme } from '../../ui/index.ts';
+import {
+  Card,
+  Column,
+  Divider,
+  IconTile,
+  ListCard,
+  ListRow,
+  Notice,
+  ProgressRing,
+  Row,
+  Text,
+  useTheme,
+} from '../../ui/index.ts';
 import { useProfile } from '../profile/use-profile.ts';
 import { AdviceFigure } from './advice-figure.tsx';
 import { RouteStrip } from './route-strip.tsx';
@@ -21,7 +40,9 @@ function RouteCard({ hole }: { hole: HolePlan }): ReactNode {
       <Row align="flex-start" canWrap>
         {shots.map(({ clubId, distanceYards, aim, missSide }, index) => (
           <Column key={index} accessible style={{ flexGrow: distanceYards, flexBasis: 0, minWidth: 84 }}>
-            <Text variant="bodyStrong" maxFontSizeMultiplier={1.3}>{CLUBS[clubId].label}</Text>
+            <Text variant="bodyStrong" maxFontSizeMultiplier={1.3}>
+              {CLUBS[clubId].label}
+            </Text>
             <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.3}>
               {formatDistance(distanceYards, distanceUnit)}
               {`\n${AIM_LABELS[aim]}`}
@@ -48,7 +69,10 @@ function RouteCard({ hole }: { hole: HolePlan }): ReactNode {
 function TeeShotCard({ hole }: { hole: HolePlan }): ReactNode {
   const { colors } = useTheme();
   const { shots, alternative } = hole;
-  const options = [{ ...getItemAt(shots, 0), hazardChance: hole.hazardChance }, ...(alternative ? [alternative] : [])];
+  const options = [
+    { ...getItemAt(shots, 0), hazardChance: hole.hazardChance },
+    ...(alternative ? [alternative] : []),
+  ];
   return (
     <Card>
       <Column gap={2}>
@@ -63,7 +87,13 @@ function TeeShotCard({ hole }: { hole: HolePlan }): ReactNode {
         <Row canWrap>
           {options.map(({ clubId, hazardChance }) => (
             <Row key={clubId} gap={8} style={{ flexGrow: 1 }}>
-              <ProgressRing label={`Trouble with ${CLUBS[clubId].label}`} fraction={hazardChance} size={52} strokeWidth={5} color={colors.danger}>
+              <ProgressRing
+                label={`Trouble with ${CLUBS[clubId].label}`}
+                fraction={hazardChance}
+                size={52}
+                strokeWidth={5}
+                color={colors.danger}
+              >
                 <Text variant="captionStrong" maxFontSizeMultiplier={1}>
                   {Math.round(hazardChance * 100)}%
                 </Text>

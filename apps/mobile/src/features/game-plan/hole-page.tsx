@@ -4,7 +4,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Wind from 'lucide-react-native/icons/wind';
-import { useRef, type ReactNode } from 'react';
+import { useRef, type ComponentRef, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -30,9 +30,21 @@ const PANEL_OVERLAP = RADIUS.hero;
 /** Trouble behind the green needs more room below the weather badge. */
 const MAP_INSETS_TOP = { clear: 38, guarded: 52 };
 
-function MapButton({ icon, label, onPress }: { icon: LucideIcon; label: string; onPress(): void }): ReactNode {
+function MapButton({
+  icon,
+  label,
+  onPress,
+}: {
+  icon: LucideIcon;
+  label: string;
+  onPress(): void;
+}): ReactNode {
   return (
-    <Touchable aria-label={label} style={[useStyles().mapButton, { backgroundColor: useMapColors().label }]} onPress={onPress}>
+    <Touchable
+      aria-label={label}
+      style={[useStyles().mapButton, { backgroundColor: useMapColors().label }]}
+      onPress={onPress}
+    >
       <Icon icon={icon} color="onHero" />
     </Touchable>
   );
@@ -59,10 +71,15 @@ export function HolePage({
   const styles = useStyles();
   const mapColors = useMapColors();
   const { distanceUnit } = useProfile();
-  const scrollRef = useRef<ScrollView>(null);
+  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const isMotionReduced = useReducedMotion();
   return (
-    <ScrollView ref={scrollRef} style={{ width, height }} bounces={false} showsVerticalScrollIndicator={false}>
+    <ScrollView
+      ref={scrollRef}
+      style={{ width, height }}
+      bounces={false}
+      showsVerticalScrollIndicator={false}
+    >
       <View style={{ minHeight: height }}>
         <FittedHoleMap
           hole={hole}
@@ -87,7 +104,9 @@ export function HolePage({
             <MapButton
               icon={ChevronDown}
               label="Show the details"
-              onPress={() => scrollRef.current?.scrollTo({ y: height - PANEL_OVERLAP, animated: !isMotionReduced })}
+              onPress={() =>
+                scrollRef.current?.scrollTo({ y: height - PANEL_OVERLAP, animated: !isMotionReduced })
+              }
             />
           </Row>
         </FittedHoleMap>
@@ -122,5 +141,10 @@ const useStyles = createThemedStyles((colors) => ({
   },
   weather: { height: 34, paddingHorizontal: 12, borderRadius: RADIUS.pill },
   panel: { gap: 12, paddingHorizontal: SCREEN_MARGIN, paddingBottom: 8, backgroundColor: colors.background },
-  summary: { marginTop: -PANEL_OVERLAP, paddingTop: 18, borderTopLeftRadius: PANEL_OVERLAP, borderTopRightRadius: PANEL_OVERLAP },
+  summary: {
+    marginTop: -PANEL_OVERLAP,
+    paddingTop: 18,
+    borderTopLeftRadius: PANEL_OVERLAP,
+    borderTopRightRadius: PANEL_OVERLAP,
+  },
 }));

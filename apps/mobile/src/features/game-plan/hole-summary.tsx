@@ -32,7 +32,7 @@ export function HoleSummary({ hole }: { hole: HolePlan }): ReactNode {
       <Row>
         <CoachAvatar coachStyle={profile.coachStyle} size={36} />
         <Text variant="caption" style={{ flex: 1 }}>
-{explainHolePlan(hole, profile)}{' '}
+          {explainHolePlan(hole, profile)}{' '}
           <Text variant="caption" color="textMuted">
             AI may be wrong.
           </Text>

@@ -1,9 +1,6 @@
 import { formatCount } from '@golf/domain/primitives';
 import { formatToPar } from '@golf/domain/rounds';
-import {
-  RISK_LEVEL_LABELS,
-  type GamePlan,
-} from '@golf/domain/strategy';
+import { RISK_LEVEL_LABELS, type GamePlan } from '@golf/domain/strategy';
 import { sumBy } from 'es-toolkit/math/sumBy';
 import { router } from 'expo-router';
 import Backpack from 'lucide-react-native/icons/backpack';

@@ -29,7 +29,12 @@ export function PlanningCard({ round, player }: { round: Round; player: Player }
         </Column>
         <ActivityIndicator aria-label="Planning your round" color={colors.accent} />
       </Row>
-      <FittedHoleMap hole={firstHole} insetTop={18} insetBottom={14} style={{ flexGrow: 1, minHeight: 220 }} />
+      <FittedHoleMap
+        hole={firstHole}
+        insetTop={18}
+        insetBottom={14}
+        style={{ flexGrow: 1, minHeight: 220 }}
+      />
     </Card>
   );
 }

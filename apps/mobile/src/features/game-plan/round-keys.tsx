@@ -28,7 +28,15 @@ function MissSplit({ leftPercent }: { leftPercent: number }): ReactNode {
     <Column aria-hidden gap={4}>
       <Row gap={3}>
         {sides.map(({ side, percent }) => (
-          <View key={side} style={{ flex: percent, height: 14, borderRadius: 5, backgroundColor: percent > 50 ? colors.danger : colors.border }} />
+          <View
+            key={side}
+            style={{
+              flex: percent,
+              height: 14,
+              borderRadius: 5,
+              backgroundColor: percent > 50 ? colors.danger : colors.border,
+            }}
+          />
         ))}
       </Row>
       <Row justify="space-between">
@@ -42,7 +50,13 @@ function MissSplit({ leftPercent }: { leftPercent: number }): ReactNode {
   );
 }
 
-function KeyChart({ roundKey: { kind, value, holeNumbers }, holes }: { roundKey: RoundKey; holes: HolePlan[] }): ReactNode {
+function KeyChart({
+  roundKey: { kind, value, holeNumbers },
+  holes,
+}: {
+  roundKey: RoundKey;
+  holes: HolePlan[];
+}): ReactNode {
   if (kind === 'missLeft' || kind === 'missRight')
     return <MissSplit leftPercent={kind === 'missLeft' ? value : 100 - value} />;
   if (kind !== 'hardHoles' && kind !== 'scoringHoles') return null;
@@ -59,10 +73,16 @@ function KeyChart({ roundKey: { kind, value, holeNumbers }, holes }: { roundKey:
   );
 }
 
-export function RoundKeys({ gamePlan: { keys, holes, recentRoundCount } }: { gamePlan: GamePlan }): ReactNode {
+export function RoundKeys({
+  gamePlan: { keys, holes, recentRoundCount },
+}: {
+  gamePlan: GamePlan;
+}): ReactNode {
   const { coachStyle } = useProfile();
   const source =
-    recentRoundCount > 0 ? `From ${formatCount(recentRoundCount, 'recent round')}.` : 'Score a round to make these personal.';
+    recentRoundCount > 0
+      ? `From ${formatCount(recentRoundCount, 'recent round')}.`
+      : 'Score a round to make these personal.';
   return (
     <>
       <Row style={{ marginTop: 10 }}>
@@ -81,12 +101,21 @@ export function RoundKeys({ gamePlan: { keys, holes, recentRoundCount } }: { gam
         const category = PICTURE_CATEGORIES[roundKey.kind];
         return (
           <Card key={roundKey.kind}>
-            <Row gap={12}><Column flex={1} gap={2}>
-              <Text variant="subheading">{title}</Text>
-              <Text variant="caption" color="textMuted">
-                {text}
-              </Text>
-</Column>{category && <CategoryPicture category={category} style={{ width: 88, height: 76, borderRadius: RADIUS.control }} />}</Row><KeyChart roundKey={roundKey} holes={holes} />
+            <Row gap={12}>
+              <Column flex={1} gap={2}>
+                <Text variant="subheading">{title}</Text>
+                <Text variant="caption" color="textMuted">
+                  {text}
+                </Text>
+              </Column>
+              {category && (
+                <CategoryPicture
+                  category={category}
+                  style={{ width: 88, height: 76, borderRadius: RADIUS.control }}
+                />
+              )}
+            </Row>
+            <KeyChart roundKey={roundKey} holes={holes} />
           </Card>
         );
       })}

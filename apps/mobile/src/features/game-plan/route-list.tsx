@@ -51,7 +51,13 @@ export function RouteList({ holes, onSelect }: RouteListProps): ReactNode {
               Par {hole.par} · {formatDistance(hole.lengthYards, distanceUnit)} · {describeTeeAim(hole)}
             </Text>
           </Column>
-          <Text variant="heading" color="primary" align="right" maxFontSizeMultiplier={1} style={styles.figure}>
+          <Text
+            variant="heading"
+            color="primary"
+            align="right"
+            maxFontSizeMultiplier={1}
+            style={styles.figure}
+          >
             {hole.targetScore}
           </Text>
         </Touchable>

@@ -25,7 +25,12 @@ export function RouteStrip({ hole, scaleYards = hole.lengthYards }: RouteStripPr
     <Row aria-hidden gap={2} style={{ width: `${(100 * hole.lengthYards) / scaleYards}%`, minWidth: 64 }}>
       {hole.shots.map(({ clubId, distanceYards }, index) => (
         <View key={index} style={[styles.shot, index === 0 && styles.teeShot, { flex: distanceYards }]}>
-          <Text variant="micro" color={index === 0 ? 'onPrimary' : 'primary'} numberOfLines={1} maxFontSizeMultiplier={1}>
+          <Text
+            variant="micro"
+            color={index === 0 ? 'onPrimary' : 'primary'}
+            numberOfLines={1}
+            maxFontSizeMultiplier={1}
+          >
             {abbreviateClub(clubId)}
           </Text>
         </View>
@@ -36,6 +41,13 @@ export function RouteStrip({ hole, scaleYards = hole.lengthYards }: RouteStripPr
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  shot: { minWidth: 22, height: 22, alignItems: 'center', justifyContent: 'center', borderRadius: 7, backgroundColor: colors.tint },
+  shot: {
+    minWidth: 22,
+    height: 22,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 7,
+    backgroundColor: colors.tint,
+  },
   teeShot: { backgroundColor: colors.primary },
 }));

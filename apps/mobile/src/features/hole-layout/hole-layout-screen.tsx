@@ -92,7 +92,11 @@ function LayoutEditor({ course, params }: { course: Course; params: EditorParams
         />
       </View>
       <FittedHoleMap hole={hole} insetTop={12} style={[styles.map, { minHeight: height * minMapShare }]} />
-      <ScrollView key={`${holeNumber}-${tab}`} style={{ flexGrow: 0 }} contentContainerStyle={styles.controls}>
+      <ScrollView
+        key={`${holeNumber}-${tab}`}
+        style={{ flexGrow: 0 }}
+        contentContainerStyle={styles.controls}
+      >
         <Controls
           hole={hole}
           onChange={(changes) =>

@@ -52,7 +52,15 @@ export function SwingListScreen(): ReactNode {
         maintainVisibleContentPosition={{ disabled: true }}
         numColumns={2}
         contentContainerStyle={{ ...SCREEN_CONTENT_STYLE, paddingHorizontal: SCREEN_MARGIN - TILE_MARGIN }}
-        ListHeaderComponent={faultTrend && <FaultTrendCard faultTrend={faultTrend} now={now} style={{ marginHorizontal: TILE_MARGIN, marginBottom: 8 }} />}
+        ListHeaderComponent={
+          faultTrend && (
+            <FaultTrendCard
+              faultTrend={faultTrend}
+              now={now}
+              style={{ marginHorizontal: TILE_MARGIN, marginBottom: 8 }}
+            />
+          )
+        }
         renderItem={({ item: swing }) => (
           <SwingTile swing={swing} now={now} onPress={() => router.push(`/swings/${swing.id}`)} />
         )}

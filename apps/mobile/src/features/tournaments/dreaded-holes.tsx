@@ -22,7 +22,11 @@ interface DreadedHolesProps {
 }
 
 /** The route on one dreaded hole at a time, or what is missing to work it out. Only that hole is planned. */
-export function DreadedHoles({ tournament, initialHoleNumber, planDreadedHole }: DreadedHolesProps): ReactNode {
+export function DreadedHoles({
+  tournament,
+  initialHoleNumber,
+  planDreadedHole,
+}: DreadedHolesProps): ReactNode {
   const { id, courseCardId, teeSetId, dreadedHoles } = tournament;
   const profile = useProfile();
   const bag = useBag();
@@ -55,7 +59,7 @@ export function DreadedHoles({ tournament, initialHoleNumber, planDreadedHole }:
           variant="tabs"
           options={dreadedHoles.map((value) => ({ value, label: `${tabPrefix}${value}` }))}
           value={holeNumber}
-          onChange={setSelectedNumber}
+          onChange={(number) => setSelectedNumber(number)}
         />
       )}
       <Card gap={0} style={{ padding: 0 }}>

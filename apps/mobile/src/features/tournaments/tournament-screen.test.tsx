@@ -9,7 +9,10 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { openStoredAccount, renderApp } from '../../../test/render-app.tsx';
 
 function renderTournament(tournament, ...documents) {
-  return renderApp({ url: `/tournaments/${tournament.id}`, documents: [[tournamentType, tournament], ...documents] });
+  return renderApp({
+    url: `/tournaments/${tournament.id}`,
+    documents: [[tournamentType, tournament], ...documents],
+  });
 }
 
 describe('Tournament Prep', () => {
@@ -36,14 +39,22 @@ describe('Tournament Prep', () => {
     const scores = Array.from({ length: 18 }, () => ({ strokes: 5 }));
     const round = { ...buildFinishedRound(scores), playedOn: '2026-05-10' };
 
-    await renderTournament(buildTournament({ date: '2026-05-10', savedOn: '2026-05-01' }), [roundType, round]);
+    await renderTournament(buildTournament({ date: '2026-05-10', savedOn: '2026-05-01' }), [
+      roundType,
+      round,
+    ]);
 
     expect(await screen.findByRole('heading', { name: 'You shot 90' })).toBeOnTheScreen();
   });
 
   it('deletes an overdue session with its tournament', async () => {
     const tournament = buildTournament({ savedOn: '2026-05-01' });
-    const plan = buildPracticePlan(['hole-walkthrough'], { source: 'tournament', sourceId: tournament.id, status: 'planned', scheduledOn: '2026-05-12' });
+    const plan = buildPracticePlan(['hole-walkthrough'], {
+      source: 'tournament',
+      sourceId: tournament.id,
+      status: 'planned',
+      scheduledOn: '2026-05-12',
+    });
     const { services } = await renderTournament(tournament, [practicePlanType, plan]);
     await fireEvent.press(await screen.findByRole('button', { name: 'Delete tournament' }));
 

@@ -1,6 +1,6 @@
 import { courseCardType } from '@golf/domain/courses';
 import { getItemAt } from '@golf/domain/primitives';
-import { computeRoundScore } from '@golf/domain/rounds';
+import { computeRoundScore } from '@golf/domain/stats';
 import {
   findEventRound,
   findNextSession,
@@ -90,7 +90,12 @@ function UpcomingTournament({ today, schedule, context }: TournamentPrep): React
         </Text>
       </Column>
       <PlanCard plan={plan} />
-      <DreadedHoles key={firstRehearsedHole} initialHoleNumber={firstRehearsedHole} tournament={tournament} planDreadedHole={planDreadedHole} />
+      <DreadedHoles
+        key={firstRehearsedHole}
+        initialHoleNumber={firstRehearsedHole}
+        tournament={tournament}
+        planDreadedHole={planDreadedHole}
+      />
     </TournamentFrame>
   );
 }

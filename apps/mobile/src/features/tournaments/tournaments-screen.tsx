@@ -1,5 +1,6 @@
 import { toCalendarDate } from '@golf/domain/primitives';
-import { computeRoundScore, formatToPar } from '@golf/domain/rounds';
+import { formatToPar } from '@golf/domain/rounds';
+import { computeRoundScore } from '@golf/domain/stats';
 import {
   findEventRound,
   listUpcomingTournaments,

@@ -23,7 +23,7 @@ export interface TrackedSwing {
 }
 
 // As a fraction of `timeScaleMs`: two thirds of a frame at normal speed and 30 fps.
-const SMOOTHING = 0.042;
+const SMOOTHING_SIGMA_SHARE = 0.042;
 
 /** Returns a pose from about the time of address. */
 export function getSetupSample({ samples, pattern }: Omit<TrackedSwing, 'frames'>): PoseSample {
@@ -112,7 +112,7 @@ function detectTop(
 export function detectEvents(swing: TrackedSwing, view: SwingView): Record<SwingEvent, number> {
   const { frames, samples, pattern } = swing;
   const { fallMs, followThroughMs, timeScaleMs } = pattern;
-  const sigmaMs = SMOOTHING * timeScaleMs;
+  const sigmaMs = SMOOTHING_SIGMA_SHARE * timeScaleMs;
   const handHeights = getHandHeights(samples);
   const clubMotion = smoothSeries(measureImageMotion(frames, getClubBox(swing, view)), sigmaMs);
   const upperBodyMotion = smoothSeries(

@@ -1,7 +1,7 @@
 import { type FilmingIssue, getCenter, type SwingView } from '@golf/domain/swings';
 
 import { findHipEdge } from './hip-edge.ts';
-import type { MeasuredEvent, Position, SwingPositions } from './swing-positions.ts';
+import type { MeasuredEvent, BodyPosition, SwingPositions } from './swing-positions.ts';
 
 // Lengths are in torso lengths. The ankles are about 1 apart face on, and about 0.1 down the line.
 const VIEW_BOUNDARY_STANCE_WIDTH = 0.5;
@@ -49,7 +49,7 @@ function hasLeadFootMoved({
   forwardDirection,
   torsoLength,
 }: SwingPositions): boolean {
-  function getLeadAnkleX({ joints }: Position): number {
+  function getLeadAnkleX({ joints }: BodyPosition): number {
     return (
       forwardDirection *
       Math.max(forwardDirection * joints.leftAnkle.x, forwardDirection * joints.rightAnkle.x)

@@ -2,7 +2,7 @@ import { getCenter } from '@golf/domain/swings';
 import { meanBy, median, range, sum, takeWhile } from 'es-toolkit';
 
 import type { PoseSample } from '../pose/pose-track.ts';
-import type { MeasuredEvent, Position, SwingPositions } from './swing-positions.ts';
+import type { MeasuredEvent, BodyPosition, SwingPositions } from './swing-positions.ts';
 
 interface HipEdge {
   /** In frame pixels. */
@@ -39,7 +39,7 @@ function scanMask(sample: PoseSample, { torsoLength, forwardDirection }: SwingPo
  * Finds the outline of the hips on the side away from the target (face on) or the ball (down the line).
  * The outline is more repeatable than the hip joints, which the model can only infer.
  */
-export function findHipEdge(position: Position, positions: SwingPositions): HipEdge {
+export function findHipEdge(position: BodyPosition, positions: SwingPositions): HipEdge {
   const edges = position.samples.map((sample) => scanMask(sample, positions));
   return { x: median(edges.map(({ x }) => x)), blurWidth: median(edges.map(({ blurWidth }) => blurWidth)) };
 }

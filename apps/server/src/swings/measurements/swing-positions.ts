@@ -10,7 +10,7 @@ import { type CameraMotion, estimateCameraMotion } from './camera-motion.ts';
 export type MeasuredEvent = 'top' | 'impact';
 
 /** The body at one event. */
-export interface Position {
+export interface BodyPosition {
   /** The poses nearest to the event. */
   samples: PoseSample[];
   /** Their median, which removes the error of a single frame. */
@@ -25,9 +25,9 @@ export interface SwingPositions {
   downswingFrameCount: number;
   /** False when the clip starts after the takeaway has begun. */
   isAddressInClip: boolean;
-  address: Position;
-  top: Position;
-  impact: Position;
+  address: BodyPosition;
+  top: BodyPosition;
+  impact: BodyPosition;
   /** Since address. */
   cameraMotion: Record<MeasuredEvent, CameraMotion>;
   torsoLength: number;
@@ -43,7 +43,7 @@ export function selectAroundEvent<Item extends { timeMs: number }>(items: Item[]
   return sortBy(items, [({ timeMs }) => Math.abs(timeMs - eventMs)]).slice(0, SAMPLES_PER_POSITION);
 }
 
-function getPosition(allSamples: PoseSample[], eventMs: number): Position {
+function getPosition(allSamples: PoseSample[], eventMs: number): BodyPosition {
   const samples = selectAroundEvent(allSamples, eventMs);
   const joints = mapValues(findNearest(samples, eventMs).joints, (_point, jointName) => ({
     x: median(samples.map((sample) => sample.joints[jointName].x)),
@@ -82,7 +82,7 @@ export function getSwingPositions(
  * Rates the tracking of the torso at `position` from 0 to 1: its visibility, reduced when the model's
  * estimate of its length varies between neighboring frames.
  */
-export function rateTracking({ samples, joints }: Position): number {
+export function rateTracking({ samples, joints }: BodyPosition): number {
   const visibility = meanBy(samples, (sample) =>
     meanBy(TORSO_JOINTS, (jointName) => sample.visibility[jointName]),
   );

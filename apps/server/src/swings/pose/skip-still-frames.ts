@@ -13,10 +13,10 @@ function isStill(first: VideoFrame, second: VideoFrame, { center: { x, y }, size
 
 /** Wraps `estimatePose` to return its last pose, without inference, for as long as that person has not moved. */
 export function skipStillFrames(estimatePose: EstimatePose): EstimatePose {
-  let last: { frame: VideoFrame; pose: Pose | null } | undefined;
+  let lastEstimate: { frame: VideoFrame; pose: Pose | null } | undefined;
   return async (frame, region) => {
-    if (last?.pose?.region !== region || !isStill(last.frame, frame, region))
-      last = { frame, pose: await estimatePose(frame, region) };
-    return last.pose;
+    if (lastEstimate?.pose?.region !== region || !isStill(lastEstimate.frame, frame, region))
+      lastEstimate = { frame, pose: await estimatePose(frame, region) };
+    return lastEstimate.pose;
   };
 }

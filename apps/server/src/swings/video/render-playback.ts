@@ -59,23 +59,9 @@ export async function renderPlayback(
     getInputArguments(video.path),
     ['-map', '0:V:0', '-map_metadata', '-1', '-fps_mode', 'passthrough', '-enc_time_base', '1:90000'],
     ['-vf', ['setpts=PTS-STARTPTS', ...getCropFilters(video, viewport)].join(',')],
+    ['-c:v', 'libx264', '-preset', 'veryfast', '-crf', '24', '-threads', '2', '-pix_fmt', 'yuv420p'],
     // Frequent key frames make scrubbing fast.
-    [
-      '-c:v',
-      'libx264',
-      '-preset',
-      'veryfast',
-      '-crf',
-      '24',
-      '-g',
-      '5',
-      '-bf',
-      '0',
-      '-threads',
-      '2',
-      '-pix_fmt',
-      'yuv420p',
-    ],
+    ['-g', '5', '-bf', '0'],
     ['-movflags', '+faststart', outputPath],
   ];
   await runFfmpeg('ffmpeg', options.flat(), buffer);

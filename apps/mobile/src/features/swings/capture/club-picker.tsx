@@ -3,7 +3,16 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path, Text as SvgText } from 'react-native-svg';
 
-import { Column, createThemedStyles, FONT_FAMILIES, RADIUS, Row, Text, Touchable, useTheme } from '../../../ui/index.ts';
+import {
+  Column,
+  createThemedStyles,
+  FONT_FAMILIES,
+  RADIUS,
+  Row,
+  Text,
+  Touchable,
+  useTheme,
+} from '../../../ui/index.ts';
 
 const CLUB_ROWS: SwingClub[][] = [
   ['driver', 'wood', 'hybrid'],
@@ -29,7 +38,14 @@ function ClubHead({ club, isSelected }: { club: SwingClub; isSelected: boolean }
       <Svg width="100%" height="100%" viewBox="0 0 64 44" style={StyleSheet.absoluteFill}>
         <Path d="M6 2l12 33" stroke={headColor} strokeWidth={3} strokeLinecap="round" />
         <Path d={outline} fill={headColor} />
-        <SvgText x={39} y={37} textAnchor="middle" fontFamily={FONT_FAMILIES.bold} fontSize={10} fill={colors.surface}>
+        <SvgText
+          x={39}
+          y={37}
+          textAnchor="middle"
+          fontFamily={FONT_FAMILIES.bold}
+          fontSize={10}
+          fill={colors.surface}
+        >
           {stamp}
         </SvgText>
       </Svg>
@@ -38,7 +54,13 @@ function ClubHead({ club, isSelected }: { club: SwingClub; isSelected: boolean }
 }
 
 /** Woods above irons. The rows grow into the free height of the screen. */
-export function ClubPicker({ value, onChange }: { value: SwingClub; onChange(club: SwingClub): void }): ReactNode {
+export function ClubPicker({
+  value,
+  onChange,
+}: {
+  value: SwingClub;
+  onChange(club: SwingClub): void;
+}): ReactNode {
   const styles = useStyles();
   return (
     <Column role="radiogroup" aria-label="Club" gap={8} style={{ flexGrow: 1 }}>

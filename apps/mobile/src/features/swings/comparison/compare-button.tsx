@@ -32,7 +32,11 @@ export function CompareButton({ swing }: { swing: AnalyzedSwing }): ReactNode {
         <Row gap={0} align="stretch" canWrap style={{ margin: -TILE_MARGIN }}>
           {choices.map((other) => (
             <View key={other.id} style={{ width: '50%' }}>
-              <SwingTile swing={other} now={now} onPress={() => openScreen(`/swings/compare?firstId=${swing.id}&secondId=${other.id}`)} />
+              <SwingTile
+                swing={other}
+                now={now}
+                onPress={() => openScreen(`/swings/compare?firstId=${swing.id}&secondId=${other.id}`)}
+              />
             </View>
           ))}
         </Row>

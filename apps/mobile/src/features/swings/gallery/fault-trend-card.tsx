@@ -30,7 +30,8 @@ function TrendChart({ code, readings }: FaultTrend): ReactNode {
   const values = readings.map(({ value }) => value);
   const minimum = Math.min(low, ...values);
   const maximum = Math.max(high, ...values);
-  const getY = (value: number): number => margin + ((maximum - value) / (maximum - minimum)) * (height - 2 * margin);
+  const getY = (value: number): number =>
+    margin + ((maximum - value) / (maximum - minimum)) * (height - 2 * margin);
   const points = readings.map(({ value, swing }, index) => ({
     x: margin + (index / (readings.length - 1)) * (width - 2 * margin),
     y: getY(value),
@@ -39,8 +40,22 @@ function TrendChart({ code, readings }: FaultTrend): ReactNode {
   return (
     <View aria-hidden style={{ aspectRatio: width / height }}>
       <Svg width="100%" height="100%" viewBox={`0 0 ${width} ${height}`}>
-        <Rect y={getY(high)} width={width} height={getY(low) - getY(high)} rx={8} fill={accent} fillOpacity={0.16} />
-        <SvgText x={width / 2} y={getY(low) - 7} textAnchor="middle" fontFamily={FONT_FAMILIES.semibold} fontSize={11} fill={accent}>
+        <Rect
+          y={getY(high)}
+          width={width}
+          height={getY(low) - getY(high)}
+          rx={8}
+          fill={accent}
+          fillOpacity={0.16}
+        />
+        <SvgText
+          x={width / 2}
+          y={getY(low) - 7}
+          textAnchor="middle"
+          fontFamily={FONT_FAMILIES.semibold}
+          fontSize={11}
+          fill={accent}
+        >
           Pros’ range
         </SvgText>
         <Path d={buildPolyline(points)} {...ROUND_LINE} stroke={onHero} strokeWidth={2} />
@@ -85,7 +100,9 @@ export function FaultTrendCard({ faultTrend, now, style }: FaultTrendCardProps):
             icon={Columns2}
             variant="onHero"
             label="Compare before and after"
-            onPress={() => router.push(`/swings/compare?firstId=${first.swing.id}&secondId=${latest.swing.id}`)}
+            onPress={() =>
+              router.push(`/swings/compare?firstId=${first.swing.id}&secondId=${latest.swing.id}`)
+            }
           />
         )}
       </Row>

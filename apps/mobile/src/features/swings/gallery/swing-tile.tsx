@@ -48,7 +48,11 @@ export function SwingTile({ swing, now, onPress }: SwingTileProps): ReactNode {
         <KeyFrame swing={swing} event={fault ? REFERENCE_RANGES[fault.code].event : 'top'} isAnnotated />
       ) : (
         <View style={[styles.placeholder, hasFailed && styles.failedPlaceholder]}>
-          <Icon icon={hasFailed ? CircleAlert : Hourglass} size={40} color={hasFailed ? 'danger' : 'primary'} />
+          <Icon
+            icon={hasFailed ? CircleAlert : Hourglass}
+            size={40}
+            color={hasFailed ? 'danger' : 'primary'}
+          />
         </View>
       )}
       <Column gap={1} style={styles.caption}>
@@ -75,7 +79,13 @@ export function SwingTile({ swing, now, onPress }: SwingTileProps): ReactNode {
 
 const useStyles = createThemedStyles((colors) => ({
   tile: { flexGrow: 1, margin: TILE_MARGIN, padding: 5, borderRadius: 18 },
-  placeholder: { aspectRatio: 1, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.small, backgroundColor: colors.tint },
+  placeholder: {
+    aspectRatio: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.small,
+    backgroundColor: colors.tint,
+  },
   failedPlaceholder: { backgroundColor: colors.dangerSurface },
   caption: { padding: 7 },
 }));

@@ -12,6 +12,7 @@ import {
   SCREEN_MARGIN,
   Text,
   Touchable,
+  useIsShortWindow,
 } from '../../../ui/index.ts';
 import { EVENT_LABELS, MEASUREMENT_TEXTS } from '../swing-texts.ts';
 import { KeyFrame } from './key-frame.tsx';
@@ -20,8 +21,6 @@ import { listVisibleFaults } from './reference-lines.tsx';
 import { STAGE_COLOR, SwingStage } from './swing-stage.tsx';
 import { usePlayback } from './use-playback.ts';
 
-/** Below this window height the key frames lose their pictures, to keep the main fault in view. */
-const SHORT_WINDOW_HEIGHT = 760;
 
 export const PLAYER_STYLE = {
   borderRadius: RADIUS.hero,
@@ -32,7 +31,8 @@ export const PLAYER_STYLE = {
 export function SwingPlayer({ swing }: { swing: AnalyzedSwing }): ReactNode {
   const styles = useStyles();
   const { width, height } = useWindowDimensions();
-  const isShortWindow = height < SHORT_WINDOW_HEIGHT;
+  // In a short window the key frames lose their pictures, to keep the main fault in view.
+  const isShortWindow = useIsShortWindow();
   const videoRef = useRef<VideoPlayerHandle>(null);
   const playback = usePlayback(swing.result, videoRef);
 
