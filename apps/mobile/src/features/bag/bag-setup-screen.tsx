@@ -72,7 +72,7 @@ export function BagSetupScreen({ title, secondaryAction, onSaved }: BagSetupScre
         />
       </Card>
       <Card variant="hero" style={{ flexGrow: 1, justifyContent: 'flex-end' }}>
-        <FlightArcs clubs={clubs} canvasHeight={isShortWindow ? 90 : 190} />
+        <FlightArcs clubs={clubs} canvasHeight={isShortWindow ? 90 : 240} />
         <Row justify="space-between" align="flex-start">
           {clubs
             .filter(({ clubId }) => PREVIEW_CLUB_IDS.includes(clubId))

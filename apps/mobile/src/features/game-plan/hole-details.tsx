@@ -1,12 +1,13 @@
 import { formatCount, formatDistance, getItemAt } from '@golf/domain/primitives';
 import {
-  AIM_LABELS,
   CLUBS,
   describeAlternative,
+  describeShot,
   describeWeather,
   isNeutralLayout,
   type HolePlan,
 } from '@golf/domain/strategy';
+import { upperFirst } from 'es-toolkit/string/upperFirst';
 import CloudSun from 'lucide-react-native/icons/cloud-sun';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import type { ReactNode } from 'react';
@@ -14,7 +15,6 @@ import type { ReactNode } from 'react';
 import {
   Card,
   Column,
-  Divider,
   IconTile,
   ListCard,
   ListRow,
@@ -25,7 +25,6 @@ import {
   useTheme,
 } from '../../ui/index.ts';
 import { useProfile } from '../profile/use-profile.ts';
-import { AdviceFigure } from './advice-figure.tsx';
 import { RouteStrip } from './route-strip.tsx';
 
 function RouteCard({ hole }: { hole: HolePlan }): ReactNode {
@@ -33,34 +32,32 @@ function RouteCard({ hole }: { hole: HolePlan }): ReactNode {
   const { shots, expectedStrokes, pastScores } = hole;
   return (
     <Card>
-      <Text role="heading" variant="subheading">
-        Shot by shot
-      </Text>
+      <Column gap={2}>
+        <Text role="heading" variant="subheading">
+          Shot by shot
+        </Text>
+        <Text variant="caption" color="textMuted">
+          Expect about {expectedStrokes.toFixed(1)} here, putts included.
+          {pastScores &&
+            ` You average ${pastScores.averageStrokes.toFixed(1)} over ${formatCount(pastScores.playCount, 'visit')}.`}
+        </Text>
+      </Column>
       <RouteStrip hole={hole} />
-      <Row align="flex-start" canWrap>
-        {shots.map(({ clubId, distanceYards, aim, missSide }, index) => (
-          <Column key={index} accessible style={{ flexGrow: distanceYards, flexBasis: 0, minWidth: 84 }}>
-            <Text variant="bodyStrong" maxFontSizeMultiplier={1.3}>
-              {CLUBS[clubId].label}
-            </Text>
-            <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.3}>
-              {formatDistance(distanceYards, distanceUnit)}
-              {`\n${AIM_LABELS[aim]}`}
-              {missSide && `\nMiss ${missSide}`}
-            </Text>
+      {shots.map((shot, index) => (
+        <Row key={index} accessible align="flex-start">
+          <Column flex={1}>
+            <Text variant="bodyStrong">{upperFirst(describeShot(shot))}</Text>
+            {shot.missSide && (
+              <Text variant="caption" color="textMuted">
+                Best miss {shot.missSide}
+              </Text>
+            )}
           </Column>
-        ))}
-      </Row>
-      <Divider />
-      <Row>
-        <AdviceFigure label="Expected" value={expectedStrokes.toFixed(1)} />
-        {pastScores && (
-          <AdviceFigure
-            label="Your average"
-            value={`${pastScores.averageStrokes.toFixed(1)} in ${formatCount(pastScores.playCount, 'visit')}`}
-          />
-        )}
-      </Row>
+          <Text variant="subheading" color="primary" maxFontSizeMultiplier={1.2}>
+            {formatDistance(shot.distanceYards, distanceUnit)}
+          </Text>
+        </Row>
+      ))}
     </Card>
   );
 }

@@ -140,7 +140,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.pill,
   },
   weather: { height: 34, paddingHorizontal: 12, borderRadius: RADIUS.pill },
-  panel: { gap: 12, paddingHorizontal: SCREEN_MARGIN, paddingBottom: 8, backgroundColor: colors.background },
+  panel: { gap: 12, paddingHorizontal: SCREEN_MARGIN, paddingBottom: 10, backgroundColor: colors.background },
   summary: {
     marginTop: -PANEL_OVERLAP,
     paddingTop: 18,

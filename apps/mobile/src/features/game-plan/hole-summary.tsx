@@ -3,9 +3,21 @@ import { AIM_LABELS, CLUBS, describeHoleFacts, explainHolePlan, type HolePlan } 
 import { upperFirst } from 'es-toolkit/string/upperFirst';
 import type { ReactNode } from 'react';
 
-import { Badge, Card, CoachAvatar, Row, Text } from '../../ui/index.ts';
+import { Badge, Card, CoachAvatar, Column, Row, Text } from '../../ui/index.ts';
 import { useProfile } from '../profile/use-profile.ts';
-import { AdviceFigure } from './advice-figure.tsx';
+
+function AdviceFigure({ label, value }: { label: string; value: string }): ReactNode {
+  return (
+    <Column accessible gap={2} style={{ flexGrow: 1, flexShrink: 1 }}>
+      <Text variant="overline" color="textMuted" maxFontSizeMultiplier={1}>
+        {label}
+      </Text>
+      <Text variant="subheading" color="primary" maxFontSizeMultiplier={1.15}>
+        {value}
+      </Text>
+    </Column>
+  );
+}
 
 /** The tee shot and its reason, which fit on screen with the drawing. */
 export function HoleSummary({ hole }: { hole: HolePlan }): ReactNode {
@@ -32,7 +44,8 @@ export function HoleSummary({ hole }: { hole: HolePlan }): ReactNode {
       <Row>
         <CoachAvatar coachStyle={profile.coachStyle} size={36} />
         <Text variant="caption" style={{ flex: 1 }}>
-          {explainHolePlan(hole, profile)}{' '}
+          {explainHolePlan(hole, profile)}
+          {'\n'}
           <Text variant="caption" color="textMuted">
             AI may be wrong.
           </Text>

@@ -80,9 +80,7 @@ export function RoundKeys({
 }): ReactNode {
   const { coachStyle } = useProfile();
   const source =
-    recentRoundCount > 0
-      ? `From ${formatCount(recentRoundCount, 'recent round')}.`
-      : 'Score a round to make these personal.';
+    recentRoundCount > 0 ? `From ${formatCount(recentRoundCount, 'recent round')}.` : 'From the course card.';
   return (
     <>
       <Row style={{ marginTop: 10 }}>

@@ -24,7 +24,7 @@ function NextSession({ today, schedule, context }: TournamentPrep): ReactNode {
   const plan = useMemo(() => day && getSessionPlan(context, day), [context, day]);
   if (!day || !plan) return null;
   return (
-    <Card variant="tint" style={{ flexDirection: 'row', alignItems: 'center', padding: 8, borderRadius: 18 }}>
+    <Card style={{ flexDirection: 'row', alignItems: 'center', padding: 8, borderRadius: 18 }}>
       <LocationPicture
         location={plan.location}
         style={{ width: 64, height: 48, borderRadius: RADIUS.small }}

@@ -62,7 +62,7 @@ const STEPS: Step[] = [
   },
   {
     question: 'What is the course like?',
-    hint: 'Pick any that apply. Each becomes something to practice.',
+    hint: 'Each one you pick shapes your practice.',
     fieldNames: ['features'],
     Fields: FeaturesStep,
   },

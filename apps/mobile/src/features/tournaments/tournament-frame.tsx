@@ -47,7 +47,13 @@ export function TournamentFrame({
       footer={footer}
     >
       {children}
-      <Button variant="danger" size="small" label="Delete tournament" onPress={() => setIsDeleting(true)} />
+      <Button
+        variant="danger"
+        size="small"
+        label="Delete tournament"
+        style={{ alignSelf: 'center', marginTop: 8 }}
+        onPress={() => setIsDeleting(true)}
+      />
       <ConfirmSheet
         isOpen={isDeleting}
         title="Delete this tournament?"

@@ -21,7 +21,6 @@ import { listVisibleFaults } from './reference-lines.tsx';
 import { STAGE_COLOR, SwingStage } from './swing-stage.tsx';
 import { usePlayback } from './use-playback.ts';
 
-
 export const PLAYER_STYLE = {
   borderRadius: RADIUS.hero,
   overflow: 'hidden',

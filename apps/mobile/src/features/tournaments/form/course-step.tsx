@@ -7,7 +7,7 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 
 import { useDocument } from '../../../sync/hooks.ts';
-import { Card, Column, SectionHeader, Text } from '../../../ui/index.ts';
+import { Card, Column, SectionHeader, Text, useIsShortWindow } from '../../../ui/index.ts';
 import { CoursePicker } from '../../courses/course-picker.tsx';
 import { TeePicker } from '../../courses/tee-picker.tsx';
 import { HoleBars } from '../../hole-map/hole-bars.tsx';
@@ -19,6 +19,7 @@ const LONG_HOLE_COUNT = 3;
 /** The length of each hole from the chosen tees. It renders nothing unless the card has every distance. */
 function CourseLengthCard({ course, teeSetId }: { course: Course; teeSetId: string | null }): ReactNode {
   const { distanceUnit } = useProfile();
+  const isShortWindow = useIsShortWindow();
   const holes = listCardHoles(course, teeSetId).map((hole) => describeCardHole(hole, null));
   if (holes.some((hole) => hole.isLengthAssumed)) return null;
   const longHoles = sortBy(sortBy(holes, ['lengthYards']).slice(-LONG_HOLE_COUNT), ['holeNumber']);
@@ -39,7 +40,7 @@ function CourseLengthCard({ course, teeSetId }: { course: Course; teeSetId: stri
         </Text>
       </Column>
       <HoleBars
-        height={130}
+        height={isShortWindow ? 80 : 190}
         labelColor="onHeroMuted"
         bars={holes.map((hole) => ({
           holeNumber: hole.holeNumber,

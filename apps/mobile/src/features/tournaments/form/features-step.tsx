@@ -8,7 +8,7 @@ import { PictureTile, Row } from '../../../ui/index.ts';
 import { FeaturePicture } from './feature-picture.tsx';
 import type { StepProps } from './step-props.ts';
 
-const PICTURE_HEIGHT_SHARE = 0.115;
+const PICTURE_HEIGHT_SHARE = 0.13;
 
 export function FeaturesStep({ control }: StepProps): ReactNode {
   const { value, onChange } = useController({ control, name: 'features' }).field;

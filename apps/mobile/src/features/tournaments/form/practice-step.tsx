@@ -20,7 +20,7 @@ import {
 } from '../../../ui/index.ts';
 import type { StepProps } from './step-props.ts';
 
-const PICTURE_HEIGHT_SHARE = 0.11;
+const PICTURE_HEIGHT_SHARE = 0.125;
 
 export function PracticeStep({ control }: StepProps): ReactNode {
   const { height } = useWindowDimensions();
