@@ -1,38 +1,47 @@
 import type { ScoreChange } from '@golf/domain/api';
-import { getRoundMemberIds, roundType, type HoleScore, type Round } from '@golf/domain/rounds';
+import { getRoundMemberIds, roundType, type HoleScore, type Player, type Round } from '@golf/domain/rounds';
 import { and, eq, getTableColumns, notInArray, sql, type SQL } from 'drizzle-orm';
-import { difference, groupBy, isEqual, omit } from 'es-toolkit';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+import { difference, isEqual, omit } from 'es-toolkit';
 
 import type { Queryable } from '../database/database.ts';
-import { definePreparedQuery, getExcludedValues, selectJsonRows } from '../database/prepared-query.ts';
+import {
+  definePreparedQuery,
+  getExcludedValues,
+  matchAnyId,
+  selectJsonRows,
+} from '../database/prepared-query.ts';
 import type { DocumentChange, DocumentRepository } from '../sync/repository.ts';
 import { holeScores, roundPlayers, rounds } from './tables.ts';
 
-/** Selects a round's scores as one JSON value, which Node parses several times faster than as rows. */
-function selectScores(): SQL<HoleScore[]> {
-  const fields = Object.entries(omit(getTableColumns(holeScores), ['roundId'])).map(
-    ([key, column]) => sql`${column} as ${sql.identifier(key)}`,
-  );
-  const scoreRows = sql`select ${sql.join(fields, sql`, `)} from ${holeScores} where ${eq(holeScores.roundId, rounds.id)}`;
-  return sql`(select coalesce(json_agg(score order by "playOrderIndex", "playerId"), '[]') from (${scoreRows}) as score)`;
+/** Selects the rows of `table` in a round as one JSON value, which needs no second query and parses faster. */
+function selectRoundRows<Row>(
+  table: typeof holeScores | typeof roundPlayers,
+  columns: Record<string, PgColumn>,
+  orderColumns: PgColumn[],
+): SQL<Row[]> {
+  const fields = Object.entries(columns).map(([key, column]) => sql`${column} as ${sql.identifier(key)}`);
+  const rows = sql`select ${sql.join(fields, sql`, `)} from ${table}
+    where ${eq(table.roundId, rounds.id)} order by ${sql.join(orderColumns, sql`, `)}`;
+  return sql`(select coalesce(json_agg(round_row), '[]') from (${rows}) as round_row)`;
 }
 
-const getRoundsQuery = definePreparedQuery((database) =>
-  database
-    .select({ ...getTableColumns(rounds), scores: selectScores() })
+const getRoundsQuery = definePreparedQuery((database) => {
+  const playerColumns = omit(getTableColumns(roundPlayers), ['roundId', 'playerIndex']);
+  const scoreColumns = omit(getTableColumns(holeScores), ['roundId']);
+  return database
+    .select({
+      ...getTableColumns(rounds),
+      players: selectRoundRows<Player>(roundPlayers, playerColumns, [roundPlayers.playerIndex]),
+      scores: selectRoundRows<HoleScore>(holeScores, scoreColumns, [
+        holeScores.playOrderIndex,
+        holeScores.playerId,
+      ]),
+    })
     .from(rounds)
-    .where(sql`${rounds.id} = any(${sql.placeholder('ids')})`)
-    .prepare('select_rounds'),
-);
-
-const getPlayersQuery = definePreparedQuery((database) =>
-  database
-    .select()
-    .from(roundPlayers)
-    .where(sql`${roundPlayers.roundId} = any(${sql.placeholder('ids')})`)
-    .orderBy(roundPlayers.playerIndex)
-    .prepare('select_round_players'),
-);
+    .where(matchAnyId(rounds.id))
+    .prepare('select_rounds');
+});
 
 const getUpsertScoresQuery = definePreparedQuery((database) => {
   const { roundId, playerId, playOrderIndex, ...valueColumns } = getTableColumns(holeScores);
@@ -45,10 +54,13 @@ const getUpsertScoresQuery = definePreparedQuery((database) => {
 
 async function loadRounds(database: Queryable, ids: string[]): Promise<Round[]> {
   const roundRows = await getRoundsQuery(database).execute({ ids });
-  const playersByRoundId = groupBy(await getPlayersQuery(database).execute({ ids }), (row) => row.roundId);
   return roundRows.map((round) => ({
     ...round,
-    players: (playersByRoundId[round.id] ?? []).map((row) => omit(row, ['roundId', 'playerIndex'])),
+    // PostgreSQL's JSON gives an instant with a UTC offset, which the domain's format does not allow.
+    players: round.players.map((player) => ({
+      ...player,
+      finishedAt: player.finishedAt && new Date(player.finishedAt).toISOString(),
+    })),
   }));
 }
 
