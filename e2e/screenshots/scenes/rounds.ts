@@ -11,6 +11,11 @@ import type { SceneContext, Scenes } from '../scene.ts';
 
 const STROKES: HoleEntry[] = [5, 5, 2, 6, 5, 5, 4, PICKUP, 6, 4, 5];
 
+const NASSAU_ROUND: RoundOptions = {
+  holes: STROKES.map((entry) => [entry, 4, 5, 6]),
+  games: [{ format: 'nassau' }],
+};
+
 function getHoles(holeCount: number): HoleEntry[][] {
   return STROKES.slice(0, holeCount).map((entry) => [entry]);
 }
@@ -50,10 +55,9 @@ export const scenes: Scenes = {
     await openApp(page, (await startRound(server, { holes: getHoles(6) })).organizer, '/play');
   },
   async 'play--group-in-progress'({ page, server }) {
-    const holes = STROKES.map((entry) => [entry, 4, 5, 6]);
     await openApp(
       page,
-      (await startRound(server, { holes, games: [{ format: 'nassau' }] })).organizer,
+      (await startRound(server, NASSAU_ROUND)).organizer,
       '/play',
     );
   },
@@ -90,6 +94,10 @@ export const scenes: Scenes = {
     await scoreSeventhHole(context);
     await tapButton(context.page, /Penalties/);
   },
+  async 'live-round--pressed'(context) {
+    await openLiveRound(context, NASSAU_ROUND);
+    await tapButton(context.page, 'Press');
+  },
   async 'live-round--menu'(context) {
     await openLiveRound(context, {});
     for (const name of ['Pick up', 'Round menu']) await tapButton(context.page, name);
@@ -99,6 +107,7 @@ export const scenes: Scenes = {
     for (const name of ['Round menu', 'Finish or leave']) await tapButton(context.page, name);
   },
   'round-scorecard--solo': (context) => openLiveRound(context, { holes: getHoles(11) }, '/scorecard'),
+  'round-scorecard--group': (context) => openLiveRound(context, NASSAU_ROUND, '/scorecard'),
   'round-summary--finished': openLatestSummary,
   async 'round-summary--scorecard'(context) {
     await openLatestSummary(context);
@@ -114,6 +123,10 @@ export const scenes: Scenes = {
     const { organizer, roundId } = await startRound(server, { holes: getHoles(8) });
     await organizer.applyMutation(finishRound, { roundId, status: 'abandoned' });
     await openApp(page, organizer, `/rounds/${roundId}/summary`);
+  },
+  async 'past-round--typed-total'(context) {
+    await openDemo(context, '/past-round');
+    await context.page.getByRole('textbox', { name: 'Total strokes' }).fill('86');
   },
   'round-history--populated': (context) => openDemo(context, '/rounds'),
   'round-history--empty': async ({ page, server }) =>

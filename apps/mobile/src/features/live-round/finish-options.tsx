@@ -52,7 +52,7 @@ export function FinishOptions({ onSelectHole, onClose }: FinishOptionsProps): Re
           onSelectHole(playOrderIndex);
         }}
       />
-      <Button variant="danger" label="Stop without counting it" onPress={() => endRound('abandoned')} />
+      <Button variant="danger" label="Stop without counting" onPress={() => endRound('abandoned')} />
     </>
   );
 }

@@ -127,11 +127,11 @@ export function HoleEntry({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  card: { padding: 8, marginBottom: -20 },
+  card: { padding: 6, marginBottom: -8 },
   cell: {
     alignItems: 'center',
     gap: 2,
-    paddingVertical: 5,
+    paddingVertical: 4,
     borderRadius: RADIUS.control,
     borderWidth: 1.5,
     borderColor: colors.surface,

@@ -12,7 +12,7 @@ export function createTotalSchema(
 ): z.ZodType<{ totalStrokes: number }, { totalStrokes: string }> {
   const minimum = Math.ceil(par * MIN_FRACTION_OF_PAR);
   const maximum = holeCount * MAX_STROKES;
-  const rangeMessage = `A score for these ${holeCount} holes runs from ${minimum} to ${maximum}.`;
+  const rangeMessage = `For ${holeCount} holes, enter ${minimum} to ${maximum}.`;
   return z.object({
     totalStrokes: z
       .string()

@@ -32,7 +32,7 @@ it('saves a total typed with surrounding spaces', async () => {
 });
 
 it.each([
-  ['45', 'A score for these 18 holes runs from 58 to 270.'],
+  ['45', 'For 18 holes, enter 58 to 270.'],
   ['90.5', 'Enter your total strokes, like 90.'],
   ['', 'Enter your total strokes, like 90.'],
 ])('explains why a total of "%s" is refused', async (text, expectedMessage) => {

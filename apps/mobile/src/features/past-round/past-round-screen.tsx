@@ -166,7 +166,7 @@ function PastRoundForm(): ReactNode {
     <Row gap={8} align="stretch">
       <Button
         variant="secondary"
-        label="Hole by hole"
+        label="By hole"
         accessibilityLabel="Enter hole by hole"
         style={FOOTER_BUTTON_STYLE}
         onPress={() => setIsEnteringHoles(true)}

@@ -15,6 +15,7 @@ import {
   FormTextField,
   Row,
   Text,
+  useIsShortWindow,
 } from '../../ui/index.ts';
 import { useFinishedRounds } from '../rounds/use-finished-rounds.ts';
 import { createTotalSchema } from './past-round-form.ts';
@@ -84,6 +85,7 @@ interface TotalHeroProps extends RoundSize {
 /** The field for the total, with that score against par and the golfer's average. */
 export function TotalHero({ control, par, holeCount }: TotalHeroProps): ReactNode {
   const styles = useStyles();
+  const isShortWindow = useIsShortWindow();
   const averageToPar = useAverageToPar(holeCount);
   const total = createTotalSchema(par, holeCount).safeParse(useWatch({ control })).data;
   const toPar = total ? total.totalStrokes - par : null;
@@ -114,7 +116,7 @@ export function TotalHero({ control, par, holeCount }: TotalHeroProps): ReactNod
           </Text>
         </Column>
       </ColorSchemeContext>
-      <ScoreScale par={par} holeCount={holeCount} toPar={toPar} />
+      {!isShortWindow && <ScoreScale par={par} holeCount={holeCount} toPar={toPar} />}
     </Card>
   );
 }

@@ -123,7 +123,7 @@ export function LiveRoundHero({ round, player }: OwnRound): ReactNode {
 const useStyles = createThemedStyles((colors) => ({
   hero: { overflow: 'hidden', borderRadius: RADIUS.hero, backgroundColor: colors.hero },
   summary: { minHeight: 200, padding: 18 },
-  besideMap: { width: '62%' },
+  besideMap: { width: '60%' },
   score: { fontSize: 56, lineHeight: 60 },
   card: { padding: 14, borderTopWidth: 1, borderTopColor: colors.heroControl },
   cell: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: 5, borderRadius: 10 },

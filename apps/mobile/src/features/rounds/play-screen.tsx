@@ -6,6 +6,7 @@ import Mail from 'lucide-react-native/icons/mail';
 import Repeat from 'lucide-react-native/icons/repeat';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useAccount } from '../../sync/account-context.ts';
 import {
@@ -112,10 +113,8 @@ function StartSection({ hasHistory }: { hasHistory: boolean }): ReactNode {
     );
   }
   return (
-    <Card variant="hero" gap={72}>
-      <Column style={{ position: 'absolute', left: 0, right: 0, bottom: 0 }}>
-        <HeroLandscape />
-      </Column>
+    <Card variant="hero" gap={78}>
+<Column align="center" style={styles.backdrop}><HeroLandscape style={styles.landscape} /></Column>
       <Column gap={4}>
         <Text role="heading" variant="title" color="onHero">
           Where are you playing?
@@ -173,3 +172,9 @@ export function PlayScreen(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  backdrop: { position: 'absolute', left: 0, right: 0, bottom: 0 },
+  // A fixed width keeps the horizon above the button on a narrow phone.
+  landscape: { width: 400, minWidth: '100%' },
+});

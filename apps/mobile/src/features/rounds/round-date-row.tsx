@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 
 import { useServices } from '../../services/services.ts';
 import { useEnqueueMutation } from '../../sync/hooks.ts';
-import { IconTile, ListRow } from '../../ui/index.ts';
+import { IconTile, Row, Text } from '../../ui/index.ts';
 import type { OwnRound } from './use-round.ts';
 
 /** Corrects the date of a saved round. Only a live round can move to a future day. */
@@ -14,10 +14,9 @@ export function RoundDateRow({ round, player }: OwnRound): ReactNode {
   const { DateTimePicker, clock } = useServices();
   const enqueueMutation = useEnqueueMutation();
   return (
-    <ListRow
-      title="Date"
-      leading={<IconTile icon={CalendarDays} size={40} />}
-      trailing={
+    <Row canWrap gap={12} style={{ paddingVertical: 10 }}>
+      <IconTile icon={CalendarDays} size={40} />
+      <Text variant="bodyStrong" style={{ flexGrow: 1 }}>Date</Text>
         <DateTimePicker
           mode="date"
           label="Date"
@@ -27,7 +26,6 @@ export function RoundDateRow({ round, player }: OwnRound): ReactNode {
             enqueueMutation(setRoundDate, { roundId: round.id, playedOn: toCalendarDate(date) })
           }
         />
-      }
-    />
+    </Row>
   );
 }

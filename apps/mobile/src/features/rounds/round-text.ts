@@ -13,7 +13,7 @@ export function describeCardFacts(
   const facts = [
     `Par ${hole.par}`,
     !hole.isLengthAssumed && formatDistance(hole.lengthYards, unit),
-    hole.strokeIndex && `SI ${hole.strokeIndex}`,
+    hole.strokeIndex && `SI\u00a0${hole.strokeIndex}`,
   ];
   return facts.filter(Boolean).join(' · ');
 }
