@@ -109,7 +109,10 @@ test('shows every scoring control at 360 by 640 without scrolling', async ({ pag
 });
 
 test('shows a foursome’s press at 360 by 640 without scrolling', async ({ page, server }) => {
-  const { organizer, roundId } = await startRound(server, { holes: [[3, 3, 7, 7]], games: [{ format: 'nassau' }] });
+  const { organizer, roundId } = await startRound(server, {
+    holes: [[3, 3, 7, 7]],
+    games: [{ format: 'nassau' }],
+  });
   await page.setViewportSize({ width: 360, height: 640 });
 
   await openApp(page, organizer, `/rounds/${roundId}`);

@@ -55,11 +55,7 @@ export const scenes: Scenes = {
     await openApp(page, (await startRound(server, { holes: getHoles(6) })).organizer, '/play');
   },
   async 'play--group-in-progress'({ page, server }) {
-    await openApp(
-      page,
-      (await startRound(server, NASSAU_ROUND)).organizer,
-      '/play',
-    );
+    await openApp(page, (await startRound(server, NASSAU_ROUND)).organizer, '/play');
   },
   'round-setup--course': async ({ page, server }) =>
     openApp(page, await createGolferWithCard(server), '/rounds/new'),

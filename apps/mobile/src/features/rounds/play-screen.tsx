@@ -114,7 +114,9 @@ function StartSection({ hasHistory }: { hasHistory: boolean }): ReactNode {
   }
   return (
     <Card variant="hero" gap={78}>
-<Column align="center" style={styles.backdrop}><HeroLandscape style={styles.landscape} /></Column>
+      <Column align="center" style={styles.backdrop}>
+        <HeroLandscape style={styles.landscape} />
+      </Column>
       <Column gap={4}>
         <Text role="heading" variant="title" color="onHero">
           Where are you playing?

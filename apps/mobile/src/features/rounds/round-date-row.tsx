@@ -16,16 +16,18 @@ export function RoundDateRow({ round, player }: OwnRound): ReactNode {
   return (
     <Row canWrap gap={12} style={{ paddingVertical: 10 }}>
       <IconTile icon={CalendarDays} size={40} />
-      <Text variant="bodyStrong" style={{ flexGrow: 1 }}>Date</Text>
-        <DateTimePicker
-          mode="date"
-          label="Date"
-          value={parseISO(round.playedOn)}
-          maximumDate={player.status === 'live' ? undefined : clock.getNow()}
-          onChange={(date) =>
-            enqueueMutation(setRoundDate, { roundId: round.id, playedOn: toCalendarDate(date) })
-          }
-        />
+      <Text variant="bodyStrong" style={{ flexGrow: 1 }}>
+        Date
+      </Text>
+      <DateTimePicker
+        mode="date"
+        label="Date"
+        value={parseISO(round.playedOn)}
+        maximumDate={player.status === 'live' ? undefined : clock.getNow()}
+        onChange={(date) =>
+          enqueueMutation(setRoundDate, { roundId: round.id, playedOn: toCalendarDate(date) })
+        }
+      />
     </Row>
   );
 }
