@@ -16,10 +16,17 @@ const transformedPackages = [
   'uuid',
 ];
 
+// The preset looks for Babel's configuration in the working directory, which is the repository's root.
+const [babelJestPath, babelOptions] = iosPreset.transform['\\.[jt]sx?$'];
+const babelTransform = [
+  babelJestPath,
+  { ...babelOptions, presets: [], extends: require.resolve('./babel.config.js') },
+];
+
 module.exports = {
   preset: 'jest-expo/ios',
   resolver: 'react-native-reanimated/jest/resolver',
-  transform: { '\\.mjs$': iosPreset.transform['\\.[jt]sx?$'] },
+  transform: { '\\.[jt]sx?$': babelTransform, '\\.mjs$': babelTransform },
   transformIgnorePatterns: [
     `/node_modules/(?!${transformedPackages.join('|')})`,
     '/node_modules/react-native-reanimated/plugin/',

@@ -1,10 +1,14 @@
 import assert from 'node:assert/strict';
 import { readFileSync, statSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import { join } from 'node:path';
 
 import { z } from 'zod';
 
 import { ROOT_DIRECTORY, runExpo } from '../../dev/server/expo-process.ts';
+import { findCyclicReexports, type SourceFile } from './import-cycles.ts';
+
+const { isAcyclicSource } = createRequire(import.meta.url)('../../apps/mobile/acyclic-sources.js');
 
 const MAX_BUNDLE_BYTES = 8_000_000;
 
@@ -12,13 +16,18 @@ const MAX_BUNDLE_BYTES = 8_000_000;
 const HAS_HERMES_COMPILER = !(process.platform === 'linux' && process.arch === 'arm64');
 
 const metadataSchema = z.object({ fileMetadata: z.record(z.string(), z.object({ bundle: z.string() })) });
-const sourceMapSchema = z.object({ sources: z.array(z.string()) });
+const sourceMapSchema = z.object({
+  sources: z.array(z.string()),
+  sourcesContent: z.array(z.string().nullable()),
+});
 
 interface Bundle {
   platform: string;
   byteCount: number;
   /** The bundled files of this repository. */
   sourcePaths: string[];
+  /** The bundled scripts that Babel compiles with `constantReexports`. */
+  acyclicFiles: SourceFile[];
 }
 
 function readJson(filePath: string): unknown {
@@ -37,11 +46,14 @@ async function exportBundles(projectDirectory: string, platforms: string[]): Pro
     const metadata = fileMetadata[platform];
     assert.ok(metadata, `${projectDirectory} exported no ${platform} bundle`);
     const bundlePath = join(outputDirectory, metadata.bundle);
-    const sourcePaths = sourceMapSchema
-      .parse(readJson(`${bundlePath}.map`))
-      .sources.filter((path) => !path.includes('node_modules'))
+    const { sources, sourcesContent } = sourceMapSchema.parse(readJson(`${bundlePath}.map`));
+    const sourcePaths = sources
+      .filter((path) => !path.includes('node_modules'))
       .map((path) => path.replace(ROOT_DIRECTORY, ''));
-    return { platform, byteCount: statSync(bundlePath).size, sourcePaths };
+    const acyclicFiles = sources
+      .map((path, index) => ({ path, content: sourcesContent[index] ?? '' }))
+      .filter(({ path }) => /\.m?[jt]sx?$/.test(path) && isAcyclicSource(path));
+    return { platform, byteCount: statSync(bundlePath).size, sourcePaths, acyclicFiles };
   });
 }
 
@@ -49,15 +61,16 @@ function isDevelopmentFile(path: string): boolean {
   return /(^|\/)(dev|test|e2e)\/|\.test\./.test(path);
 }
 
-/** Exports the production app, and asserts that each bundle has the real adapters, no development code and a size within the limit. */
+/** Exports the production app, and asserts that each bundle has the real adapters, no development code, no cyclic re-export and a size within the limit. */
 export async function checkProductionBundles(): Promise<void> {
   const bundles = await exportBundles('apps/mobile', ['ios', 'android']);
   const bundleFormat = HAS_HERMES_COMPILER ? 'Hermes bytecode' : 'JavaScript';
   for (const { platform, byteCount } of bundles)
     console.log(`${platform}: ${(byteCount / 1e6).toFixed(2)} MB of ${bundleFormat}`);
 
-  for (const { platform, byteCount, sourcePaths } of bundles) {
+  for (const { platform, byteCount, sourcePaths, acyclicFiles } of bundles) {
     assert.deepEqual(sourcePaths.filter(isDevelopmentFile), []);
+    assert.deepEqual({ cyclicReexports: findCyclicReexports(acyclicFiles) }, { cyclicReexports: [] });
     assert.ok(
       sourcePaths.some((path) => path.endsWith('adapters/native-services.ts')),
       `the ${platform} bundle lacks the native adapters`,

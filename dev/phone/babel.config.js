@@ -1,0 +1,1 @@
+module.exports = require('@golf/mobile/babel.config.js');
