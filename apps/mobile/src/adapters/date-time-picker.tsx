@@ -1,5 +1,5 @@
+import { formatDate } from '@golf/domain/primitives';
 import SystemPicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { format } from 'date-fns/format';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 
@@ -23,7 +23,7 @@ export function NativeDateTimePicker({ label, onChange, ...pickerProps }: DateTi
       />
     );
   }
-  const valueText = format(pickerProps.value, pickerProps.mode === 'date' ? 'PP' : 'p');
+  const valueText = formatDate(pickerProps.value, pickerProps.mode === 'date' ? 'shortWithYear' : 'time');
   return (
     <Button
       variant="secondary"
