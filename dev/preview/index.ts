@@ -15,11 +15,15 @@ import { browserLocator } from './fakes/browser-locator.ts';
 import { browserMediaFiles } from './fakes/browser-media-files.ts';
 import { browserMediaPicker } from './fakes/browser-media-picker.ts';
 import { browserAppearanceStorage, browserExportSharer } from './fakes/browser-settings.ts';
-import { browserAccountStorage, browserSessionStorage } from './fakes/browser-storage.ts';
-import { fakeAudio } from './fakes/fake-audio.ts';
+import {
+  browserAccountStorage,
+  browserSessionStorage,
+  createBrowserLinkStorage,
+} from './fakes/browser-storage.ts';
 import { BrowserVideoPlayer } from './fakes/browser-video-player.tsx';
-import { fakeTextRecognizer } from './fakes/fake-text-recognizer.ts';
+import { fakeAudio } from './fakes/fake-audio.ts';
 import { fakeNotifications } from './fakes/fake-notifications.ts';
+import { fakeTextRecognizer } from './fakes/fake-text-recognizer.ts';
 import { mountFakeWatch } from './fakes/watch/watch-panel.tsx';
 
 // `npm run dev` sets the address. End-to-end tests serve the exported preview from the server itself.
@@ -37,6 +41,7 @@ registerApp({
   exportSharer: browserExportSharer,
   haptics: silentHaptics,
   imageSharer: fakeImageSharer,
+  linkStorage: createBrowserLinkStorage(),
   locator: browserLocator,
   mediaFiles: browserMediaFiles,
   mediaPicker: browserMediaPicker,

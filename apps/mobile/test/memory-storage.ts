@@ -1,3 +1,4 @@
+import type { LinkStorage } from '../src/services/link-storage.ts';
 import type { AccountStorage, RowChange, RowFilter, RowStorage, StoredRow } from '../src/services/storage.ts';
 
 export type RowsByKey = Record<string, StoredRow | undefined>;
@@ -32,4 +33,9 @@ export function createMemoryAccountStorage(): AccountStorage {
     },
     deleteRowStorage: (userId) => void storagesByUserId.delete(userId),
   };
+}
+
+export function createMemoryLinkStorage(initialUrl: string | null): LinkStorage {
+  let latestUrl = initialUrl;
+  return { readLatestLink: () => latestUrl, clearLatestLink: () => void (latestUrl = null) };
 }

@@ -3,7 +3,7 @@ import { USER_ID } from '@golf/domain/test/builders';
 import { createFakeClock } from '@golf/domain/test/fake-clock';
 
 import { createMediaMocks } from './media-mocks.ts';
-import { createMemoryAccountStorage } from './memory-storage.ts';
+import { createMemoryAccountStorage, createMemoryLinkStorage } from './memory-storage.ts';
 
 export const TEST_SESSION = { userId: USER_ID, email: 'sam@example.com', token: 'test-token' };
 
@@ -26,6 +26,7 @@ export function createTestServices() {
     exportSharer: { shareExport: jest.fn(), deleteExports: jest.fn() },
     haptics: { playSelection: jest.fn(), playSuccess: jest.fn() },
     imageSharer: { shareView: jest.fn() },
+    linkStorage: createMemoryLinkStorage(null),
     locator: { findPosition: jest.fn() },
     ...createMediaMocks(),
     membershipClient: {

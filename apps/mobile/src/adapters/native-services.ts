@@ -9,6 +9,7 @@ import { nativeExportSharer } from './export-sharer.ts';
 import { nativeHaptics } from './haptics.ts';
 import { nativeImageSharer } from './image-sharer.ts';
 import { keychainSessionStorage } from './keychain-session-storage.ts';
+import { createNativeLinkStorage } from './link-storage.ts';
 import { nativeLocator } from './locator.ts';
 import { nativeMediaFiles } from './media-files.ts';
 import { nativeMediaPicker } from './media-picker.ts';
@@ -37,6 +38,7 @@ export function createNativeServices(serverUrl: string): Services {
     exportSharer: nativeExportSharer,
     haptics: nativeHaptics,
     imageSharer: nativeImageSharer,
+    linkStorage: createNativeLinkStorage(),
     locator: nativeLocator,
     mediaFiles: nativeMediaFiles,
     mediaPicker: nativeMediaPicker,

@@ -7,6 +7,7 @@ import type { Audio } from './audio.ts';
 import type { AuthClient } from './auth-client.ts';
 import type { DateTimePicker, Haptics, ImageSharer, NetworkMonitor } from './device.ts';
 import type { ExportSharer } from './export-sharer.ts';
+import type { LinkStorage } from './link-storage.ts';
 import type { Locator } from './locator.ts';
 import type { MediaFiles, MediaPicker } from './media.ts';
 import type { MembershipClient } from './membership-client.ts';
@@ -29,6 +30,7 @@ export interface Services {
   exportSharer: ExportSharer;
   haptics: Haptics;
   imageSharer: ImageSharer;
+  linkStorage: LinkStorage;
   locator: Locator;
   mediaFiles: MediaFiles;
   mediaPicker: MediaPicker;
