@@ -1,4 +1,4 @@
-import { AudioStudioModule, useAudioRecorder } from '@siteed/audio-studio';
+import { AudioStudioModule, useAudioRecorder, type AudioSessionConfig } from '@siteed/audio-studio';
 import { clamp } from 'es-toolkit/math/clamp';
 import { Paths } from 'expo-file-system';
 import { createVideoPlayer } from 'expo-video';
@@ -8,6 +8,12 @@ import type { Audio } from '../services/audio.ts';
 const LEVEL_INTERVAL_MS = 100;
 /** The meter spans this many decibels below full scale, from a quiet room to a raised voice. */
 const METER_RANGE_DB = 50;
+
+/** The session outlasts the recording. Without `DefaultToSpeaker`, iOS then plays through the earpiece. */
+const IOS_AUDIO_SESSION: AudioSessionConfig = {
+  category: 'PlayAndRecord',
+  categoryOptions: ['DefaultToSpeaker', 'AllowBluetooth'],
+};
 
 function computeLevel(samples: Float32Array): number {
   const meanSquare =
@@ -38,6 +44,7 @@ export const nativeAudio: Audio = {
           maxDurationMs,
           autoStopOnMaxDuration: true,
           autoResumeAfterInterruption: true,
+          ios: { audioSession: IOS_AUDIO_SESSION },
           async onAudioStream({ data }) {
             if (data instanceof Float32Array) onLevel(computeLevel(data));
           },

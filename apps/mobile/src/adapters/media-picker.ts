@@ -1,11 +1,8 @@
 import { Camera } from 'expo-camera';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchCamera, launchImageLibrary, type Asset, type CameraOptions } from 'react-native-image-picker';
 
 import type { MediaPicker, MediaSource, PickResult } from '../services/media.ts';
-
-/** Keeps a scorecard's smallest digits legible to text recognition. */
-const MAX_PHOTO_PIXELS = 3200;
+import { createUprightCopy, MAX_IMAGE_SIDE_PIXELS } from './upright-copy.ts';
 
 async function pickAsset(
   source: MediaSource,
@@ -29,15 +26,12 @@ export const nativeMediaPicker: MediaPicker = {
   async pickPhoto(source) {
     const result = await pickAsset(source, {
       mediaType: 'photo',
-      maxWidth: MAX_PHOTO_PIXELS,
-      maxHeight: MAX_PHOTO_PIXELS,
+      maxWidth: MAX_IMAGE_SIDE_PIXELS,
+      maxHeight: MAX_IMAGE_SIDE_PIXELS,
     });
     if (result.status !== 'picked') return result;
     try {
-      // Encoding again applies the EXIF rotation, converts HEIC and drops the location metadata.
-      const image = await ImageManipulator.manipulate(result.file.uri).renderAsync();
-      const { uri, width, height } = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.85 });
-      return { status: 'picked', file: { uri, width, height } };
+      return { status: 'picked', file: await createUprightCopy(result.file.uri) };
     } catch {
       return { status: 'unavailable' };
     }

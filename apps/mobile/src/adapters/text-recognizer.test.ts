@@ -3,16 +3,7 @@ import TextRecognition from '@react-native-ml-kit/text-recognition';
 import { nativeTextRecognizer } from './text-recognizer.ts';
 
 jest.mock('@react-native-ml-kit/text-recognition', () => ({ recognize: jest.fn() }));
-jest.mock('expo-image-manipulator', () => {
-  const image = {
-    saveAsync: async () => ({ uri: 'file:///upright.jpg', width: 800, height: 600 }),
-    release: jest.fn(),
-  };
-  return {
-    SaveFormat: { JPEG: 'jpeg' },
-    ImageManipulator: { manipulate: () => ({ renderAsync: async () => image, release: jest.fn() }) },
-  };
-});
+jest.mock('expo-image-manipulator', () => jest.requireActual('../../test/image-manipulator-mock.ts'));
 
 const frame = { left: 10, top: 20, width: 30, height: 15 };
 

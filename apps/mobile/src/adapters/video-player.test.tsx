@@ -1,5 +1,6 @@
 import { act, render } from '@testing-library/react-native';
 import { useVideoPlayer } from 'expo-video';
+import { AppState } from 'react-native';
 
 import { NativeVideoPlayer } from './video-player.tsx';
 
@@ -41,6 +42,15 @@ it('plays at the requested rate', async () => {
   const { player } = await renderPlayer(null);
 
   expect([player.playbackRate, player.play.mock.calls.length]).toEqual([0.25, 1]);
+});
+
+it('resumes playback when the app returns to the foreground', async () => {
+  const { player } = await renderPlayer(null);
+  const [, emitAppState] = jest.mocked(AppState.addEventListener).mock.lastCall;
+
+  emitAppState('active');
+
+  expect(player.play).toHaveBeenCalledTimes(2);
 });
 
 it.each([

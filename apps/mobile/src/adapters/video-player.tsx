@@ -1,7 +1,7 @@
 import { useEventListener } from 'expo';
 import { useVideoPlayer, type VideoPlayer, VideoView } from 'expo-video';
 import { type ReactNode, useEffect, useImperativeHandle, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { AppState, StyleSheet } from 'react-native';
 
 import type { VideoPlayerProps } from '../services/video-player.ts';
 
@@ -35,10 +35,14 @@ export function NativeVideoPlayer({
   // A seek can be lost while the source loads, so the playback state is applied again afterward.
   const [hasLoaded, setHasLoaded] = useState(false);
   useImperativeHandle(ref, () => ({ getPositionMs: () => player.currentTime * 1000 }), [player]);
-  useEffect(
-    () => applyPlayback(player, pausedPositionMs, playbackRate),
-    [player, pausedPositionMs, playbackRate, hasLoaded],
-  );
+  useEffect(() => {
+    applyPlayback(player, pausedPositionMs, playbackRate);
+    // The library pauses in the background, and does not resume in the foreground.
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') applyPlayback(player, pausedPositionMs, playbackRate);
+    });
+    return () => subscription.remove();
+  }, [player, pausedPositionMs, playbackRate, hasLoaded]);
   useEventListener(player, 'statusChange', ({ status }) => {
     if (status === 'error') onError();
     if (status !== 'readyToPlay') return;

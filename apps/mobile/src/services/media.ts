@@ -1,7 +1,7 @@
 export type MediaSource = 'camera' | 'library';
 
 /** An upright image: its pixels need no rotation. */
-interface PickedPhoto {
+export interface PickedPhoto {
   uri: string;
   width: number;
   height: number;
