@@ -40,13 +40,24 @@ test('a question asked offline can be retried after a restart', async ({ page, s
   await page.getByRole('textbox').waitFor();
   await page.context().setOffline(true);
   await sendQuestion(page, 'why do i shank it');
-  await expect(page.getByRole('alert')).toContainText('Needs connection');
+  await expect(page.getByRole('alert')).toContainText('Not sent');
 
   await page.context().setOffline(false);
   await page.reload();
   await tapButton(page, 'Try again');
 
   await expect(page.getByText('A shank comes off the hosel')).toBeVisible();
+});
+
+test('a question asked offline shows one connection notice', async ({ page, server }) => {
+  await openApp(page, await createTestMember(server), '/coach');
+  await page.getByRole('textbox').waitFor();
+  await page.context().setOffline(true);
+
+  await sendQuestion(page, 'why do i shank it');
+  await page.getByRole('button', { name: 'Try again' }).waitFor();
+
+  await expect(page.getByText('Needs connection')).toHaveCount(1);
 });
 
 test('declining outside AI still gets an answer', async ({ page, server }) => {

@@ -22,6 +22,17 @@ async function openProposedPlan(context: SceneContext): Promise<void> {
   await context.page.getByRole('button', { name: 'Accept plan' }).waitFor();
 }
 
+/** Seeds a separate demo golfer, because a question changes the chat that other scenes show. */
+async function askAsDemoGolfer(
+  { page, server }: SceneContext,
+  question: string,
+  expectedText: string,
+): Promise<void> {
+  await openApp(page, await seedDemoGolfer(server), '/coach');
+  await sendQuestion(page, question);
+  await page.getByText(expectedText).waitFor();
+}
+
 export const scenes: Scenes = {
   'coach--first-use': openNewChat,
   'coach--conversation': async ({ page, getDemoGolfer }) => openApp(page, await getDemoGolfer(), '/coach'),
@@ -30,15 +41,26 @@ export const scenes: Scenes = {
     await sendQuestion(context.page, 'why do i keep slicin my driver');
     await context.page.getByText('A slice curves').waitFor();
   },
-  async 'coach--round-review'({ page, server }) {
-    await openApp(page, await seedDemoGolfer(server), '/coach');
-    await sendQuestion(page, 'Review my last round');
-    await page.getByText('Open the round').waitFor();
+  'coach--round-review': (context) => askAsDemoGolfer(context, 'Review my last round', 'Open the round'),
+  'coach--strokes-lost': (context) =>
+    askAsDemoGolfer(context, 'Where am I losing shots?', 'You’re strongest in'),
+  'coach--stats': (context) => askAsDemoGolfer(context, 'Show my stats', 'Open Progress'),
+  'coach--vitality': (context) => askAsDemoGolfer(context, 'How is my Vitality?', 'Only drills go higher'),
+  async 'coach--emergency'(context) {
+    await openNewChat(context);
+    await sendQuestion(context.page, 'my chest feels tight');
+    await context.page.getByText('Stop playing now').waitFor();
   },
-  async 'coach--strokes-lost'({ page, server }) {
-    await openApp(page, await seedDemoGolfer(server), '/coach');
-    await sendQuestion(page, 'Where am I losing shots?');
-    await page.getByText('You’re strongest in').waitFor();
+  async 'coach--error'(context) {
+    await context.page.route('**/v1/coach/ask', (route) =>
+      route.fulfill({
+        status: 504,
+        json: { code: 'coachUnavailable', message: 'The coach took too long to answer. Try again.' },
+      }),
+    );
+    await openNewChat(context);
+    await tapButton(context.page, 'Why do I slice?');
+    await context.page.getByRole('alert').waitFor();
   },
   async 'coach--pain'(context) {
     await openNewChat(context, 'loose');

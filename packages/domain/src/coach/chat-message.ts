@@ -2,6 +2,8 @@ import { z } from 'zod';
 
 import { drillIdSchema, planDraftSchema } from '../practice/index.ts';
 import { compareStrings, idSchema, instantSchema } from '../primitives/index.ts';
+import { CATEGORIES } from '../skills/index.ts';
+import { SHOT_CATEGORIES } from '../stats/index.ts';
 import type { DocumentType } from '../sync/index.ts';
 
 export const CHAT_ROLES = ['user', 'coach'] as const;
@@ -13,13 +15,32 @@ const evidenceSchema = z.object({
 /** A part of the golfer's data that an answer rests on. */
 export type ChatEvidence = z.infer<typeof evidenceSchema>;
 
-const figureSchema = z.object({ label: z.string(), value: z.string(), note: z.string().optional() });
+/** Both fractions run from 0 to 1. The marker shows a value to compare with, and `category` sets the color. */
+const barSchema = z.object({
+  fraction: z.number(),
+  markerFraction: z.number().optional(),
+  category: z.enum(CATEGORIES).optional(),
+});
+
+const figureSchema = z.object({
+  label: z.string(),
+  value: z.string(),
+  note: z.string().optional(),
+  bar: barSchema.optional(),
+});
 export type ChatFigure = z.infer<typeof figureSchema>;
+
+const strokesLostSchema = z.object({
+  byCategory: z.record(z.enum(SHOT_CATEGORIES), z.number()),
+  scoringGap: z.number(),
+  holeCount: z.number(),
+});
 
 /** What the coach shows beneath an answer's text. */
 const attachmentsSchema = z.object({
   evidence: z.array(evidenceSchema).optional(),
   figures: z.array(figureSchema).optional(),
+  strokesLost: strokesLostSchema.optional(),
   /** Accepting it creates the PracticePlan whose id is the message's id. */
   plan: planDraftSchema.optional(),
   drillIds: z.array(drillIdSchema).optional(),

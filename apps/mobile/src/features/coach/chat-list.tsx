@@ -7,6 +7,7 @@ import { useCallback, useEffect, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { useSyncStatus } from '../../sync/hooks.ts';
 import {
   Button,
   Column,
@@ -23,11 +24,13 @@ import type { Chat, ChatExchange } from './use-chat.ts';
 
 interface ChatListProps {
   chat: Chat;
+  onAsk(text: string): void;
   onEdit(question: CoachQuestion): void;
 }
 
-function Exchange({ exchange, chat, onEdit }: ChatListProps & { exchange: ChatExchange }): ReactNode {
+function Exchange({ exchange, chat, onAsk, onEdit }: ChatListProps & { exchange: ChatExchange }): ReactNode {
   const styles = useStyles();
+  const isOnline = useSyncStatus() === 'online';
   const { question } = exchange;
   return (
     <Column gap={14} style={styles.exchange}>
@@ -37,13 +40,23 @@ function Exchange({ exchange, chat, onEdit }: ChatListProps & { exchange: ChatEx
         </Text>
       </View>
       {exchange.status === 'answered' && (
-        <CoachReply reply={exchange.reply} isLatest={exchange.reply === chat.latestReply} />
+        <CoachReply
+          reply={exchange.reply}
+          onAsk={exchange.reply === chat.latestReply && !chat.isWaiting ? onAsk : undefined}
+        />
       )}
       {exchange.status === 'waiting' && <TypingIndicator />}
       {exchange.status === 'failed' && (
         <Column gap={8}>
-          <Notice tone="error" icon={CircleAlert} message={exchange.errorMessage} />
-          <Row gap={8} justify="flex-end">
+          {/* Without a connection, the screen's own notice gives the reason. */}
+          {isOnline ? (
+            <Notice tone="error" icon={CircleAlert} message={exchange.errorMessage} />
+          ) : (
+            <Text role="alert" variant="captionStrong" color="textMuted" align="right">
+              Not sent. It’s saved on this phone.
+            </Text>
+          )}
+          <Row canWrap gap={8} justify="flex-end">
             <Button
               variant="secondary"
               size="small"

@@ -1,15 +1,27 @@
 import { COACH_STYLE_LABELS } from '@golf/domain/profile';
 import { router } from 'expo-router';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Video from 'lucide-react-native/icons/video';
 import { useState, type ReactNode } from 'react';
 
-import { Badge, CoachAvatar, Column, HeaderBar, IconButton, Row, Text, Touchable } from '../../ui/index.ts';
+import {
+  CoachAvatar,
+  Column,
+  createThemedStyles,
+  HeaderBar,
+  Icon,
+  IconButton,
+  RADIUS,
+  Row,
+  Text,
+  Touchable,
+} from '../../ui/index.ts';
 import { useProfile } from '../profile/use-profile.ts';
 import { CoachOptionsSheet } from './coach-options-sheet.tsx';
 
 export function CoachHeader(): ReactNode {
+  const styles = useStyles();
   const { coachStyle } = useProfile();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const styleLabel = COACH_STYLE_LABELS[coachStyle];
@@ -21,12 +33,17 @@ export function CoachHeader(): ReactNode {
         onPress={() => setIsSheetOpen(true)}
       >
         <Row>
-          <CoachAvatar coachStyle={coachStyle} size={52} />
-          <Column flex={1} align="flex-start" gap={1}>
-            <Text variant="heading" maxFontSizeMultiplier={1}>
+          <CoachAvatar coachStyle={coachStyle} size={46} />
+          <Column flex={1} align="flex-start">
+            <Text variant="subheading" maxFontSizeMultiplier={1}>
               Coach
             </Text>
-            <Badge icon={SlidersHorizontal} label={styleLabel} />
+            <Row gap={3} style={styles.styleBadge}>
+              <Text variant="captionStrong" maxFontSizeMultiplier={1.2}>
+                {styleLabel}
+              </Text>
+              <Icon icon={ChevronDown} size={14} />
+            </Row>
           </Column>
         </Row>
       </Touchable>
@@ -40,3 +57,13 @@ export function CoachHeader(): ReactNode {
     </HeaderBar>
   );
 }
+
+const useStyles = createThemedStyles((colors) => ({
+  styleBadge: {
+    paddingVertical: 1,
+    paddingLeft: 9,
+    paddingRight: 6,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.surfaceMuted,
+  },
+}));

@@ -11,11 +11,12 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Video from 'lucide-react-native/icons/video';
 import type { ReactNode } from 'react';
 
-import { Badge, Button, Column, ListCard, Row } from '../../ui/index.ts';
+import { Badge, Button, Card, Chip, Column, ListCard, Row } from '../../ui/index.ts';
+import { StrokesLostBars } from '../diagnosis/strokes-lost-bars.tsx';
 import { DrillRow } from '../drills/drill-row.tsx';
 import { PlanCard } from '../practice/plan-card.tsx';
 import { CoachText } from './coach-text.tsx';
-import { FigureTiles } from './figure-tiles.tsx';
+import { FiguresCard } from './figures-card.tsx';
 import { PlanActions } from './plan-actions.tsx';
 
 const EVIDENCE_ICONS: Record<ChatEvidence['kind'], LucideIcon> = {
@@ -29,17 +30,30 @@ const EVIDENCE_ICONS: Record<ChatEvidence['kind'], LucideIcon> = {
 
 interface CoachReplyProps {
   reply: ChatMessage;
-  /** The latest plan's buttons stay above the composer instead of in its card. */
-  isLatest: boolean;
+  /** Given only for the latest reply, the one that a follow-up refers to. */
+  onAsk?(text: string): void;
 }
 
-export function CoachReply({ reply, isLatest }: CoachReplyProps): ReactNode {
-  const { evidence = [], figures = [], drillIds = [], plan, link } = reply.attachments;
+export function CoachReply({ reply, onAsk }: CoachReplyProps): ReactNode {
+  const {
+    evidence = [],
+    figures = [],
+    drillIds = [],
+    suggestions = [],
+    strokesLost,
+    plan,
+    link,
+  } = reply.attachments;
   const drills = drillIds.flatMap((drillId) => findDrill(drillId) ?? []);
   return (
     <Column gap={12}>
       <CoachText text={reply.text} />
-      {figures.length > 0 && <FigureTiles figures={figures} />}
+      {strokesLost && (
+        <Card>
+          <StrokesLostBars strokesLost={strokesLost} />
+        </Card>
+      )}
+      {figures.length > 0 && <FiguresCard figures={figures} />}
       {evidence.length > 0 && (
         <Row canWrap gap={6}>
           {evidence.map(({ kind, label }) => (
@@ -49,7 +63,7 @@ export function CoachReply({ reply, isLatest }: CoachReplyProps): ReactNode {
       )}
       {plan && (
         <PlanCard plan={plan} hasAiNotice={false}>
-          {!isLatest && <PlanActions messageId={reply.id} plan={plan} />}
+          <PlanActions messageId={reply.id} plan={plan} onAsk={onAsk} />
         </PlanCard>
       )}
       {drills.length > 0 && (
@@ -68,6 +82,13 @@ export function CoachReply({ reply, isLatest }: CoachReplyProps): ReactNode {
           style={{ alignSelf: 'flex-start' }}
           onPress={() => router.navigate(link.path)}
         />
+      )}
+      {onAsk && suggestions.length > 0 && (
+        <Row canWrap gap={8} justify="flex-end">
+          {suggestions.map((suggestion) => (
+            <Chip key={suggestion} label={suggestion} onPress={() => onAsk(suggestion)} />
+          ))}
+        </Row>
       )}
     </Column>
   );

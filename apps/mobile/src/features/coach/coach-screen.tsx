@@ -14,26 +14,11 @@ import { ChatWelcome } from './chat-welcome.tsx';
 import { CoachHeader } from './coach-header.tsx';
 import { Composer } from './composer.tsx';
 import { ConsentSheet } from './consent-sheet.tsx';
-import { PlanActions } from './plan-actions.tsx';
-import { useChat, type Chat } from './use-chat.ts';
+import { useChat } from './use-chat.ts';
 import { useCoachProviders } from './use-coach-providers.ts';
-
-const DEFAULT_SUGGESTIONS = [
-  'What should I work on?',
-  'Review my last round',
-  'Get me ready for my next round',
-  'What did my last swing show?',
-];
-
-function listSuggestions({ latestReply }: Chat): string[] {
-  if (!latestReply || latestReply.attachments.plan) return [];
-  const { suggestions = [] } = latestReply.attachments;
-  return suggestions.length > 0 ? suggestions : DEFAULT_SUGGESTIONS;
-}
 
 export function CoachScreen(): ReactNode {
   const chat = useChat();
-  const { latestReply, isWaiting } = chat;
   const { hasAiConsent } = useProfile();
   const needsConsent = useCoachProviders().chat !== null && hasAiConsent === null;
   const isMember = useMembershipStatus() === 'active';
@@ -60,40 +45,23 @@ export function CoachScreen(): ReactNode {
     <Screen header={<CoachHeader />} isScrollable={false}>
       <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.chat}>
         <Column gap={8} style={styles.margins}>
-          <SyncNotice offlineMessage="Needs connection. You can still read your chat." />
+          <SyncNotice offlineMessage="Needs connection to answer." />
         </Column>
         {chat.exchanges.length > 0 ? (
-          <ChatList chat={chat} onEdit={editQuestion} />
+          <ChatList chat={chat} onAsk={askQuestion} onEdit={editQuestion} />
         ) : (
           <ChatWelcome onAsk={askQuestion} />
         )}
         <Divider />
-        <Column gap={8} style={styles.footer}>
-          {isMember && !isWaiting && latestReply?.attachments.plan && (
-            <Column style={styles.margins}>
-              <PlanActions
-                messageId={latestReply.id}
-                plan={latestReply.attachments.plan}
-                onAsk={askQuestion}
-              />
-            </Column>
-          )}
+        <Column gap={3} style={[styles.margins, styles.footer]}>
           {isMember ? (
-            <Composer
-              draft={draft}
-              suggestions={listSuggestions(chat)}
-              isWaiting={isWaiting}
-              onChangeDraft={setDraft}
-              onAsk={askQuestion}
-            />
+            <Composer draft={draft} isWaiting={chat.isWaiting} onChangeDraft={setDraft} onAsk={askQuestion} />
           ) : (
-            <Column style={styles.margins}>
-              <Notice
-                icon={Lock}
-                message="Renew your membership to ask your coach."
-                action={{ label: 'Renew', onPress: () => router.push('/paywall') }}
-              />
-            </Column>
+            <Notice
+              icon={Lock}
+              message="Renew to ask your coach."
+              action={{ label: 'Renew', onPress: () => router.push('/paywall') }}
+            />
           )}
           <AiNotice />
         </Column>
@@ -111,5 +79,5 @@ export function CoachScreen(): ReactNode {
 const styles = StyleSheet.create({
   chat: { flex: 1 },
   margins: { paddingHorizontal: SCREEN_MARGIN },
-  footer: { paddingTop: 10, paddingBottom: 8 },
+  footer: { paddingTop: 8, paddingBottom: 4 },
 });

@@ -6,7 +6,7 @@ import { useState, type ReactNode } from 'react';
 
 import { useServices } from '../../services/services.ts';
 import { useDocument } from '../../sync/hooks.ts';
-import { Button, Chip, Notice, PRACTICE_LOCATION_ICONS, Row, Sheet, Text } from '../../ui/index.ts';
+import { Button, Chip, LocationPicture, Notice, PictureTile, Row, Sheet, Text } from '../../ui/index.ts';
 import { usePlanActions } from '../practice/use-plans.ts';
 
 const CHANGE_REQUESTS = ['Make it shorter', 'Make it longer', 'Make it easier', 'Different drills'];
@@ -35,15 +35,21 @@ function ChangePlanButton({ plan, onAsk }: { plan: PlanDraft; onAsk(text: string
           ))}
         </Row>
         <Text variant="captionStrong" color="textMuted">
-          Somewhere else
+          Where
         </Text>
-        <Row canWrap gap={8}>
-          {PRACTICE_LOCATIONS.filter((location) => location !== plan.location).map((location) => (
-            <Chip
+        <Row canWrap gap={8} align="stretch">
+          {PRACTICE_LOCATIONS.map((location) => (
+            <PictureTile
               key={location}
-              icon={PRACTICE_LOCATION_ICONS[location]}
-              label={PRACTICE_LOCATION_LABELS[location]}
-              onPress={() => requestChange(`${PRACTICE_LOCATION_LABELS[location]} instead`)}
+              columnCount={3}
+              title={PRACTICE_LOCATION_LABELS[location]}
+              picture={<LocationPicture location={location} />}
+              isSelected={location === plan.location}
+              onPress={() =>
+                location === plan.location
+                  ? setIsOpen(false)
+                  : requestChange(`${PRACTICE_LOCATION_LABELS[location]} instead`)
+              }
             />
           ))}
         </Row>

@@ -19,14 +19,15 @@ const TOLERANCE_YARDS = 2;
 /** A club that is this much too long needs a shortened swing. */
 const PARTIAL_SWING_YARDS = 12;
 
+/** `clubs` are longest first, as in the functions below. */
 function listClubFigures(clubs: Club[], unit: DistanceUnit): ChatFigure[] {
   return clubs.map(({ clubId, distanceYards }) => ({
     label: CLUBS[clubId].shortLabel ?? CLUBS[clubId].label,
     value: formatDistance(distanceYards, unit),
+    bar: { fraction: distanceYards / getItemAt(clubs, 0).distanceYards },
   }));
 }
 
-/** `clubs` are longest first, as in the functions below. */
 function describeClubChoice(clubs: Club[], shotYards: number, unit: DistanceUnit): string {
   const target = formatDistance(shotYards, unit);
   const reachingClub = clubs.findLast((club) => club.distanceYards + TOLERANCE_YARDS >= shotYards);

@@ -37,6 +37,7 @@ export function answerAboutVitality(question: Question): ChatReply {
       label: CATEGORY_LABELS[category],
       value: String(vitality[category].value),
       note: vitality[category].isFading ? 'Fading' : undefined,
+      bar: { fraction: vitality[category].value / 100, markerFraction: VITALITY_ROUND_CAP / 100, category },
     })),
     evidence: [VITALITY_EVIDENCE],
     suggestions: [SUGGESTIONS.plan, SUGGESTIONS.priority],

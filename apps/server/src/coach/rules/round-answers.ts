@@ -49,7 +49,9 @@ function listStatFigures({ holes }: FinishedRound): ChatFigure[] {
   return STAT_KEYS.filter((statKey) => stats[statKey].holeCount > 0).map((statKey) => {
     const { count, holeCount } = stats[statKey];
     const { label, unit } = STATS[statKey];
-    return { label, value: unit === 'percent' ? `${count}/${holeCount}` : String(count) };
+    return unit === 'percent'
+      ? { label, value: `${count}/${holeCount}`, bar: { fraction: count / holeCount } }
+      : { label, value: String(count) };
   });
 }
 

@@ -1,3 +1,4 @@
+import type { ChatFigure } from '@golf/domain/coach';
 import type { Diagnosis } from '@golf/domain/diagnosis';
 import { CATEGORY_LABELS } from '@golf/domain/skills';
 import {
@@ -9,6 +10,7 @@ import {
   SHOT_CATEGORIES,
   STAT_KEYS,
   STATS,
+  type RoundStats,
   type StatKey,
 } from '@golf/domain/stats';
 import { sortBy } from 'es-toolkit';
@@ -64,17 +66,40 @@ function findAskedStat(words: string): StatKey | undefined {
   return STAT_KEYS.findLast((statKey) => STAT_GUIDES[statKey].pattern.test(words));
 }
 
+interface StatComparison {
+  statKey: StatKey;
+  golferValue: string;
+  baselineValue: string;
+}
+
+function computeSampleStats({ sampleRounds }: Diagnosis): RoundStats {
+  return computeRoundStats(sampleRounds.flatMap((round) => round.holes));
+}
+
 /** Formats each stat over the diagnosis's sample beside the baseline's. An untracked stat is left out. */
-export function compareStats({
-  sampleRounds,
-  baseline,
-}: Diagnosis): { statKey: StatKey; golferValue: string; baselineValue: string }[] {
-  const stats = computeRoundStats(sampleRounds.flatMap((round) => round.holes));
+export function compareStats(diagnosis: Diagnosis): StatComparison[] {
+  const stats = computeSampleStats(diagnosis);
   return STAT_KEYS.filter((statKey) => stats[statKey].holeCount > 0).map((statKey) => ({
     statKey,
     golferValue: formatStatValue(statKey, computeStatValue(statKey, stats[statKey])),
-    baselineValue: formatStatValue(statKey, baseline[statKey]),
+    baselineValue: formatStatValue(statKey, diagnosis.baseline[statKey]),
   }));
+}
+
+/** A percentage gets a bar, with a marker at the baseline. */
+function buildStatFigure(
+  diagnosis: Diagnosis,
+  { statKey, golferValue, baselineValue }: StatComparison,
+): ChatFigure {
+  const { label, unit } = STATS[statKey];
+  const { count, holeCount } = computeSampleStats(diagnosis)[statKey];
+  const bar = { fraction: count / holeCount, markerFraction: diagnosis.baseline[statKey] / 100 };
+  return {
+    label,
+    value: golferValue,
+    note: `vs ${baselineValue}`,
+    bar: unit === 'percent' ? bar : undefined,
+  };
 }
 
 function answerAboutOneStat({ golfer }: Question, statKey: StatKey): ChatReply {
@@ -88,6 +113,8 @@ function answerAboutOneStat({ golfer }: Question, statKey: StatKey): ChatReply {
       definition,
       !comparison && 'You haven’t tracked it yet. Add it as you score and I’ll show you your figure.',
     ),
+    figures:
+      comparison && STATS[statKey].unit === 'percent' ? [buildStatFigure(golfer.diagnosis, comparison)] : [],
     evidence: comparison ? listRoundEvidence(golfer) : [],
     suggestions: [suggestion, SUGGESTIONS.priority],
   };
@@ -114,18 +141,14 @@ export function describeLargestLoss(diagnosis: Diagnosis): string | null {
 
 export function answerAboutStrokesLost({ golfer }: Question): ChatReply {
   const { diagnosis } = golfer;
-  const losses = rankLosses(diagnosis);
-  const strongest = losses.at(-1);
+  const strongest = rankLosses(diagnosis).at(-1);
   return {
     text: joinParagraphs(
+      strongest &&
+        `${describeLargestLoss(diagnosis)} You’re strongest in **${strongest.label.toLowerCase()}**.`,
       `**Strokes lost** splits the gap between you and a ${describeBaseline(diagnosis.baseline)} into four kinds of shot. ${diagnosis.sampleNote}`,
-      strongest && `You’re strongest in **${strongest.label.toLowerCase()}**.`,
     ),
-    figures: losses.map(({ label, loss }) => ({
-      label,
-      value: Math.abs(loss).toFixed(1),
-      note: `${loss < 0 ? 'gained' : 'lost'} a round`,
-    })),
+    strokesLost: diagnosis.strokesLost ?? undefined,
     evidence: listRoundEvidence(golfer),
     suggestions: [SUGGESTIONS.priority, SUGGESTIONS.plan],
   };
@@ -133,11 +156,7 @@ export function answerAboutStrokesLost({ golfer }: Question): ChatReply {
 
 function answerAboutAllStats({ golfer }: Question): ChatReply {
   const { diagnosis } = golfer;
-  const figures = compareStats(diagnosis).map(({ statKey, golferValue, baselineValue }) => ({
-    label: STATS[statKey].label,
-    value: golferValue,
-    note: `vs ${baselineValue}`,
-  }));
+  const figures = compareStats(diagnosis).map((comparison) => buildStatFigure(diagnosis, comparison));
   return {
     text: joinParagraphs(
       figures.length > 0 && `Here you are beside a typical ${describeBaseline(diagnosis.baseline)}.`,
