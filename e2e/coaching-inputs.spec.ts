@@ -8,9 +8,13 @@ import { openApp, tapButton } from './support/device.ts';
 import { expect, test } from './support/fixtures.ts';
 import { denyPermission } from './support/media.ts';
 
-async function finishRecording(page: Page): Promise<void> {
+async function stopRecording(page: Page): Promise<void> {
   await page.getByRole('timer').filter({ hasNotText: '0:00' }).waitFor();
   await tapButton(page, 'Stop recording');
+}
+
+async function transcribeRecording(page: Page): Promise<void> {
+  await stopRecording(page);
   await expect(page.getByRole('textbox', { name: 'Your recap' })).toHaveValue(/I kept slicing/);
 }
 
@@ -18,7 +22,7 @@ test('a saved voice recap plays from the server', async ({ page, server }) => {
   await openApp(page, await createTestMember(server, { hasAiConsent: null }), '/coaching-inputs');
   await tapButton(page, 'Record a recap');
   await tapButton(page, 'Allow');
-  await finishRecording(page);
+  await transcribeRecording(page);
   await tapButton(page, 'Save recap');
   await page.reload();
 
@@ -31,12 +35,28 @@ test('a saved voice recap plays from the server', async ({ page, server }) => {
   );
 });
 
+test('a recap recorded offline changes the advice on Home after the upload', async ({ page, server }) => {
+  await openApp(page, await createTestMember(server, { hasAiConsent: true }), '/coaching-inputs');
+  await tapButton(page, 'Record a recap');
+  await page.context().setOffline(true);
+  await stopRecording(page);
+  await tapButton(page, 'Save recap');
+  await tapButton(page, 'Back');
+
+  await page.context().setOffline(false);
+
+  await expect(page.getByText(/Your recap mentioned/)).toBeVisible();
+});
+
 test('a discarded recording is deleted from the server', async ({ page, server }) => {
   const member = await createTestMember(server, { hasAiConsent: true });
   await openApp(page, member, '/coach');
   await tapButton(page, 'Recaps and notes');
   await tapButton(page, 'Record a recap');
-  const [request] = await Promise.all([page.waitForRequest('**/v1/coach/transcribe'), finishRecording(page)]);
+  const [request] = await Promise.all([
+    page.waitForRequest('**/v1/coach/transcribe'),
+    transcribeRecording(page),
+  ]);
 
   await tapButton(page, 'Back');
   await tapButton(page, 'Discard');
@@ -74,12 +94,14 @@ test('the tags of an earlier recap can be corrected', async ({ page, server }) =
   await seedCoach(server, member);
   await openApp(page, member, '/coaching-inputs');
   await tapButton(page, /Bunker trouble/);
+  await tapButton(page, 'Edit');
 
   await tapButton(page, 'Remove Bunker trouble');
   await tapButton(page, 'Add a tag');
   await page.getByRole('checkbox', { name: 'Nerves' }).click();
   await tapButton(page, 'Done');
   await tapButton(page, 'Save changes');
+  await tapButton(page, 'Back');
 
   await expect(page.getByRole('button', { name: 'Fat chips · Nerves' })).toBeVisible();
 });

@@ -15,7 +15,7 @@ async function startRecording(context: SceneContext): Promise<void> {
   await tapButton(context.page, 'Record a recap');
   await context.page
     .getByRole('timer')
-    .filter({ hasNotText: /0:0[01]/ })
+    .filter({ hasNotText: /^0:0[01]/ })
     .waitFor();
 }
 
@@ -23,6 +23,18 @@ async function openTranscript(context: SceneContext): Promise<void> {
   await startRecording(context);
   await tapButton(context.page, 'Stop recording');
   await context.page.getByRole('button', { name: 'Remove Slice' }).waitFor();
+}
+
+async function recordOffline(context: SceneContext): Promise<void> {
+  await startRecording(context);
+  await context.page.context().setOffline(true);
+  await tapButton(context.page, 'Stop recording');
+  await context.page.getByText('Needs connection').waitFor();
+}
+
+async function openDemoEntry({ page, getDemoGolfer }: SceneContext): Promise<void> {
+  await openApp(page, await getDemoGolfer(), '/coaching-inputs');
+  await tapButton(page, /Bunker trouble/);
 }
 
 export const scenes: Scenes = {
@@ -38,17 +50,13 @@ export const scenes: Scenes = {
     await openTranscript(context);
     await tapButton(context.page, 'Save recap');
   },
-  async 'coaching-inputs--offline'(context) {
-    await startRecording(context);
-    await context.page.context().setOffline(true);
-    await tapButton(context.page, 'Stop recording');
-    await context.page.getByText('Needs connection').waitFor();
-  },
+  'coaching-inputs--offline': recordOffline,
   async 'coaching-inputs--microphone-denied'(context) {
     await denyPermission(context.page, 'microphone');
     await openTab(context);
   },
   'coaching-inputs--pain-points': (context) => openTab(context, 'painPoint'),
+  'coaching-inputs--lesson': (context) => openTab(context, 'lessonNote'),
   async 'coaching-inputs--camera-denied'(context) {
     await denyPermission(context.page, 'camera');
     await openTab(context, 'lessonNote');
@@ -59,9 +67,15 @@ export const scenes: Scenes = {
     await pickLessonPhoto(context.page);
     await context.page.getByRole('button', { name: 'Remove Early extension' }).waitFor();
   },
-  async 'coaching-inputs--entry'({ page, getDemoGolfer }) {
-    await openApp(page, await getDemoGolfer(), '/coaching-inputs');
-    await tapButton(page, /Bunker trouble/);
+  'coaching-inputs--entry': openDemoEntry,
+  async 'coaching-inputs--entry-edit'(context) {
+    await openDemoEntry(context);
+    await tapButton(context.page, 'Edit');
+  },
+  async 'coaching-inputs--entry-offline'(context) {
+    await recordOffline(context);
+    await tapButton(context.page, 'Save recap');
+    await tapButton(context.page, /No words yet/);
   },
   async 'coaching-inputs--lapsed'({ page, server }) {
     const member = await createTestMember(server);

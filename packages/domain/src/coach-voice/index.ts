@@ -1,2 +1,3 @@
 export * from './coach-lines.ts';
+export * from './recap-prompts.ts';
 export * from './round-moment.ts';

@@ -1,3 +1,4 @@
+export * from './add-transcript.ts';
 export * from './history-entry.ts';
-export * from './tag-note.ts';
 export * from './note-tag.ts';
+export * from './tag-note.ts';

@@ -9,7 +9,7 @@ export type NoteTags = Pick<HistoryEntry, 'categories' | 'faultCodes'>;
 /** One problem in a note: a fault, or a whole category when the note is no more specific. */
 export type NoteTag = FaultCode | Category;
 
-function isFaultCode(tag: NoteTag): tag is FaultCode {
+export function isFaultCode(tag: NoteTag): tag is FaultCode {
   return tag in FAULTS;
 }
 

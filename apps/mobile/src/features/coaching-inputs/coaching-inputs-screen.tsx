@@ -1,5 +1,4 @@
-import { groupTags } from '@golf/domain/history';
-import type { Category, FaultCode } from '@golf/domain/skills';
+import type { NoteTag } from '@golf/domain/history';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
@@ -18,13 +17,13 @@ import {
 } from '../../ui/index.ts';
 import { useMembershipStatus } from '../membership/use-membership.ts';
 import { PainPointsChecklist } from '../pain-points/pain-points-checklist.tsx';
-import { useSavePainPoints } from '../pain-points/use-pain-points.ts';
+import { usePainPointsDraft } from '../pain-points/use-pain-points-draft.ts';
 import { EarlierEntries } from './earlier-entries.tsx';
 import { ENTRY_LABELS } from './entry-labels.ts';
 import { LessonForm } from './lesson-form.tsx';
 import { RecapForm } from './recap-form.tsx';
-import { SavedSheet } from './saved-sheet.tsx';
-import { useNoteDraft, type NoteDraft } from './use-note-draft.ts';
+import { TagPlanSheet } from './tag-plan.tsx';
+import { useNoteDraft } from './use-note-draft.ts';
 import { useRecapDraft } from './use-recap-draft.ts';
 
 const TABS = [
@@ -33,27 +32,6 @@ const TABS = [
   { value: 'lessonNote', label: 'Lesson' },
 ] as const;
 
-interface PainPointsDraft extends Pick<NoteDraft, 'hasChanges' | 'canSave' | 'saveNote'> {
-  tags: FaultCode[];
-  setTags(tags: FaultCode[]): void;
-}
-
-function usePainPointsDraft(): PainPointsDraft {
-  const savePainPoints = useSavePainPoints();
-  const [tags, setTags] = useState<FaultCode[]>([]);
-  return {
-    tags,
-    setTags,
-    hasChanges: tags.length > 0,
-    canSave: tags.length > 0,
-    saveNote() {
-      const isSaved = savePainPoints(tags);
-      if (isSaved) setTags([]);
-      return isSaved;
-    },
-  };
-}
-
 /** Three ways to tell the coach something. Each tab keeps its draft while another is shown. */
 export function CoachingInputsScreen(): ReactNode {
   const { tab: requestedTab } = useLocalSearchParams<{ tab?: string }>();
@@ -61,7 +39,7 @@ export function CoachingInputsScreen(): ReactNode {
   const showToast = useToast();
   const isMember = useMembershipStatus() === 'active';
   const [tab, setTab] = useState(TABS.find(({ value }) => value === requestedTab)?.value ?? 'voice');
-  const [savedCategories, setSavedCategories] = useState<Category[]>([]);
+  const [savedTags, setSavedTags] = useState<NoteTag[]>([]);
   const drafts = {
     voice: useRecapDraft(),
     painPoint: usePainPointsDraft(),
@@ -69,6 +47,7 @@ export function CoachingInputsScreen(): ReactNode {
   };
   const { discardSheet } = useDiscardGuard(Object.values(drafts).some(({ hasChanges }) => hasChanges));
   const draft = drafts[tab];
+  const hasInput = draft.hasChanges && !drafts.voice.recording.isRecording;
   const savedMessage = `${ENTRY_LABELS[tab]} saved`;
 
   function selectTab(nextTab: typeof tab): void {
@@ -80,7 +59,7 @@ export function CoachingInputsScreen(): ReactNode {
     if (!draft.saveNote()) return;
     Keyboard.dismiss();
     haptics.playSuccess();
-    if (draft.tags.length > 0) setSavedCategories(groupTags(draft.tags).categories);
+    if (draft.tags.length > 0) setSavedTags(draft.tags);
     else showToast({ message: savedMessage });
   }
 
@@ -103,7 +82,8 @@ export function CoachingInputsScreen(): ReactNode {
       header={header}
       contentKey={tab}
       footer={
-        isMember && (
+        isMember &&
+        hasInput && (
           <Button
             label={`Save ${ENTRY_LABELS[tab].toLowerCase()}`}
             isDisabled={!draft.canSave}
@@ -127,12 +107,8 @@ export function CoachingInputsScreen(): ReactNode {
         </>
       )}
       <EarlierEntries entryType={tab} />
-      {savedCategories.length > 0 && (
-        <SavedSheet
-          title={savedMessage}
-          categories={savedCategories}
-          onClose={() => setSavedCategories([])}
-        />
+      {savedTags.length > 0 && (
+        <TagPlanSheet title={savedMessage} tags={savedTags} onClose={() => setSavedTags([])} />
       )}
       {discardSheet}
     </Screen>

@@ -6,17 +6,20 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { memo, useState, type ReactNode } from 'react';
 
 import { useDocuments } from '../../sync/hooks.ts';
-import { Button, CategoryTile, IconTile, ListCard, ListRow, SectionHeader } from '../../ui/index.ts';
+import { Button, IconTile, ListCard, ListRow, SectionHeader } from '../../ui/index.ts';
+import { CategoryThumbnail } from './tag-row.tsx';
 
 const PAGE_SIZE = 10;
 
 function EntryRow({ entry }: { entry: HistoryEntry }): ReactNode {
   const [category] = entry.categories;
   const labels = flattenTags(entry).map((tag) => describeTag(tag).label);
-  const untaggedTitle = entry.text === '' ? 'Open to add the words' : 'Nothing tagged';
+  const untaggedTitle = entry.text === '' ? 'No words yet' : 'Nothing to fix';
   return (
     <ListRow
-      leading={category ? <CategoryTile category={category} /> : <IconTile icon={NotebookPen} />}
+      leading={
+        category ? <CategoryThumbnail category={category} /> : <IconTile icon={NotebookPen} size={52} />
+      }
       title={labels.join(' · ') || untaggedTitle}
       subtitle={formatDate(entry.createdAt, 'long')}
       onPress={() => router.push(`/coaching-inputs/${entry.id}`)}

@@ -2,17 +2,15 @@ import { useMutation } from '@tanstack/react-query';
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import ScanText from 'lucide-react-native/icons/scan-text';
-import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactNode } from 'react';
-import { Image, Linking, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { Linking, StyleSheet, View } from 'react-native';
 
-import { getErrorMessage } from '../../services/api-client.ts';
 import type { MediaSource } from '../../services/media.ts';
 import { useServices } from '../../services/services.ts';
-import { useMediaUri, useUpload } from '../../sync/upload-hooks.tsx';
-import { Button, Card, Column, IconButton, Notice, Row, Sheet, Text, Touchable } from '../../ui/index.ts';
+import { Button, Card, Column, Notice, Row, Text } from '../../ui/index.ts';
+import { LessonPhoto } from './lesson-photo.tsx';
+import { LessonPicture } from './lesson-picture.tsx';
 import { NoteFields } from './note-fields.tsx';
-import { UploadNotice } from './upload-notice.tsx';
 import type { NoteDraft } from './use-note-draft.ts';
 
 const PHOTO_PROBLEMS = {
@@ -22,27 +20,40 @@ const PHOTO_PROBLEMS = {
   unreadable: 'No words could be read in that photo. It stays with the note, so just type the key points.',
 };
 
-function LessonPhoto({ mediaKey, onRemove }: { mediaKey: string; onRemove(): void }): ReactNode {
-  const { uri, error } = useMediaUri(mediaKey);
-  const upload = useUpload(mediaKey);
-  const [isEnlarged, setIsEnlarged] = useState(false);
-  const source = uri === null ? undefined : { uri };
-  if (error) return <Notice message={`The photo can’t be shown. ${getErrorMessage(error)}`} />;
+function PhotoSourceCard({ onSelect }: { onSelect(source: MediaSource): void }): ReactNode {
   return (
-    <>
-      <Card style={styles.photoCard}>
-        <Touchable aria-label="Enlarge photo" onPress={() => setIsEnlarged(true)}>
-          <Image source={source} style={styles.preview} />
-        </Touchable>
-        <View style={styles.removeButton}>
-          <IconButton icon={Trash} label="Remove photo" onPress={onRemove} />
-        </View>
-      </Card>
-      {upload && <UploadNotice upload={upload} />}
-      <Sheet isOpen={isEnlarged} title="Lesson photo" onClose={() => setIsEnlarged(false)}>
-        <Image source={source} alt="Your lesson notes" resizeMode="contain" style={styles.enlargedPhoto} />
-      </Sheet>
-    </>
+    <Card variant="hero" gap={0} style={styles.sourceCard}>
+      <View style={styles.picture}>
+        <LessonPicture />
+      </View>
+      <Column gap={6} style={styles.sourceContent}>
+        <Text role="heading" variant="heading" color="onHero" maxFontSizeMultiplier={1.2}>
+          What did your pro tell you?
+        </Text>
+        <Text color="onHeroMuted" maxFontSizeMultiplier={1.3}>
+          Snap your notes. I’ll read them and keep your plans in step.
+        </Text>
+        <Row canWrap gap={8} style={{ marginTop: 8 }}>
+          <Button
+            variant="accent"
+            size="small"
+            icon={Camera}
+            label="Take photo"
+            style={styles.sourceButton}
+            onPress={() => onSelect('camera')}
+          />
+          <Button
+            variant="onHero"
+            size="small"
+            icon={Images}
+            label="Choose"
+            accessibilityLabel="Choose a photo"
+            style={styles.sourceButton}
+            onPress={() => onSelect('library')}
+          />
+        </Row>
+      </Column>
+    </Card>
   );
 }
 
@@ -65,37 +76,7 @@ export function LessonForm({ draft }: { draft: NoteDraft }): ReactNode {
   return (
     <>
       {mediaKey && <LessonPhoto mediaKey={mediaKey} onRemove={removeFile} />}
-      {!mediaKey && draft.isNew && (
-        <Card variant="hero" gap={16}>
-          <Column gap={6}>
-            <Text role="heading" variant="heading" color="onHero">
-              What did your pro tell you?
-            </Text>
-            <Text color="onHeroMuted">
-              Photograph your notes and your phone reads the words, or type them below.
-            </Text>
-          </Column>
-          <Row canWrap gap={8}>
-            <Button
-              variant="accent"
-              size="small"
-              icon={Camera}
-              label="Take photo"
-              style={styles.sourceButton}
-              onPress={() => reading.mutate('camera')}
-            />
-            <Button
-              variant="onHero"
-              size="small"
-              icon={Images}
-              label="Choose"
-              accessibilityLabel="Choose a photo"
-              style={styles.sourceButton}
-              onPress={() => reading.mutate('library')}
-            />
-          </Row>
-        </Card>
-      )}
+      {!mediaKey && draft.isNew && <PhotoSourceCard onSelect={reading.mutate} />}
       {mediaKey && reading.isPending && (
         <Notice tone="positive" icon={ScanText} message="Reading your notes…" />
       )}
@@ -110,19 +91,14 @@ export function LessonForm({ draft }: { draft: NoteDraft }): ReactNode {
           }
         />
       )}
-      <NoteFields
-        draft={draft}
-        label="Your lesson notes"
-        placeholder="Hips sway going back. Feel the weight inside my trail foot…"
-      />
+      <NoteFields draft={draft} label="Your lesson notes" placeholder="Type your lesson notes…" />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  photoCard: { padding: 0 },
-  preview: { width: '100%', aspectRatio: 2 },
-  enlargedPhoto: { width: '100%', aspectRatio: 3 / 4 },
-  removeButton: { position: 'absolute', top: 10, right: 10 },
+  sourceCard: { flexGrow: 1, padding: 0 },
+  picture: { flexGrow: 1, minHeight: 170 },
+  sourceContent: { padding: 18 },
   sourceButton: { flexGrow: 1 },
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { TextField } from '../../ui/index.ts';
+import { RADIUS, TextField } from '../../ui/index.ts';
 import { TagEditor } from './tag-editor.tsx';
 import type { NoteDraft } from './use-note-draft.ts';
 
@@ -17,10 +17,11 @@ export function NoteFields({ draft, ...fieldProps }: NoteFieldsProps): ReactNode
     <>
       <TextField
         {...fieldProps}
+        isLabelHidden
         multiline
         value={draft.text}
         errorMessage={draft.errorMessage}
-        style={{ maxHeight: 260 }}
+        style={{ minHeight: hasContent ? 132 : 76, maxHeight: 260, borderRadius: RADIUS.card }}
         onChangeText={draft.setText}
       />
       {hasContent && <TagEditor tags={draft.tags} onToggle={draft.toggleTag} />}

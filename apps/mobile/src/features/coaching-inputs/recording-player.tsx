@@ -12,7 +12,7 @@ import { formatSeconds } from './format-seconds.ts';
 
 const INITIAL_STATE: PlaybackState = { isPlaying: false, positionSeconds: 0, durationSeconds: 0 };
 
-export function RecordingPlayer({ mediaKey, onRemove }: { mediaKey: string; onRemove(): void }): ReactNode {
+export function RecordingPlayer({ mediaKey, onRemove }: { mediaKey: string; onRemove?(): void }): ReactNode {
   const { audio } = useServices();
   const { uri, error } = useMediaUri(mediaKey);
   const playerRef = useRef<AudioPlayer>(null);
@@ -49,7 +49,9 @@ export function RecordingPlayer({ mediaKey, onRemove }: { mediaKey: string; onRe
               : `${formatSeconds(positionSeconds)} of ${formatSeconds(durationSeconds)}`}
           </Text>
         </Column>
-        <IconButton icon={Trash} label="Remove recording" variant="secondary" onPress={onRemove} />
+        {onRemove && (
+          <IconButton icon={Trash} label="Remove recording" variant="secondary" onPress={onRemove} />
+        )}
       </Row>
     </Card>
   );

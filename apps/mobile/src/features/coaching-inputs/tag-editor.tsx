@@ -6,22 +6,17 @@ import { useState, type ReactNode } from 'react';
 
 import {
   Button,
-  Card,
   CategoryIcon,
   Chip,
-  CoachAvatar,
   Column,
-  createThemedStyles,
-  Icon,
   IconButton,
-  MIN_TARGET_SIZE,
-  RADIUS,
+  ListCard,
   Row,
   Sheet,
   Text,
-  Touchable,
 } from '../../ui/index.ts';
-import { useProfile } from '../profile/use-profile.ts';
+import { CoachComment } from './coach-comment.tsx';
+import { TagRow } from './tag-row.tsx';
 
 interface TagEditorProps {
   tags: readonly NoteTag[];
@@ -54,41 +49,33 @@ function TagChecklist({ tags, onToggle }: TagEditorProps): ReactNode {
 
 /** Shows the problems that the coach found in a note, and lets the golfer correct them. */
 export function TagEditor({ tags, onToggle }: TagEditorProps): ReactNode {
-  const styles = useStyles();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const closeSheet = (): void => setIsSheetOpen(false);
   const hasTags = tags.length > 0;
   return (
-    <Card variant="tint">
-      <Row>
-        <CoachAvatar coachStyle={useProfile().coachStyle} size={40} />
-        <Column flex={1}>
-          <Text variant="bodyStrong">{hasTags ? 'What we’ll work on' : 'Nothing tagged yet'}</Text>
-          <Text variant="caption" color="textMuted">
-            {hasTags ? 'Remove anything I got wrong.' : 'Add anything I missed.'}
-          </Text>
-        </Column>
-        <IconButton icon={Plus} label="Add a tag" onPress={() => setIsSheetOpen(true)} />
-      </Row>
+    <>
+      <CoachComment
+        title={hasTags ? 'What we’ll work on' : 'Nothing to fix yet'}
+        message={hasTags ? 'Remove anything I got wrong.' : 'Add anything I missed.'}
+        trailing={<IconButton icon={Plus} label="Add a tag" onPress={() => setIsSheetOpen(true)} />}
+      />
       {hasTags && (
-        <Row canWrap gap={8}>
-          {tags.map((tag) => {
-            const { label, category } = describeTag(tag);
-            return (
-              <Touchable
-                key={tag}
-                aria-label={`Remove ${label}`}
-                hasHaptic
-                style={styles.tag}
-                onPress={() => onToggle(tag)}
-              >
-                <CategoryIcon category={category} size={16} />
-                <Text variant="captionStrong">{label}</Text>
-                <Icon icon={X} size={15} color="textMuted" />
-              </Touchable>
-            );
-          })}
-        </Row>
+        <ListCard>
+          {tags.map((tag) => (
+            <TagRow
+              key={tag}
+              tag={tag}
+              trailing={
+                <IconButton
+                  icon={X}
+                  variant="secondary"
+                  label={`Remove ${describeTag(tag).label}`}
+                  onPress={() => onToggle(tag)}
+                />
+              }
+            />
+          ))}
+        </ListCard>
       )}
       <Sheet
         isOpen={isSheetOpen}
@@ -98,19 +85,6 @@ export function TagEditor({ tags, onToggle }: TagEditorProps): ReactNode {
       >
         <TagChecklist tags={tags} onToggle={onToggle} />
       </Sheet>
-    </Card>
+    </>
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  tag: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 7,
-    maxWidth: '100%',
-    minHeight: MIN_TARGET_SIZE,
-    paddingHorizontal: 13,
-    borderRadius: RADIUS.pill,
-    backgroundColor: colors.surface,
-  },
-}));

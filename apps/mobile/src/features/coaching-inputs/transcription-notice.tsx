@@ -1,45 +1,35 @@
-import { transcribeRecapEndpoint } from '@golf/domain/coach';
-import { useMutation } from '@tanstack/react-query';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import type { ReactNode } from 'react';
 
 import { getErrorMessage } from '../../services/api-client.ts';
-import { useAccount } from '../../sync/account-context.ts';
-import { requireSync } from '../../sync/require-sync.ts';
+import { useSyncStatus } from '../../sync/hooks.ts';
+import { useUpload } from '../../sync/upload-hooks.tsx';
 import { Notice } from '../../ui/index.ts';
+import { useProfile } from '../profile/use-profile.ts';
+import { UploadNotice } from './upload-notice.tsx';
+import { useTranscript } from './use-transcript.ts';
 
-interface TranscriptionNoticeProps {
-  /** A recording that the server has confirmed. */
-  mediaKey: string;
-  onTranscript(text: string): void;
-}
+/** Shows why the recording `mediaKey` has no transcript yet. */
+export function TranscriptionNotice({ mediaKey }: { mediaKey: string }): ReactNode {
+  const { hasAiConsent } = useProfile();
+  const isOnline = useSyncStatus() === 'online';
+  const upload = useUpload(mediaKey);
+  const { data: transcript, error, refetch } = useTranscript(mediaKey);
 
-/** Transcribes `mediaKey` when it appears, and shows the progress or the failure. */
-export function TranscriptionNotice({ mediaKey, onTranscript }: TranscriptionNoticeProps): ReactNode {
-  const { apiClient, syncClient } = useAccount();
-  const { mutate, data, error } = useMutation({
-    async mutationFn() {
-      await requireSync(syncClient);
-      return apiClient.callEndpoint(transcribeRecapEndpoint, { mediaKey });
-    },
-  });
-
-  function requestTranscript(): void {
-    mutate(undefined, { onSuccess: ({ text }) => text && onTranscript(text) });
-  }
-
-  const handleMount = useEffectEvent(requestTranscript);
-  useEffect(() => handleMount(), []);
-
+  if (!hasAiConsent)
+    return <Notice message="Outside AI is off in Settings, so this recording isn’t written down." />;
+  if (upload) return <UploadNotice upload={upload} />;
+  if (transcript === '')
+    return <Notice tone="warning" message="No words came through. Record again, or type your recap." />;
+  if (!isOnline) return <Notice icon={CloudOff} message="Needs connection to write down what you said." />;
   if (error)
     return (
       <Notice
         tone="error"
         message={getErrorMessage(error)}
-        action={{ label: 'Try again', onPress: requestTranscript }}
+        action={{ label: 'Try again', onPress: () => refetch() }}
       />
     );
-  if (data?.text === '')
-    return <Notice tone="warning" message="No words came through. Record again, or type your recap." />;
   return <Notice tone="positive" icon={AudioLines} message="Writing down what you said…" />;
 }

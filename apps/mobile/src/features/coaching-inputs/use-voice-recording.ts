@@ -6,12 +6,12 @@ import { useServices } from '../../services/services.ts';
 import { useToast } from '../../ui/index.ts';
 
 export const MAX_RECORDING_MS = 3 * MINUTE_MS;
-export const LEVEL_COUNT = 40;
+export const LEVEL_COUNT = 9;
 
 export interface VoiceRecording {
   isRecording: boolean;
   isMicrophoneDenied: boolean;
-  /** The latest loudness readings, oldest first. */
+  /** The latest loudness readings, newest first. */
   levels: number[];
   elapsedMs: number;
   startRecording(): Promise<void>;
@@ -46,7 +46,7 @@ export function useVoiceRecording(onFinish: (uri: string) => void): VoiceRecordi
       maxDurationMs: MAX_RECORDING_MS,
       onLevel(level) {
         const elapsedMs = Math.min(MAX_RECORDING_MS, clock.getNow().getTime() - startedAtMs);
-        setMeter(({ levels }) => ({ levels: [...levels, level].slice(-LEVEL_COUNT), elapsedMs }));
+        setMeter(({ levels }) => ({ levels: [level, ...levels].slice(0, LEVEL_COUNT), elapsedMs }));
       },
       onFinish(uri) {
         setIsRecording(false);
