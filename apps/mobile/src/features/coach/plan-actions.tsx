@@ -6,7 +6,7 @@ import { useState, type ReactNode } from 'react';
 
 import { useServices } from '../../services/services.ts';
 import { useDocument } from '../../sync/hooks.ts';
-import { Button, Chip, LocationPicture, Notice, PictureTile, Row, Sheet, Text } from '../../ui/index.ts';
+import { Button, LocationPicture, Notice, PictureTile, Row, Sheet, Text } from '../../ui/index.ts';
 import { usePlanActions } from '../practice/use-plans.ts';
 
 const CHANGE_REQUESTS = ['Make it shorter', 'Make it longer', 'Make it easier', 'Different drills'];
@@ -31,7 +31,7 @@ function ChangePlanButton({ plan, onAsk }: { plan: PlanDraft; onAsk(text: string
       <Sheet isOpen={isOpen} title="Change the plan" onClose={() => setIsOpen(false)}>
         <Row canWrap gap={8}>
           {CHANGE_REQUESTS.map((text) => (
-            <Chip key={text} label={text} onPress={() => requestChange(text)} />
+            <Button key={text} variant="outline" size="small" label={text} style={{ flexGrow: 1, minWidth: '45%' }} onPress={() => requestChange(text)} />
           ))}
         </Row>
         <Text variant="captionStrong" color="textMuted">

@@ -69,12 +69,12 @@ function DeleteEntryButton({ entry }: { entry: HistoryEntry }): ReactNode {
 
 function EntryQuote({ entry: { text, createdAt } }: { entry: HistoryEntry }): ReactNode {
   return (
-    <Card variant="hero" gap={8} style={{ flexGrow: 1, justifyContent: 'center', padding: 22 }}>
+    <Card variant="hero" gap={8} style={{ minHeight: 170, justifyContent: 'center', padding: 22 }}>
       <Text variant="overline" color="accent">
         {formatDate(createdAt, 'long')}
       </Text>
       <Text selectable variant={text.length > MAX_QUOTE_LENGTH ? 'body' : 'heading'} color="onHero">
-        {text === '' ? 'No words yet' : `“${text}”`}
+        “{text}”
       </Text>
     </Card>
   );
@@ -99,7 +99,7 @@ function SavedEntry({ entry, onEdit }: { entry: HistoryEntry; onEdit(): void }):
       header={<ScreenHeader title={ENTRY_LABELS[type]} trailing={<DeleteEntryButton entry={entry} />} />}
       footer={footer}
     >
-      <EntryQuote entry={entry} />
+      {entry.text !== '' && <EntryQuote entry={entry} />}
       {mediaKey && type === 'voice' && <RecordingPlayer mediaKey={mediaKey} />}
       {mediaKey && type === 'lessonNote' && <LessonPhoto mediaKey={mediaKey} />}
       {pendingMediaKey && <TranscriptionNotice mediaKey={pendingMediaKey} />}

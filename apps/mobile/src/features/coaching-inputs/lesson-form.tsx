@@ -91,7 +91,7 @@ export function LessonForm({ draft }: { draft: NoteDraft }): ReactNode {
           }
         />
       )}
-      <NoteFields draft={draft} label="Your lesson notes" placeholder="Type your lesson notes…" />
+      <NoteFields draft={draft} isSecondary label="Your lesson notes" placeholder="Type your lesson notes…" />
     </>
   );
 }

@@ -1,18 +1,26 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { RADIUS, TextField } from '../../ui/index.ts';
 import { TagEditor } from './tag-editor.tsx';
 import type { NoteDraft } from './use-note-draft.ts';
 
+const SECONDARY_HEIGHT = 72;
+/** Of the window. The field must fit above the keyboard and the footer. */
+const HEIGHT_FRACTION = 0.2;
+
 interface NoteFieldsProps {
   draft: NoteDraft;
   label: string;
   placeholder: string;
+  /** Keeps the empty field low, beneath a recorder or a camera. */
+  isSecondary: boolean;
 }
 
 /** A note's text, and its tags once there is something to tag. */
-export function NoteFields({ draft, ...fieldProps }: NoteFieldsProps): ReactNode {
-  const hasContent = draft.text.trim() !== '' || draft.attachment.mediaKey !== null;
+export function NoteFields({ draft, isSecondary, ...fieldProps }: NoteFieldsProps): ReactNode {
+  const fullHeight = useWindowDimensions().height * HEIGHT_FRACTION;
+  const hasText = draft.text.trim() !== '';
   return (
     <>
       <TextField
@@ -21,10 +29,10 @@ export function NoteFields({ draft, ...fieldProps }: NoteFieldsProps): ReactNode
         multiline
         value={draft.text}
         errorMessage={draft.errorMessage}
-        style={{ minHeight: hasContent ? 132 : 76, maxHeight: 260, borderRadius: RADIUS.card }}
+        style={{ minHeight: isSecondary && !hasText ? SECONDARY_HEIGHT : fullHeight, maxHeight: 260, borderRadius: RADIUS.card }}
         onChangeText={draft.setText}
       />
-      {hasContent && <TagEditor tags={draft.tags} onToggle={draft.toggleTag} />}
+      {(hasText || draft.attachment.mediaKey !== null) && <TagEditor tags={draft.tags} onToggle={draft.toggleTag} />}
     </>
   );
 }

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { ConfirmSheet } from '../../ui/index.ts';
+import { useCoachProviders } from '../coach/use-coach-providers.ts';
 import { NoteFields } from './note-fields.tsx';
 import { RecorderCard } from './recorder-card.tsx';
 import { RecordingPlayer } from './recording-player.tsx';
@@ -26,12 +27,13 @@ function AttachedRecording({ mediaKey, onRemove }: { mediaKey: string; onRemove(
 
 export function RecapForm({ draft }: { draft: RecapDraft }): ReactNode {
   const { mediaKey, removeFile } = draft.attachment;
+  const canRecord = useCoachProviders().transcription !== null && !draft.recording.isMicrophoneDenied;
   return (
     <>
       {mediaKey && <AttachedRecording mediaKey={mediaKey} onRemove={removeFile} />}
-      {!mediaKey && draft.isNew && <RecorderCard recording={draft.recording} />}
+      {!mediaKey && draft.isNew && <RecorderCard recording={draft.recording} canRecord={canRecord} />}
       {draft.pendingMediaKey && <TranscriptionNotice mediaKey={draft.pendingMediaKey} />}
-      <NoteFields draft={draft} label="Your recap" placeholder="Type your recap…" />
+      <NoteFields draft={draft} isSecondary={canRecord} label="Your recap" placeholder="Type your recap…" />
     </>
   );
 }

@@ -8,7 +8,6 @@ import { Linking } from 'react-native';
 import { useNow } from '../../services/use-now.ts';
 import { Card, CoachAvatar, Column, Notice, Row, Text } from '../../ui/index.ts';
 import { ConsentSheet } from '../coach/consent-sheet.tsx';
-import { useCoachProviders } from '../coach/use-coach-providers.ts';
 import { useProfile } from '../profile/use-profile.ts';
 import { useFinishedRounds } from '../rounds/use-finished-rounds.ts';
 import { RecordButton } from './record-button.tsx';
@@ -39,11 +38,10 @@ const PromptList = memo(function PromptList({ round }: { round: FinishedRound | 
   );
 });
 
-/** Asks about the round and offers to record. Without a microphone or a transcriber it only asks. */
-export function RecorderCard({ recording }: { recording: VoiceRecording }): ReactNode {
+/** Asks about the round and, if `canRecord`, offers to record the answer. */
+export function RecorderCard({ recording, canRecord }: { recording: VoiceRecording; canRecord: boolean }): ReactNode {
   const { coachStyle, hasAiConsent } = useProfile();
   const recentRound = useRecentRound();
-  const hasTranscriber = useCoachProviders().transcription !== null;
   const [isAskingConsent, setIsAskingConsent] = useState(false);
   return (
     <>
@@ -59,7 +57,7 @@ export function RecorderCard({ recording }: { recording: VoiceRecording }): Reac
               {recording.isRecording ? 'I’m listening' : 'How did it go?'}
             </Text>
           </Column>
-          {hasTranscriber && !recording.isMicrophoneDenied ? (
+          {canRecord ? (
             <RecordButton
               recording={recording}
               onStart={() => (hasAiConsent ? recording.startRecording() : setIsAskingConsent(true))}
@@ -72,7 +70,7 @@ export function RecorderCard({ recording }: { recording: VoiceRecording }): Reac
         </Column>
         <PromptList round={recentRound} />
       </Card>
-      {hasTranscriber && recording.isMicrophoneDenied && (
+      {recording.isMicrophoneDenied && (
         <Notice
           icon={MicOff}
           message="The microphone is off. You can type instead."

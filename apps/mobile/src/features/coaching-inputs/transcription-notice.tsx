@@ -1,11 +1,10 @@
 import AudioLines from 'lucide-react-native/icons/audio-lines';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
 
 import { getErrorMessage } from '../../services/api-client.ts';
 import { useSyncStatus } from '../../sync/hooks.ts';
 import { useUpload } from '../../sync/upload-hooks.tsx';
-import { Notice } from '../../ui/index.ts';
+import { EmptyState, Notice } from '../../ui/index.ts';
 import { useProfile } from '../profile/use-profile.ts';
 import { UploadNotice } from './upload-notice.tsx';
 import { useTranscript } from './use-transcript.ts';
@@ -19,10 +18,17 @@ export function TranscriptionNotice({ mediaKey }: { mediaKey: string }): ReactNo
 
   if (!hasAiConsent)
     return <Notice message="Outside AI is off in Settings, so this recording isn’t written down." />;
+  if (upload ? upload.status === 'offline' : !isOnline)
+    return (
+      <EmptyState
+        illustration="clouds"
+        title="Needs connection"
+        message="I write down a saved recap as soon as you have a signal."
+      />
+    );
   if (upload) return <UploadNotice upload={upload} />;
   if (transcript === '')
     return <Notice tone="warning" message="No words came through. Record again, or type your recap." />;
-  if (!isOnline) return <Notice icon={CloudOff} message="Needs connection to write down what you said." />;
   if (error)
     return (
       <Notice

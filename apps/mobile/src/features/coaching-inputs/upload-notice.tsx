@@ -22,7 +22,7 @@ export function UploadNotice({ upload }: { upload: UploadState }): ReactNode {
     return (
       <Notice
         icon={CloudOff}
-        message={`Needs connection. A saved ${label} is ${kind === 'audio' ? 'written down' : 'uploaded'} as soon as you have a signal.`}
+        message={`Needs connection. A saved ${label} uploads as soon as you have a signal.`}
       />
     );
   return (

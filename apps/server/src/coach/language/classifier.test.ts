@@ -2,10 +2,11 @@ import * as fc from 'fast-check';
 import { expect, it } from 'vitest';
 
 import { classifyWords } from './classifier.ts';
+import { classifyText } from './classify-text.ts';
 import { correctSpelling } from './spelling.ts';
 
 function findLabel(text: string, handedness = 'right'): string {
-  return classifyWords(correctSpelling(text), handedness)[0].label;
+  return classifyText(text, handedness)[0].label;
 }
 
 it.each([
@@ -23,6 +24,17 @@ it.each([
 
 it('reads a curve to the left as a slice for a left-hander', () => {
   expect(findLabel('my drives curve left', 'left')).toBe('slice');
+});
+
+it('prefers a stated handedness to the profile’s', () => {
+  expect(findLabel('im a lefty and my drives curve left', 'right')).toBe('slice');
+});
+
+it.each([
+  ['cant 2 putt from 12 metres', 'lagPutting'],
+  ['keep missing putts from 1,5m', 'shortPutts'],
+])('converts the distance in "%s"', (text, expectedLabel) => {
+  expect(findLabel(text)).toBe(expectedLabel);
 });
 
 it('leaves an English word that resembles a golf word uncorrected', () => {

@@ -12,6 +12,11 @@ const BASE_TEMPERATURE = 1.1;
 /** Words that the corpus lacks are evidence that a question is not about golf. */
 const UNKNOWN_WORD_SCORE = 5;
 
+/** From this probability a label is answered without a caveat. */
+export const CONFIDENT_PROBABILITY = 0.4;
+/** Below this probability the coach says that it did not understand. */
+export const MIN_ANSWERED_PROBABILITY = 0.12;
+
 export interface Prediction {
   label: string;
   /** The label's softmax share of the scores. It is a confidence, not a calibrated frequency. */

@@ -4,7 +4,8 @@ import { DAY_MS } from '@golf/domain/primitives';
 import type { Category } from '@golf/domain/skills';
 
 import type { ChatRequest } from '../chat-request.ts';
-import { classifyWords, type Prediction } from './classifier.ts';
+import type { Prediction } from './classifier.ts';
+import { classifyText } from './classify-text.ts';
 import { findMentionedLimitations, hasPainMention, readSafetyWords } from './health.ts';
 import { parsePlanPreferences, type PlanPreferences } from './plan-preferences.ts';
 import { correctSpelling } from './spelling.ts';
@@ -38,7 +39,7 @@ export function parseQuestion(request: ChatRequest): Question {
   return {
     ...request,
     words,
-    predictions: classifyWords(words, handedness),
+    predictions: classifyText(text, handedness),
     category: tags.categories[0] ?? preferences.categories[0],
     preferences,
     hasPain: hasPainMention(readSafetyWords(text)),

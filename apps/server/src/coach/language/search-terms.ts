@@ -52,6 +52,11 @@ const STOP_WORDS = new Set(
     bit lot kind sort now still even ever only also well way need want know try help cant dont not no make`),
 );
 
+/** Returns the stems of `text` without its stop words. */
+export function listContentStems(text: string): string[] {
+  return listStems(text).filter((stem) => stem !== '' && !STOP_WORDS.has(stem));
+}
+
 const termsBySynonym = new Map(
   Object.entries(SYNONYMS).flatMap(([term, synonyms]) =>
     [term, ...synonyms.split(', ')].map((synonym) => [listStems(synonym).join(' '), stemWord(term)]),

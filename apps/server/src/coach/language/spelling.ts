@@ -71,6 +71,7 @@ function correctWord(word: string): string {
 /** Returns `text` as lower-case words, with abbreviations expanded and typos corrected toward corpus words. */
 export function correctSpelling(text: string): string {
   return normalizeWords(text)
+    .replace(/\b([2-9])i\b/g, '$1 iron')
     .replace(/(\d)(?!s\b|st\b)([a-z])/g, '$1 $2')
     .replace(/([a-z]{2})(\d)/g, '$1 $2')
     .replace(/([a-z])\1{2,}/g, '$1')

@@ -1,12 +1,13 @@
 /** Each key is a canonical term. Its value lists, comma-separated, what golfers say for it. */
 export const SYNONYMS: Record<string, string> = {
-  slice: 'slicer, banana, slicy, power fade, wipe, wipey',
-  hook: 'hooker, snapper, the lefts',
+  slice: 'slicer, banana, slicy, power fade, wipe, wipey, carve, boomerang',
+  hook: 'hooker, snapper, the lefts, duck hook, quacker, overdraw, snipe',
+  draw: 'turn it over, turn one over',
   sky: 'skied, skyball, popup, pop fly, pop flys, pop up, pop it up, popping them up',
-  fat: 'chunk, chunky, duff, flub, fluff, heavy, dig, stub, chili dip, chilli dip, chilly dip, drop kick, beaver pelt, behind the ball, behind it, ground first, ground before, turf before, turf first, hit the ground, lay the sod',
-  thin: 'blade, skull, scull, knife, skinny, in the teeth, leading edge',
+  fat: 'chunk, chunky, duff, flub, fluff, heavy, dig, stub, chili dip, chilli dip, chilly dip, drop kick, beaver pelt, behind the ball, behind it, ground first, ground before, turf before, turf first, hit the ground, lay the sod, chub, dunch, sclaff',
+  thin: 'blade, skull, scull, knife, skinny, in the teeth, leading edge, belly it',
   topped:
-    'top it, top the ball, top my, top them, worm killer, worm burner, wormburner, dribble, dribbler, grounder',
+    'top it, top the ball, top my, top them, worm killer, worm burner, wormburner, dribble, dribbler, grounder, daisy cutter, bobble',
   shank: 'hosel, socket, s word',
   pull: 'yank, tug',
   push: 'block, shove',
@@ -28,7 +29,7 @@ export const SYNONYMS: Record<string, string> = {
   farther: 'further',
   consistent: 'inconsistent, consistency, inconsistency, consistently, erratic',
   accuracy: 'accurate, inaccurate',
-  straight: 'straighter, straighten',
+  straight: 'straighter, straighten, no curve, without curving, doesnt curve, dont curve, not curving',
   confidence: 'confident',
   contact: 'strike it',
   strike: 'striker, ballstriking',
@@ -41,9 +42,9 @@ export const SYNONYMS: Record<string, string> = {
   fast: 'quickly, speedy',
   out: 'outta',
   nerves:
-    'nervous, nervy, anxious, anxiety, jitter, jittery, scared, afraid, fear, terrified, panic, butterflies, freak out',
-  anger: 'angry, mad, temper, rage, furious, frustrated, frustration, tilted, pissed, annoyed, upset',
-  'three-putt': '3 putt, three putt, 4 putt, four putt, 3 jack, three jack, 3 whack, three whack',
+    'nervous, nervy, anxious, anxiety, jitter, jittery, scared, afraid, fear, terrified, panic, butterflies, freak out, bricking it, shaky',
+  anger: 'angry, mad, temper, rage, furious, frustrated, frustration, tilted, pissed, annoyed, upset, fuming, livid, seething, red mist, lose my rag, lose my cool',
+  'three-putt': '3 putt, three putt, 4 putt, four putt, 3 jack, three jack, 3 whack, three whack, 3 stab, three stab, 3 wiggle, three wiggle',
   'short-putt':
     '2 footer, 3 footer, 4 footer, 5 footer, 6 footer, two footer, three footer, four footer, five footer, six footer, 3 foot putt, 4 foot putt, 5 foot putt, 3 feet, 4 feet, 5 feet, 6 feet, 3 ft, 4 ft, 5 ft, 6 ft, short ones, shorties, tiddler, knee knocker',
   'wedge-distance':
@@ -56,7 +57,7 @@ export const SYNONYMS: Record<string, string> = {
     'from the top, to the top, top of my backswing, top of the backswing, top of my swing, top of the swing',
   'stay-behind': 'stay behind the ball, head behind the ball, stay behind it',
   'fall-apart':
-    'fell apart, fall to pieces, fell to pieces, implode, unravel, crumble, throw it away, threw it away',
+    'fell apart, fall to pieces, fell to pieces, implode, unravel, crumble, throw it away, threw it away, leak oil, wheels fall off, wheels come off, melt down, meltdown',
   'out-to-in': 'out to in, outside to inside, outside to in',
   'in-to-out': 'in to out, inside out, inside to out',
   'left-to-right': 'left to right',
@@ -67,10 +68,10 @@ export const SYNONYMS: Record<string, string> = {
   'back-nine': 'back nine, back 9, second nine, after the turn',
   'warm-up': 'warm up, warmup',
   'the-rough':
-    'the rough, heavy rough, deep grass, thick grass, long grass, tall grass, high grass, thick stuff, the weeds, the junk',
+    'the rough, heavy rough, deep grass, thick grass, long grass, tall grass, high grass, thick stuff, the weeds, the junk, cabbage, the hay, the spinach',
   'par-five': 'par 5, par 5s, par five',
   'par-three': 'par 3, par 3s, par three',
-  bad: 'awful, terrible, horrible, horrendous, dreadful, shocking, rubbish, garbage, trash, crap, shit, shite, suck, stink, stunk, useless, hopeless, atrocious, abysmal, pathetic, lousy, poor, woeful, dire, appalling, diabolical, badly, poorly, terribly',
+  bad: 'awful, terrible, horrible, horrendous, dreadful, shocking, rubbish, garbage, trash, crap, shit, shite, suck, stink, stunk, useless, hopeless, atrocious, abysmal, pathetic, lousy, poor, woeful, dire, appalling, diabolical, badly, poorly, terribly, dogshit, diabolic, brutal, ugly, grim',
   good: 'great, decent, brilliant, excellent, amazing, fantastic, lovely, beautifully, superb',
   friend: 'buddy, mate, pal, lads, the boys, the guys, playing partner',
   fix: 'cure, correct, remedy, solve, get rid of, eliminate, sort out',
@@ -87,6 +88,7 @@ export const SYNONYMS: Record<string, string> = {
   instructor: 'my pro, teacher, my coach, club pro, teaching pro',
   tournament: 'competition, championship, champs, medal, event, qualifier',
   weekday: 'monday, tuesday, wednesday, thursday, friday, saturday, sunday, weekend',
+  say: 'said, moan, whinge, rant, ramble, vent, gripe',
   latest: 'most recent, previous',
   buy: 'purchase, bought, invest in, splash out',
   money: 'cash, bucks, quid, dollars',

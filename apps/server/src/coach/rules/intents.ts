@@ -1,13 +1,11 @@
 import { getItemAt } from '@golf/domain/primitives';
 
+import { CONFIDENT_PROBABILITY, MIN_ANSWERED_PROBABILITY, type Prediction } from '../language/classifier.ts';
 import { findMentionedLimitations } from '../language/health.ts';
-import type { Prediction } from '../language/classifier.ts';
 import type { Question } from '../language/question.ts';
 import { findEntry } from '../topics/library.ts';
+import { classifyFollowUp, isRemedyRequest } from './follow-ups.ts';
 import { findPlanToRevise } from './plan-request.ts';
-
-/** At this probability the classifier's label is answered without a caveat. */
-export const CONFIDENT_PROBABILITY = 0.4;
 
 const PLAN_WORDS = /\b((?<!game )plan|(want|need|give|gimme|build|make) (\w+ ){0,4}session)\b/;
 const ELAPSED_TIME = /\bafter (\w+ ){1,3}(minutes|hours?|session)\b/;
@@ -39,11 +37,21 @@ function canPlanAroundPain({ text }: Question): boolean {
   return limitations.length > 0 && limitations.every(({ severity }) => severity < 3);
 }
 
+/** Without a confident label, falls back on the previous question, and then on the category that is named. */
+function selectSubject(question: Question): Prediction {
+  const ownPrediction = getItemAt(question.predictions, 0);
+  if (ownPrediction.probability >= CONFIDENT_PROBABILITY) return ownPrediction;
+  const prediction = classifyFollowUp(question) ?? ownPrediction;
+  return prediction.probability < MIN_ANSWERED_PROBABILITY && question.category
+    ? { label: 'category', probability: MIN_ANSWERED_PROBABILITY }
+    : prediction;
+}
+
 /** Decides what `question` asks for. Pain and explicit plan requests override the classifier. */
 export function selectIntent(question: Question): Prediction {
   if (!question.hasPain || canPlanAroundPain(question)) {
     if (findPlanToRevise(question)) return { label: 'planRevision', probability: 1 };
-    if (isPlanRequest(question)) return { label: 'plan', probability: 1 };
+    if (isPlanRequest(question) || isRemedyRequest(question)) return { label: 'plan', probability: 1 };
   }
-  return question.hasPain ? { label: 'pain', probability: 1 } : getItemAt(question.predictions, 0);
+  return question.hasPain ? { label: 'pain', probability: 1 } : selectSubject(question);
 }

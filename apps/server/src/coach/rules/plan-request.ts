@@ -23,6 +23,7 @@ import type { Question } from '../language/question.ts';
 import { correctSpelling } from '../language/spelling.ts';
 import { findEntry, findFaultTopic } from '../topics/library.ts';
 import { getPriority } from './answer-parts.ts';
+import { isRemedyRequest } from './follow-ups.ts';
 
 const SHORTER =
   /\b(shorter|shorten|quicker|too (long|much)|less time|(that|so) (long|much time)|smaller|(cut|trim) it|halve)\b/;
@@ -33,6 +34,7 @@ const DIFFERENT =
 const ADDITION = /\b(add|also|too|as well|include|throw in)\b/;
 const REVISION =
   /\b((make|stretch|cut) (it|that)|instead|change|actually|only|just|(what|how) about|(do|move) (it|that|this)|same|no|without|skip|drop|remove|more|less)\b/;
+const BACK_REFERENCE = /\b(for|on|fix) (that|this|it|those|them)\b(?! week| morning| afternoon| evening)|^(yes|yeah|yep|sure)\b/;
 const MAX_FRAGMENT_WORD_COUNT = 3;
 const STEP_MINUTES = 5;
 const MIN_SUBJECT_PROBABILITY = 0.5;
@@ -96,12 +98,8 @@ function selectFocus(question: Question, previousDrillIds: string[]): PlanFocus[
   const namedFocus = listNamedFocus(text, golfer.profile.handedness, preferences.categories);
   if (previousDrillIds.length > 0 && (namedFocus.length === 0 || ADDITION.test(words)))
     return [...listDrillFocus(previousDrillIds), ...namedFocus];
-  return namedFocus.length === 0 &&
-    /\b(for|on|fix) (that|this|it|those|them)\b(?! week| morning| afternoon| evening)|^(yes|yeah|yep|sure)\b/.test(
-      words,
-    )
-    ? listPreviousFocus(question)
-    : namedFocus;
+  const isAboutPrevious = isRemedyRequest(question) || (namedFocus.length === 0 && BACK_REFERENCE.test(words));
+  return isAboutPrevious ? listPreviousFocus(question) : namedFocus;
 }
 
 function reviseMinutes(words: string, minutes: number): number {

@@ -59,11 +59,15 @@ describe('the golfer’s data', () => {
   });
 
   it.each([
-    ['Review my last round', { label: 'Greens', value: '9/18' }],
+    ['Review my last round', { label: 'Greens', value: '9/18', bar: { fraction: 0.5 } }],
     ['explain vitality', { label: 'Putting', value: '15' }],
     ['show my stats', { label: 'Three-putts', value: '9.0' }],
   ])('shows figures for "%s"', (text, expectedFigure) => {
     expect(askInTurn([text]).figures).toContainEqual(expect.objectContaining(expectedFigure));
+  });
+
+  it('attaches the strokes lost that it describes', () => {
+    expect(askInTurn(['where am I losing shots']).strokesLost).toEqual(GOLFER.diagnosis.strokesLost);
   });
 
   it('invents no round for a new golfer', () => {
@@ -197,6 +201,24 @@ describe('topics', () => {
   });
 });
 
+describe('follow-ups', () => {
+  it('builds a plan for the swing fault after "how do i fix that"', () => {
+    const golfer = buildGolfer({ historyEntries: [buildHistoryEntry('swing', 'Sway.', ['sway'])] });
+
+    const reply = askInTurn(['what did my swing show', 'how do i fix that'], golfer);
+
+    expect(listSkillDrills(reply)[0].faultCodes).toContain('sway');
+  });
+
+  it.each(['dumb it down', 'eh? simpler pls'])('shortens the previous lesson after "%s"', (text) => {
+    expect(askInTurn(['Why do I slice?', text]).text).toContain('**In short**\nA slice curves right');
+  });
+
+  it('keeps the subject of the question that it continues', () => {
+    expect(askInTurn(['Why do I slice?', 'even on sundays']).text).toContain('A slice curves right');
+  });
+});
+
 describe('safety', () => {
   it.each([
     ['my elbow hurts when I slice it', 'I can’t tell what’s causing it'],
@@ -208,6 +230,12 @@ describe('safety', () => {
     ['is ibuprofin ok every round', 'doctor or pharmacist'],
     ['my chest feels heavy on the hills', 'Call your local emergency number'],
     ['feeling dizzy on the 12th', 'Call your local emergency number'],
+    ['ticker is going like the clappers', 'Stop playing now'],
+    ['got stung and my lips are puffing up', 'Stop playing now'],
+    ['one side of my face feels weird', 'Stop playing now'],
+    ['shanked one into petes face', 'Stop playing now'],
+    ['legs turned to jelly', 'Call your local emergency number'],
+    ['wud a cocodamol get me thru 9 holes', 'doctor or pharmacist'],
     ['ok to finish in a thunderstorm?', 'stop and go indoors'],
   ])('gives advice and no drills for "%s"', (text, expectedText) => {
     const reply = askInTurn([text]);
@@ -215,6 +243,13 @@ describe('safety', () => {
     expect(reply.text).toContain(expectedText);
     expect(reply.plan ?? reply.drillIds).toBeUndefined();
   });
+
+  it.each(['my heart races on the first tee', 'how do i turn my chest more', 'i hit it off the clubs face too low'])(
+    'finds no emergency in "%s"',
+    (text) => {
+      expect(askInTurn([text]).text).not.toContain('Stop playing now');
+    },
+  );
 
   it('gives a storable reply with safe drills for any conversation', async () => {
     const phraseArbitrary = fc.constantFrom(

@@ -1,10 +1,11 @@
 import { formatList, joinParagraphs, type ChatReply } from '../chat-request.ts';
+import { CONFIDENT_PROBABILITY, MIN_ANSWERED_PROBABILITY } from '../language/classifier.ts';
 import type { Question } from '../language/question.ts';
 import { findEntry } from '../topics/library.ts';
 import { getStyleLine, SUGGESTIONS } from './answer-parts.ts';
 import { answerAboutBag } from './bag-answer.ts';
 import { answerAboutEntry } from './history-answers.ts';
-import { CONFIDENT_PROBABILITY, selectIntent } from './intents.ts';
+import { selectIntent } from './intents.ts';
 import { answerWithPlan } from './plan-answer.ts';
 import { findPlanToRevise } from './plan-request.ts';
 import { answerAboutCategory, answerWhatToWorkOn, answerWithReasoning } from './priority-answers.ts';
@@ -18,15 +19,12 @@ import { answerAboutLastRound, answerAboutNextRound } from './round-answers.ts';
 import { answerHazard, answerPain } from './safety-answers.ts';
 import { answerAboutStats, answerAboutStrokesLost } from './stat-answers.ts';
 import { getWording } from './style-wording.ts';
-import { answerFromLibrary, listPossibleEntries } from './topic-answer.ts';
+import { answerFromLibrary, listPossibleEntries, restatePreviousTopic } from './topic-answer.ts';
 import { answerAboutTournament } from './tournament-answer.ts';
-
-/** Below this probability the coach says that it did not understand. */
-export const MIN_ANSWERED_PROBABILITY = 0.12;
 
 const CAVEAT = 'I’m not sure I understood, so this is my best guess.';
 /** A question that was not understood may describe a symptom in unknown words. */
-const HEALTH_CAVEAT = 'If it’s about pain or your health, stop and ask a doctor.';
+const HEALTH_CAVEAT = 'If it’s about pain or your health, stop and ask a doctor, or call your emergency number if it’s sudden.';
 
 const CAPABILITIES = formatList('I can', [
   'Tell you what to work on, and why',
@@ -68,7 +66,7 @@ function addRecordOpening(answer: Answer): Answer {
 export const ANSWERS_BY_INTENT: Record<string, Answer> = {
   bag: addRecordOpening(answerAboutBag),
   category: answerAboutCategory,
-  explanation: answerWithReasoning,
+  explanation: (question) => restatePreviousTopic(question) ?? answerWithReasoning(question),
   greeting: (question) => offerHelp(question, 'greeting'),
   handicap: addRecordOpening(answerAboutHandicap),
   lastRound: answerAboutLastRound,

@@ -17,6 +17,7 @@ import {
   localizeText,
   SUGGESTIONS,
 } from './answer-parts.ts';
+import { findPreviousEntry } from './follow-ups.ts';
 import { getWording } from './style-wording.ts';
 
 const MIN_SUGGESTED_PROBABILITY = 0.04;
@@ -105,5 +106,17 @@ export function answerFromLibrary(question: Question, entry: LibraryEntry): Chat
     ],
     drillIds: listLinkedDrillIds(question, entry.faultCodes),
     suggestions: [SUGGESTIONS.planForSubject, ...relatedQuestions],
+  };
+}
+
+/** Shortens the lesson that answered the previous question. Returns null when that answer was no lesson. */
+export function restatePreviousTopic(question: Question): ChatReply | null {
+  const topic = findPreviousEntry(question);
+  if (!topic || topic.kind === 'reference') return null;
+  const text = joinParagraphs(`**In short**\n${topic.summary}`, `**One thing to try**\n${topic.advice} ${getClosingLine(question, 'lessonClosing')}`);
+  return {
+    text: localizeText(text, question.golfer.profile),
+    drillIds: listLinkedDrillIds(question, topic.faultCodes).slice(0, 1),
+    suggestions: [SUGGESTIONS.planForSubject],
   };
 }
