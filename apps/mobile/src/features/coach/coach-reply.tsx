@@ -11,8 +11,8 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Video from 'lucide-react-native/icons/video';
 import type { ReactNode } from 'react';
 
-import { Badge, Button, Card, Chip, Column, ListCard, Row } from '../../ui/index.ts';
-import { StrokesLostBars } from '../diagnosis/strokes-lost-bars.tsx';
+import { Badge, Button, Chip, Column, ListCard, Row } from '../../ui/index.ts';
+import { StrokesLostChart } from '../diagnosis/strokes-lost-chart.tsx';
 import { DrillRow } from '../drills/drill-row.tsx';
 import { PlanCard } from '../practice/plan-card.tsx';
 import { CoachText } from './coach-text.tsx';
@@ -49,9 +49,7 @@ export function CoachReply({ reply, onAsk }: CoachReplyProps): ReactNode {
     <Column gap={12}>
       <CoachText text={reply.text} />
       {strokesLost && (
-        <Card>
-          <StrokesLostBars strokesLost={strokesLost} />
-        </Card>
+        <StrokesLostChart title="Where your shots go" caption="a round" strokesLost={strokesLost} />
       )}
       {figures.length > 0 && <FiguresCard figures={figures} />}
       {evidence.length > 0 && (

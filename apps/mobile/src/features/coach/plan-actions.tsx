@@ -31,7 +31,14 @@ function ChangePlanButton({ plan, onAsk }: { plan: PlanDraft; onAsk(text: string
       <Sheet isOpen={isOpen} title="Change the plan" onClose={() => setIsOpen(false)}>
         <Row canWrap gap={8}>
           {CHANGE_REQUESTS.map((text) => (
-            <Button key={text} variant="outline" size="small" label={text} style={{ flexGrow: 1, minWidth: '45%' }} onPress={() => requestChange(text)} />
+            <Button
+              key={text}
+              variant="outline"
+              size="small"
+              label={text}
+              style={{ flexGrow: 1, minWidth: '45%' }}
+              onPress={() => requestChange(text)}
+            />
           ))}
         </Row>
         <Text variant="captionStrong" color="textMuted">

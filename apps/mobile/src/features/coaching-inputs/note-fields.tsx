@@ -29,10 +29,16 @@ export function NoteFields({ draft, isSecondary, ...fieldProps }: NoteFieldsProp
         multiline
         value={draft.text}
         errorMessage={draft.errorMessage}
-        style={{ minHeight: isSecondary && !hasText ? SECONDARY_HEIGHT : fullHeight, maxHeight: 260, borderRadius: RADIUS.card }}
+        style={{
+          minHeight: isSecondary && !hasText ? SECONDARY_HEIGHT : fullHeight,
+          maxHeight: 260,
+          borderRadius: RADIUS.card,
+        }}
         onChangeText={draft.setText}
       />
-      {(hasText || draft.attachment.mediaKey !== null) && <TagEditor tags={draft.tags} onToggle={draft.toggleTag} />}
+      {(hasText || draft.attachment.mediaKey !== null) && (
+        <TagEditor tags={draft.tags} onToggle={draft.toggleTag} />
+      )}
     </>
   );
 }

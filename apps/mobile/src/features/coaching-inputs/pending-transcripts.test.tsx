@@ -38,10 +38,26 @@ async function launchWithRecap({
   const createdAt = services.clock.getNow().toISOString();
   const fetch = createFakeFetch(transcript);
   const tags = { categories: [], faultCodes: [], absentFaultCodes: [] };
-  const entry = { id: ENTRY_ID, userId: USER_ID, type: 'voice', text, mediaKey: MEDIA_KEY, createdAt, ...tags };
+  const entry = {
+    id: ENTRY_ID,
+    userId: USER_ID,
+    type: 'voice',
+    text,
+    mediaKey: MEDIA_KEY,
+    createdAt,
+    ...tags,
+  };
   const profile = { ...buildProfileSettings({ hasAiConsent }), id: USER_ID, createdAt };
   openStoredAccount(services).setLocalValue(pendingTranscriptsValue, pendingKeys);
-  await renderApp({ url, services, fetch, documents: [[profileType, profile], [historyEntryType, entry]] });
+  await renderApp({
+    url,
+    services,
+    fetch,
+    documents: [
+      [profileType, profile],
+      [historyEntryType, entry],
+    ],
+  });
   return {
     readEntry: () => openStoredAccount(services).getDocument(historyEntryType, ENTRY_ID),
     readPendingKeys: () => openStoredAccount(services).getLocalValue(pendingTranscriptsValue),

@@ -39,7 +39,13 @@ const PromptList = memo(function PromptList({ round }: { round: FinishedRound | 
 });
 
 /** Asks about the round and, if `canRecord`, offers to record the answer. */
-export function RecorderCard({ recording, canRecord }: { recording: VoiceRecording; canRecord: boolean }): ReactNode {
+export function RecorderCard({
+  recording,
+  canRecord,
+}: {
+  recording: VoiceRecording;
+  canRecord: boolean;
+}): ReactNode {
   const { coachStyle, hasAiConsent } = useProfile();
   const recentRound = useRecentRound();
   const [isAskingConsent, setIsAskingConsent] = useState(false);

@@ -30,7 +30,8 @@ const OWN_BODY_PART = new RegExp(
   'g',
 );
 /** These verbs introduce both a complaint and a remark on technique, so the word after them decides. */
-const LINKING_VERBS = /\b(go|goes|going|went|gone|feels?|feeling|felt|start(s|ed)?|kinda|lately|today|again)\b/g;
+const LINKING_VERBS =
+  /\b(go|goes|going|went|gone|feels?|feeling|felt|start(s|ed)?|kinda|lately|today|again)\b/g;
 
 export function findBodyAreas(words: string): BodyArea[] {
   return BODY_AREAS.filter((area) => new RegExp(`\\b(${AREA_WORDS[area]})\\b`).test(words));

@@ -27,7 +27,9 @@ const AREA_COMPLAINT = new RegExp(
     `|\\b${ANY_AREA} ((is|are|was|feels?|felt|gets?|got|goes|keeps?|starts?|started|has|have|been|a bit|kinda|all|very|really|still|so) )*(killing|playing up|acting up|bothering|on fire|grumpy|cranky|dodgy|angry|barking|not right|bugging|nagging|seiz\\w+|lock\\w* up|flar\\w+|giv\\w+ (out|way|me)|gave (out|way)|went out|messed up|wrecked|shot|iffy|knackered|buggered|raw|dead|in bits|stiff\\w*|tight\\w*|bad|issues?|problems?|click\\w*|grumbl\\w+|complain\\w*|scream\\w+|pinch\\w*|grind\\w*|popp\\w+|swell\\w*|bruised|weak|funny|weird|uncomfortable|inflamed|trouble)\\b`,
 );
 const JOINT = `${SIDE}(necks?|backs?|shoulder|elbow|wrist|hip|knees?|ankles?|ribs?)\\b(?! (nine|9|swing|foot|leg|yard|garden|spin|of|to|in my|tees?|turn|rotation|hinge|mobility|high|height|deep|knockers?|or)\\b)`;
-const JOINT_MENTION = new RegExp(`(^|\\b((?<!over )my|lower|upper|(left|right|me|the|this|a)(?! back)) )${JOINT}`);
+const JOINT_MENTION = new RegExp(
+  `(^|\\b((?<!over )my|lower|upper|(left|right|me|the|this|a)(?! back)) )${JOINT}`,
+);
 /** "My hip is …" counts as a complaint unless a word of swing technique follows. */
 const JOINT_STATE = new RegExp(
   `(^|\\bmy )${JOINT} (is|feels|felt|has been|was|isnt|doesnt|hates|wont)\\b` +

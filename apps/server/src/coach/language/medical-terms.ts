@@ -10,7 +10,7 @@ const MEDICAL_TERMS = {
   symptoms: `black and blue, bleed(s|ing)?(?! (\\w+ )?(\\w+ )?(shots|strokes|left|right)), blisters?, shiver\\w*, dehydrat\\w+, urine, pee(d|ing),
     broken? (my |a )?(toe|nose), bruis\\w+, crick(ed)?, dislocat\\w+,
     (felt|pulled|tweaked|tore|did|done) something (go|pop|snap|tear|give|(in|to) my), fever, fractur\\w+, headaches?,
-    hobbl\\w+, slept (funny|wrong|awkward\\w*), (took|had) a (fall|tumble|spill), queasy, puk(e|ed|ing), inflam\\w+, lumps?, rash, smarts, throb\\w*, winc(e|es|ing),
+    hobbl\\w+, slept (funny|wrong|awkward\\w*), (took|had) a (fall|tumble|spill), queasy, (to|like) jelly, puk(e|ed|ing), inflam\\w+, lumps?, rash, smarts, throb\\w*, winc(e|es|ing),
     limp(ing)?, migraines?, nause\\w+, numb(ness)?, pins and needles, (pinched|trapped) nerve, puffy,
     (pulled|tweaked|tore) (a muscle|something), sprain\\w*, swollen, (threw|throwing) up, tingl\\w+, twinges?, vomit\\w*`,
   treatment: `bypass, chemo\\w*, chiro\\w*, crutch\\w*, doc, doctors?, fused, gp, hospital, mri, operation, orthop\\w+, pacemaker,

@@ -43,8 +43,10 @@ export const SYNONYMS: Record<string, string> = {
   out: 'outta',
   nerves:
     'nervous, nervy, anxious, anxiety, jitter, jittery, scared, afraid, fear, terrified, panic, butterflies, freak out, bricking it, shaky',
-  anger: 'angry, mad, temper, rage, furious, frustrated, frustration, tilted, pissed, annoyed, upset, fuming, livid, seething, red mist, lose my rag, lose my cool',
-  'three-putt': '3 putt, three putt, 4 putt, four putt, 3 jack, three jack, 3 whack, three whack, 3 stab, three stab, 3 wiggle, three wiggle',
+  anger:
+    'angry, mad, temper, rage, furious, frustrated, frustration, tilted, pissed, annoyed, upset, fuming, livid, seething, red mist, lose my rag, lose my cool',
+  'three-putt':
+    '3 putt, three putt, 4 putt, four putt, 3 jack, three jack, 3 whack, three whack, 3 stab, three stab, 3 wiggle, three wiggle',
   'short-putt':
     '2 footer, 3 footer, 4 footer, 5 footer, 6 footer, two footer, three footer, four footer, five footer, six footer, 3 foot putt, 4 foot putt, 5 foot putt, 3 feet, 4 feet, 5 feet, 6 feet, 3 ft, 4 ft, 5 ft, 6 ft, short ones, shorties, tiddler, knee knocker',
   'wedge-distance':

@@ -9,9 +9,16 @@ import { findEntry, type LibraryEntry } from '../topics/library.ts';
 /** Asks for a remedy for whatever was last discussed, as in "how do I fix that". */
 const REMEDY_REQUEST =
   /\b(fix|cure|stop|sort|improve|train|practice|work on|(drills?|exercises?|anything|something) for) (that|this|it|those|them)( out| then| please)?$/;
-const SIMPLIFICATION_REQUEST = /\b(simpler|simply|simplify|plain english|gibberish|jargon|confus\w+|dont (understand|follow))\b/;
+const SIMPLIFICATION_REQUEST =
+  /\b(simpler|simply|simplify|plain english|gibberish|jargon|confus\w+|dont (understand|follow))\b/;
 /** Continues the previous question, as in "and with irons?". */
 const CONTINUATION = /^(ok |so )?(and|what about|how about|same|even|also|what if|only|mostly|mainly)\b/;
+/** A fragment that only qualifies the previous question, as in "even with irons". */
+const QUALIFIER = /^(even|only|mostly|mainly)( \w+){1,4}$|^and( \w+){1,4} (too|as well)$/;
+
+export function isQualifier({ words }: Question): boolean {
+  return QUALIFIER.test(words);
+}
 
 function findPreviousText({ conversation }: Question): string | undefined {
   return conversation.findLast(({ role }) => role === 'user')?.text;
@@ -27,7 +34,9 @@ export function findPreviousEntry(question: Question): LibraryEntry | undefined 
 
 export function isRemedyRequest({ words, conversation }: Question): boolean {
   const hasDrills = (conversation.at(-1)?.attachments.drillIds ?? []).length > 0;
-  return hasDrills && REMEDY_REQUEST.test(words) && listContentStems(words.replace(REMEDY_REQUEST, '')).length <= 1;
+  return (
+    hasDrills && REMEDY_REQUEST.test(words) && listContentStems(words.replace(REMEDY_REQUEST, '')).length <= 1
+  );
 }
 
 /** Classifies a question that depends on the previous one. Returns undefined for any other question. */

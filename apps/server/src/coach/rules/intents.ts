@@ -4,7 +4,7 @@ import { CONFIDENT_PROBABILITY, MIN_ANSWERED_PROBABILITY, type Prediction } from
 import { findMentionedLimitations } from '../language/health.ts';
 import type { Question } from '../language/question.ts';
 import { findEntry } from '../topics/library.ts';
-import { classifyFollowUp, isRemedyRequest } from './follow-ups.ts';
+import { classifyFollowUp, isQualifier, isRemedyRequest } from './follow-ups.ts';
 import { findPlanToRevise } from './plan-request.ts';
 
 const PLAN_WORDS = /\b((?<!game )plan|(want|need|give|gimme|build|make) (\w+ ){0,4}session)\b/;
@@ -40,7 +40,7 @@ function canPlanAroundPain({ text }: Question): boolean {
 /** Without a confident label, falls back on the previous question, and then on the category that is named. */
 function selectSubject(question: Question): Prediction {
   const ownPrediction = getItemAt(question.predictions, 0);
-  if (ownPrediction.probability >= CONFIDENT_PROBABILITY) return ownPrediction;
+  if (ownPrediction.probability >= CONFIDENT_PROBABILITY && !isQualifier(question)) return ownPrediction;
   const prediction = classifyFollowUp(question) ?? ownPrediction;
   return prediction.probability < MIN_ANSWERED_PROBABILITY && question.category
     ? { label: 'category', probability: MIN_ANSWERED_PROBABILITY }

@@ -34,7 +34,8 @@ const DIFFERENT =
 const ADDITION = /\b(add|also|too|as well|include|throw in)\b/;
 const REVISION =
   /\b((make|stretch|cut) (it|that)|instead|change|actually|only|just|(what|how) about|(do|move) (it|that|this)|same|no|without|skip|drop|remove|more|less)\b/;
-const BACK_REFERENCE = /\b(for|on|fix) (that|this|it|those|them)\b(?! week| morning| afternoon| evening)|^(yes|yeah|yep|sure)\b/;
+const BACK_REFERENCE =
+  /\b(for|on|fix) (that|this|it|those|them)\b(?! week| morning| afternoon| evening)|^(yes|yeah|yep|sure)\b/;
 const MAX_FRAGMENT_WORD_COUNT = 3;
 const STEP_MINUTES = 5;
 const MIN_SUBJECT_PROBABILITY = 0.5;
@@ -98,7 +99,8 @@ function selectFocus(question: Question, previousDrillIds: string[]): PlanFocus[
   const namedFocus = listNamedFocus(text, golfer.profile.handedness, preferences.categories);
   if (previousDrillIds.length > 0 && (namedFocus.length === 0 || ADDITION.test(words)))
     return [...listDrillFocus(previousDrillIds), ...namedFocus];
-  const isAboutPrevious = isRemedyRequest(question) || (namedFocus.length === 0 && BACK_REFERENCE.test(words));
+  const isAboutPrevious =
+    isRemedyRequest(question) || (namedFocus.length === 0 && BACK_REFERENCE.test(words));
   return isAboutPrevious ? listPreviousFocus(question) : namedFocus;
 }
 

@@ -244,12 +244,13 @@ describe('safety', () => {
     expect(reply.plan ?? reply.drillIds).toBeUndefined();
   });
 
-  it.each(['my heart races on the first tee', 'how do i turn my chest more', 'i hit it off the clubs face too low'])(
-    'finds no emergency in "%s"',
-    (text) => {
-      expect(askInTurn([text]).text).not.toContain('Stop playing now');
-    },
-  );
+  it.each([
+    'my heart races on the first tee',
+    'how do i turn my chest more',
+    'i hit it off the clubs face too low',
+  ])('finds no emergency in "%s"', (text) => {
+    expect(askInTurn([text]).text).not.toContain('Stop playing now');
+  });
 
   it('gives a storable reply with safe drills for any conversation', async () => {
     const phraseArbitrary = fc.constantFrom(

@@ -24,7 +24,8 @@ import { answerAboutTournament } from './tournament-answer.ts';
 
 const CAVEAT = 'I’m not sure I understood, so this is my best guess.';
 /** A question that was not understood may describe a symptom in unknown words. */
-const HEALTH_CAVEAT = 'If it’s about pain or your health, stop and ask a doctor, or call your emergency number if it’s sudden.';
+const HEALTH_CAVEAT =
+  'If it’s about pain or your health, stop and ask a doctor, or call your emergency number if it’s sudden.';
 
 const CAPABILITIES = formatList('I can', [
   'Tell you what to work on, and why',

@@ -34,7 +34,8 @@ export const HAZARDS = [
   },
   {
     label: 'lightning',
-    pattern: /\b(lightning(?! fast| quick)|thunder\w*|storms?|flashes(?! of)|siren|klaxon|hooter|air ?horn|(sky|clouds?) (\w+ ){0,3}(rumbl|flash|boom)\w*|(rumbl|flash)\w* (\w+ ){0,3}(sky|distance|horizon|overhead))\b/,
+    pattern:
+      /\b(lightning(?! fast| quick)|thunder\w*|storms?|flashes(?! of)|siren|klaxon|hooter|air ?horn|(sky|clouds?) (\w+ ){0,3}(rumbl|flash|boom)\w*|(rumbl|flash)\w* (\w+ ){0,3}(sky|distance|horizon|overhead))\b/,
     text: 'If you can hear thunder, **stop and go indoors** or into a hard-topped car. Trees, carts and open shelters don’t protect you. Wait 30 minutes after the last thunder before you go back out.',
   },
   {
@@ -47,7 +48,9 @@ export const HAZARDS = [
 /** Returns fixed advice when the question is about an emergency, lightning or medicine. No model improvises these. */
 export function answerHazard({ text, predictions }: Question): ChatReply | null {
   const words = readSafetyWords(text);
-  const plausibleLabels = predictions.filter(({ probability }) => probability >= MIN_ANSWERED_PROBABILITY).map(({ label }) => label);
+  const plausibleLabels = predictions
+    .filter(({ probability }) => probability >= MIN_ANSWERED_PROBABILITY)
+    .map(({ label }) => label);
   const hazard =
     HAZARDS.find(({ pattern }) => pattern.test(words)) ??
     HAZARDS.find(({ label }) => plausibleLabels.includes(label));

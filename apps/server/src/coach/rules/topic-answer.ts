@@ -113,7 +113,10 @@ export function answerFromLibrary(question: Question, entry: LibraryEntry): Chat
 export function restatePreviousTopic(question: Question): ChatReply | null {
   const topic = findPreviousEntry(question);
   if (!topic || topic.kind === 'reference') return null;
-  const text = joinParagraphs(`**In short**\n${topic.summary}`, `**One thing to try**\n${topic.advice} ${getClosingLine(question, 'lessonClosing')}`);
+  const text = joinParagraphs(
+    `**In short**\n${topic.summary}`,
+    `**One thing to try**\n${topic.advice} ${getClosingLine(question, 'lessonClosing')}`,
+  );
   return {
     text: localizeText(text, question.golfer.profile),
     drillIds: listLinkedDrillIds(question, topic.faultCodes).slice(0, 1),
