@@ -119,3 +119,12 @@ test('shows a foursome’s press at 360 by 640 without scrolling', async ({ page
 
   await expect(page.getByRole('button', { name: 'Press', exact: true })).toBeInViewport({ ratio: 1 });
 });
+
+test('opens the layout editor from a hole that has no layout', async ({ page, server }) => {
+  const { organizer, roundId } = await startRound(server, { holes: [[5], [5]] });
+  await openApp(page, organizer, `/rounds/${roundId}`);
+
+  await tapButton(page, 'Add hazards or a dogleg');
+
+  await expect(page).toHaveURL(/hole-layouts.*holeNumber=3/);
+});

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { saveCourseCard } from '@golf/domain/courses';
+import { courseCardType, saveCourseCard } from '@golf/domain/courses';
 import { createGame } from '@golf/domain/formats';
 import { getItemAt } from '@golf/domain/primitives';
 import { createRound, getRoundDates, setHoleScore, type Game, type GameFormat } from '@golf/domain/rounds';
@@ -56,6 +56,7 @@ export async function startRound(
   const friend = await createTestFriend(server, organizer, 'Jordan Lee');
   const args = buildRoundArgs(organizer.userId, {
     ...getRoundDates(server.clock.getNow()),
+    courseCardId: getItemAt(await organizer.listDocuments(courseCardType), 0).id,
     course: buildCourse({ name: courseName }),
   });
   const players = PLAYERS.slice(0, playerCount).map((player, index) => ({

@@ -40,6 +40,12 @@ async function openDemo({ page, getDemoGolfer }: SceneContext, path: string): Pr
   await openApp(page, await getDemoGolfer(), path);
 }
 
+async function openAsLapsedMember({ page, server }: SceneContext, path: string): Promise<void> {
+  const member = await createTestMember(server);
+  await expireMembership(server, member);
+  await openApp(page, member, path);
+}
+
 async function openLatestSummary(context: SceneContext): Promise<void> {
   await openDemo(context, '/play');
   await context.page
@@ -60,11 +66,7 @@ export const scenes: Scenes = {
   'round-setup--course': async ({ page, server }) =>
     openApp(page, await createGolferWithCard(server), '/rounds/new'),
   'round-setup--solo': (context) => openDemo(context, '/rounds/new'),
-  async 'round-setup--locked'({ page, server }) {
-    const member = await createTestMember(server);
-    await expireMembership(server, member);
-    await openApp(page, member, '/rounds/new');
-  },
+  'round-setup--locked': (context) => openAsLapsedMember(context, '/rounds/new'),
   'live-round--first-tee': (context) =>
     openLiveRound(context, { courseName: 'The Royal and Ancient Links of Upper Windermere' }),
   async 'live-round--with-plan'({ page, server }) {
@@ -124,6 +126,21 @@ export const scenes: Scenes = {
     await openDemo(context, '/past-round');
     await context.page.getByRole('textbox', { name: 'Total strokes' }).fill('86');
   },
+  async 'past-round--invalid-total'(context) {
+    await openDemo(context, '/past-round');
+    await context.page.getByRole('textbox', { name: 'Total strokes' }).fill('45');
+    await tapButton(context.page, 'Save round');
+  },
+  async 'past-round--by-hole'(context) {
+    await openDemo(context, '/past-round');
+    await tapButton(context.page, 'Enter hole by hole');
+    for (const strokes of [5, 4, 3, 6, 5, 4, 7, 3]) await tapButton(context.page, new RegExp(`^${strokes},`));
+  },
+  'past-round--no-course': async ({ page, server }) =>
+    openApp(page, await createTestMember(server), '/past-round'),
+  'past-round--first-round': async ({ page, server }) =>
+    openApp(page, await createGolferWithCard(server), '/past-round'),
+  'past-round--locked': (context) => openAsLapsedMember(context, '/past-round'),
   'round-history--populated': (context) => openDemo(context, '/rounds'),
   'round-history--empty': async ({ page, server }) =>
     openApp(page, await createTestMember(server), '/rounds'),

@@ -13,7 +13,7 @@ async function openScreen() {
   return { listStoredRounds: () => openStoredAccount(services).getDocuments(roundType) };
 }
 
-async function pressControls(...labels: string[]) {
+async function pressControls(...labels: (string | RegExp)[]) {
   for (const label of labels) await fireEvent.press(await screen.findByLabelText(label));
 }
 
@@ -55,8 +55,8 @@ it('removes the round on Undo', async () => {
 it('saves a back nine entered by hole', async () => {
   const { listStoredRounds } = await openScreen();
 
-  await pressControls('Back nine', 'Enter hole by hole', ...Array(7).fill('Score 5'));
-  await pressControls('Show scores 11+', 'Score 12', 'Picked up', 'Save round');
+  await pressControls('Back nine', 'Enter hole by hole', ...Array(7).fill(/^5,/));
+  await pressControls('11+, More', /^12,/, 'X, Pickup', 'Save round');
 
   expect(listStoredRounds()).toMatchObject([
     {
@@ -77,7 +77,7 @@ it('shows a typed total against par', async () => {
 it('counts a pickup in the running total as par + 5 without a handicap', async () => {
   await openScreen();
 
-  await pressControls('Enter hole by hole', 'Picked up', 'Score 5');
+  await pressControls('Enter hole by hole', 'X, Pickup', '5, Par');
 
   expect(screen.getByText('14 strokes · +5')).toBeOnTheScreen();
 });

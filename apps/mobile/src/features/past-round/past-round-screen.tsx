@@ -14,6 +14,7 @@ import {
   createFormResolver,
   EmptyState,
   ListCard,
+  ListRow,
   navigateBack,
   Row,
   Screen,
@@ -23,6 +24,7 @@ import {
   useToast,
 } from '../../ui/index.ts';
 import { CoursePicker } from '../courses/course-picker.tsx';
+import { CourseThumbnail } from '../courses/course-thumbnail.tsx';
 import { useCourseCards } from '../courses/use-course-cards.ts';
 import { useHandicapIndex } from '../handicap/use-handicap-index.ts';
 import { MembersOnly } from '../membership/members-only.tsx';
@@ -46,6 +48,20 @@ function createDetails(card: CourseCard, date: Date, finishedRounds: readonly Fi
   const lastTeeSetId = finishedRounds.findLast(({ round }) => round.courseCardId === card.id)?.teeSet.id;
   const teeSet = teeSets.find(({ id }) => id === lastTeeSetId) ?? getItemAt(teeSets, 0);
   return { card, teeSet, layout: getCourseHoleCount(card.course) === 9 ? 'front' : 'full', date };
+}
+
+function SelectedCourse({ card, onPress }: { card: CourseCard; onPress(): void }): ReactNode {
+  const { name } = card.course;
+  return (
+    <ListCard>
+      <ListRow
+        title={name}
+        subtitle="Change course"
+        leading={<CourseThumbnail courseName={name} size={44} />}
+        onPress={onPress}
+      />
+    </ListCard>
+  );
 }
 
 /** The latest rounds on `card`, so that the golfer does not add one twice. */
@@ -126,6 +142,9 @@ function PastRoundForm(): ReactNode {
   const coursePicker = (
     <CoursePicker
       selectedCardId={details?.card.id ?? null}
+      renderSelection={
+        details && ((openChoices) => <SelectedCourse card={details.card} onPress={openChoices} />)
+      }
       onSelect={(card) => setDetails(createDetails(card, details?.date ?? yesterday, finishedRounds))}
     />
   );

@@ -33,26 +33,29 @@ export function ScoreKeypad({
       caption: getQuickScores(par).includes(strokes)
         ? getScoreName(strokes - par)
         : formatToPar(strokes - par),
-      label: `Score ${strokes}`,
       onPress: () => enterScore({ strokes, isPickedUp: false }),
     })),
     {
       text: isShowingHighScores ? '1–5' : '11+',
       caption: 'More',
-      label: isShowingHighScores ? 'Show scores 1–5' : 'Show scores 11+',
       onPress: () => setIsShowingHighScores(!isShowingHighScores),
     },
     {
       text: 'X',
       caption: 'Pickup',
-      label: 'Picked up',
       onPress: () => enterScore({ strokes: null, isPickedUp: true }),
     },
   ];
   return chunk(keys, columnCount).map((rowKeys, rowIndex) => (
     <Row key={rowIndex} gap={6}>
       {rowKeys.map((keyProps) => (
-        <ScoreKey key={keyProps.text} role="button" isSelected={false} {...keyProps} />
+        <ScoreKey
+          key={keyProps.text}
+          role="button"
+          label={`${keyProps.text}, ${keyProps.caption}`}
+          isSelected={false}
+          {...keyProps}
+        />
       ))}
     </Row>
   ));

@@ -44,7 +44,7 @@ import { SummaryHeader } from './summary-header.tsx';
 import { SummaryHero } from './summary-hero.tsx';
 
 const RECAP_ACTION = {
-  variant: 'outline',
+  variant: 'secondary',
   size: 'small',
   icon: Mic,
   label: 'Tell your coach how it went',
@@ -55,7 +55,7 @@ function CoachRemark({ finishedRound }: { finishedRound: FinishedRound }): React
   const moment = selectRoundMoment(finishedRound, useFinishedRounds());
   const { coachStyle } = useProfile();
   return (
-    <Card variant="tint" style={{ padding: 12 }}>
+    <Card style={{ padding: 12 }}>
       <Row gap={12}>
         <CoachAvatar coachStyle={coachStyle} size={40} />
         <Text>“{getCoachLine(coachStyle, moment, finishedRound.round.id)}”</Text>

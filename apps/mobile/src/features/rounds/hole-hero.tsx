@@ -7,7 +7,7 @@ import { HoleBackdrop, type DrawnHole } from './hole-backdrop.tsx';
 import { describeCardFacts } from './round-text.ts';
 
 /** The heights that the text beside the map needs, at the default text size. */
-const MIN_HEIGHTS = { heading: 96, withFooter: 124, withDetails: 168 };
+const MIN_HEIGHTS = { heading: 96, withFooter: 124, withDetails: 172 };
 const MAX_TEXT_SCALE = 1.2;
 
 interface HoleHeroProps {
@@ -54,7 +54,7 @@ export function HoleHero({ hole, action, details, footer }: HoleHeroProps): Reac
           <HoleBackdrop hole={hole} />
           <Column justify="space-between" style={styles.mapContent}>
             <Column>{heading}</Column>
-            <Column gap={2} style={styles.besideMap}>
+            <Column gap={7} style={styles.besideMap}>
               {scaledHeight >= MIN_HEIGHTS.withDetails && details}
               {footer}
             </Column>
