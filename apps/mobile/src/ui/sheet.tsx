@@ -19,12 +19,14 @@ interface SheetProps {
   title: string;
   /** Stays below the scrolling content. */
   footer?: ReactNode;
+  /** A change scrolls back to the top, for a sheet with steps. */
+  contentKey?: string;
   children: ReactNode;
   onClose(): void;
 }
 
 /** A bottom sheet for a short task within a screen. iOS shows one at a time, so change its content instead of stacking two. */
-export function Sheet({ isOpen, title, footer, children, onClose }: SheetProps): ReactNode {
+export function Sheet({ isOpen, title, footer, contentKey, children, onClose }: SheetProps): ReactNode {
   const styles = useStyles();
   // A modal would cover a screen that a button, a link or a notification opens above this one.
   const isVisible = useIsFocused() && isOpen;
@@ -53,6 +55,7 @@ export function Sheet({ isOpen, title, footer, children, onClose }: SheetProps):
             <Pressable accessible={false} tabIndex={-1} style={styles.backdrop} onPress={onClose} />
             <SheetPanel header={header} onDismiss={onClose}>
               <ScrollView
+                key={contentKey}
                 keyboardShouldPersistTaps="handled"
                 alwaysBounceVertical={false}
                 contentContainerStyle={styles.content}
