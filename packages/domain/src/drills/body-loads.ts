@@ -3,6 +3,9 @@ import { BODY_AREAS, type BodyArea } from '../skills/index.ts';
 /** Minutes of bending over the ball with the head down. */
 export const PUTTING_LOAD: readonly BodyArea[] = ['neck', 'back'];
 
+/** Putting from an upright stance, with only the head down. */
+export const UPRIGHT_PUTTING_LOAD: readonly BodyArea[] = ['neck'];
+
 /** A bent posture, and ground contact that travels up the forearms. */
 export const CHIPPING_LOAD: readonly BodyArea[] = ['elbow', 'wrist', 'back'];
 

@@ -16,6 +16,20 @@ export interface StageProgress {
   isLocked: boolean;
   /** The limitations that rule the stage out. */
   conflicts: ActiveLimitation[];
+  /** The limitations that the stage's `uprightVariant` works around. */
+  accommodatedLimitations: ActiveLimitation[];
+}
+
+function classifyLimitations(
+  stage: Stage,
+  limitations: readonly ActiveLimitation[],
+): Pick<StageProgress, 'conflicts' | 'accommodatedLimitations'> {
+  const conflicts = findConflictingLimitations(stage, limitations);
+  const isVariantAllowed =
+    stage.uprightVariant && findConflictingLimitations(stage.uprightVariant, limitations).length === 0;
+  return isVariantAllowed
+    ? { conflicts: [], accommodatedLimitations: conflicts }
+    : { conflicts, accommodatedLimitations: [] };
 }
 
 /** Returns the state of each stage of `kind`, from `allAttempts` and the active `limitations`. */
@@ -34,7 +48,7 @@ export function computeChallengerProgress(
       stage,
       attempts,
       firstPass: attempts.findLast(isAttemptPassed),
-      conflicts: findConflictingLimitations(stage, limitations),
+      ...classifyLimitations(stage, limitations),
     };
   });
   const isQualified = entries.slice(0, -1).every(({ firstPass }) => firstPass);

@@ -106,13 +106,25 @@ describe('progress', () => {
     expect(computeChallengerProgress('break90', attempts, []).at(-1).isLocked).toBe(expected);
   });
 
-  it('leaves only the putting stages open for a sore shoulder', () => {
-    const progress = computeChallengerProgress('break90', [], [{ area: 'shoulder', severity: 1 }]);
+  it.each([
+    ['shoulder', 1, ['short-putts', 'lag-putts']],
+    ['back', 1, ['short-putts', 'lag-putts']],
+    ['back', 3, []],
+    ['neck', 1, []],
+    ['ankle', 1, ['short-putts', 'lag-putts', 'short-game']],
+  ])('leaves open for a sore %s of severity %i the stages %j', (area, severity, expectedStageIds) => {
+    const progress = computeChallengerProgress('break90', [], [{ area, severity }]);
 
-    expect(progress.filter(({ conflicts }) => conflicts.length === 0).map(({ stage }) => stage.id)).toEqual([
-      'short-putts',
-      'lag-putts',
-    ]);
+    expect(progress.filter(({ conflicts }) => conflicts.length === 0).map(({ stage }) => stage.id)).toEqual(expectedStageIds);
+  });
+
+  it.each([
+    ['back', 1],
+    ['shoulder', 0],
+  ])('uses the upright variant for a sore %s: %i', (area, expectedCount) => {
+    const [firstStage] = computeChallengerProgress('break90', [], [{ area, severity: 1 }]);
+
+    expect(firstStage.accommodatedLimitations).toHaveLength(expectedCount);
   });
 
   it('returns to a skipped stage', () => {

@@ -1,12 +1,19 @@
 import { memoize } from 'es-toolkit/function/memoize';
 
-import { FULL_SWING_LOAD, PITCHING_LOAD, PUTTING_LOAD, type Drill } from '../drills/index.ts';
+import { FULL_SWING_LOAD, PITCHING_LOAD, PUTTING_LOAD, UPRIGHT_PUTTING_LOAD, type Drill } from '../drills/index.ts';
 import type { Category, PracticeLocation } from '../skills/index.ts';
 import { LOOP_BENCHMARKS } from './benchmarks.ts';
 import { CHALLENGER_KINDS, type ChallengerKind } from './loop.ts';
 import { buildStageTest, type StageTest, type StageTestId } from './stage-tests.ts';
 
-export interface Stage extends Pick<Drill, 'intensity' | 'contraindications'> {
+type BodyLoad = Pick<Drill, 'intensity' | 'contraindications'>;
+
+/** A lower-load way to take the same tests, with the same pass marks. */
+interface StageVariant extends BodyLoad {
+  instructions: string;
+}
+
+export interface Stage extends BodyLoad {
   /** Stored in attempts: never rename or reuse one. */
   id: string;
   kind: ChallengerKind;
@@ -17,11 +24,19 @@ export interface Stage extends Pick<Drill, 'intensity' | 'contraindications'> {
   category: Category;
   location: PracticeLocation;
   tests: StageTest[];
+  /** Applies when injuries exclude the usual posture. */
+  uprightVariant?: StageVariant;
 }
 
 type StageDefinition = Omit<Stage, 'kind' | 'stageNumber' | 'tests'> & {
   testIds: StageTestId[];
   excludedKind?: ChallengerKind;
+};
+
+const UPRIGHT_PUTTING: StageVariant = {
+  intensity: 1,
+  contraindications: UPRIGHT_PUTTING_LOAD,
+  instructions: 'Stand tall, hold the top of the grip and straighten up between putts. Rake balls back with the putter, and bend your knees to empty the hole.',
 };
 
 const STAGE_DEFINITIONS: StageDefinition[] = [
@@ -33,6 +48,7 @@ const STAGE_DEFINITIONS: StageDefinition[] = [
     location: 'puttingGreen',
     intensity: 1,
     contraindications: PUTTING_LOAD,
+    uprightVariant: UPRIGHT_PUTTING,
     testIds: ['shortPutts', 'mediumPutts'],
   },
   {
@@ -43,6 +59,7 @@ const STAGE_DEFINITIONS: StageDefinition[] = [
     location: 'puttingGreen',
     intensity: 1,
     contraindications: PUTTING_LOAD,
+    uprightVariant: UPRIGHT_PUTTING,
     testIds: ['twoPutts', 'longPutts'],
   },
   {

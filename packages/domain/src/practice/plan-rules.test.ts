@@ -40,6 +40,12 @@ describe('listReplacementDrills', () => {
     expect(listReplacementDrills(PUTTING_PLAN, item, HEALTHY)[0]?.faultCodes[0]).toBe('puttingPace');
   });
 
+  it('offers a warm-up of the plan’s category first in place of a general warm-up', () => {
+    const plan = buildPracticePlan(['hinge-and-turn', 'towel-ladder'], { location: 'backyard', minutes: 20 });
+
+    expect(listReplacementDrills(plan, getItemAt(plan.items, 0), HEALTHY)[0]).toMatchObject({ category: 'shortGame', kind: 'warmUp' });
+  });
+
   it('offers only drills that keep the plan valid', () => {
     const plans = listReplacementDrills(PUTTING_PLAN, item, HEALTHY).map((drill) => ({
       ...PUTTING_PLAN,

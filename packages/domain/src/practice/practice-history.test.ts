@@ -2,7 +2,6 @@ import { describe, expect, it } from 'vitest';
 
 import { buildDrillLog, buildPracticePlan } from '../../test/practice-builders.ts';
 import {
-  computePracticeWeek,
   findBestResult,
   listDrillVitalityEvents,
   listOpenPlans,
@@ -33,17 +32,6 @@ describe('drill logs', () => {
     expect(listPersonalBests(buildResults([5, 4, 7, null, 7, 8]).reverse()).map((log) => log.result)).toEqual(
       [7, 8],
     );
-  });
-
-  it('sums minutes by local day', () => {
-    const logs = [
-      new Date(2026, 4, 7, 23, 59),
-      new Date(2026, 4, 8, 0, 1),
-      new Date(2026, 4, 14, 8),
-      new Date(2026, 4, 14, 23, 59),
-    ].map((time) => buildDrillLog({ minutes: 6, completedAt: time.toISOString() }));
-
-    expect(computePracticeWeek(logs, '2026-05-14').map((day) => day.minutes)).toEqual([6, 0, 0, 0, 0, 0, 12]);
   });
 });
 

@@ -8,6 +8,7 @@ import {
   type Drill,
   type DrillConstraints,
 } from '../drills/index.ts';
+import { listFocusCategories } from './plan-summary.ts';
 import { sumMinutes, type PlanDraft, type PlanItem } from './practice-plan.ts';
 import { rankDrills } from './rank-drills.ts';
 import { formatBodyAreas } from './safety-note.ts';
@@ -34,11 +35,17 @@ export function listReplacementDrills(
     (drill) => drill.minutes <= availableMinutes && !plan.items.some(({ drillId }) => drillId === drill.id),
   );
 
+  const relatedCategories = current?.kind === 'warmUp' ? listFocusCategories(plan) : [current?.category];
+
   function getSimilarityRank(drill: Drill): number {
     if (drill.kind === 'recovery') return current?.kind === 'recovery' ? 0 : 2;
-    return drill.category === current?.category ? 1 : 3;
+    return relatedCategories.includes(drill.category) ? 1 : 3;
   }
-  return sortBy(candidates, [getSimilarityRank, (drill) => Number(drill.kind !== current?.kind)]);
+  return sortBy(candidates, [
+    getSimilarityRank,
+    (drill) => Number(drill.kind !== current?.kind),
+    (drill) => Number((drill.intensity === 0) !== (current?.intensity === 0)),
+  ]);
 }
 
 /** Returns the items of `plan` with `drill` in the position of `item`. */

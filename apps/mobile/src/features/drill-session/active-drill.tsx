@@ -116,6 +116,7 @@ export function ActiveDrill({ plan, steps, currentStep }: ActiveDrillProps): Rea
       <DrillSteps drill={drill} />
       {drill.measure && (
         <ResultCounter
+          logId={logId}
           drillId={drill.id}
           measure={drill.measure}
           result={result}

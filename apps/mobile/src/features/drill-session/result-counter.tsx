@@ -13,6 +13,8 @@ function describeResult(result: number, target: number, bestResult: number | nul
 }
 
 interface ResultCounterProps {
+  /** The log that is being entered. It is left out of the best result. */
+  logId: string;
   drillId: string;
   measure: DrillMeasure;
   /** Null until the golfer counts. */
@@ -20,10 +22,10 @@ interface ResultCounterProps {
   onChange(result: number): void;
 }
 
-export function ResultCounter({ drillId, measure, result, onChange }: ResultCounterProps): ReactNode {
+export function ResultCounter({ logId, drillId, measure, result, onChange }: ResultCounterProps): ReactNode {
   const { level, distanceUnit } = useProfile();
   const logs = useDocuments(drillLogType);
-  const bestResult = useMemo(() => findBestResult(logs, drillId), [logs, drillId]);
+  const bestResult = useMemo(() => findBestResult(logs.filter((log) => log.id !== logId), drillId), [logs, logId, drillId]);
   const count = result ?? 0;
   const target = getDrillTarget(measure, level);
   const isSuccess = count >= target || count > (bestResult ?? Infinity);

@@ -18,13 +18,9 @@ import {
   Sheet,
 } from '../../ui/index.ts';
 import { DrillRow } from '../drills/drill-row.tsx';
+import { describeStepStatus } from '../practice/plan-labels.ts';
 import type { PlanStep } from '../practice/use-plan-progress.ts';
 import { useDrillAttempts } from './use-drill-attempts.ts';
-
-function describeStep({ item, log }: PlanStep): string {
-  if (!log) return `${item.minutes} min`;
-  return log.isSkipped ? 'Skipped' : 'Done';
-}
 
 interface SessionHeaderProps {
   plan: PracticePlan;
@@ -99,7 +95,7 @@ export function SessionHeader({
             <DrillRow
               key={step.drill.id}
               drill={step.drill}
-              subtitle={describeStep(step)}
+              subtitle={describeStepStatus(step)}
               trailing={renderTrailing(step)}
             />
           ))}

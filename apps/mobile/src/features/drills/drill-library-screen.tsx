@@ -1,27 +1,19 @@
 import {
-  DRILL_KIND_LABELS,
-  findConflictingLimitations,
   isDrillEligible,
   MAX_DRILL_QUERY_LENGTH,
   searchDrills,
-  type ActiveLimitation,
   type Drill,
 } from '@golf/domain/drills';
-import { formatBodyAreas } from '@golf/domain/practice';
 import { formatCount } from '@golf/domain/primitives';
 import { CATEGORIES, CATEGORY_LABELS, type Category, type PracticeLocation } from '@golf/domain/skills';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { partition } from 'es-toolkit/array/partition';
-import { router } from 'expo-router';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import {
   Button,
-  Card,
   CATEGORY_ICONS,
-  CategoryIcon,
   Chip,
   Column,
   EmptyState,
@@ -34,13 +26,12 @@ import {
   ScreenHeader,
   Sheet,
   SwitchRow,
-  Text,
   TextField,
 } from '../../ui/index.ts';
 import { useActiveLimitations } from '../limitations/use-active-limitations.ts';
 import { LocationPicker } from '../practice/location-picker.tsx';
 import { useProfile } from '../profile/use-profile.ts';
-import { DiagramThumbnail } from './diagram/diagram-thumbnail.tsx';
+import { DrillCarousels, DrillGrid } from './drill-gallery.tsx';
 
 interface Filters {
   query: string;
@@ -51,44 +42,9 @@ interface Filters {
 
 const NO_FILTERS: Filters = { query: '', category: null, location: null, isEligibleOnly: false };
 
-function DrillCard({
-  drill,
-  limitations,
-}: {
-  drill: Drill;
-  limitations: readonly ActiveLimitation[];
-}): ReactNode {
-  const conflicts = findConflictingLimitations(drill, limitations);
-  return (
-    <Card gap={8} style={styles.card} onPress={() => router.push(`/drills/${drill.id}`)}>
-      <Row gap={12}>
-        <DiagramThumbnail diagram={drill.diagram} />
-        <Column flex={1} gap={2}>
-          <Text variant="bodyStrong">{drill.name}</Text>
-          <Row gap={6}>
-            <CategoryIcon category={drill.category} size={14} />
-            <Text variant="caption" color="textMuted">
-              {DRILL_KIND_LABELS[drill.kind]} · {drill.minutes} min
-            </Text>
-          </Row>
-          {conflicts.length > 0 && (
-            <Text variant="micro" color="onWarning">
-              Not with a sore {formatBodyAreas(conflicts)}
-            </Text>
-          )}
-        </Column>
-      </Row>
-      <Text variant="caption" color="textMuted">
-        {drill.purpose}
-      </Text>
-    </Card>
-  );
-}
-
 export function DrillLibraryScreen(): ReactNode {
   const { level } = useProfile();
   const limitations = useActiveLimitations();
-  const listRef = useRef<FlashListRef<Drill>>(null);
   const [filters, setFilters] = useState(NO_FILTERS);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { query, category, location, isEligibleOnly } = filters;
@@ -113,7 +69,24 @@ export function DrillLibraryScreen(): ReactNode {
 
   function updateFilters(changes: Partial<Filters>): void {
     setFilters({ ...filters, ...changes });
-    listRef.current?.scrollToTop();
+  }
+
+  function renderGallery(): ReactNode {
+    if (drills.length === 0)
+      return (
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={SCREEN_CONTENT_STYLE}>
+          <EmptyState
+            illustration="bunker"
+            title="No drills match"
+            message="Try a fault, a club or fewer filters."
+            actions={[{ label: 'Show all drills', onPress: () => setFilters(NO_FILTERS) }]}
+          />
+        </ScrollView>
+      );
+    if (query === '' && category === null)
+      return <DrillCarousels drills={drills} onSelectCategory={(value) => updateFilters({ category: value })} />;
+    // The key scrolls the grid back to the top when the best match changes.
+    return <DrillGrid key={drills[0]?.id} drills={drills} />;
   }
 
   return (
@@ -165,25 +138,7 @@ export function DrillLibraryScreen(): ReactNode {
           ))}
         </ScrollView>
       </Column>
-      <FlashList
-        ref={listRef}
-        data={drills}
-        keyExtractor={(drill) => drill.id}
-        getItemType={(drill) => drill.diagram.scene}
-        renderItem={({ item }) => <DrillCard drill={item} limitations={limitations} />}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={SCREEN_CONTENT_STYLE}
-        ListEmptyComponent={
-          <EmptyState
-            illustration="bunker"
-            title="No drills match"
-            message="Try a fault, a club or fewer filters."
-            actions={[{ label: 'Show all drills', onPress: () => setFilters(NO_FILTERS) }]}
-          />
-        }
-      />
+      {renderGallery()}
       <Sheet
         isOpen={isSheetOpen}
         title="Filters"
@@ -220,5 +175,4 @@ export function DrillLibraryScreen(): ReactNode {
 const styles = StyleSheet.create({
   search: { paddingHorizontal: SCREEN_MARGIN },
   categories: { gap: 8, paddingHorizontal: SCREEN_MARGIN, paddingVertical: 10 },
-  card: { marginBottom: 10, padding: 12 },
 });

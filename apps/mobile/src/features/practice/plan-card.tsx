@@ -1,9 +1,9 @@
-import { sumMinutes, type PlanDraft } from '@golf/domain/practice';
-import { PRACTICE_LOCATION_LABELS } from '@golf/domain/skills';
+import type { PlanDraft } from '@golf/domain/practice';
 import type { ReactNode } from 'react';
 
 import { AiNotice, Card, Column, Text } from '../../ui/index.ts';
 import { describeDrill, DrillRow } from '../drills/drill-row.tsx';
+import { describePlanSetting } from './plan-labels.ts';
 import { SafetyNotice } from './safety-notice.tsx';
 import { SessionChart } from './session-chart.tsx';
 import { listPlanSteps } from './use-plan-progress.ts';
@@ -26,7 +26,7 @@ export function PlanCard({ plan, hasAiNotice = true, children }: PlanCardProps):
           {plan.title}
         </Text>
         <Text variant="caption" color="textMuted">
-          {sumMinutes(plan.items)} min · {PRACTICE_LOCATION_LABELS[plan.location]}
+          {describePlanSetting(plan)}
         </Text>
       </Column>
       <SessionChart steps={steps} />

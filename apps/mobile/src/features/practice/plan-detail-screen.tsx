@@ -27,7 +27,7 @@ import {
 } from '../../ui/index.ts';
 import { useRequireMembership } from '../membership/use-membership.ts';
 import { PlanDrills } from './plan-drills.tsx';
-import { PlanHero } from './plan-hero.tsx';
+import { OpenPlanHero } from './plan-hero.tsx';
 import { describePlanTiming, PLAN_SOURCE_LABELS } from './plan-labels.ts';
 import { PlanResults } from './plan-results.tsx';
 import { ScheduleRow } from './schedule-row.tsx';
@@ -56,7 +56,7 @@ function OpenPlanScreen({ plan, header }: PlanScreenProps): ReactNode {
         />
       }
     >
-      <PlanHero plan={adaptedPlan} overline={PLAN_SOURCE_LABELS[plan.source]} />
+      <OpenPlanHero plan={adaptedPlan} overline={PLAN_SOURCE_LABELS[plan.source]} />
       {plan.status === 'planned' && <ScheduleRow plan={plan} />}
       <PlanDrills
         plan={adaptedPlan}

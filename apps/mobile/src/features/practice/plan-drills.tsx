@@ -1,13 +1,14 @@
-import { DRILL_KIND_LABELS } from '@golf/domain/drills';
 import type { DrillLog, PlanDraft, PlanItem } from '@golf/domain/practice';
 import { router } from 'expo-router';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Check from 'lucide-react-native/icons/check';
 import { useState, type ReactNode } from 'react';
 
-import { AiNotice, Badge, Card, IconButton, Row, Text, Touchable } from '../../ui/index.ts';
+import { AiNotice, Badge, Card, Column, IconButton, Row, Text, Touchable } from '../../ui/index.ts';
+import { DiagramThumbnail } from '../drills/diagram/diagram-thumbnail.tsx';
 import { DrillCaution } from '../drills/drill-parts.tsx';
-import { DrillRow } from '../drills/drill-row.tsx';
+import { describeDrill } from '../drills/drill-row.tsx';
+import { MAX_TILE_TEXT_SCALE } from '../drills/gallery-tile.tsx';
 import { SafetyNotice } from './safety-notice.tsx';
 import { SwapDrillSheet } from './swap-drill-sheet.tsx';
 import { listPlanSteps, type PlanStep } from './use-plan-progress.ts';
@@ -18,31 +19,28 @@ function LogBadge({ log }: { log: DrillLog }): ReactNode {
 
 function StepCard({ step: { item, drill, log }, onSwap }: { step: PlanStep; onSwap(): void }): ReactNode {
   return (
-    <Card gap={6} style={{ padding: 12, paddingTop: 2 }}>
-      <Row gap={4}>
-        <Touchable
-          accessibilityHint="Shows the drill"
-          style={{ flex: 1 }}
-          onPress={() => router.push(`/drills/${drill.id}`)}
-        >
-          <DrillRow
-            drill={drill}
-
-            subtitle={`${DRILL_KIND_LABELS[drill.kind]} · ${item.minutes}\u00A0min`}
-          />
-        </Touchable>
+    <Card gap={8} style={{ padding: 10 }}>
+      <Touchable accessibilityHint="Shows the drill" onPress={() => router.push(`/drills/${drill.id}`)}>
+        <Row gap={12}>
+          <DiagramThumbnail diagram={drill.diagram} width="40%" />
+          <Column flex={1} gap={2}>
+            <Text variant="subheading" maxFontSizeMultiplier={MAX_TILE_TEXT_SCALE}>{drill.name}</Text>
+            <Text variant="captionStrong" color="primary">
+              {describeDrill(drill, item.minutes)}
+            </Text>
+          </Column>
+        </Row>
+      </Touchable>
+      <Row style={{ paddingLeft: 4 }}>
+        <Text variant="caption" color="textMuted" style={{ flex: 1 }}>
+          {item.reason}
+        </Text>
         {log ? (
           <LogBadge log={log} />
         ) : (
           <IconButton icon={ArrowLeftRight} label={`Swap ${drill.name}`} onPress={onSwap} />
         )}
       </Row>
-      <Text variant="caption">{item.reason}</Text>
-      {drill.equipment.length > 0 && (
-        <Text variant="caption" color="textMuted">
-          Bring: {drill.equipment.join(' · ')}
-        </Text>
-      )}
       {!log && <DrillCaution drill={drill} />}
     </Card>
   );

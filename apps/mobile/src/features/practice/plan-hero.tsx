@@ -1,38 +1,59 @@
-import { sumMinutes, type PlanDraft } from '@golf/domain/practice';
-import { formatCount } from '@golf/domain/primitives';
-import { PRACTICE_LOCATION_LABELS } from '@golf/domain/skills';
-import Clock from 'lucide-react-native/icons/clock';
+import { listPlanEquipment, type PlanDraft } from '@golf/domain/practice';
+import Backpack from 'lucide-react-native/icons/backpack';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { Badge, Card, Column, PRACTICE_LOCATION_ICONS, Row, Text } from '../../ui/index.ts';
+import { Card, Column, Icon, LocationPicture, RADIUS, Row, Text } from '../../ui/index.ts';
+import { describePlanSetting } from './plan-labels.ts';
+import { SessionChart } from './session-chart.tsx';
+import { listPlanSteps } from './use-plan-progress.ts';
 
 interface PlanHeroProps {
   plan: PlanDraft;
   overline: string;
+  /** Defaults to the plan's time and location. */
+  subtitle?: string;
   children?: ReactNode;
 }
 
-export function PlanHero({ plan, overline, children }: PlanHeroProps): ReactNode {
+export function PlanHero({ plan, overline, subtitle = describePlanSetting(plan), children }: PlanHeroProps): ReactNode {
   return (
-    <Card variant="hero">
-      <Column gap={4}>
-        <Text variant="overline" color="accent">
-          {overline}
-        </Text>
-        <Text role="heading" variant="title" color="onHero">
-          {plan.title}
-        </Text>
-      </Column>
-      <Row gap={6} canWrap>
-        <Badge tone="onHero" icon={Clock} label={`${sumMinutes(plan.items)} min`} />
-        <Badge
-          tone="onHero"
-          icon={PRACTICE_LOCATION_ICONS[plan.location]}
-          label={PRACTICE_LOCATION_LABELS[plan.location]}
-        />
-        <Badge tone="onHero" label={formatCount(plan.items.length, 'drill')} />
+    <Card variant="hero" gap={14}>
+      <Row align="flex-start">
+        <Column flex={1} gap={2}>
+          <Text variant="overline" color="accent" maxFontSizeMultiplier={1.2}>
+            {overline}
+          </Text>
+          <Text role="heading" variant="title" color="onHero" maxFontSizeMultiplier={1.2}>
+            {plan.title}
+          </Text>
+          <Text variant="caption" color="onHeroMuted">
+            {subtitle}
+          </Text>
+        </Column>
+        <LocationPicture location={plan.location} style={styles.picture} />
       </Row>
       {children}
     </Card>
   );
 }
+
+/** The hero of a plan that is still to do: its shape and what to bring. */
+export function OpenPlanHero({ plan, overline }: PlanHeroProps): ReactNode {
+  const equipment = listPlanEquipment(plan);
+  return (
+    <PlanHero plan={plan} overline={overline}>
+      <SessionChart steps={listPlanSteps(plan.items, [])} isOnHero />
+      {equipment.length > 0 && (
+        <Row gap={8} align="flex-start">
+          <Icon icon={Backpack} size={17} color="accent" />
+          <Text variant="caption" color="onHero">
+            Bring: {equipment.join(' · ')}
+          </Text>
+        </Row>
+      )}
+    </PlanHero>
+  );
+}
+
+const styles = StyleSheet.create({ picture: { width: 76, height: 68, borderRadius: RADIUS.control } });

@@ -1,7 +1,9 @@
-import type { PlanSource, PracticePlan } from '@golf/domain/practice';
+import { sumMinutes, type PlanDraft, type PlanSource, type PracticePlan } from '@golf/domain/practice';
 import { toCalendarDate } from '@golf/domain/primitives';
+import { PRACTICE_LOCATION_LABELS } from '@golf/domain/skills';
 
 import { formatDay } from './format-day.ts';
+import type { PlanStep } from './use-plan-progress.ts';
 
 export const PLAN_SOURCE_LABELS: Record<PlanSource, string> = {
   chat: 'From your coach',
@@ -12,6 +14,10 @@ export const PLAN_SOURCE_LABELS: Record<PlanSource, string> = {
   swing: 'From your swing',
 };
 
+export function describePlanSetting({ items, location }: PlanDraft): string {
+  return `${sumMinutes(items)} min · ${PRACTICE_LOCATION_LABELS[location]}`;
+}
+
 /** Says when `plan` was done or is due, as seen from `today`. */
 export function describePlanTiming(
   { status, scheduledOn, completedAt }: PracticePlan,
@@ -21,4 +27,9 @@ export function describePlanTiming(
   if (status === 'inProgress') return 'In progress';
   if (scheduledOn === null) return 'Ready when you are';
   return `${scheduledOn < today ? 'Missed: ' : ''}${formatDay(scheduledOn, today)}`;
+}
+
+export function describeStepStatus({ item, log }: PlanStep): string {
+  if (!log) return `${item.minutes} min`;
+  return log.isSkipped ? 'Skipped' : 'Done';
 }

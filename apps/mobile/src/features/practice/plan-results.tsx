@@ -1,30 +1,22 @@
-import { getDrillTarget } from '@golf/domain/drills';
 import {
+  countTargets,
   drillLogType,
-  getQualityLabel,
   listPersonalBests,
   sumMinutes,
   type PracticePlan,
 } from '@golf/domain/practice';
-import type { Level } from '@golf/domain/skills';
+import { PRACTICE_LOCATION_LABELS } from '@golf/domain/skills';
 import { router } from 'expo-router';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useMemo, type ReactNode } from 'react';
 
 import { useDocuments } from '../../sync/hooks.ts';
-import { Card, CoachAvatar, Column, ListCard, Notice, Row, Text } from '../../ui/index.ts';
-import { DrillRow } from '../drills/drill-row.tsx';
+import { CoachAvatar, Column, ListCard, Notice, Row, Text } from '../../ui/index.ts';
 import { useProfile } from '../profile/use-profile.ts';
 import { VitalityChangesCard } from '../vitality/vitality-changes-card.tsx';
-import { usePlanProgress, type PlanStep } from './use-plan-progress.ts';
-
-function describeOutcome({ drill: { measure }, log }: PlanStep, level: Level): string {
-  if (!log || log.isSkipped) return 'Skipped';
-  const rating = log.quality === null ? 'Done' : getQualityLabel(log.quality);
-  return measure && log.result !== null
-    ? `${log.result} of ${measure.maximum} · target ${getDrillTarget(measure, level)} · ${rating}`
-    : rating;
-}
+import { DrillResultRow } from './drill-result-row.tsx';
+import { PlanHero } from './plan-hero.tsx';
+import { usePlanProgress } from './use-plan-progress.ts';
 
 function Figure({ value, label }: { value: string | number; label: string }): ReactNode {
   return (
@@ -54,29 +46,14 @@ export function PlanResults({
   const allLogs = useDocuments(drillLogType);
   const personalBests = useMemo(() => listPersonalBests(allLogs), [allLogs]);
   const completedLogs = logs.filter((log) => !log.isSkipped);
-  const targetOutcomes = steps.flatMap(({ drill: { measure }, log }) =>
-    measure && log && log.result !== null ? [log.result >= getDrillTarget(measure, level)] : [],
-  );
+  const { scoredCount, metCount } = countTargets(logs, level);
   return (
     <>
-      <Card variant="hero" gap={16}>
-        <Column gap={4}>
-          <Text variant="overline" color="accent">
-            {overline}
-          </Text>
-          <Text role="heading" variant="title" color="onHero">
-            {plan.title}
-          </Text>
-        </Column>
+      <PlanHero plan={plan} overline={overline} subtitle={PRACTICE_LOCATION_LABELS[plan.location]}>
         <Row gap={26} canWrap style={{ rowGap: 8 }}>
           <Figure value={sumMinutes(completedLogs)} label="Minutes" />
           <Figure value={`${completedLogs.length}/${steps.length}`} label="Drills" />
-          {targetOutcomes.length > 0 && (
-            <Figure
-              value={`${targetOutcomes.filter(Boolean).length}/${targetOutcomes.length}`}
-              label="Targets"
-            />
-          )}
+          {scoredCount > 0 && <Figure value={`${metCount}/${scoredCount}`} label="Targets" />}
         </Row>
         {coachLine !== undefined && (
           <Row>
@@ -86,7 +63,7 @@ export function PlanResults({
             </Text>
           </Row>
         )}
-      </Card>
+      </PlanHero>
       {steps.map(
         ({ drill, log }) =>
           log &&
@@ -107,12 +84,7 @@ export function PlanResults({
       <VitalityChangesCard eventIds={logs.map((log) => log.id)} />
       <ListCard>
         {steps.map((step) => (
-          <DrillRow
-            key={step.drill.id}
-            drill={step.drill}
-            subtitle={describeOutcome(step, level)}
-            onPress={() => router.push(`/drills/${step.drill.id}`)}
-          />
+          <DrillResultRow key={step.drill.id} step={step} />
         ))}
       </ListCard>
     </>

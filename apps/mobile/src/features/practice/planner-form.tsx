@@ -1,9 +1,7 @@
-import { countSkillDrills, formatBodyAreas, type PlanPriority } from '@golf/domain/practice';
+import { countSkillDrills, formatBodyAreas, type PlanDraft } from '@golf/domain/practice';
 import {
   CATEGORIES,
   CATEGORY_LABELS,
-  MAX_PRACTICE_MINUTES,
-  MIN_PRACTICE_MINUTES,
   type Category,
   type PracticeLocation,
 } from '@golf/domain/skills';
@@ -12,25 +10,22 @@ import { difference } from 'es-toolkit/array/difference';
 import { xor } from 'es-toolkit/array/xor';
 import { router } from 'expo-router';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
-import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 
 import {
-  Card,
-  CATEGORY_ICONS,
-  Chip,
+  CategoryPicture,
   IconTile,
   ListCard,
   ListRow,
+  PictureTile,
   Row,
   SectionHeader,
-  SegmentedControl,
-  Stepper,
   SwitchRow,
   Text,
 } from '../../ui/index.ts';
 import { useActiveLimitations } from '../limitations/use-active-limitations.ts';
-import { LocationPicker } from './location-picker.tsx';
+import { COMPACT_TILE_PROPS, LocationPicker } from './location-picker.tsx';
+import { MinutesHero } from './minutes-hero.tsx';
 
 export interface PlannerOptions {
   minutes: number;
@@ -40,55 +35,30 @@ export interface PlannerOptions {
   ignoresLimitations: boolean;
 }
 
-const MINUTE_PRESETS = [10, 20, 30, 45, 60, 90].map((value) => ({ value, label: String(value) }));
-
 export function filterCategoriesAt(categories: readonly Category[], location: PracticeLocation): Category[] {
   return categories.filter((category) => countSkillDrills(category, location) > 0);
 }
 
 interface PlannerFormProps {
   value: PlannerOptions;
-  priorities: readonly PlanPriority[];
+  /** The plan that `value` gives. */
+  preview: PlanDraft;
   onChange(value: PlannerOptions): void;
 }
 
-export function PlannerForm({ value, priorities, onChange }: PlannerFormProps): ReactNode {
+export function PlannerForm({ value, preview, onChange }: PlannerFormProps): ReactNode {
   const limitations = useActiveLimitations();
-  const availableCategories = filterCategoriesAt(CATEGORIES, value.location);
-  const topPriority = priorities.find(({ category }) => availableCategories.includes(category));
-  const unavailableLabels = difference(CATEGORIES, availableCategories).map(
-    (category) => CATEGORY_LABELS[category],
-  );
+  const unavailableCategories = difference(CATEGORIES, filterCategoriesAt(CATEGORIES, value.location));
   const hints = compact([
-    value.categories.length === 0 &&
-      topPriority &&
-      `Your coach would start with ${CATEGORY_LABELS[topPriority.category]}.`,
-    unavailableLabels.length > 0 && `Pick another place for ${unavailableLabels.join(', ')}.`,
+    value.categories.length === 0 && `Choose none and your coach picks ${preview.title}.`,
+    unavailableCategories.length > 0 &&
+      `Pick another place for ${unavailableCategories.map((category) => CATEGORY_LABELS[category]).join(', ')}.`,
   ]);
+  const clearAction = { label: 'Let coach pick', onPress: () => onChange({ ...value, categories: [] }) };
   const injuryTile = <IconTile icon={HeartPulse} />;
   return (
     <>
-      <Card>
-        <Row justify="space-between">
-          <Text role="heading" variant="subheading">
-            Minutes
-          </Text>
-          <Stepper
-            label="minutes"
-            step={5}
-            minimum={MIN_PRACTICE_MINUTES}
-            maximum={MAX_PRACTICE_MINUTES}
-            value={value.minutes}
-            onChange={(minutes) => onChange({ ...value, minutes })}
-          />
-        </Row>
-        <SegmentedControl
-          label="Minutes"
-          options={MINUTE_PRESETS}
-          value={value.minutes}
-          onChange={(minutes) => onChange({ ...value, minutes })}
-        />
-      </Card>
+      <MinutesHero plan={preview} onChange={(minutes) => onChange({ ...value, minutes })} />
       <SectionHeader title="Where are you?" />
       <LocationPicker
         value={value.location}
@@ -96,22 +66,17 @@ export function PlannerForm({ value, priorities, onChange }: PlannerFormProps): 
           onChange({ ...value, location, categories: filterCategoriesAt(value.categories, location) })
         }
       />
-      <SectionHeader title="What to work on" />
-      <Row gap={8} canWrap>
-        <Chip
-          role="checkbox"
-          label="Coach’s pick"
-          icon={Sparkles}
-          isSelected={value.categories.length === 0}
-          onPress={() => onChange({ ...value, categories: [] })}
-        />
-        {availableCategories.map((category) => (
-          <Chip
+      <SectionHeader title="What to work on" action={value.categories.length > 0 ? clearAction : undefined} />
+      <Row gap={8} align="stretch" canWrap>
+        {CATEGORIES.map((category) => (
+          <PictureTile
             key={category}
+            {...COMPACT_TILE_PROPS}
             role="checkbox"
-            label={CATEGORY_LABELS[category]}
-            icon={CATEGORY_ICONS[category]}
+            title={CATEGORY_LABELS[category]}
+            picture={<CategoryPicture category={category} />}
             isSelected={value.categories.includes(category)}
+            isDisabled={unavailableCategories.includes(category)}
             onPress={() => onChange({ ...value, categories: xor(value.categories, [category]) })}
           />
         ))}

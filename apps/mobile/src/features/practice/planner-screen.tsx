@@ -26,7 +26,7 @@ import { Button, IconButton, Row, Screen, ScreenHeader, useAndroidBack } from '.
 import { useDiagnosis } from '../diagnosis/use-diagnosis.ts';
 import { MembersOnly } from '../membership/members-only.tsx';
 import { PlanDrills } from './plan-drills.tsx';
-import { PlanHero } from './plan-hero.tsx';
+import { OpenPlanHero } from './plan-hero.tsx';
 import { filterCategoriesAt, PlannerForm, type PlannerOptions } from './planner-form.tsx';
 import { usePlanActions, usePlanDefaults } from './use-plans.ts';
 
@@ -82,10 +82,9 @@ function Planner(): ReactNode {
   const { minutes, location, categories, ignoresLimitations } = options;
   useAndroidBack(draft ? () => setDraft(null) : null);
 
-  function buildPlan(overrides: Partial<PlanRequest> = {}): void {
+  function buildPlan(overrides: Partial<PlanRequest> = {}): PlanDraft {
     const hasFocus = categories.length > 0;
-    setDraft(
-      generatePracticePlan({
+    return generatePracticePlan({
         ...defaults,
         minutes,
         location,
@@ -95,18 +94,18 @@ function Planner(): ReactNode {
           : priorities,
         maxFocusCount: hasFocus ? categories.length : undefined,
         ...overrides,
-      }),
-    );
+      });
   }
 
   if (!draft) {
+    const preview = buildPlan();
     return (
       <Screen
         contentKey="form"
         header={<ScreenHeader title="Build a plan" />}
-        footer={<Button label="Build my plan" onPress={() => buildPlan()} />}
+        footer={<Button label="Build my plan" onPress={() => setDraft(preview)} />}
       >
-        <PlannerForm value={options} priorities={priorities} onChange={setOptions} />
+        <PlannerForm value={options} preview={preview} onChange={setOptions} />
       </Screen>
     );
   }
@@ -115,7 +114,7 @@ function Planner(): ReactNode {
     if (savePlan(draft, { id: planId, source: 'planner', ignoresLimitations })) router.replace(path);
   };
   const shuffleDrills = (): void =>
-    buildPlan({ seed: createId(), recentDrillIds: draft.items.map((item) => item.drillId) });
+    setDraft(buildPlan({ seed: createId(), recentDrillIds: draft.items.map((item) => item.drillId) }));
 
   return (
     <Screen
@@ -144,7 +143,7 @@ function Planner(): ReactNode {
         </Row>
       }
     >
-      <PlanHero plan={draft} overline="Built for you" />
+      <OpenPlanHero plan={draft} overline="Built for you" />
       <PlanDrills
         plan={draft}
         ignoresLimitations={ignoresLimitations}

@@ -1,56 +1,82 @@
-import { DRILLS } from '@golf/domain/drills';
-import { RULES_QUESTIONS, type RulesTopic } from '@golf/domain/rules';
+import { DRILLS, type DrillDiagram } from '@golf/domain/drills';
+import { CHALLENGER_KINDS, LOOP_TITLES } from '@golf/domain/loops';
+import { formatBodyAreas } from '@golf/domain/practice';
+import { RULES_QUESTIONS } from '@golf/domain/rules';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { Card, Column, Row, Text } from '../../ui/index.ts';
+import { Column, Contours, createThemedStyles, Row } from '../../ui/index.ts';
+import { DiagramThumbnail } from '../drills/diagram/diagram-thumbnail.tsx';
+import { GalleryTile } from '../drills/gallery-tile.tsx';
+import { useActiveLimitations } from '../limitations/use-active-limitations.ts';
+import { describeCompletions } from '../loops/loop-card.tsx';
+import { LoopMedal } from '../loops/loop-medal.tsx';
+import { useLoopSummaries } from '../loops/use-loops.ts';
 import { TopicIllustration } from '../rules/illustrations/topic-illustration.tsx';
 
-const LINKS: { title: string; caption: string; illustration: RulesTopic; path: string }[] = [
-  { title: 'Loops', caption: 'From a first nine to breaking 80', illustration: 'greens', path: '/loops' },
-  {
-    title: 'Drill library',
-    caption: `${DRILLS.length} drills, each with a score to beat`,
-    illustration: 'equipment',
-    path: '/drills',
-  },
-  {
-    title: 'Rules Range',
-    caption: `${RULES_QUESTIONS.length} situations. You make the call.`,
-    illustration: 'penaltyAreas',
-    path: '/rules',
-  },
-  {
-    title: 'Pain points',
-    caption: 'Tell your coach which shots go wrong',
-    illustration: 'bunkers',
-    path: '/pain-points',
-  },
-];
+const NO_TEXT = { labels: [], caption: '' };
+const LIBRARY_DIAGRAM: DrillDiagram = { ...NO_TEXT, scene: 'flight', parts: ['flagLadder', 'club'] };
+const INJURY_DIAGRAM: DrillDiagram = { ...NO_TEXT, scene: 'golfer', poses: ['standing'], parts: ['shoulderCircles'] };
 
 export function PracticeLinks(): ReactNode {
-  return (
-    <Row canWrap gap={12} align="stretch">
-      {LINKS.map(({ title, caption, illustration, path }) => (
-        <Card key={path} gap={0} style={styles.tile} onPress={() => router.push(path)}>
-          <TopicIllustration topic={illustration} style={styles.picture} />
-          <Column style={styles.details}>
-            <Text variant="bodyStrong" maxFontSizeMultiplier={1.25}>
-              {title}
-            </Text>
-            <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.25}>
-              {caption}
-            </Text>
-          </Column>
-        </Card>
+  const styles = useStyles();
+  const limitations = useActiveLimitations();
+  const loop = useLoopSummaries().find(({ isActive, nextTitle }) => isActive && nextTitle !== undefined);
+  const medals = (
+    <Row flex={1} gap={0} justify="center" style={styles.medals}>
+      <Contours />
+      {CHALLENGER_KINDS.map((kind) => (
+        <LoopMedal key={kind} kind={kind} size={kind === loop?.kind ? 58 : 42} />
       ))}
     </Row>
   );
+  return (
+    <Column gap={10}>
+      <Row align="stretch">
+        <GalleryTile
+          title="Loops"
+          caption={loop ? `${LOOP_TITLES[loop.kind]}: ${describeCompletions(loop.kind, loop.completions)}` : 'From a first nine to breaking 80'}
+          picture={medals}
+          style={styles.tile}
+          onPress={() => router.push('/loops')}
+        />
+        <GalleryTile
+          title="Drill library"
+          caption={`${DRILLS.length} scores to beat`}
+          picture={<DiagramThumbnail diagram={LIBRARY_DIAGRAM} width="100%" borderRadius={0} />}
+          style={styles.tile}
+          onPress={() => router.push('/drills')}
+        />
+      </Row>
+      <Row align="stretch">
+        <GalleryTile
+          title="Rules Range"
+          caption={`${RULES_QUESTIONS.length} rulings`}
+          picture={<TopicIllustration topic="penaltyAreas" style={styles.picture} />}
+          style={styles.tile}
+          onPress={() => router.push('/rules')}
+        />
+        <GalleryTile
+          title="Pain points"
+          caption="Your bad shots"
+          picture={<TopicIllustration topic="bunkers" style={styles.picture} />}
+          style={styles.tile}
+          onPress={() => router.push('/pain-points')}
+        />
+        <GalleryTile
+          title="Injuries"
+          caption={limitations.length > 0 ? `Sore ${formatBodyAreas(limitations)}` : 'Nothing sore'}
+          picture={<DiagramThumbnail diagram={INJURY_DIAGRAM} width="100%" borderRadius={0} />}
+          style={styles.tile}
+          onPress={() => router.push('/limitations')}
+        />
+      </Row>
+    </Column>
+  );
 }
 
-const styles = StyleSheet.create({
-  tile: { flexBasis: '45%', flexGrow: 1, padding: 0 },
-  picture: { height: 84 },
-  details: { padding: 12 },
-});
+const useStyles = createThemedStyles((colors) => ({
+  tile: { flex: 1 },
+  picture: { height: '100%' },
+  medals: { backgroundColor: colors.hero },
+}));

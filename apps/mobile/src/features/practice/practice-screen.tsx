@@ -1,7 +1,6 @@
-import { formatBodyAreas, type PracticePlan } from '@golf/domain/practice';
+import type { PracticePlan } from '@golf/domain/practice';
 import { toCalendarDate } from '@golf/domain/primitives';
 import { router } from 'expo-router';
-import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
@@ -11,17 +10,13 @@ import { useAccount } from '../../sync/account-context.ts';
 import {
   Button,
   IconButton,
-  IconTile,
-  ListCard,
-  ListRow,
   Screen,
   SectionHeader,
   TabHeader,
 } from '../../ui/index.ts';
-import { useActiveLimitations } from '../limitations/use-active-limitations.ts';
 import { SyncNotice } from '../sync-status/sync-notice.tsx';
 import { TournamentCard } from '../tournaments/tournament-card.tsx';
-import { PlanRow } from './plan-row.tsx';
+import { PlanTile } from './plan-tile.tsx';
 import { PracticeLinks } from './practice-links.tsx';
 import { PracticeWeekCard } from './practice-week-card.tsx';
 import { ProposedPlanHero, SavedPlanHero } from './today-hero.tsx';
@@ -45,12 +40,8 @@ function PlanSection({ title, plans, today, listPath }: PlanSectionProps): React
   };
   return (
     <>
-      <SectionHeader title={title} action={plans.length > MAX_SECTION_PLAN_COUNT ? listAction : undefined} />
-      <ListCard>
-        {plans.slice(0, MAX_SECTION_PLAN_COUNT).map((plan) => (
-          <PlanRow key={plan.id} plan={plan} today={today} />
-        ))}
-      </ListCard>
+      <SectionHeader title={title} action={listAction} />
+      {plans.slice(0, MAX_SECTION_PLAN_COUNT).map((plan) => (<PlanTile key={plan.id} plan={plan} today={today} />))}
     </>
   );
 }
@@ -58,7 +49,6 @@ function PlanSection({ title, plans, today, listPath }: PlanSectionProps): React
 export function PracticeScreen(): ReactNode {
   const { syncClient } = useAccount();
   const today = toCalendarDate(useNow());
-  const limitations = useActiveLimitations();
   const openPlans = useOpenPlans();
   const finishedPlans = useFinishedPlans();
   const currentPlan = openPlans.find(
@@ -79,18 +69,6 @@ export function PracticeScreen(): ReactNode {
       {currentPlan ? <SavedPlanHero plan={currentPlan} today={today} /> : <ProposedPlanHero />}
       <PracticeWeekCard today={today} />
       <PracticeLinks />
-      <ListCard>
-        <ListRow
-          title="Injuries"
-          subtitle={
-            limitations.length > 0
-              ? `Plans spare your ${formatBodyAreas(limitations)}`
-              : 'Log one and plans work around it'
-          }
-          leading={<IconTile icon={HeartPulse} />}
-          onPress={() => router.push('/limitations')}
-        />
-      </ListCard>
       <TournamentCard />
       <PlanSection
         title="Planned"

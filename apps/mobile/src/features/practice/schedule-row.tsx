@@ -1,16 +1,17 @@
 import { schedulePracticePlan, type PracticePlan } from '@golf/domain/practice';
-import { addCalendarDays, toCalendarDate } from '@golf/domain/primitives';
+import { toCalendarDate } from '@golf/domain/primitives';
 import { parseISO } from 'date-fns/parseISO';
-import { range } from 'es-toolkit/math/range';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState, type ReactNode } from 'react';
 
 import { useServices } from '../../services/services.ts';
 import { useNow } from '../../services/use-now.ts';
 import { useEnqueueMutation } from '../../sync/hooks.ts';
-import { Button, Chip, IconTile, ListCard, ListRow, Row, Sheet } from '../../ui/index.ts';
+import { Button, IconTile, ListCard, ListRow, Row, Sheet } from '../../ui/index.ts';
 import { ReminderOffer } from '../reminders/reminder-offer.tsx';
 import { formatDay } from './format-day.ts';
+import { useOpenPlans } from './use-plans.ts';
+import { WeekStrip } from './week-strip.tsx';
 
 /** Shows the day of `plan`, and opens a sheet to change it. */
 export function ScheduleRow({ plan: { id, scheduledOn } }: { plan: PracticePlan }): ReactNode {
@@ -19,18 +20,21 @@ export function ScheduleRow({ plan: { id, scheduledOn } }: { plan: PracticePlan 
   const now = useNow();
   const [isOpen, setIsOpen] = useState(false);
   const today = toCalendarDate(now);
-  const dateOptions = [null, ...range(7).map((dayCount) => addCalendarDays(today, dayCount))];
+  const plannedDates = useOpenPlans().flatMap((plan) => (plan.id === id ? [] : plan.scheduledOn));
 
-  const formatOption = (date: string | null): string => (date === null ? 'Any day' : formatDay(date, today));
   const saveDate = (date: string | null): boolean =>
     enqueueMutation(schedulePracticePlan, { id, scheduledOn: date });
+
+  function chooseDate(date: string | null): void {
+    if (saveDate(date)) setIsOpen(false);
+  }
 
   return (
     <>
       <ListCard>
         <ListRow
           title="Schedule"
-          subtitle={formatOption(scheduledOn)}
+          subtitle={scheduledOn === null ? 'Any day' : formatDay(scheduledOn, today)}
           leading={<IconTile icon={CalendarDays} />}
           onPress={() => setIsOpen(true)}
         />
@@ -39,20 +43,10 @@ export function ScheduleRow({ plan: { id, scheduledOn } }: { plan: PracticePlan 
       <Sheet
         isOpen={isOpen}
         title="Which day?"
-        footer={<Button label="Done" onPress={() => setIsOpen(false)} />}
+        footer={<Row><Button variant="secondary" label="Any day" onPress={() => chooseDate(null)} /><Button label="Done" style={{ flex: 1 }} onPress={() => setIsOpen(false)} /></Row>}
         onClose={() => setIsOpen(false)}
       >
-        <Row role="radiogroup" aria-label="Day" gap={8} canWrap>
-          {dateOptions.map((date) => (
-            <Chip
-              key={String(date)}
-              role="radio"
-              label={formatOption(date)}
-              isSelected={date === scheduledOn}
-              onPress={() => saveDate(date) && setIsOpen(false)}
-            />
-          ))}
-        </Row>
+        <WeekStrip today={today} value={scheduledOn} plannedDates={plannedDates} onChange={chooseDate} />
         <ListCard>
           <ListRow
             title="Another day"

@@ -1,14 +1,13 @@
-import { DRILL_KIND_LABELS } from '@golf/domain/drills';
 import { listReplacementDrills, replacePlanItem, type PlanDraft, type PlanItem } from '@golf/domain/practice';
 import type { ReactNode } from 'react';
 
-import { EmptyState, ListCard, Sheet, Text } from '../../ui/index.ts';
-import { DrillRow } from '../drills/drill-row.tsx';
+import { EmptyState, Row, Sheet, Text } from '../../ui/index.ts';
+import { DrillTile } from '../drills/drill-tile.tsx';
 import { useActiveLimitations } from '../limitations/use-active-limitations.ts';
 import { useProfile } from '../profile/use-profile.ts';
 import type { PlanStep } from './use-plan-progress.ts';
 
-const MAX_OPTION_COUNT = 8;
+const MAX_OPTION_COUNT = 6;
 
 interface SwapDrillSheetProps {
   plan: PlanDraft;
@@ -42,20 +41,20 @@ export function SwapDrillSheet({
         />
       ) : (
         <>
-          <Text color="textMuted">These fit in place of {step.drill.name}.</Text>
-          <ListCard>
+          <Text color="textMuted">These fit in place of {step.drill.name}, closest first.</Text>
+          <Row canWrap gap={0} align="stretch" justify="space-between" style={{ rowGap: 10 }}>
             {drills.map((drill) => (
-              <DrillRow
+              <DrillTile
                 key={drill.id}
                 drill={drill}
-                subtitle={`${DRILL_KIND_LABELS[drill.kind]} · ${drill.purpose}`}
+                style={{ width: '48.5%' }}
                 onPress={() => {
                   onChangeItems(replacePlanItem(plan, step.item, drill));
                   onClose();
                 }}
               />
             ))}
-          </ListCard>
+          </Row>
         </>
       )}
     </Sheet>

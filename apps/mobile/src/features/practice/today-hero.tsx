@@ -1,19 +1,38 @@
 import type { DrillLog, PlanDraft, PracticePlan } from '@golf/domain/practice';
 import { router } from 'expo-router';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 
-import { AiNotice, Button, Column, Icon, Row, Text, type ButtonProps } from '../../ui/index.ts';
+import { AiNotice, Button, Column, Row, Text, type ButtonProps } from '../../ui/index.ts';
 import { useDiagnosis } from '../diagnosis/use-diagnosis.ts';
+import { DiagramThumbnail } from '../drills/diagram/diagram-thumbnail.tsx';
 import { PlanHero } from './plan-hero.tsx';
-import { describePlanTiming } from './plan-labels.ts';
+import { describePlanTiming, describeStepStatus } from './plan-labels.ts';
 import { SafetyNotice } from './safety-notice.tsx';
-import { listPlanSteps, usePlanProgress } from './use-plan-progress.ts';
+import { listPlanSteps, usePlanProgress, type PlanStep } from './use-plan-progress.ts';
 import { usePlanActions, usePlanProposal } from './use-plans.ts';
 
-const MAX_LISTED_STEP_COUNT = 5;
+const HERO_PADDING = 18;
+
+function StepPreview(step: PlanStep): ReactNode {
+  const { drill, log } = step;
+  return (
+    <Touchable style={styles.step} onPress={() => router.push(`/drills/${drill.id}`)}>
+      <Column style={log && styles.loggedPicture}>
+        <DiagramThumbnail diagram={drill.diagram} width="100%" />
+      </Column>
+      <Column>
+        <Text variant="captionStrong" color="onHero" maxFontSizeMultiplier={1.1}>
+          {drill.name}
+        </Text>
+        <Text variant="micro" color={log ? 'accent' : 'onHeroMuted'} maxFontSizeMultiplier={1.2}>
+          {describeStepStatus(step)}
+        </Text>
+      </Column>
+    </Touchable>
+  );
+}
 
 interface TodayHeroProps {
   plan: PlanDraft;
@@ -24,28 +43,14 @@ interface TodayHeroProps {
 }
 
 function TodayHero({ plan, logs, overline, primaryAction, secondaryAction }: TodayHeroProps): ReactNode {
-  const steps = listPlanSteps(plan.items, logs);
   return (
     <>
       <PlanHero plan={plan} overline={overline}>
-        <Column gap={6}>
-          {steps.slice(0, MAX_LISTED_STEP_COUNT).map(({ item, drill, log }) => (
-            <Row key={drill.id} gap={8}>
-              <Icon icon={log ? CircleCheck : Circle} size={16} color={log ? 'accent' : 'onHeroMuted'} />
-              <Text color={log ? 'onHeroMuted' : 'onHero'} style={{ flex: 1 }}>
-                {drill.name}
-              </Text>
-              <Text variant="caption" color="onHeroMuted">
-                {log?.isSkipped ? 'Skipped' : `${item.minutes} min`}
-              </Text>
-            </Row>
+        <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.carousel} contentContainerStyle={styles.steps}>
+          {listPlanSteps(plan.items, logs).map((step) => (
+            <StepPreview key={step.drill.id} {...step} />
           ))}
-          {steps.length > MAX_LISTED_STEP_COUNT && (
-            <Text variant="caption" color="onHeroMuted">
-              and {steps.length - MAX_LISTED_STEP_COUNT} more
-            </Text>
-          )}
-        </Column>
+        </ScrollView>
         <Row canWrap>
           <Button variant="onHero" size="small" {...secondaryAction} />
           <Button variant="accent" size="small" icon={Play} style={{ flexGrow: 1 }} {...primaryAction} />
@@ -87,3 +92,10 @@ export function ProposedPlanHero(): ReactNode {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  carousel: { marginHorizontal: -HERO_PADDING },
+  steps: { flexGrow: 1, gap: 8, paddingHorizontal: HERO_PADDING },
+  step: { flexGrow: 1, width: 102, maxWidth: 174, gap: 6 },
+  loggedPicture: { opacity: 0.4 },
+});
