@@ -85,7 +85,7 @@ test('a new beginner finishes the Starter Loop and Break 100 offline', async ({ 
   });
 
   await test.step('Break 100', async () => {
-    for (const name of ['See all loops', /Break 100/]) await tapButton(page, name);
+    for (const name of ['See all loops', /^Break 100/]) await tapButton(page, name);
     for (const stage of listStages('break100')) await passStage(page, stage);
     await tapButton(page, 'Share your medal');
     expect(await sharePicture(page)).toContain('Ready to break 100');

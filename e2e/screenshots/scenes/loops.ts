@@ -73,6 +73,7 @@ async function scrollToText({ page }: SceneContext, text: string): Promise<void>
 
 export const scenes: Scenes = {
   'loops--list': (context) => openDemo(context, '/loops'),
+  'loops--first-use': (context) => openBeginner(context, '/loops'),
   'loops--beginner-home': (context) => openBeginner(context, '/'),
   async 'loops--home-card'(context) {
     await openDemo(context, '/');
@@ -109,6 +110,7 @@ export const scenes: Scenes = {
     await scrollToText(context, 'Your attempts');
   },
   'challenger--injured': (context) => openInjuredBeginner(context, '/loops/break90/tee-shots'),
+  'challenger--upright': (context) => openInjuredBeginner(context, '/loops/break100/short-putts'),
   'challenger--on-hold': (context) => openInjuredBeginner(context, '/loops/break100'),
   async 'challenger--lapsed'({ page, server }) {
     const golfer = await createTestMember(server);

@@ -67,7 +67,7 @@ export const scenes: Scenes = {
   'practice--populated': (context) => openDemo(context, '/practice'),
   async 'practice--links'({ page, getDemoGolfer }) {
     await openApp(page, await getDemoGolfer(), '/practice');
-    await page.getByText('Rules Range', { exact: true }).scrollIntoViewIfNeeded();
+    await page.getByText('Nothing sore').scrollIntoViewIfNeeded();
   },
   async 'practice--history'(context) {
     await openDemo(context, '/practice');
@@ -80,6 +80,11 @@ export const scenes: Scenes = {
     openApp(page, await createTestMember(server, { level: 'beginner' }), '/practice'),
   'practice--interrupted': (context) => openSession(context, '/practice'),
   'planner--form': (context) => openDemo(context, '/planner'),
+  async 'planner--focus'(context) {
+    await openInjured(context, '/planner?minutes=45&category=shortGame');
+    await context.page.getByRole('switch').scrollIntoViewIfNeeded();
+  },
+  'planner--long-plan': (context) => openDemo(context, '/planner?minutes=90&location=range', 'Build my plan'),
   'planner--plan': (context) => openDemo(context, '/planner', 'Build my plan'),
   'planner--swap': (context) => openDemo(context, '/planner', 'Build my plan', /^Swap/),
   async 'planner--sore-back'(context) {
@@ -100,10 +105,13 @@ export const scenes: Scenes = {
     await expireMembership(server, golfer);
     await openApp(page, golfer, '/planner');
   },
+  'plans--open': (context) => openDemo(context, '/plans'),
+  'plans--empty': async ({ page, server }) => openApp(page, await createTestMember(server), '/plans'),
   'plans--finished': (context) => openDemo(context, '/plans?view=finished'),
   'plan--scheduled': (context) => openDemo(context, '/plans', /Tomorrow/),
   'plan--schedule': (context) => openDemo(context, '/plans', /Tomorrow/, /^Schedule/),
   'plan--finished': (context) => openDemo(context, '/plans?view=finished', /Yesterday/),
+  'plan--correction': (context) => openDemo(context, '/plans?view=finished', /Yesterday/, /^Correct/),
   async 'drill-session--counting'(context) {
     await openSession(context);
     await tapButton(context.page, /Start timer/);
@@ -125,6 +133,7 @@ export const scenes: Scenes = {
     await tapButton(context.page, 'Skip');
   },
   'drills--library': (context) => openDemo(context, '/drills'),
+  'drills--category': (context) => openDemo(context, '/drills', 'All Short Game drills'),
   'drills--filters': (context) => openDemo(context, '/drills', 'Filters'),
   async 'drills--search'(context) {
     await openInjured(context, '/drills');
@@ -136,7 +145,7 @@ export const scenes: Scenes = {
   },
   'drill--detail': (context) => openDemo(context, '/drills/chair-drill'),
   async 'drill--results'(context) {
-    await openDemo(context, '/plans?view=finished', /Yesterday/, /target/);
+    await openDemo(context, '/plans?view=finished', /Yesterday/, /· target/);
     await context.page.getByText('Helps with').scrollIntoViewIfNeeded();
   },
   'drill--contraindicated': (context) => openInjured(context, '/drills/splash-the-island'),

@@ -1,46 +1,34 @@
-import type { LoopKind } from '@golf/domain/loops';
 import type { ReactNode } from 'react';
 
-import { Column, Screen, ScreenHeader, Text } from '../../ui/index.ts';
-import { LoopCard } from './loop-card.tsx';
-import {
-  useLeadingMilestone,
-  useLoopSummaries,
-  useSuggestedChallengerKind,
-  type LoopSummary,
-} from './use-loops.ts';
-
-const AUDIENCES: Record<LoopKind, string> = {
-  starter: 'New to golf',
-  break100: 'Scoring 100 or more',
-  break90: 'Scoring in the 90s',
-  break80: 'Scoring in the 80s',
-};
+import { Card, Column, Screen, ScreenHeader, Text } from '../../ui/index.ts';
+import { MedalLadder } from './medal-ladder.tsx';
+import { NextStepCard } from './next-step-card.tsx';
+import { useLoopSummaries, useSuggestedChallengerKind } from './use-loops.ts';
 
 export function LoopsScreen(): ReactNode {
   const summaries = useLoopSummaries();
   const suggestedKind = useSuggestedChallengerKind();
-  const isStarting = useLeadingMilestone() !== undefined;
-
-  function getOverline({ kind, isActive, nextTitle, isOnHold }: LoopSummary): string {
-    if (nextTitle === undefined) return 'Finished';
-    if (isActive) return 'In progress';
-    return kind === suggestedKind && !isStarting && !isOnHold ? 'Suggested for you' : AUDIENCES[kind];
-  }
-
+  const activeLoops = summaries.filter(({ isActive, nextStep }) => isActive && nextStep);
+  const suggestion = summaries
+    .slice(summaries.findIndex(({ kind }) => kind === suggestedKind))
+    .find(({ nextStep }) => nextStep);
   return (
     <Screen header={<ScreenHeader title="Loops" />}>
-      <Column gap={4} style={{ paddingBottom: 4 }}>
-        <Text role="heading" variant="title">
-          Pick your next goal
-        </Text>
-        <Text color="textMuted">
-          Learn your way to a first nine, then test each part of your game against the score you want.
-        </Text>
-      </Column>
-      {summaries.map((summary) => (
-        <LoopCard key={summary.kind} summary={summary} overline={getOverline(summary)} />
+      <Card variant="hero">
+        <Column gap={4}>
+          <Text role="heading" variant="title" color="onHero">
+            Pick your next medal
+          </Text>
+          <Text variant="caption" color="onHeroMuted">
+            Learn your way to a first nine, then test your game against the score you want.
+          </Text>
+        </Column>
+        <MedalLadder summaries={summaries} />
+      </Card>
+      {activeLoops.map((summary) => (
+        <NextStepCard key={summary.kind} {...summary} />
       ))}
+      {activeLoops.length === 0 && suggestion && <NextStepCard {...suggestion} />}
     </Screen>
   );
 }

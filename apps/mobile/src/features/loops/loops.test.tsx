@@ -40,10 +40,24 @@ it('keeps an attempt that ends early', async () => {
 });
 
 it('replaces the scoring buttons when an injury rules the stage out', async () => {
+  await renderApp({ url: SCORING_URL, documents: [[limitationType, buildLimitation({ area: 'neck' })]] });
+
+  expect(screen.getByText(/could aggravate your neck/)).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Holed')).toBeNull();
+});
+
+it('offers upright putting for a sore back', async () => {
   await renderApp({ url: SCORING_URL, documents: [[limitationType, buildLimitation()]] });
 
-  expect(screen.getByText(/could aggravate your back/)).toBeOnTheScreen();
-  expect(screen.queryByLabelText('Holed')).toBeNull();
+  expect(screen.getByText(/^Spare your back. Stand tall/)).toBeOnTheScreen();
+});
+
+it('opens the next stage from the list of loops', async () => {
+  await renderApp({ url: '/loops' });
+
+  await fireEvent.press(screen.getByText('Hole the short ones'));
+
+  expect(screen.getByRole('button', { name: 'Start the test' })).toBeOnTheScreen();
 });
 
 it('saves a plan for a test that fell short', async () => {

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Row, useTheme } from '../../ui/index.ts';
 
-/** One segment per entry of `completions`, filled when that step is complete. */
+/** One segment per entry of `completions`. It fills from the left, whichever steps are complete. */
 export function StepBar({
   completions,
   isOnHero = false,
@@ -15,16 +15,17 @@ export function StepBar({
   const [filledColor, emptyColor] = isOnHero
     ? [colors.accent, colors.heroControl]
     : [colors.primary, colors.border];
+  const completedCount = completions.filter(Boolean).length;
   return (
     <Row gap={3} aria-hidden>
-      {completions.map((isComplete, index) => (
+      {completions.map((_isComplete, index) => (
         <View
           key={index}
           style={{
             flex: 1,
             height: 6,
             borderRadius: 3,
-            backgroundColor: isComplete ? filledColor : emptyColor,
+            backgroundColor: index < completedCount ? filledColor : emptyColor,
           }}
         />
       ))}

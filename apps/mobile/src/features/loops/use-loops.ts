@@ -11,10 +11,12 @@ import {
   suggestChallengerKind,
   type ChallengerKind,
   type LoopKind,
+  type Milestone,
   type MilestoneProgress,
   type StageProgress,
 } from '@golf/domain/loops';
 import { drillLogType } from '@golf/domain/practice';
+import { getItemAt } from '@golf/domain/primitives';
 import { useMemo } from 'react';
 
 import { useDocuments } from '../../sync/hooks.ts';
@@ -60,6 +62,7 @@ export interface LoopSummary {
   completions: boolean[];
   /** Undefined once the loop is finished. */
   nextTitle: string | undefined;
+  nextStep: Pick<Milestone, 'id' | 'diagram'> | undefined;
   /** True when an injury rules out the next step. */
   isOnHold: boolean;
 }
@@ -79,6 +82,7 @@ export function useLoopSummaries(): LoopSummary[] {
         isActive,
         completions: milestones.map(({ isComplete }) => isComplete),
         nextTitle: nextMilestone?.milestone.title,
+        nextStep: nextMilestone?.milestone,
         isOnHold: Boolean(nextMilestone?.conflicts.length),
       };
     const stages = computeChallengerProgress(kind, attempts, limitations);
@@ -88,6 +92,7 @@ export function useLoopSummaries(): LoopSummary[] {
       isActive,
       completions: stages.map(({ firstPass }) => firstPass !== undefined),
       nextTitle: nextStage?.stage.title,
+      nextStep: nextStage && { id: nextStage.stage.id, diagram: getItemAt(nextStage.stage.tests, 0).diagram },
       isOnHold: Boolean(nextStage?.conflicts.length),
     };
   });

@@ -1,4 +1,4 @@
-import { PUTTING_LOAD } from '../body-loads.ts';
+import { PUTTING_LOAD, UPRIGHT_PUTTING_LOAD } from '../body-loads.ts';
 import type { Drill } from '../drill.ts';
 
 export const PUTTING_STROKE_DRILLS: readonly Drill[] = [
@@ -220,7 +220,7 @@ export const PUTTING_STROKE_DRILLS: readonly Drill[] = [
     intensity: 1,
     levelMin: 'beginner',
     locations: ['indoor', 'puttingGreen'],
-    contraindications: ['neck'],
+    contraindications: UPRIGHT_PUTTING_LOAD,
     isSubstitute: true,
     faultCodes: ['shortPutts', 'puttingPace'],
     purpose: 'Keeps your stroke in shape with only a few seconds of bending at a time.',

@@ -172,13 +172,7 @@ export const FLIGHT_LAYERS: Record<FlightPart, Layer> = {
           <Flight key={height} landingX={140} height={height} />
         ))}
         <Stroke d="M140 149H304" opacity={0.5} />
-        <Balls
-          points={[
-            [188, 148],
-            [242, 148],
-            [304, 148],
-          ]}
-        />
+        <Balls points="188,148 242,148 304,148" />
       </>
     ),
     labelPoints: [

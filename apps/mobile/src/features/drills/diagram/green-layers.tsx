@@ -140,14 +140,7 @@ export const GREEN_LAYERS: Record<GreenPart, Layer> = {
   stripes: {
     drawing: (
       <>
-        <Balls
-          points={[
-            [66, 100],
-            [136, 100],
-            [206, 100],
-          ]}
-          radius={9}
-        />
+        <Balls points="66,100 136,100 206,100" radius={9} />
         <Stroke d="M58 100h16M128 100h16M198 100h16" color="flag" width={2.5} />
       </>
     ),
@@ -165,12 +158,7 @@ export const GREEN_LAYERS: Record<GreenPart, Layer> = {
   },
   shortAndLong: {
     drawing: (
-      <Balls
-        points={[
-          [228, 108],
-          [324, 92],
-        ]}
-      />
+      <Balls points="228,108 324,92" />
     ),
     labelPoints: [
       [214, 80],

@@ -1,9 +1,10 @@
 import type { HolePart } from '@golf/domain/drills';
+import type { ReactNode } from 'react';
 
 import { TEE_BOX, Trees } from './hole-shapes.tsx';
 import { RANGE_LAYERS } from './range-layers.tsx';
 import {
-  AimPoint,
+  AimPoints,
   Arrow,
   Backdrop,
   Ball,
@@ -16,9 +17,20 @@ import {
   Trajectory,
   Zone,
   type Layer,
+  type PointListProps,
 } from './shapes.tsx';
 
 export const HOLE_BACKDROP = <Backdrop color="rough" />;
+
+/** A trajectory from `from` through an aim point at each of `points`. */
+function AimedShots({ from = '30,110', points }: PointListProps & { from?: string }): ReactNode {
+  return (
+    <>
+      <Trajectory d={`M${from}L${points}`} />
+      <AimPoints points={points} />
+    </>
+  );
+}
 
 export const HOLE_LAYERS: Record<HolePart, Layer> = {
   ...RANGE_LAYERS,
@@ -27,16 +39,7 @@ export const HOLE_LAYERS: Record<HolePart, Layer> = {
       <>
         <Stroke d="M96 112Q190 78 304 100" color="fairway" width={58} />
         <Oval x={304} y={100} radius={28} radiusY={23} color="green" />
-        <Trees
-          points={[
-            [22, 164],
-            [56, 174],
-            [30, 56],
-            [286, 36],
-            [322, 46],
-            [334, 168],
-          ]}
-        />
+        <Trees points="22,164 56,174 30,56 286,36 322,46 334,168" />
         <Flag x={312} y={98} height={26} />
         {TEE_BOX}
       </>
@@ -49,13 +52,7 @@ export const HOLE_LAYERS: Record<HolePart, Layer> = {
         <Oval x={210} y={102} radius={104} radiusY={60} color="fairway" />
         <Oval x={210} y={102} radius={88} radiusY={47} color="green" />
         <Fill d="M196 164c0-14 26-8 44-12s42-22 50-8-18 30-46 32-48 0-48-12z" color="sand" />
-        <Trees
-          points={[
-            [332, 34],
-            [338, 170],
-            [24, 174],
-          ]}
-        />
+        <Trees points="332,34 338,170 24,174" />
         <Flag x={252} y={132} height={30} />
       </>
     ),
@@ -71,11 +68,7 @@ export const HOLE_LAYERS: Record<HolePart, Layer> = {
   },
   twoShotRoute: {
     drawing: (
-      <>
-        <Trajectory d="M30 110L180 88L298 96" />
-        <AimPoint x={180} y={88} />
-        <AimPoint x={296} y={96} />
-      </>
+      <AimedShots points="180,88 296,96" />
     ),
     labelPoints: [
       [130, 62],
@@ -88,8 +81,7 @@ export const HOLE_LAYERS: Record<HolePart, Layer> = {
         <Arrow from={[294, 100]} to={[250, 96]} />
         <Arrow from={[228, 95]} to={[160, 97]} />
         <Arrow from={[138, 99]} to={[48, 109]} />
-        <AimPoint x={238} y={95} />
-        <AimPoint x={148} y={98} />
+        <AimPoints points="238,95 148,98" />
       </>
     ),
     labelPoints: [
@@ -102,8 +94,7 @@ export const HOLE_LAYERS: Record<HolePart, Layer> = {
     drawing: (
       <>
         <Trajectory d="M30 110L158 108M30 110Q140 76 248 92" />
-        <AimPoint x={158} y={108} />
-        <AimPoint x={248} y={92} />
+        <AimPoints points="158,108 248,92" />
       </>
     ),
     labelPoints: [
@@ -115,8 +106,7 @@ export const HOLE_LAYERS: Record<HolePart, Layer> = {
     drawing: (
       <>
         <Zone x={192} y={82} radius={40} radiusY={26} />
-        <Trajectory d="M30 110L192 82" />
-        <AimPoint x={192} y={82} />
+        <AimedShots points="192,82" />
         <Cross x={204} y={152} />
       </>
     ),
@@ -125,19 +115,10 @@ export const HOLE_LAYERS: Record<HolePart, Layer> = {
   escape: {
     drawing: (
       <>
-        <Trees
-          points={[
-            [178, 152],
-            [208, 160],
-            [204, 128],
-            [238, 144],
-            [100, 166],
-          ]}
-        />
+        <Trees points="178,152 208,160 204,128 238,144 100,166" />
         <Stroke d="M140 164L296 106" color="flag" pattern="dashed" />
         <Cross x={258} y={120} />
-        <Trajectory d="M140 164L160 98" />
-        <AimPoint x={160} y={98} />
+        <AimedShots from="140,164" points="160,98" />
         <Ball x={140} y={164} radius={4.5} />
       </>
     ),
@@ -164,8 +145,7 @@ export const HOLE_LAYERS: Record<HolePart, Layer> = {
     drawing: (
       <>
         <Zone x={172} y={56} radius={40} radiusY={15} />
-        <Trajectory d="M0 110L222 100" />
-        <AimPoint x={222} y={100} />
+        <AimedShots from="0,110" points="222,100" />
         <Cross x={240} y={164} />
       </>
     ),
@@ -178,8 +158,7 @@ export const HOLE_LAYERS: Record<HolePart, Layer> = {
     drawing: (
       <>
         <Zone x={206} y={100} radius={46} radiusY={32} />
-        <Trajectory d="M0 110L206 100" />
-        <AimPoint x={206} y={100} />
+        <AimedShots from="0,110" points="206,100" />
       </>
     ),
     labelPoints: [[206, 54]],
@@ -189,13 +168,7 @@ export const HOLE_LAYERS: Record<HolePart, Layer> = {
       <>
         <Stroke d="M298 62v80" color="aid" width={3} pattern="dashed" />
         <Trajectory d="M0 110L288 94M0 110L212 110" />
-        <Balls
-          points={[
-            [288, 94],
-            [212, 110],
-          ]}
-          radius={4.5}
-        />
+        <Balls points="288,94 212,110" radius={4.5} />
       </>
     ),
     labelPoints: [

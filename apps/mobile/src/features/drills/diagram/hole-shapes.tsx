@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { G } from 'react-native-svg';
 
-import { Ball, Box, Oval, type Point } from './shapes.tsx';
+import { Ball, Box, Oval, parsePoints, type PointListProps } from './shapes.tsx';
 
-export function Trees({ points }: { points: readonly Point[] }): ReactNode {
-  return points.map(([x, y]) => (
+export function Trees({ points }: PointListProps): ReactNode {
+  return parsePoints(points).map(({ x, y }) => (
     <G key={`${x} ${y}`}>
       <Oval x={x} y={y} radius={14} color="tree" />
       <Oval x={x - 3} y={y - 4} radius={7} color="fairway" opacity={0.35} />

@@ -22,25 +22,22 @@ function LargeBall({ y }: { y: number }): ReactNode {
   );
 }
 
+/** An iron from the side, given the SVG paths of its parts. */
+function createIron({ shaft, head, face }: Record<'shaft' | 'head' | 'face', string>): Layer {
+  return {
+    drawing: (
+      <>
+        <Stroke d={shaft} color="steel" width={4.5} />
+        <Fill d={head} color="steel" />
+        <Stroke d={face} color="chrome" />
+      </>
+    ),
+  };
+}
+
 export const IMPACT_LAYERS: Record<ImpactPart, Layer> = {
-  iron: {
-    drawing: (
-      <>
-        <Stroke d="M161 132L182 38" color="steel" width={4.5} />
-        <Fill d="M177 138l-25-34q-5-2-6 3l2 24q2 8 12 8z" color="steel" />
-        <Stroke d="M175 135l-22-30" color="chrome" />
-      </>
-    ),
-  },
-  openWedge: {
-    drawing: (
-      <>
-        <Stroke d="M146 126L144 38" color="steel" width={4.5} />
-        <Fill d="M164 136l-38-22q-5 0-4 5l10 18q8 6 20 3z" color="steel" />
-        <Stroke d="M161 134l-34-19" color="chrome" />
-      </>
-    ),
-  },
+  iron: createIron({ shaft: 'M161 132L182 38', head: 'M177 138l-25-34q-5-2-6 3l2 24q2 8 12 8z', face: 'M175 135l-22-30' }),
+  openWedge: createIron({ shaft: 'M146 126L144 38', head: 'M164 136l-38-22q-5 0-4 5l10 18q8 6 20 3z', face: 'M161 134l-34-19' }),
   driver: {
     drawing: (
       <>

@@ -1,5 +1,5 @@
 import { TEE_BOX, Trees } from './hole-shapes.tsx';
-import { Ball, Balls, Fill, Flag, Oval, Stroke, Trajectory, Zone, type Layer } from './shapes.tsx';
+import { Ball, Balls, Fill, Flag, Oval, Stroke, Trajectories, Trajectory, Zone, type Layer } from './shapes.tsx';
 
 export const RANGE_LAYERS = {
   range: {
@@ -12,14 +12,7 @@ export const RANGE_LAYERS = {
           width={1}
           opacity={0.25}
         />
-        <Trees
-          points={[
-            [22, 168],
-            [54, 178],
-            [92, 184],
-            [20, 56],
-          ]}
-        />
+        <Trees points="22,168 54,178 92,184 20,56" />
         {TEE_BOX}
       </>
     ),
@@ -42,14 +35,7 @@ export const RANGE_LAYERS = {
       <>
         <Trajectory d="M30 110Q220 116 296 60M30 110H306M30 110Q220 104 296 160" />
         <Flag x={322} y={112} height={26} />
-        <Balls
-          points={[
-            [296, 60],
-            [306, 110],
-            [296, 160],
-          ]}
-          radius={4}
-        />
+        <Balls points="296,60 306,110 296,160" radius={4} />
       </>
     ),
     labelPoints: [
@@ -63,13 +49,7 @@ export const RANGE_LAYERS = {
         <Stroke d="M30 110H316" color="ball" pattern="dashed" />
         <Trajectory d="M30 110Q210 40 300 100M30 110Q200 62 282 102" />
         <Flag x={318} y={111} height={26} />
-        <Balls
-          points={[
-            [300, 100],
-            [282, 102],
-          ]}
-          radius={4}
-        />
+        <Balls points="300,100 282,102" radius={4} />
       </>
     ),
     labelPoints: [[210, 132]],
@@ -80,7 +60,7 @@ export const RANGE_LAYERS = {
         <Oval x={140} y={132} radius={24} radiusY={17} color="green" />
         <Oval x={214} y={72} radius={24} radiusY={17} color="green" />
         <Oval x={300} y={122} radius={24} radiusY={17} color="green" />
-        <Trajectory d="M30 110L140 132M30 110L214 72M30 110L300 122" />
+        <Trajectories from="30,110" points="140,132 214,72 300,122" />
         <Flag x={140} y={132} height={24} />
         <Flag x={214} y={72} height={24} />
         <Flag x={300} y={122} height={24} />
@@ -97,16 +77,7 @@ export const RANGE_LAYERS = {
       <>
         <Stroke d="M130 66v86M316 44v108" color="aid" width={3} pattern="dashed" />
         <Trajectory d="M30 110L146 104q16-22 32 8q16-32 34-10q16-20 32 12q18-32 38-8" />
-        <Balls
-          points={[
-            [146, 104],
-            [178, 112],
-            [212, 102],
-            [244, 114],
-            [282, 106],
-          ]}
-          radius={4}
-        />
+        <Balls points="146,104 178,112 212,102 244,114 282,106" radius={4} />
       </>
     ),
     labelPoints: [
@@ -119,16 +90,7 @@ export const RANGE_LAYERS = {
       <>
         <Zone x={232} y={110} radius={15} />
         <Trajectory d="M30 110H232" />
-        <Balls
-          points={[
-            [172, 122],
-            [206, 94],
-            [232, 110],
-            [258, 122],
-            [300, 96],
-          ]}
-          radius={4}
-        />
+        <Balls points="172,122 206,94 232,110 258,122 300,96" radius={4} />
       </>
     ),
     labelPoints: [
@@ -143,18 +105,7 @@ export const RANGE_LAYERS = {
         <Stroke d="M30 110L268 84" color="ball" pattern="dashed" />
         <Flag x={270} y={84} height={26} />
         <Trajectory d="M30 110Q180 92 262 122" />
-        <Balls
-          points={[
-            [262, 122],
-            [240, 132],
-            [284, 110],
-            [276, 140],
-            [250, 104],
-            [292, 128],
-            [232, 118],
-          ]}
-          radius={3.5}
-        />
+        <Balls points="262,122 240,132 284,110 276,140 250,104 292,128 232,118" radius={3.5} />
       </>
     ),
     labelPoints: [[264, 170]],

@@ -83,6 +83,16 @@ export function Backdrop({ color }: PaintProps): ReactNode {
   return <Box x={0} y={0} width={CANVAS_WIDTH} height={CANVAS_HEIGHT} radius={0} color={color} />;
 }
 
+/** Mown grass from above. `slant` is the horizontal offset of a stripe over the canvas height. */
+export function StripedBackdrop({ color, slant = 0 }: PaintProps & { slant?: number }): ReactNode {
+  return (
+    <>
+      <Backdrop color={color} />
+      <Fill d={[22, 110, 198, 286].map((x) => `M${x} 0h44l${slant} 190h-44z`).join('')} color="ball" opacity={0.08} />
+    </>
+  );
+}
+
 /** Sky and a far hill above level ground at `groundY`. */
 export function Landscape({ groundY }: { groundY: number }): ReactNode {
   return (
@@ -158,8 +168,25 @@ export function Ball({ x, y, radius = 5.5 }: PositionProps & { radius?: number }
   );
 }
 
-export function Balls({ points, radius }: { points: readonly Point[]; radius?: number }): ReactNode {
-  return points.map(([x, y]) => <Ball key={`${x} ${y}`} x={x} y={y} radius={radius} />);
+export interface PointListProps {
+  /** As in an SVG polyline: "x,y x,y". */
+  points: string;
+}
+
+export function parsePoints(points: string): PositionProps[] {
+  return points.split(' ').map((point) => {
+    const [x, y] = point.split(',');
+    return { x: Number(x), y: Number(y) };
+  });
+}
+
+export function Balls({ points, radius }: PointListProps & { radius?: number }): ReactNode {
+  return parsePoints(points).map((position, index) => <Ball key={index} {...position} radius={radius} />);
+}
+
+/** A straight trajectory between the point `from` and each of `points`. */
+export function Trajectories({ from, points }: PointListProps & { from: string }): ReactNode {
+  return <Trajectory d={points.split(' ').map((point) => `M${from}L${point}`).join('')} />;
 }
 
 /** Draws `children` with their origin at `x`, `y`, at the detail scale. */
@@ -215,12 +242,12 @@ export function Cross(position: PositionProps): ReactNode {
   );
 }
 
-export function AimPoint(position: PositionProps): ReactNode {
-  return (
-    <Marker {...position}>
+export function AimPoints({ points }: PointListProps): ReactNode {
+  return parsePoints(points).map((position, index) => (
+    <Marker key={index} {...position}>
       <Oval x={0} y={0} radius={8} color="ink" opacity={0.75} />
       <Oval x={0} y={0} radius={5.5} color="highlight" />
       <Oval x={0} y={0} radius={2} color="ink" />
     </Marker>
-  );
+  ));
 }

@@ -2,7 +2,7 @@ import type { SheetPart } from '@golf/domain/drills';
 import { G } from 'react-native-svg';
 
 import {
-  AimPoint,
+  AimPoints,
   Arrow,
   Backdrop,
   Box,
@@ -65,9 +65,7 @@ export const SHEET_LAYERS: Record<SheetPart, Layer> = {
         <Stroke d="M232 128l36-76" color="chrome" width={13} />
         <Fill d="M236 136q-64 14-126 4-26-8-24-46 2-34 30-32l112 40z" color="chrome" />
         <Stroke d="M112 84h48M112 95h78M112 106h100M112 117h100M112 128h100" color="steel" width={1.5} />
-        <AimPoint x={126} y={113} />
-        <AimPoint x={166} y={115} />
-        <AimPoint x={204} y={117} />
+        <AimPoints points="126,113 166,115 204,117" />
       </>
     ),
     labelPoints: FACE_LABEL_POINTS,
@@ -79,7 +77,7 @@ export const SHEET_LAYERS: Record<SheetPart, Layer> = {
         <Fill d="M88 92q8-34 78-34t78 40q-8 46-76 46T88 92z" color="steel" />
         <Fill d="M100 94q8-22 66-22t66 28q-10 34-64 34t-68-40z" color="chrome" />
         <Stroke d="M132 90h.1M200 114h.1M182 92h.1" color="steel" width={14} opacity={0.6} />
-        <AimPoint x={164} y={100} />
+        <AimPoints points="164,100" />
       </>
     ),
     labelPoints: FACE_LABEL_POINTS,
@@ -128,7 +126,7 @@ export const SHEET_LAYERS: Record<SheetPart, Layer> = {
         <Fill d="M44 140C90 140 100 60 148 60S240 140 310 140z" color="farHill" />
         <Stroke d="M44 140C90 140 100 60 148 60S240 140 310 140" width={3.5} />
         <Stroke d="M148 66v74" pattern="dashed" width={1} />
-        <AimPoint x={148} y={60} />
+        <AimPoints points="148,60" />
       </>
     ),
     labelPoints: [

@@ -2,15 +2,15 @@ import type { StationPart } from '@golf/domain/drills';
 import type { ReactNode } from 'react';
 
 import {
-  AimPoint,
+  AimPoints,
   Arrow,
-  Backdrop,
   Ball,
   Balls,
   Box,
   Fill,
   Oval,
   Shoe,
+  StripedBackdrop,
   Stroke,
   Tee,
   Zone,
@@ -18,16 +18,7 @@ import {
 } from './shapes.tsx';
 
 /** The golfer's own view: the ball is at 190, 80 and the target is to the left. */
-export const STATION_BACKDROP = (
-  <>
-    <Backdrop color="fairway" />
-    <Fill
-      d="M0 0h44v190H0zM88 0h44v190H88zM176 0h44v190h-44zM264 0h44v190h-44z"
-      color="ball"
-      opacity={0.07}
-    />
-  </>
-);
+export const STATION_BACKDROP = <StripedBackdrop color="fairway" />;
 
 function Club({ headY }: { headY: number }): ReactNode {
   return (
@@ -151,13 +142,7 @@ export const STATION_LAYERS: Record<StationPart, Layer> = {
   ballRow: {
     drawing: (
       <>
-        <Balls
-          points={[
-            [190, 44],
-            [190, 62],
-          ]}
-          radius={6}
-        />
+        <Balls points="190,44 190,62" radius={6} />
         {[50, 68, 86].map((y) => (
           <Tee key={y} x={176} y={y} />
         ))}
@@ -173,7 +158,7 @@ export const STATION_LAYERS: Record<StationPart, Layer> = {
   tracks: { drawing: <Stick d="M100 58H280M100 124H280" />, labelPoints: [[286, 102]] },
   toeStick: { drawing: <Stick d="M116 126H284" /> },
   positionStick: { drawing: <Stick d="M190 94v84" />, labelPoints: [[94, 160]] },
-  aimSpot: { drawing: <AimPoint x={108} y={80} />, labelPoints: [[108, 54]] },
+  aimSpot: { drawing: <AimPoints points="108,80" />, labelPoints: [[108, 54]] },
   posts: {
     drawing: (
       <>

@@ -14,10 +14,11 @@ import type { PathStep } from '../path/loop-path.tsx';
 import { useChallengerProgress } from '../use-loops.ts';
 import { getStageRoute, useRouteKind } from './use-stage.ts';
 
-function describeStage({ stage, attempts, firstPass, isLocked, conflicts }: StageProgress): string {
+function describeStage({ stage, attempts, firstPass, isLocked, conflicts, accommodatedLimitations }: StageProgress): string {
   if (firstPass) return `Passed ${formatDate(firstPass.completedAt, 'short')}`;
   if (isLocked) return 'Unlocks last';
   if (conflicts.length > 0) return 'On hold: injury';
+  if (accommodatedLimitations.length > 0) return 'Take it standing tall';
   if (attempts.length > 0) return `${formatCount(attempts.length, 'attempt')} so far`;
   return PRACTICE_LOCATION_LABELS[stage.location];
 }

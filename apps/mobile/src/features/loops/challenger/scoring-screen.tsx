@@ -26,6 +26,7 @@ import {
   Card,
   ConfirmSheet,
   IconButton,
+  KeepAwake,
   navigateBack,
   NotFoundScreen,
   Row,
@@ -39,6 +40,7 @@ import { useProfile } from '../../profile/use-profile.ts';
 import { InjuryHoldNotice } from '../injury-hold-notice.tsx';
 import { OutcomeGrid } from './outcome-grid.tsx';
 import { getStageRoute, useDraftOutcomes, useRouteStage, useStageProgress } from './use-stage.ts';
+import { VariantNotice } from './variant-notice.tsx';
 
 function StandingBadge({ result }: { result: TestResult }): ReactNode {
   const neededCount = result.passMark - countSuccesses(result);
@@ -161,6 +163,7 @@ function StageScoring({ stage }: { stage: Stage }): ReactNode {
     >
       <Scoreboard result={result} />
       <Text>{formatDrillText(test.instructions, distanceUnit)}</Text>
+      <VariantNotice stage={stage} />
       <SetupDiagram diagram={test.diagram} />
       <Row justify="center" canWrap>
         <Button
@@ -197,6 +200,7 @@ export function ScoringScreen(): ReactNode {
   if (!stage) return <NotFoundScreen />;
   return (
     <MembersOnly title={stage.title}>
+      <KeepAwake />
       <StageScoring stage={stage} />
     </MembersOnly>
   );

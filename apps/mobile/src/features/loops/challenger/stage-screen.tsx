@@ -42,6 +42,7 @@ import { useProfile } from '../../profile/use-profile.ts';
 import { InjuryHoldNotice } from '../injury-hold-notice.tsx';
 import { useIsLoopActive } from '../use-loops.ts';
 import { getStageRoute, useDraftOutcomes, useRouteStage, useStageProgress } from './use-stage.ts';
+import { VariantNotice } from './variant-notice.tsx';
 
 const ATTEMPT_PAGE_SIZE = 10;
 
@@ -166,6 +167,7 @@ function StageDetail({ stage }: { stage: Stage }): ReactNode {
         </Row>
       </Card>
       <InjuryHoldNotice conflicts={conflicts} />
+      <VariantNotice stage={stage} />
       {stage.tests.map((test) => (
         <TestCard key={test.id} test={test} />
       ))}

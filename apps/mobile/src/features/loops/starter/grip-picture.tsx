@@ -1,13 +1,11 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 
-import { createThemedStyles, RADIUS, Row, Text } from '../../../ui/index.ts';
 import { useDiagramColors } from '../../drills/diagram/diagram-colors.ts';
+import { DiagramFrame, DiagramLabel } from '../../drills/diagram/diagram-frame.tsx';
+import { CANVAS_HEIGHT, CANVAS_WIDTH } from '../../drills/diagram/shapes.tsx';
 import { useProfile } from '../../profile/use-profile.ts';
 
-const CANVAS_WIDTH = 354;
-const CANVAS_HEIGHT = 190;
 const LABELS = ['Two knuckles', 'Hide thumb', 'Face square'];
 
 /** A left hand from above, closed around a handle that runs up the y axis. */
@@ -33,7 +31,6 @@ function Handle(): ReactNode {
 
 /** The grip in three steps, as the golfer sees it. Mirrored for a left-hander. */
 export function GripPicture(): ReactNode {
-  const styles = useStyles();
   const colors = useDiagramColors();
   const direction = useProfile().handedness === 'left' ? -1 : 1;
   const getPanelTransform = (index: number): string =>
@@ -46,7 +43,7 @@ export function GripPicture(): ReactNode {
     </G>
   );
   return (
-    <View accessible role="img" aria-label={`The grip from above: ${LABELS.join(', ')}`} style={styles.frame}>
+    <DiagramFrame label={`The grip from above: ${LABELS.join(', ')}`}>
       <Svg
         width="100%"
         height="100%"
@@ -86,34 +83,11 @@ export function GripPicture(): ReactNode {
           />
         </G>
       </Svg>
-      <Row gap={0} style={styles.labels}>
-        {LABELS.map((label) => (
-          <View key={label} style={styles.panel}>
-            <View style={styles.label}>
-              <Text variant="micro" align="center" maxFontSizeMultiplier={1}>
-                {label}
-              </Text>
-            </View>
-          </View>
-        ))}
-      </Row>
-    </View>
+      {LABELS.map((label, index) => (
+        <DiagramLabel key={label} x={((index + 0.5) * CANVAS_WIDTH) / LABELS.length} y={172}>
+          {label}
+        </DiagramLabel>
+      ))}
+    </DiagramFrame>
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  frame: {
-    width: '100%',
-    aspectRatio: CANVAS_WIDTH / CANVAS_HEIGHT,
-    borderRadius: RADIUS.card,
-    overflow: 'hidden',
-  },
-  labels: { position: 'absolute', left: 0, right: 0, bottom: 8 },
-  panel: { flex: 1, alignItems: 'center' },
-  label: {
-    paddingHorizontal: 7,
-    paddingVertical: 2,
-    borderRadius: RADIUS.small,
-    backgroundColor: colors.surface,
-  },
-}));

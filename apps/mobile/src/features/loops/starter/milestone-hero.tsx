@@ -6,8 +6,8 @@ import type { ReactNode } from 'react';
 
 import { Button, Card, Column, IconButton, Row, Text } from '../../../ui/index.ts';
 import { StepBar } from '../step-bar.tsx';
+import { StepPicture } from '../step-picture.tsx';
 import { useStarterProgress } from '../use-loops.ts';
-import { LessonPicture } from './lesson-picture.tsx';
 
 /** Leads a beginner's Home. */
 export function MilestoneHero({ milestone }: MilestoneProgress): ReactNode {
@@ -24,7 +24,7 @@ export function MilestoneHero({ milestone }: MilestoneProgress): ReactNode {
         </Text>
         <Text color="onHeroMuted">{milestone.summary}</Text>
       </Column>
-      <LessonPicture milestone={milestone} />
+      <StepPicture diagram={milestone.diagram} />
       <Row>
         <IconButton
           variant="onHero"

@@ -1,12 +1,11 @@
-import { DRILL_KIND_LABELS } from '@golf/domain/drills';
 import type { MilestoneProgress } from '@golf/domain/loops';
-import { sumMinutes, type PlanDraft } from '@golf/domain/practice';
-import { PRACTICE_LOCATION_LABELS } from '@golf/domain/skills';
+import type { PlanDraft } from '@golf/domain/practice';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { AiNotice, Column, ListCard, SectionHeader, SelectionMark, Text } from '../../../ui/index.ts';
-import { DrillRow } from '../../drills/drill-row.tsx';
+import { describeDrill, DrillRow } from '../../drills/drill-row.tsx';
+import { describePlanSetting } from '../../practice/plan-labels.ts';
 import { SafetyNotice } from '../../practice/safety-notice.tsx';
 import { listPlanSteps } from '../../practice/use-plan-progress.ts';
 
@@ -29,7 +28,7 @@ export function MilestonePlan({
       <Column gap={2}>
         <SectionHeader title="Your practice plan" />
         <Text variant="caption" color="textMuted">
-          {sumMinutes(plan.items)} min · {PRACTICE_LOCATION_LABELS[plan.location]}.{' '}
+          {describePlanSetting(plan)}.{' '}
           {describePlanRole(progress)}
         </Text>
       </Column>
@@ -40,8 +39,7 @@ export function MilestonePlan({
             <DrillRow
               key={drill.id}
               drill={drill}
-              subtitle={isLogged ? 'Done' : `${DRILL_KIND_LABELS[drill.kind]} · ${item.minutes}\u00A0min`}
-
+              subtitle={isLogged ? 'Done' : describeDrill(drill, item.minutes)}
               trailing={isLogged && <SelectionMark isSelected />}
               onPress={() => router.push(`/drills/${drill.id}`)}
             />

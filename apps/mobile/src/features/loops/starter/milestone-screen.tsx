@@ -14,8 +14,8 @@ import { Button, Column, NotFoundScreen, Notice, Screen, ScreenHeader, Text } fr
 import { useActiveLimitations } from '../../limitations/use-active-limitations.ts';
 import { useRequireMembership } from '../../membership/use-membership.ts';
 import { InjuryHoldNotice } from '../injury-hold-notice.tsx';
+import { StepPicture } from '../step-picture.tsx';
 import { useStarterProgress } from '../use-loops.ts';
-import { LessonPicture } from './lesson-picture.tsx';
 import { Lesson } from './lesson.tsx';
 import { MilestonePlan } from './milestone-plan.tsx';
 import { QuizSheet } from './quiz-sheet.tsx';
@@ -103,7 +103,7 @@ function MilestoneDetail(progress: MilestoneProgress): ReactNode {
       }
       footer={renderFooter()}
     >
-      <LessonPicture milestone={milestone} />
+      <StepPicture diagram={milestone.diagram} />
       <Column gap={4}>
         <Text role="heading" variant="title">
           {milestone.title}
