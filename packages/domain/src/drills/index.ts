@@ -1,4 +1,4 @@
-export { FULL_SWING_LOAD, PITCHING_LOAD, PUTTING_LOAD } from './body-loads.ts';
+export { FULL_SWING_LOAD, PITCHING_LOAD, PUTTING_LOAD, UPRIGHT_PUTTING_LOAD } from './body-loads.ts';
 export * from './catalog.ts';
 export * from './diagram.ts';
 export * from './drill-text.ts';

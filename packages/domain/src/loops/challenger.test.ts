@@ -115,7 +115,9 @@ describe('progress', () => {
   ])('leaves open for a sore %s of severity %i the stages %j', (area, severity, expectedStageIds) => {
     const progress = computeChallengerProgress('break90', [], [{ area, severity }]);
 
-    expect(progress.filter(({ conflicts }) => conflicts.length === 0).map(({ stage }) => stage.id)).toEqual(expectedStageIds);
+    expect(progress.filter(({ conflicts }) => conflicts.length === 0).map(({ stage }) => stage.id)).toEqual(
+      expectedStageIds,
+    );
   });
 
   it.each([

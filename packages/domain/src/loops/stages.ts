@@ -1,6 +1,12 @@
 import { memoize } from 'es-toolkit/function/memoize';
 
-import { FULL_SWING_LOAD, PITCHING_LOAD, PUTTING_LOAD, UPRIGHT_PUTTING_LOAD, type Drill } from '../drills/index.ts';
+import {
+  FULL_SWING_LOAD,
+  PITCHING_LOAD,
+  PUTTING_LOAD,
+  UPRIGHT_PUTTING_LOAD,
+  type Drill,
+} from '../drills/index.ts';
 import type { Category, PracticeLocation } from '../skills/index.ts';
 import { LOOP_BENCHMARKS } from './benchmarks.ts';
 import { CHALLENGER_KINDS, type ChallengerKind } from './loop.ts';
@@ -36,7 +42,8 @@ type StageDefinition = Omit<Stage, 'kind' | 'stageNumber' | 'tests'> & {
 const UPRIGHT_PUTTING: StageVariant = {
   intensity: 1,
   contraindications: UPRIGHT_PUTTING_LOAD,
-  instructions: 'Stand tall, hold the top of the grip and straighten up between putts. Rake balls back with the putter, and bend your knees to empty the hole.',
+  instructions:
+    'Stand tall, hold the top of the grip and straighten up between putts. Rake balls back with the putter, and bend your knees to empty the hole.',
 };
 
 const STAGE_DEFINITIONS: StageDefinition[] = [

@@ -43,7 +43,10 @@ describe('listReplacementDrills', () => {
   it('offers a warm-up of the plan’s category first in place of a general warm-up', () => {
     const plan = buildPracticePlan(['hinge-and-turn', 'towel-ladder'], { location: 'backyard', minutes: 20 });
 
-    expect(listReplacementDrills(plan, getItemAt(plan.items, 0), HEALTHY)[0]).toMatchObject({ category: 'shortGame', kind: 'warmUp' });
+    expect(listReplacementDrills(plan, getItemAt(plan.items, 0), HEALTHY)[0]).toMatchObject({
+      category: 'shortGame',
+      kind: 'warmUp',
+    });
   });
 
   it('offers only drills that keep the plan valid', () => {

@@ -33,7 +33,10 @@ export function listPlanEquipment(plan: PlanDraft): string[] {
 }
 
 /** Counts the `logs` that have a result, and those among them that reach the target for `level`. */
-export function countTargets(logs: readonly DrillLog[], level: Level): { scoredCount: number; metCount: number } {
+export function countTargets(
+  logs: readonly DrillLog[],
+  level: Level,
+): { scoredCount: number; metCount: number } {
   const outcomes = logs.flatMap(({ drillId, result }) => {
     const measure = findDrill(drillId)?.measure;
     return measure && result !== null ? result >= getDrillTarget(measure, level) : [];

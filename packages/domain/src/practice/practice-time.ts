@@ -31,7 +31,11 @@ function groupLogsByPeriod(logs: readonly DrillLog[], startDates: string[], toda
 
 /** Returns the practice in `logs` for each of the seven local days that end on `today`. */
 export function computePracticeWeek(logs: readonly DrillLog[], today: string): PracticePeriod[] {
-  return groupLogsByPeriod(logs, range(-6, 1).map((dayOffset) => addCalendarDays(today, dayOffset)), today);
+  return groupLogsByPeriod(
+    logs,
+    range(-6, 1).map((dayOffset) => addCalendarDays(today, dayOffset)),
+    today,
+  );
 }
 
 /** Returns the practice in `logs` for each of the six calendar months up to `now`. */

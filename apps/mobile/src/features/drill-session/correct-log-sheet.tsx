@@ -24,9 +24,20 @@ export function CorrectLogSheet({ drill, log, onClose }: CorrectLogSheetProps): 
   }
 
   return (
-    <Sheet isOpen title={drill.name} footer={<Button label="Save changes" isDisabled={quality === null} onPress={saveCorrection} />} onClose={onClose}>
+    <Sheet
+      isOpen
+      title={drill.name}
+      footer={<Button label="Save changes" isDisabled={quality === null} onPress={saveCorrection} />}
+      onClose={onClose}
+    >
       {drill.measure && (
-        <ResultCounter logId={log.id} drillId={drill.id} measure={drill.measure} result={result} onChange={setResult} />
+        <ResultCounter
+          logId={log.id}
+          drillId={drill.id}
+          measure={drill.measure}
+          result={result}
+          onChange={setResult}
+        />
       )}
       <QualityPicker value={quality} onChange={setQuality} />
     </Sheet>

@@ -87,4 +87,3 @@ it('shows a caution when the injury switch was off', async () => {
 
   expect(screen.getByText('Caution: this could aggravate your back.')).toBeOnTheScreen();
 });
-

@@ -25,7 +25,14 @@ interface ResultCounterProps {
 export function ResultCounter({ logId, drillId, measure, result, onChange }: ResultCounterProps): ReactNode {
   const { level, distanceUnit } = useProfile();
   const logs = useDocuments(drillLogType);
-  const bestResult = useMemo(() => findBestResult(logs.filter((log) => log.id !== logId), drillId), [logs, logId, drillId]);
+  const bestResult = useMemo(
+    () =>
+      findBestResult(
+        logs.filter((log) => log.id !== logId),
+        drillId,
+      ),
+    [logs, logId, drillId],
+  );
   const count = result ?? 0;
   const target = getDrillTarget(measure, level);
   const isSuccess = count >= target || count > (bestResult ?? Infinity);

@@ -30,7 +30,9 @@ export function DrillGrid({ drills }: { drills: readonly Drill[] }): ReactNode {
       keyExtractor={(drill) => drill.id}
       getItemType={(drill) => drill.diagram.scene}
       contentContainerStyle={styles.grid}
-      renderItem={({ item }) => <DrillTile drill={item} style={styles.gridTile} onPress={() => openDrill(item)} />}
+      renderItem={({ item }) => (
+        <DrillTile drill={item} style={styles.gridTile} onPress={() => openDrill(item)} />
+      )}
     />
   );
 }
@@ -54,9 +56,19 @@ export function DrillCarousels({ drills, onSelectCategory }: DrillCarouselsProps
         <Column style={styles.header}>
           <SectionHeader title={CATEGORY_LABELS[category]} action={action} />
         </Column>
-        <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.carousel}>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.carousel}
+        >
           {categoryDrills.slice(0, CAROUSEL_DRILL_COUNT).map((drill) => (
-            <DrillTile key={drill.id} drill={drill} style={styles.carouselTile} onPress={() => openDrill(drill)} />
+            <DrillTile
+              key={drill.id}
+              drill={drill}
+              style={styles.carouselTile}
+              onPress={() => openDrill(drill)}
+            />
           ))}
         </ScrollView>
       </>

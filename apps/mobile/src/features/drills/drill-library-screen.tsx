@@ -1,9 +1,4 @@
-import {
-  isDrillEligible,
-  MAX_DRILL_QUERY_LENGTH,
-  searchDrills,
-  type Drill,
-} from '@golf/domain/drills';
+import { isDrillEligible, MAX_DRILL_QUERY_LENGTH, searchDrills, type Drill } from '@golf/domain/drills';
 import { formatCount } from '@golf/domain/primitives';
 import { CATEGORIES, CATEGORY_LABELS, type Category, type PracticeLocation } from '@golf/domain/skills';
 import { partition } from 'es-toolkit/array/partition';
@@ -84,7 +79,9 @@ export function DrillLibraryScreen(): ReactNode {
         </ScrollView>
       );
     if (query === '' && category === null)
-      return <DrillCarousels drills={drills} onSelectCategory={(value) => updateFilters({ category: value })} />;
+      return (
+        <DrillCarousels drills={drills} onSelectCategory={(value) => updateFilters({ category: value })} />
+      );
     // The key scrolls the grid back to the top when the best match changes.
     return <DrillGrid key={drills[0]?.id} drills={drills} />;
   }

@@ -16,7 +16,14 @@ interface GalleryTileProps {
   onPress(): void;
 }
 
-export function GalleryTile({ picture, title, caption, style, children, onPress }: GalleryTileProps): ReactNode {
+export function GalleryTile({
+  picture,
+  title,
+  caption,
+  style,
+  children,
+  onPress,
+}: GalleryTileProps): ReactNode {
   return (
     <Card gap={0} style={[styles.tile, style]} onPress={onPress}>
       <View style={styles.picture}>{picture}</View>

@@ -26,7 +26,10 @@ export function MedalLadder({ summaries }: { summaries: readonly LoopSummary[] }
             onPress={() => router.push(`/loops/${kind}`)}
           >
             <LoopMedal kind={kind} size={64} />
-            <Column gap={2} style={[styles.column, { height: FIRST_COLUMN_HEIGHT + COLUMN_HEIGHT_STEP * columnIndex }]}>
+            <Column
+              gap={2}
+              style={[styles.column, { height: FIRST_COLUMN_HEIGHT + COLUMN_HEIGHT_STEP * columnIndex }]}
+            >
               {completions.map((_isComplete, index) => (
                 <View key={index} style={[styles.segment, index < completedCount && styles.filledSegment]} />
               ))}

@@ -35,7 +35,11 @@ export function DrillResultRow({ step }: { step: PlanStep }): ReactNode {
           <DrillRow drill={drill} subtitle={describeOutcome(step, level)} />
         </Touchable>
         {log && measure && (
-          <IconButton icon={Pencil} label={`Correct ${drill.name}`} onPress={() => requireMembership(() => setIsCorrecting(true))} />
+          <IconButton
+            icon={Pencil}
+            label={`Correct ${drill.name}`}
+            onPress={() => requireMembership(() => setIsCorrecting(true))}
+          />
         )}
       </Row>
       {log && measure && log.result !== null && (
@@ -49,7 +53,9 @@ export function DrillResultRow({ step }: { step: PlanStep }): ReactNode {
           />
         </Column>
       )}
-      {log && isCorrecting && <CorrectLogSheet drill={drill} log={log} onClose={() => setIsCorrecting(false)} />}
+      {log && isCorrecting && (
+        <CorrectLogSheet drill={drill} log={log} onClose={() => setIsCorrecting(false)} />
+      )}
     </>
   );
 }

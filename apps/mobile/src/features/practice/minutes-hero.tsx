@@ -5,13 +5,29 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 
-import { Card, Column, createThemedStyles, IconButton, MIN_TARGET_SIZE, RADIUS, Row, Text, Touchable } from '../../ui/index.ts';
+import {
+  Card,
+  Column,
+  createThemedStyles,
+  IconButton,
+  MIN_TARGET_SIZE,
+  RADIUS,
+  Row,
+  Text,
+  Touchable,
+} from '../../ui/index.ts';
 
 const PRESET_MINUTES = [10, 20, 30, 45, 60, 90];
 const STEP_MINUTES = 5;
 
 /** Sets the time of `plan`, and says what that time holds. */
-export function MinutesHero({ plan, onChange }: { plan: PlanDraft; onChange(minutes: number): void }): ReactNode {
+export function MinutesHero({
+  plan,
+  onChange,
+}: {
+  plan: PlanDraft;
+  onChange(minutes: number): void;
+}): ReactNode {
   const styles = useStyles();
   const { minutes } = plan;
   return (
@@ -62,6 +78,12 @@ export function MinutesHero({ plan, onChange }: { plan: PlanDraft; onChange(minu
 
 const useStyles = createThemedStyles((colors) => ({
   track: { borderRadius: RADIUS.pill, backgroundColor: colors.heroControl },
-  preset: { flex: 1, minHeight: MIN_TARGET_SIZE, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.pill },
+  preset: {
+    flex: 1,
+    minHeight: MIN_TARGET_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.pill,
+  },
   selectedPreset: { backgroundColor: colors.accent },
 }));

@@ -24,7 +24,9 @@ function StepCard({ step: { item, drill, log }, onSwap }: { step: PlanStep; onSw
         <Row gap={12}>
           <DiagramThumbnail diagram={drill.diagram} width="40%" />
           <Column flex={1} gap={2}>
-            <Text variant="subheading" maxFontSizeMultiplier={MAX_TILE_TEXT_SCALE}>{drill.name}</Text>
+            <Text variant="subheading" maxFontSizeMultiplier={MAX_TILE_TEXT_SCALE}>
+              {drill.name}
+            </Text>
             <Text variant="captionStrong" color="primary">
               {describeDrill(drill, item.minutes)}
             </Text>

@@ -16,7 +16,12 @@ interface PlanHeroProps {
   children?: ReactNode;
 }
 
-export function PlanHero({ plan, overline, subtitle = describePlanSetting(plan), children }: PlanHeroProps): ReactNode {
+export function PlanHero({
+  plan,
+  overline,
+  subtitle = describePlanSetting(plan),
+  children,
+}: PlanHeroProps): ReactNode {
   return (
     <Card variant="hero" gap={14}>
       <Row align="flex-start">

@@ -30,7 +30,11 @@ export function PlanListScreen(): ReactNode {
   const plans = plansByView[view];
   const today = toCalendarDate(useNow());
   return (
-    <Screen isScrollable={false} header={<ScreenHeader title="Your plans" />} footer={<Button icon={Plus} label="Build a plan" onPress={() => router.push('/planner')} />}>
+    <Screen
+      isScrollable={false}
+      header={<ScreenHeader title="Your plans" />}
+      footer={<Button icon={Plus} label="Build a plan" onPress={() => router.push('/planner')} />}
+    >
       <Column style={{ paddingHorizontal: SCREEN_MARGIN, paddingBottom: 8 }}>
         <SegmentedControl
           label="Plans"

@@ -5,9 +5,18 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { openStoredAccount, renderApp } from '../../../test/render-app.tsx';
 
 async function openCorrection(logOverrides) {
-  const plan = buildPracticePlan(['clock-drill'], { status: 'done', completedAt: '2026-05-10T09:00:00.000Z' });
+  const plan = buildPracticePlan(['clock-drill'], {
+    status: 'done',
+    completedAt: '2026-05-10T09:00:00.000Z',
+  });
   const log = buildDrillLog({ planId: plan.id, ...logOverrides });
-  const { services } = await renderApp({ url: `/plans/${plan.id}`, documents: [[practicePlanType, plan], [drillLogType, log]] });
+  const { services } = await renderApp({
+    url: `/plans/${plan.id}`,
+    documents: [
+      [practicePlanType, plan],
+      [drillLogType, log],
+    ],
+  });
   await fireEvent.press(screen.getByRole('button', { name: 'Correct Clock drill' }));
   return { log, readLogs: () => openStoredAccount(services).getDocuments(drillLogType) };
 }

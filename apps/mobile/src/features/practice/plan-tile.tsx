@@ -25,7 +25,12 @@ function OpenPlanTile({ plan, today }: PlanTileProps): ReactNode {
     <Card gap={0} style={styles.tile} onPress={() => router.push(`/plans/${plan.id}`)}>
       <Row gap={2} align="stretch">
         {steps.slice(0, THUMBNAIL_COUNT).map(({ drill }) => (
-          <DiagramThumbnail key={drill.id} diagram={drill.diagram} width={`${100 / THUMBNAIL_COUNT}%`} borderRadius={0} />
+          <DiagramThumbnail
+            key={drill.id}
+            diagram={drill.diagram}
+            width={`${100 / THUMBNAIL_COUNT}%`}
+            borderRadius={0}
+          />
         ))}
         {steps.length < THUMBNAIL_COUNT && (
           <Column flex={1}>
@@ -71,7 +76,11 @@ function FinishedPlanTile({ plan, today }: PlanTileProps): ReactNode {
         </Column>
         {scoredCount > 0 && (
           <Column align="center">
-            <ProgressRing label={`${metCount} of ${scoredCount} targets met`} fraction={metCount / scoredCount} size={42}>
+            <ProgressRing
+              label={`${metCount} of ${scoredCount} targets met`}
+              fraction={metCount / scoredCount}
+              size={42}
+            >
               <Text variant="micro" maxFontSizeMultiplier={1}>
                 {metCount}/{scoredCount}
               </Text>

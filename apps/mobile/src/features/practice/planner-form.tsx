@@ -1,10 +1,5 @@
 import { countSkillDrills, formatBodyAreas, type PlanDraft } from '@golf/domain/practice';
-import {
-  CATEGORIES,
-  CATEGORY_LABELS,
-  type Category,
-  type PracticeLocation,
-} from '@golf/domain/skills';
+import { CATEGORIES, CATEGORY_LABELS, type Category, type PracticeLocation } from '@golf/domain/skills';
 import { compact } from 'es-toolkit/array/compact';
 import { difference } from 'es-toolkit/array/difference';
 import { xor } from 'es-toolkit/array/xor';

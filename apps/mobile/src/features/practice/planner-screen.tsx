@@ -85,16 +85,14 @@ function Planner(): ReactNode {
   function buildPlan(overrides: Partial<PlanRequest> = {}): PlanDraft {
     const hasFocus = categories.length > 0;
     return generatePracticePlan({
-        ...defaults,
-        minutes,
-        location,
-        limitations: ignoresLimitations ? [] : defaults.limitations,
-        priorities: hasFocus
-          ? priorities.filter(({ category }) => categories.includes(category))
-          : priorities,
-        maxFocusCount: hasFocus ? categories.length : undefined,
-        ...overrides,
-      });
+      ...defaults,
+      minutes,
+      location,
+      limitations: ignoresLimitations ? [] : defaults.limitations,
+      priorities: hasFocus ? priorities.filter(({ category }) => categories.includes(category)) : priorities,
+      maxFocusCount: hasFocus ? categories.length : undefined,
+      ...overrides,
+    });
   }
 
   if (!draft) {

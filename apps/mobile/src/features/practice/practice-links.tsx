@@ -16,7 +16,12 @@ import { TopicIllustration } from '../rules/illustrations/topic-illustration.tsx
 
 const NO_TEXT = { labels: [], caption: '' };
 const LIBRARY_DIAGRAM: DrillDiagram = { ...NO_TEXT, scene: 'flight', parts: ['flagLadder', 'club'] };
-const INJURY_DIAGRAM: DrillDiagram = { ...NO_TEXT, scene: 'golfer', poses: ['standing'], parts: ['shoulderCircles'] };
+const INJURY_DIAGRAM: DrillDiagram = {
+  ...NO_TEXT,
+  scene: 'golfer',
+  poses: ['standing'],
+  parts: ['shoulderCircles'],
+};
 
 export function PracticeLinks(): ReactNode {
   const styles = useStyles();
@@ -35,7 +40,11 @@ export function PracticeLinks(): ReactNode {
       <Row align="stretch">
         <GalleryTile
           title="Loops"
-          caption={loop ? `${LOOP_TITLES[loop.kind]}: ${describeCompletions(loop.kind, loop.completions)}` : 'From a first nine to breaking 80'}
+          caption={
+            loop
+              ? `${LOOP_TITLES[loop.kind]}: ${describeCompletions(loop.kind, loop.completions)}`
+              : 'From a first nine to breaking 80'
+          }
           picture={medals}
           style={styles.tile}
           onPress={() => router.push('/loops')}

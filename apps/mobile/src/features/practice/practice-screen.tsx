@@ -7,13 +7,7 @@ import type { ReactNode } from 'react';
 
 import { useNow } from '../../services/use-now.ts';
 import { useAccount } from '../../sync/account-context.ts';
-import {
-  Button,
-  IconButton,
-  Screen,
-  SectionHeader,
-  TabHeader,
-} from '../../ui/index.ts';
+import { Button, IconButton, Screen, SectionHeader, TabHeader } from '../../ui/index.ts';
 import { SyncNotice } from '../sync-status/sync-notice.tsx';
 import { TournamentCard } from '../tournaments/tournament-card.tsx';
 import { PlanTile } from './plan-tile.tsx';
@@ -41,7 +35,9 @@ function PlanSection({ title, plans, today, listPath }: PlanSectionProps): React
   return (
     <>
       <SectionHeader title={title} action={listAction} />
-      {plans.slice(0, MAX_SECTION_PLAN_COUNT).map((plan) => (<PlanTile key={plan.id} plan={plan} today={today} />))}
+      {plans.slice(0, MAX_SECTION_PLAN_COUNT).map((plan) => (
+        <PlanTile key={plan.id} plan={plan} today={today} />
+      ))}
     </>
   );
 }

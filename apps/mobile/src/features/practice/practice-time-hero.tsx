@@ -37,14 +37,25 @@ export function PracticeTimeHero(): ReactNode {
       </Column>
       <Row gap={8} align="flex-end">
         {months.map(({ date, minutes, logs }) => (
-          <Column key={date} flex={1} gap={3} accessible role="img" aria-label={`${format(parseISO(date), 'MMMM')}, ${minutes} minutes`}>
+          <Column
+            key={date}
+            flex={1}
+            gap={3}
+            accessible
+            role="img"
+            aria-label={`${format(parseISO(date), 'MMMM')}, ${minutes} minutes`}
+          >
             <Text variant="captionStrong" color="onHero" align="center" maxFontSizeMultiplier={1.2}>
               {minutes}
             </Text>
             <Column gap={1} style={[styles.bar, { height: (MAX_BAR_HEIGHT * minutes) / maxMinutes }]}>
               {categories.map((category) => {
                 const flex = sumMinutes(logs.filter((log) => log.category === category));
-                return flex > 0 && <View key={category} style={{ flex, backgroundColor: CATEGORY_COLORS[category] }} />;
+                return (
+                  flex > 0 && (
+                    <View key={category} style={{ flex, backgroundColor: CATEGORY_COLORS[category] }} />
+                  )
+                );
               })}
             </Column>
             <Text variant="micro" color="onHeroMuted" align="center" maxFontSizeMultiplier={1.2}>

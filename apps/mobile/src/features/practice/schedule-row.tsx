@@ -43,7 +43,12 @@ export function ScheduleRow({ plan: { id, scheduledOn } }: { plan: PracticePlan 
       <Sheet
         isOpen={isOpen}
         title="Which day?"
-        footer={<Row><Button variant="secondary" label="Any day" onPress={() => chooseDate(null)} /><Button label="Done" style={{ flex: 1 }} onPress={() => setIsOpen(false)} /></Row>}
+        footer={
+          <Row>
+            <Button variant="secondary" label="Any day" onPress={() => chooseDate(null)} />
+            <Button label="Done" style={{ flex: 1 }} onPress={() => setIsOpen(false)} />
+          </Row>
+        }
         onClose={() => setIsOpen(false)}
       >
         <WeekStrip today={today} value={scheduledOn} plannedDates={plannedDates} onChange={chooseDate} />

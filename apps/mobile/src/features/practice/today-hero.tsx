@@ -4,7 +4,7 @@ import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { AiNotice, Button, Column, Row, Text, type ButtonProps } from '../../ui/index.ts';
+import { AiNotice, Button, Column, Row, Text, Touchable, type ButtonProps } from '../../ui/index.ts';
 import { useDiagnosis } from '../diagnosis/use-diagnosis.ts';
 import { DiagramThumbnail } from '../drills/diagram/diagram-thumbnail.tsx';
 import { PlanHero } from './plan-hero.tsx';
@@ -46,7 +46,12 @@ function TodayHero({ plan, logs, overline, primaryAction, secondaryAction }: Tod
   return (
     <>
       <PlanHero plan={plan} overline={overline}>
-        <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.carousel} contentContainerStyle={styles.steps}>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          style={styles.carousel}
+          contentContainerStyle={styles.steps}
+        >
           {listPlanSteps(plan.items, logs).map((step) => (
             <StepPreview key={step.drill.id} {...step} />
           ))}

@@ -50,8 +50,21 @@ export function WeekStrip({ today, value, plannedDates, onChange }: WeekStripPro
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  strip: { padding: 4, borderRadius: RADIUS.card, borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
+  strip: {
+    padding: 4,
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
   day: { flex: 1, alignItems: 'center', paddingVertical: 14, borderRadius: RADIUS.card - 4 },
   selectedDay: { backgroundColor: colors.primary },
-  dot: { position: 'absolute', bottom: 6, width: 6, height: 6, borderRadius: 3, backgroundColor: colors.borderStrong },
+  dot: {
+    position: 'absolute',
+    bottom: 6,
+    width: 6,
+    height: 6,
+    borderRadius: 3,
+    backgroundColor: colors.borderStrong,
+  },
 }));

@@ -22,7 +22,9 @@ export function DiagramFrame({ label, children }: { label: string; children: Rea
 export function DiagramLabel({ x, y, children }: { x: number; y: number; children: ReactNode }): ReactNode {
   const styles = useStyles();
   return (
-    <View style={[styles.overlay, { left: toPercentage(x, CANVAS_WIDTH), top: toPercentage(y, CANVAS_HEIGHT) }]}>
+    <View
+      style={[styles.overlay, { left: toPercentage(x, CANVAS_WIDTH), top: toPercentage(y, CANVAS_HEIGHT) }]}
+    >
       <View style={styles.label}>
         <Text variant="micro" maxFontSizeMultiplier={MAX_LABEL_SCALE}>
           {children}

@@ -7,7 +7,7 @@ import { DiagramCanvas, useIsMirrored } from './diagram-canvas.tsx';
 import { listThumbnailLayers } from './scene-layers.ts';
 import { DetailScaleContext } from './shapes.tsx';
 
-const ASPECT_RATIO = 1.6;
+export const THUMBNAIL_ASPECT_RATIO = 1.6;
 const DETAIL_SCALE = 1.7;
 
 /** The region of the canvas that holds the subject of each scene. */
@@ -40,7 +40,7 @@ export function DiagramThumbnail({
       <DetailScaleContext value={DETAIL_SCALE}>
         <DiagramCanvas
           layers={listThumbnailLayers(diagram)}
-          viewBox={[x, y, cropWidth, cropWidth / ASPECT_RATIO]}
+          viewBox={[x, y, cropWidth, cropWidth / THUMBNAIL_ASPECT_RATIO]}
           isMirrored={useIsMirrored(diagram)}
         />
       </DetailScaleContext>
@@ -48,4 +48,4 @@ export function DiagramThumbnail({
   );
 }
 
-const styles = StyleSheet.create({ frame: { aspectRatio: ASPECT_RATIO, overflow: 'hidden' } });
+const styles = StyleSheet.create({ frame: { aspectRatio: THUMBNAIL_ASPECT_RATIO, overflow: 'hidden' } });

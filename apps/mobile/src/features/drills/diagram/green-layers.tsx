@@ -157,9 +157,7 @@ export const GREEN_LAYERS: Record<GreenPart, Layer> = {
     ),
   },
   shortAndLong: {
-    drawing: (
-      <Balls points="228,108 324,92" />
-    ),
+    drawing: <Balls points="228,108 324,92" />,
     labelPoints: [
       [214, 80],
       [322, 62],

@@ -131,9 +131,7 @@ export const GREEN_LAYOUTS = {
     labelPoints: [[292, 106]],
   },
   spiral: {
-    drawing: (
-      <ShotsToCenter points="154,106 166,68 222,56 264,100 244,168 106,168" />
-    ),
+    drawing: <ShotsToCenter points="154,106 166,68 222,56 264,100 244,168 106,168" />,
     labelPoints: [
       [118, 106],
       [70, 166],

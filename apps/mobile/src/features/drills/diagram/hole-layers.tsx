@@ -67,9 +67,7 @@ export const HOLE_LAYERS: Record<HolePart, Layer> = {
     ),
   },
   twoShotRoute: {
-    drawing: (
-      <AimedShots points="180,88 296,96" />
-    ),
+    drawing: <AimedShots points="180,88 296,96" />,
     labelPoints: [
       [130, 62],
       [298, 152],

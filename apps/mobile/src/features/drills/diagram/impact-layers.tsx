@@ -36,8 +36,16 @@ function createIron({ shaft, head, face }: Record<'shaft' | 'head' | 'face', str
 }
 
 export const IMPACT_LAYERS: Record<ImpactPart, Layer> = {
-  iron: createIron({ shaft: 'M161 132L182 38', head: 'M177 138l-25-34q-5-2-6 3l2 24q2 8 12 8z', face: 'M175 135l-22-30' }),
-  openWedge: createIron({ shaft: 'M146 126L144 38', head: 'M164 136l-38-22q-5 0-4 5l10 18q8 6 20 3z', face: 'M161 134l-34-19' }),
+  iron: createIron({
+    shaft: 'M161 132L182 38',
+    head: 'M177 138l-25-34q-5-2-6 3l2 24q2 8 12 8z',
+    face: 'M175 135l-22-30',
+  }),
+  openWedge: createIron({
+    shaft: 'M146 126L144 38',
+    head: 'M164 136l-38-22q-5 0-4 5l10 18q8 6 20 3z',
+    face: 'M161 134l-34-19',
+  }),
   driver: {
     drawing: (
       <>

@@ -1,5 +1,16 @@
 import { TEE_BOX, Trees } from './hole-shapes.tsx';
-import { Ball, Balls, Fill, Flag, Oval, Stroke, Trajectories, Trajectory, Zone, type Layer } from './shapes.tsx';
+import {
+  Ball,
+  Balls,
+  Fill,
+  Flag,
+  Oval,
+  Stroke,
+  Trajectories,
+  Trajectory,
+  Zone,
+  type Layer,
+} from './shapes.tsx';
 
 export const RANGE_LAYERS = {
   range: {

@@ -22,7 +22,9 @@ export function SetupDiagram({ diagram }: { diagram: DrillDiagram }): ReactNode 
       {layers
         .flatMap((layer) => layer.labelPoints ?? [])
         .map(([x, y], index) => (
-          <DiagramLabel key={index} x={isMirrored ? CANVAS_WIDTH - x : x} y={y}>{labels[index]}</DiagramLabel>
+          <DiagramLabel key={index} x={isMirrored ? CANVAS_WIDTH - x : x} y={y}>
+            {labels[index]}
+          </DiagramLabel>
         ))}
       <View style={[styles.caption, isMirrored ? { right: 0 } : { left: 0 }]}>
         <Text variant="micro" color="onHero" maxFontSizeMultiplier={MAX_LABEL_SCALE}>

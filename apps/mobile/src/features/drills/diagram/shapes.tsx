@@ -88,7 +88,11 @@ export function StripedBackdrop({ color, slant = 0 }: PaintProps & { slant?: num
   return (
     <>
       <Backdrop color={color} />
-      <Fill d={[22, 110, 198, 286].map((x) => `M${x} 0h44l${slant} 190h-44z`).join('')} color="ball" opacity={0.08} />
+      <Fill
+        d={[22, 110, 198, 286].map((x) => `M${x} 0h44l${slant} 190h-44z`).join('')}
+        color="ball"
+        opacity={0.08}
+      />
     </>
   );
 }
@@ -186,7 +190,14 @@ export function Balls({ points, radius }: PointListProps & { radius?: number }):
 
 /** A straight trajectory between the point `from` and each of `points`. */
 export function Trajectories({ from, points }: PointListProps & { from: string }): ReactNode {
-  return <Trajectory d={points.split(' ').map((point) => `M${from}L${point}`).join('')} />;
+  return (
+    <Trajectory
+      d={points
+        .split(' ')
+        .map((point) => `M${from}L${point}`)
+        .join('')}
+    />
+  );
 }
 
 /** Draws `children` with their origin at `x`, `y`, at the detail scale. */

@@ -14,7 +14,14 @@ import type { PathStep } from '../path/loop-path.tsx';
 import { useChallengerProgress } from '../use-loops.ts';
 import { getStageRoute, useRouteKind } from './use-stage.ts';
 
-function describeStage({ stage, attempts, firstPass, isLocked, conflicts, accommodatedLimitations }: StageProgress): string {
+function describeStage({
+  stage,
+  attempts,
+  firstPass,
+  isLocked,
+  conflicts,
+  accommodatedLimitations,
+}: StageProgress): string {
   if (firstPass) return `Passed ${formatDate(firstPass.completedAt, 'short')}`;
   if (isLocked) return 'Unlocks last';
   if (conflicts.length > 0) return 'On hold: injury';

@@ -28,8 +28,7 @@ export function MilestonePlan({
       <Column gap={2}>
         <SectionHeader title="Your practice plan" />
         <Text variant="caption" color="textMuted">
-          {describePlanSetting(plan)}.{' '}
-          {describePlanRole(progress)}
+          {describePlanSetting(plan)}. {describePlanRole(progress)}
         </Text>
       </Column>
       <ListCard>
