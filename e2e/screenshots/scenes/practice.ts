@@ -105,13 +105,12 @@ export const scenes: Scenes = {
     await expireMembership(server, golfer);
     await openApp(page, golfer, '/planner');
   },
-  'plans--open': (context) => openDemo(context, '/plans'),
   'plans--empty': async ({ page, server }) => openApp(page, await createTestMember(server), '/plans'),
-  'plans--finished': (context) => openDemo(context, '/plans?view=finished'),
+  'plans--populated': (context) => openDemo(context, '/plans'),
   'plan--scheduled': (context) => openDemo(context, '/plans', /Tomorrow/),
   'plan--schedule': (context) => openDemo(context, '/plans', /Tomorrow/, /^Schedule/),
-  'plan--finished': (context) => openDemo(context, '/plans?view=finished', /Yesterday/),
-  'plan--correction': (context) => openDemo(context, '/plans?view=finished', /Yesterday/, /^Correct/),
+  'plan--finished': (context) => openDemo(context, '/plans', /Yesterday/),
+  'plan--correction': (context) => openDemo(context, '/plans', /Yesterday/, /^Correct/),
   async 'drill-session--counting'(context) {
     await openSession(context);
     await tapButton(context.page, /Start timer/);
@@ -145,7 +144,7 @@ export const scenes: Scenes = {
   },
   'drill--detail': (context) => openDemo(context, '/drills/chair-drill'),
   async 'drill--results'(context) {
-    await openDemo(context, '/plans?view=finished', /Yesterday/, /· target/);
+    await openDemo(context, '/plans', /Yesterday/, /· target/);
     await context.page.getByText('Helps with').scrollIntoViewIfNeeded();
   },
   'drill--contraindicated': (context) => openInjured(context, '/drills/splash-the-island'),

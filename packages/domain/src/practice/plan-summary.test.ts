@@ -8,7 +8,9 @@ it('leaves the category of a warm-up out of the focus', () => {
 });
 
 it('lists shared equipment once', () => {
-  const plan = buildPracticePlan(['towel-ladder', 'bucket-challenge'], { location: 'backyard' });
+  const plan = buildPracticePlan(['underarm-toss', 'towel-ladder', 'bucket-challenge'], {
+    location: 'backyard',
+  });
 
   expect(listPlanEquipment(plan)).toEqual(['Wedge', '3 towels', 'Bucket or basket', '10 balls']);
 });

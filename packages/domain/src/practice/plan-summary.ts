@@ -16,10 +16,19 @@ export function listFocusCategories(plan: PlanDraft): Category[] {
   return uniq(mainDrills.map(({ category }) => category));
 }
 
+/** True when `otherEntry` is a plural or a special case of `entry`, as "3 towels" is of "Towel". */
+function isCoveredBy(entry: string, otherEntry: string): boolean {
+  const noun = entry.toLowerCase();
+  return (
+    entry !== otherEntry && [noun, `${noun}s`].some((suffix) => otherEntry.toLowerCase().endsWith(suffix))
+  );
+}
+
 /** Returns what the drills of `plan` need, with one entry for the largest number of balls. */
 export function listPlanEquipment(plan: PlanDraft): string[] {
+  const entries = uniq(listPlanDrills(plan).flatMap((drill) => drill.equipment));
   const [ballEntries, otherEntries] = partition(
-    uniq(listPlanDrills(plan).flatMap((drill) => drill.equipment)),
+    entries.filter((entry) => !entries.some((otherEntry) => isCoveredBy(entry, otherEntry))),
     (entry) => /^\d+ balls/.test(entry),
   );
   if (ballEntries.length === 0) return otherEntries;

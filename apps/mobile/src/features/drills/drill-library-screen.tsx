@@ -91,7 +91,7 @@ export function DrillLibraryScreen(): ReactNode {
       isScrollable={false}
       header={
         <ScreenHeader
-          title="Drill library"
+          title={category === null ? 'Drill library' : CATEGORY_LABELS[category]}
           subtitle={formatCount(drills.length, 'drill')}
           trailing={filterButton}
         />

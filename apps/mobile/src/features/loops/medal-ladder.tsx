@@ -3,17 +3,19 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Column, createThemedStyles, Row, Text, Touchable } from '../../ui/index.ts';
+import { Column, createThemedStyles, Row, Text, Touchable, useIsShortWindow } from '../../ui/index.ts';
 import { describeCompletions } from './loop-card.tsx';
 import { LoopMedal } from './loop-medal.tsx';
 import type { LoopSummary } from './use-loops.ts';
 
 const FIRST_COLUMN_HEIGHT = 58;
-const COLUMN_HEIGHT_STEP = 26;
+const COLUMN_HEIGHT_STEP = 22;
+const TALL_WINDOW_SCALE = 1.6;
 
 /** A rising column for each of `summaries`, with one segment per step and the loop's medal on top. */
 export function MedalLadder({ summaries }: { summaries: readonly LoopSummary[] }): ReactNode {
   const styles = useStyles();
+  const heightScale = useIsShortWindow() ? 1 : TALL_WINDOW_SCALE;
   return (
     <Row gap={8} align="flex-end">
       {summaries.map(({ kind, completions }, columnIndex) => {
@@ -28,7 +30,10 @@ export function MedalLadder({ summaries }: { summaries: readonly LoopSummary[] }
             <LoopMedal kind={kind} size={64} />
             <Column
               gap={2}
-              style={[styles.column, { height: FIRST_COLUMN_HEIGHT + COLUMN_HEIGHT_STEP * columnIndex }]}
+              style={[
+                styles.column,
+                { height: heightScale * (FIRST_COLUMN_HEIGHT + COLUMN_HEIGHT_STEP * columnIndex) },
+              ]}
             >
               {completions.map((_isComplete, index) => (
                 <View key={index} style={[styles.segment, index < completedCount && styles.filledSegment]} />

@@ -4,6 +4,7 @@ import type { Level } from '@golf/domain/skills';
 import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Column, IconButton, ProgressBar, Row, Touchable, useTheme } from '../../ui/index.ts';
 import { CorrectLogSheet } from '../drill-session/correct-log-sheet.tsx';
@@ -43,7 +44,7 @@ export function DrillResultRow({ step }: { step: PlanStep }): ReactNode {
         )}
       </Row>
       {log && measure && log.result !== null && (
-        <Column style={{ paddingBottom: 12 }}>
+        <Column style={styles.bar}>
           <ProgressBar
             label={`${drill.name} result`}
             height={6}
@@ -59,3 +60,8 @@ export function DrillResultRow({ step }: { step: PlanStep }): ReactNode {
     </>
   );
 }
+
+// The margins align the bar with the row's text.
+const styles = StyleSheet.create({
+  bar: { marginLeft: 92, marginRight: 54, marginTop: -6, marginBottom: 12 },
+});

@@ -37,8 +37,8 @@ export function MinutesHero({
           <Text variant="largeTitle" color="onHero" maxFontSizeMultiplier={1.2}>
             {minutes} min
           </Text>
-          <Text variant="captionStrong" color="accent" numberOfLines={1}>
-            {formatCount(plan.items.length, 'drill')}
+          <Text variant="captionStrong" color="accent" maxFontSizeMultiplier={1.2}>
+            {formatCount(plan.items.length, 'drill')} · {plan.title}
           </Text>
         </Column>
         <IconButton

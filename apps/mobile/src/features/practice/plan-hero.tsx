@@ -13,6 +13,7 @@ interface PlanHeroProps {
   overline: string;
   /** Defaults to the plan's time and location. */
   subtitle?: string;
+  hasLocationPicture?: boolean;
   children?: ReactNode;
 }
 
@@ -20,6 +21,7 @@ export function PlanHero({
   plan,
   overline,
   subtitle = describePlanSetting(plan),
+  hasLocationPicture = true,
   children,
 }: PlanHeroProps): ReactNode {
   return (
@@ -36,7 +38,7 @@ export function PlanHero({
             {subtitle}
           </Text>
         </Column>
-        <LocationPicture location={plan.location} style={styles.picture} />
+        {hasLocationPicture && <LocationPicture location={plan.location} style={styles.picture} />}
       </Row>
       {children}
     </Card>

@@ -1,6 +1,5 @@
 import { countSkillDrills, formatBodyAreas, type PlanDraft } from '@golf/domain/practice';
 import { CATEGORIES, CATEGORY_LABELS, type Category, type PracticeLocation } from '@golf/domain/skills';
-import { compact } from 'es-toolkit/array/compact';
 import { difference } from 'es-toolkit/array/difference';
 import { xor } from 'es-toolkit/array/xor';
 import { router } from 'expo-router';
@@ -9,6 +8,7 @@ import type { ReactNode } from 'react';
 
 import {
   CategoryPicture,
+  Chip,
   IconTile,
   ListCard,
   ListRow,
@@ -44,12 +44,6 @@ interface PlannerFormProps {
 export function PlannerForm({ value, preview, onChange }: PlannerFormProps): ReactNode {
   const limitations = useActiveLimitations();
   const unavailableCategories = difference(CATEGORIES, filterCategoriesAt(CATEGORIES, value.location));
-  const hints = compact([
-    value.categories.length === 0 && `Choose none and your coach picks ${preview.title}.`,
-    unavailableCategories.length > 0 &&
-      `Pick another place for ${unavailableCategories.map((category) => CATEGORY_LABELS[category]).join(', ')}.`,
-  ]);
-  const clearAction = { label: 'Let coach pick', onPress: () => onChange({ ...value, categories: [] }) };
   const injuryTile = <IconTile icon={HeartPulse} />;
   return (
     <>
@@ -61,7 +55,17 @@ export function PlannerForm({ value, preview, onChange }: PlannerFormProps): Rea
           onChange({ ...value, location, categories: filterCategoriesAt(value.categories, location) })
         }
       />
-      <SectionHeader title="What to work on" action={value.categories.length > 0 ? clearAction : undefined} />
+      <Row justify="space-between" gap={4} canWrap>
+        <Text role="heading" variant="subheading">
+          What to work on
+        </Text>
+        <Chip
+          role="checkbox"
+          label="Coach’s pick"
+          isSelected={value.categories.length === 0}
+          onPress={() => onChange({ ...value, categories: [] })}
+        />
+      </Row>
       <Row gap={8} align="stretch" canWrap>
         {CATEGORIES.map((category) => (
           <PictureTile
@@ -76,9 +80,10 @@ export function PlannerForm({ value, preview, onChange }: PlannerFormProps): Rea
           />
         ))}
       </Row>
-      {hints.length > 0 && (
+      {unavailableCategories.length > 0 && (
         <Text variant="caption" color="textMuted">
-          {hints.join(' ')}
+          Pick another place for{' '}
+          {unavailableCategories.map((category) => CATEGORY_LABELS[category]).join(', ')}.
         </Text>
       )}
       <ListCard>

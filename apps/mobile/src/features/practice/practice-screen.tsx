@@ -22,15 +22,14 @@ interface PlanSectionProps {
   title: string;
   plans: PracticePlan[];
   today: string;
-  listPath: string;
 }
 
-function PlanSection({ title, plans, today, listPath }: PlanSectionProps): ReactNode {
+function PlanSection({ title, plans, today }: PlanSectionProps): ReactNode {
   if (plans.length === 0) return null;
   const listAction = {
     label: 'See all',
     accessibilityLabel: `See all: ${title}`,
-    onPress: () => router.push(listPath),
+    onPress: () => router.push('/plans'),
   };
   return (
     <>
@@ -66,18 +65,8 @@ export function PracticeScreen(): ReactNode {
       <PracticeWeekCard today={today} />
       <PracticeLinks />
       <TournamentCard />
-      <PlanSection
-        title="Planned"
-        plans={openPlans.filter((plan) => plan !== currentPlan)}
-        today={today}
-        listPath="/plans"
-      />
-      <PlanSection
-        title="Recent practice"
-        plans={finishedPlans}
-        today={today}
-        listPath="/plans?view=finished"
-      />
+      <PlanSection title="Planned" plans={openPlans.filter((plan) => plan !== currentPlan)} today={today} />
+      <PlanSection title="Recent practice" plans={finishedPlans} today={today} />
     </Screen>
   );
 }

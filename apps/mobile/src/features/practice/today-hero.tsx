@@ -45,7 +45,7 @@ interface TodayHeroProps {
 function TodayHero({ plan, logs, overline, primaryAction, secondaryAction }: TodayHeroProps): ReactNode {
   return (
     <>
-      <PlanHero plan={plan} overline={overline}>
+      <PlanHero plan={plan} overline={overline} hasLocationPicture={false}>
         <ScrollView
           horizontal
           showsHorizontalScrollIndicator={false}

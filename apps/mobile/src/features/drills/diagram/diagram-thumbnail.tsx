@@ -12,11 +12,11 @@ const DETAIL_SCALE = 1.7;
 
 /** The region of the canvas that holds the subject of each scene. */
 const CROPS: Record<DrillDiagram['scene'], [x: number, y: number, width: number]> = {
-  green: [30, 0, 304],
-  flight: [22, 0, 304],
-  hole: [22, 0, 304],
+  green: [24, 0, 304],
+  flight: [26, 0, 304],
+  hole: [32, 0, 304],
   impact: [50, 24, 265],
-  station: [56, 28, 259],
+  station: [46, 16, 278],
   golfer: [56, 20, 240],
   sheet: [48, 26, 256],
   sequence: [56, 24, 240],

@@ -3,7 +3,20 @@ import type { ReactNode } from 'react';
 
 import { GREEN_LAYOUTS } from './green-layouts.tsx';
 import { Cup } from './green-shapes.tsx';
-import { Arrow, Backdrop, Balls, Box, Fill, Oval, Shoe, Stroke, Tee, Zone, type Layer } from './shapes.tsx';
+import {
+  Arrow,
+  Backdrop,
+  Balls,
+  Box,
+  Fill,
+  Marker,
+  Oval,
+  Shoe,
+  Stroke,
+  Tee,
+  Zone,
+  type Layer,
+} from './shapes.tsx';
 
 /** An eye that looks at the line of the putt, at `x`. */
 function Gaze({ x }: { x: number }): ReactNode {
@@ -12,6 +25,15 @@ function Gaze({ x }: { x: number }): ReactNode {
       <Fill d={`M${x - 15} 148q15-17 30 0q-15 17-30 0z`} color="ball" />
       <Oval x={x} y={148} radius={5} color="ink" />
       <Arrow from={[x, 134]} to={[x, 118]} />
+    </>
+  );
+}
+
+function Coin({ radius }: { radius: number }): ReactNode {
+  return (
+    <>
+      <Oval x={276} y={100} radius={radius} color="aid" />
+      <Oval x={276} y={100} radius={radius * 0.65} color="sun" />
     </>
   );
 }
@@ -65,14 +87,7 @@ export const GREEN_LAYERS: Record<GreenPart, Layer> = {
   hole: { drawing: <Cup x={276} y={100} /> },
   ring: { drawing: <Zone x={276} y={100} radius={34} /> },
   outerRing: { drawing: <Zone x={276} y={100} radius={62} /> },
-  coin: {
-    drawing: (
-      <>
-        <Oval x={276} y={100} radius={7} color="aid" />
-        <Oval x={276} y={100} radius={4} color="sun" />
-      </>
-    ),
-  },
+  coin: { drawing: <Coin radius={7} />, thumbnail: <Coin radius={24} /> },
   mug: {
     drawing: (
       <>
@@ -96,12 +111,12 @@ export const GREEN_LAYERS: Record<GreenPart, Layer> = {
   },
   putter: {
     drawing: (
-      <>
-        <Fill d="M55 85v30h-6q-9-2-9-15t9-15z" color="steel" />
-        <Stroke d="M44 100h9" color="highlight" />
-        <Stroke d="M52 90l3-26" color="steel" width={3} />
-        <Stroke d="M55 65l2-17" color="grip" width={6} />
-      </>
+      <Marker x={55} y={100}>
+        <Fill d="M0-15v30h-6q-9-2-9-15t9-15z" color="steel" />
+        <Stroke d="M-11 0h9" color="highlight" />
+        <Stroke d="M-3-10l3-26" color="steel" width={3} />
+        <Stroke d="M0-35l2-17" color="grip" width={6} />
+      </Marker>
     ),
   },
   putterGate: {
@@ -134,6 +149,12 @@ export const GREEN_LAYERS: Record<GreenPart, Layer> = {
       <>
         <Box x={58} y={93} width={150} height={14} radius={2} color="chrome" />
         <Stroke d="M80 94v3m15-3v3m15-3v3m15-3v3m15-3v3m15-3v3m15-3v3m15-3v3m15-3v3" color="ink" width={1} />
+      </>
+    ),
+    thumbnail: (
+      <>
+        <Box x={58} y={78} width={160} height={44} color="sun" />
+        <Stroke d="M90 80v10m26-10v10m26-10v10m26-10v10m26-10v10" color="ink" width={3} />
       </>
     ),
   },

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Balls, Fill, Oval, StripedBackdrop, Trajectories, type PointListProps } from './shapes.tsx';
+import { Balls, Fill, Marker, Oval, StripedBackdrop, Trajectories, type PointListProps } from './shapes.tsx';
 
 export const GREEN_BACKDROP = (
   <>
@@ -11,10 +11,10 @@ export const GREEN_BACKDROP = (
 
 export function Cup({ x, y, radius = 11 }: { x: number; y: number; radius?: number }): ReactNode {
   return (
-    <>
-      <Oval x={x} y={y} radius={radius + 1.5} color="ball" opacity={0.85} />
-      <Oval x={x} y={y} radius={radius} color="ink" />
-    </>
+    <Marker x={x} y={y}>
+      <Oval x={0} y={0} radius={radius + 1.5} color="ball" opacity={0.85} />
+      <Oval x={0} y={0} radius={radius} color="ink" />
+    </Marker>
   );
 }
 

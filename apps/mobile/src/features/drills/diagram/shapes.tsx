@@ -201,7 +201,7 @@ export function Trajectories({ from, points }: PointListProps & { from: string }
 }
 
 /** Draws `children` with their origin at `x`, `y`, at the detail scale. */
-function Marker({ x, y, children }: PositionProps & { children: ReactNode }): ReactNode {
+export function Marker({ x, y, children }: PositionProps & { children: ReactNode }): ReactNode {
   return <G transform={`translate(${x} ${y}) scale(${use(DetailScaleContext)})`}>{children}</G>;
 }
 
