@@ -49,6 +49,24 @@ describe('listReplacementDrills', () => {
     });
   });
 
+  it('keeps a physical warm-up before full swings', () => {
+    const plan = buildPracticePlan(['hinge-and-turn', 'fairway-finder'], { location: 'range', minutes: 30 });
+
+    const drills = listReplacementDrills(plan, getItemAt(plan.items, 0), HEALTHY);
+
+    expect(new Set(drills.map(({ kind, intensity }) => kind === 'warmUp' && intensity > 0))).toEqual(
+      new Set([true]),
+    );
+  });
+
+  it('offers no swing in a plan without a physical warm-up', () => {
+    const plan = buildPracticePlan(['one-intention', 'see-the-shot'], { location: 'range', minutes: 30 });
+
+    const drills = listReplacementDrills(plan, getItemAt(plan.items, 1), HEALTHY);
+
+    expect(drills.filter(({ kind, intensity }) => kind !== 'warmUp' && intensity >= 2)).toEqual([]);
+  });
+
   it('offers only drills that keep the plan valid', () => {
     const plans = listReplacementDrills(PUTTING_PLAN, item, HEALTHY).map((drill) => ({
       ...PUTTING_PLAN,

@@ -6,7 +6,7 @@ import type { Category, Level } from '../skills/index.ts';
 import type { DrillLog } from './drill-log.ts';
 import type { PlanDraft } from './practice-plan.ts';
 
-function listPlanDrills({ items }: PlanDraft): Drill[] {
+export function listPlanDrills({ items }: PlanDraft): Drill[] {
   return items.flatMap((item) => findDrill(item.drillId) ?? []);
 }
 

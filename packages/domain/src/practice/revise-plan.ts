@@ -8,10 +8,11 @@ import {
   type Drill,
   type DrillConstraints,
 } from '../drills/index.ts';
-import { listFocusCategories } from './plan-summary.ts';
+import { listFocusCategories, listPlanDrills } from './plan-summary.ts';
 import { sumMinutes, type PlanDraft, type PlanItem } from './practice-plan.ts';
 import { rankDrills } from './rank-drills.ts';
 import { formatBodyAreas } from './safety-note.ts';
+import { isWarmedUp } from './select-drills.ts';
 
 type GolferConstraints = Omit<DrillConstraints, 'location'>;
 
@@ -31,10 +32,17 @@ export function listReplacementDrills(
       ? RECOVERY_ITEMS.filter((drill) => isDrillEligible(drill, request))
       : [];
   const availableMinutes = plan.minutes - sumMinutes(plan.items) + item.minutes;
-  const candidates = [...rankDrills(request), ...recoveryItems].filter(
-    (drill) => drill.minutes <= availableMinutes && !plan.items.some(({ drillId }) => drillId === drill.id),
+  const otherDrills = listPlanDrills(plan).filter(
+    (drill) => drill !== current && isDrillEligible(drill, request),
   );
-
+  // A plan that was saved without a warm-up, such as a single drill, does not need one after a swap.
+  const needsWarmUp = current !== undefined && isWarmedUp([...otherDrills, current]);
+  const candidates = [...rankDrills(request), ...recoveryItems].filter(
+    (drill) =>
+      drill.minutes <= availableMinutes &&
+      !plan.items.some(({ drillId }) => drillId === drill.id) &&
+      (!needsWarmUp || isWarmedUp([...otherDrills, drill])),
+  );
   const relatedCategories = current?.kind === 'warmUp' ? listFocusCategories(plan) : [current?.category];
 
   function getSimilarityRank(drill: Drill): number {

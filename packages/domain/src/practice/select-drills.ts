@@ -20,6 +20,10 @@ function isSwingWarmUp(drill: Drill): boolean {
   return drill.kind === 'warmUp' && drill.contraindications.includes('hip');
 }
 
+export function isWarmedUp(drills: readonly Drill[]): boolean {
+  return drills.some(isSwingWarmUp) || !drills.some(isSwing);
+}
+
 /** Appends the first new entry of `candidates` that keeps `selection` within `maxMinutes` and is warmed up for. */
 function appendDrill(
   selection: readonly Drill[],
