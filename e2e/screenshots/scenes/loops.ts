@@ -75,10 +75,6 @@ export const scenes: Scenes = {
   'loops--list': (context) => openDemo(context, '/loops'),
   'loops--first-use': (context) => openBeginner(context, '/loops'),
   'loops--beginner-home': (context) => openBeginner(context, '/'),
-  async 'loops--home-card'(context) {
-    await openDemo(context, '/');
-    await scrollToText(context, 'Break 90');
-  },
   'starter--path': (context) => openBeginner(context, '/loops/starter', 3),
   'starter--lesson': (context) => openBeginner(context, '/loops/starter/grip'),
   'starter--complete': (context) => openBeginner(context, '/loops/starter/tee-shots', 7),

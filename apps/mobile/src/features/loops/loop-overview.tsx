@@ -18,7 +18,7 @@ import {
   Text,
 } from '../../ui/index.ts';
 import { InjuryHoldNotice } from './injury-hold-notice.tsx';
-import { describeCompletions } from './loop-card.tsx';
+import { describeCompletions } from './describe-completions.ts';
 import { LoopMedal } from './loop-medal.tsx';
 import { LoopPath, type PathStep } from './path/loop-path.tsx';
 import { StepBar } from './step-bar.tsx';

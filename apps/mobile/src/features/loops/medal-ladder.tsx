@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Column, createThemedStyles, Row, Text, Touchable, useIsShortWindow } from '../../ui/index.ts';
-import { describeCompletions } from './loop-card.tsx';
+import { describeCompletions } from './describe-completions.ts';
 import { LoopMedal } from './loop-medal.tsx';
 import type { LoopSummary } from './use-loops.ts';
 

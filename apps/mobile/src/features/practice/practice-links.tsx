@@ -9,7 +9,7 @@ import { Column, Contours, createThemedStyles, Row } from '../../ui/index.ts';
 import { DiagramThumbnail } from '../drills/diagram/diagram-thumbnail.tsx';
 import { GalleryTile } from '../drills/gallery-tile.tsx';
 import { useActiveLimitations } from '../limitations/use-active-limitations.ts';
-import { describeCompletions } from '../loops/loop-card.tsx';
+import { describeCompletions } from '../loops/describe-completions.ts';
 import { LoopMedal } from '../loops/loop-medal.tsx';
 import { useLoopSummaries } from '../loops/use-loops.ts';
 import { TopicIllustration } from '../rules/illustrations/topic-illustration.tsx';

@@ -8,7 +8,7 @@ import Animated, { ZoomIn } from 'react-native-reanimated';
 import { Badge, Card, CoachAvatar, Column, IconTile, Row, Text } from '../../../ui/index.ts';
 import { useProfile } from '../../profile/use-profile.ts';
 import { Confetti } from '../confetti.tsx';
-import { describeCompletions } from '../loop-card.tsx';
+import { describeCompletions } from '../describe-completions.ts';
 import { LoopMedal } from '../loop-medal.tsx';
 import { StepBar } from '../step-bar.tsx';
 import { useChallengerProgress } from '../use-loops.ts';
