@@ -1,7 +1,6 @@
 import { computePracticeMonths, drillLogType, sumMinutes } from '@golf/domain/practice';
+import { formatDate } from '@golf/domain/primitives';
 import { CATEGORIES, CATEGORY_LABELS } from '@golf/domain/skills';
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -43,7 +42,7 @@ export function PracticeTimeHero(): ReactNode {
             gap={3}
             accessible
             role="img"
-            aria-label={`${format(parseISO(date), 'MMMM')}, ${minutes} minutes`}
+            aria-label={`${formatDate(date, 'monthAndYear')}, ${minutes} minutes`}
           >
             <Text variant="captionStrong" color="onHero" align="center" maxFontSizeMultiplier={1.2}>
               {minutes}
@@ -59,7 +58,7 @@ export function PracticeTimeHero(): ReactNode {
               })}
             </Column>
             <Text variant="micro" color="onHeroMuted" align="center" maxFontSizeMultiplier={1.2}>
-              {format(parseISO(date), 'MMM')}
+              {formatDate(date, 'shortMonth')}
             </Text>
           </Column>
         ))}

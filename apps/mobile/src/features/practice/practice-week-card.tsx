@@ -1,7 +1,5 @@
 import { computePracticeWeek, drillLogType, sumMinutes } from '@golf/domain/practice';
-import { formatCount } from '@golf/domain/primitives';
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
+import { formatCount, formatDate } from '@golf/domain/primitives';
 import type { ReactNode } from 'react';
 
 import { useDocuments } from '../../sync/hooks.ts';
@@ -29,7 +27,7 @@ export function PracticeWeekCard({ today }: { today: string }): ReactNode {
         {days.map(({ date, minutes }) => (
           <Column key={date} align="center" gap={4}>
             <ProgressRing
-              label={`${format(parseISO(date), 'EEEE')}, ${formatCount(minutes, 'minute')}`}
+              label={`${formatDate(date, 'weekday')}, ${formatCount(minutes, 'minute')}`}
               fraction={Math.min(1, minutes / practiceMinutes)}
               size={38}
             >
@@ -45,7 +43,7 @@ export function PracticeWeekCard({ today }: { today: string }): ReactNode {
               color={date === today ? 'text' : 'textMuted'}
               maxFontSizeMultiplier={1.15}
             >
-              {date === today ? 'Today' : format(parseISO(date), 'EEE')}
+              {date === today ? 'Today' : formatDate(date, 'shortWeekday')}
             </Text>
           </Column>
         ))}

@@ -1,5 +1,4 @@
-import { addCalendarDays } from '@golf/domain/primitives';
-import { format } from 'date-fns/format';
+import { addCalendarDays, formatDate } from '@golf/domain/primitives';
 import { parseISO } from 'date-fns/parseISO';
 import { range } from 'es-toolkit/math/range';
 import type { ReactNode } from 'react';
@@ -36,10 +35,10 @@ export function WeekStrip({ today, value, plannedDates, onChange }: WeekStripPro
             onPress={() => onChange(date)}
           >
             <Text variant="micro" color={isSelected ? 'onPrimary' : 'textMuted'} maxFontSizeMultiplier={1.2}>
-              {date === today ? 'Today' : format(parseISO(date), 'EEE')}
+              {date === today ? 'Today' : formatDate(date, 'shortWeekday')}
             </Text>
             <Text variant="heading" color={isSelected ? 'onPrimary' : 'text'} maxFontSizeMultiplier={1.2}>
-              {format(parseISO(date), 'd')}
+              {parseISO(date).getDate()}
             </Text>
             {hasOtherPlan && <View style={styles.dot} />}
           </Touchable>
