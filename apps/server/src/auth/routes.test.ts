@@ -108,6 +108,24 @@ describe('sign-in codes', () => {
 
     expect([response.statusCode, response.json().code]).toEqual([503, 'mailUnavailable']);
   });
+
+  it('sends a code after five requests have failed in a mail outage', async () => {
+    const email = 'flo@example.com';
+    const sendMail = vi.spyOn(server.mailer, 'sendMail').mockRejectedValue(new Error('connection refused'));
+    for (let count = 0; count < 5; count += 1) await server.callEndpoint(requestCodeEndpoint, { email });
+    sendMail.mockRestore();
+
+    expect(await getVerificationStatus(await requestCode(email))).toBe(200);
+  });
+
+  it('keeps the earlier code when the next mail fails', async () => {
+    const credentials = await requestCode();
+    vi.spyOn(server.mailer, 'sendMail').mockRejectedValueOnce(new Error('connection refused'));
+
+    await server.callEndpoint(requestCodeEndpoint, { email: credentials.email });
+
+    expect(await getVerificationStatus(credentials)).toBe(200);
+  });
 });
 
 describe('sessions', () => {

@@ -5,7 +5,7 @@ import { and, eq, gt, lt, sql } from 'drizzle-orm';
 
 import type { ServerDependencies } from '../context.ts';
 import { HttpError } from '../http/errors.ts';
-import { enforceRateLimit, type RateLimit } from '../http/rate-limit.ts';
+import { enforceRateLimit, refundRateLimit, type RateLimit } from '../http/rate-limit.ts';
 import { createSignature } from '../http/signature.ts';
 import { signInCodes } from './tables.ts';
 
@@ -25,14 +25,6 @@ export async function sendSignInCode(
   await enforceRateLimit(dependencies, REQUESTS_PER_EMAIL, email);
 
   const code = String(randomInt(1_000_000)).padStart(6, '0');
-  const row = {
-    email,
-    codeHash: createSignature(settings.secretKey, ['signInCode', email, code]),
-    attemptCount: 0,
-    expiresAt: new Date(clock.getNow().getTime() + CODE_LIFETIME_MINUTES * MINUTE_MS).toISOString(),
-  };
-  await database.insert(signInCodes).values(row).onConflictDoUpdate({ target: signInCodes.email, set: row });
-
   try {
     await mailer.sendMail({
       to: email,
@@ -41,12 +33,22 @@ export async function sendSignInCode(
     });
   } catch (error) {
     logger.error({ err: error }, 'sign-in mail failed');
+    // Retries during an outage must not lock the golfer out after it. No code is stored, so no guess is gained.
+    await refundRateLimit(dependencies, REQUESTS_PER_EMAIL, email);
     throw new HttpError(
       503,
       'mailUnavailable',
       'We couldn’t send the email. Check the address and try again in a minute.',
     );
   }
+
+  const row = {
+    email,
+    codeHash: createSignature(settings.secretKey, ['signInCode', email, code]),
+    attemptCount: 0,
+    expiresAt: new Date(clock.getNow().getTime() + CODE_LIFETIME_MINUTES * MINUTE_MS).toISOString(),
+  };
+  await database.insert(signInCodes).values(row).onConflictDoUpdate({ target: signInCodes.email, set: row });
 }
 
 /** Deletes the code for `email` when it equals `code`, and throws a 400 error otherwise. */

@@ -1,5 +1,5 @@
 import { formatCount, getItemAt, MINUTE_MS } from '@golf/domain/primitives';
-import { sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
 import type { ServerDependencies } from '../context.ts';
 import { HttpError } from './errors.ts';
@@ -12,18 +12,24 @@ export interface RateLimit {
   windowMs: number;
 }
 
+type RateLimitContext = Pick<ServerDependencies, 'database' | 'clock' | 'settings'>;
+
+function getKeyHash({ settings }: RateLimitContext, limit: RateLimit, subject: string): string {
+  return createSignature(settings.secretKey, ['rateLimit', limit.name, subject]);
+}
+
 /** Counts one request by `subject` across all server instances, and throws a 429 error beyond `limit`. */
 export async function enforceRateLimit(
-  { database, clock, settings }: Pick<ServerDependencies, 'database' | 'clock' | 'settings'>,
+  context: RateLimitContext,
   limit: RateLimit,
   subject: string,
 ): Promise<void> {
-  const now = clock.getNow();
+  const now = context.clock.getNow();
   const isExpired = sql`${rateLimits.expiresAt} <= ${now.toISOString()}`;
-  const rows = await database
+  const rows = await context.database
     .insert(rateLimits)
     .values({
-      keyHash: createSignature(settings.secretKey, ['rateLimit', limit.name, subject]),
+      keyHash: getKeyHash(context, limit, subject),
       requestCount: 1,
       expiresAt: new Date(now.getTime() + limit.windowMs).toISOString(),
     })
@@ -43,4 +49,16 @@ export async function enforceRateLimit(
     'rateLimited',
     `That’s too many tries for now. Try again in ${formatCount(waitMinutes, 'minute')}.`,
   );
+}
+
+/** Subtracts a request by `subject` that was counted and then failed on the server's side. */
+export async function refundRateLimit(
+  context: RateLimitContext,
+  limit: RateLimit,
+  subject: string,
+): Promise<void> {
+  await context.database
+    .update(rateLimits)
+    .set({ requestCount: sql`${rateLimits.requestCount} - 1` })
+    .where(eq(rateLimits.keyHash, getKeyHash(context, limit, subject)));
 }
