@@ -12,10 +12,9 @@ import { addEndpoint } from '@golf/server/src/http/endpoints';
 import { openJobQueue } from '@golf/server/src/jobs/job-queue';
 import { createLogger } from '@golf/server/src/logger';
 import { createDiskMediaStore } from '@golf/server/src/media/media-store';
-import { createRepositories } from '@golf/server/src/repositories';
+import { createJobContext } from '@golf/server/src/repositories';
 import { startWorker } from '@golf/server/src/start-worker';
 import { analyzeSwingInThread } from '@golf/server/src/swings/analyze-in-thread';
-import { createDocumentStore } from '@golf/server/src/sync/document-store';
 import { climateWeatherSource } from '@golf/server/src/weather/weather-source';
 import { createFakePushSender } from '@golf/server/test/fake-push-sender';
 import { fakeTranscriber } from '@golf/server/test/fake-coach-model';
@@ -70,9 +69,8 @@ async function openDevDependencies({
 export async function buildDevServer(options: DevServerOptions): Promise<DevServer> {
   const dependencies = await openDevDependencies(options);
   const context: RouteContext = {
-    ...dependencies,
+    ...createJobContext(dependencies),
     authenticator: createAuthenticator(dependencies),
-    documentStore: createDocumentStore(dependencies, createRepositories(dependencies)),
   };
   const app = await buildServer(dependencies);
   await app.register(cors, {

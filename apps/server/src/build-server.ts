@@ -22,10 +22,9 @@ import { registerMediaRoutes } from './media/routes.ts';
 import { registerMembershipRoutes } from './membership/routes.ts';
 import { registerPushRoutes } from './push/routes.ts';
 import { registerReminderRoutes } from './reminders/routes.ts';
-import { createRepositories } from './repositories.ts';
+import { createJobContext } from './repositories.ts';
 import { registerStrategyRoutes } from './strategy/routes.ts';
 import { CHANGE_CHANNEL } from './sync/change-notifications.ts';
-import { createDocumentStore } from './sync/document-store.ts';
 import { registerSyncRoutes } from './sync/routes.ts';
 import { createSocketRegistry } from './sync/socket-registry.ts';
 import { MAX_SOCKET_MESSAGE_BYTES, registerSocketRoute } from './sync/socket-route.ts';
@@ -51,9 +50,8 @@ function registerRoutes(app: FastifyInstance, context: RouteContext): void {
 export async function buildServer(dependencies: ServerDependencies): Promise<FastifyInstance> {
   const { settings, database, logger } = dependencies;
   const authenticator = createAuthenticator(dependencies);
-  const documentStore = createDocumentStore(dependencies, createRepositories(dependencies));
   const socketRegistry = createSocketRegistry();
-  const context: RouteContext = { ...dependencies, authenticator, documentStore };
+  const context: RouteContext = { ...createJobContext(dependencies), authenticator };
 
   const loggerInstance: FastifyBaseLogger = logger;
   const app = Fastify({

@@ -1,5 +1,5 @@
 import { chatMessageRepository } from './coach/repositories.ts';
-import type { ServerDependencies } from './context.ts';
+import type { JobContext, ServerDependencies } from './context.ts';
 import { createCourseCardRepository } from './courses/repositories.ts';
 import { friendshipRepository } from './friends/friendship-repository.ts';
 import { createHistoryEntryRepository } from './history/repositories.ts';
@@ -12,11 +12,12 @@ import { bagRepository, courseLayoutRepository, gamePlanRepository } from './str
 import { createRoundRepositories } from './rounds/repositories.ts';
 import { rulesAnswerRepository } from './rules/repositories.ts';
 import { createSwingAnalysisRepository } from './swings/repositories.ts';
+import { createDocumentStore } from './sync/document-store.ts';
 import type { DocumentRepository } from './sync/repository.ts';
 import { tournamentRepository } from './tournaments/repositories.ts';
 
 /** Returns one repository for each entry of the domain's `DOCUMENT_TYPES`. */
-export function createRepositories(dependencies: ServerDependencies): DocumentRepository[] {
+function createRepositories(dependencies: ServerDependencies): DocumentRepository[] {
   return [
     bagRepository,
     chatMessageRepository,
@@ -38,4 +39,12 @@ export function createRepositories(dependencies: ServerDependencies): DocumentRe
     tournamentRepository,
     ...createRoundRepositories(dependencies),
   ];
+}
+
+/** Returns `dependencies` with a document store over every repository. */
+export function createJobContext(dependencies: ServerDependencies): JobContext {
+  return {
+    ...dependencies,
+    documentStore: createDocumentStore(dependencies, createRepositories(dependencies)),
+  };
 }

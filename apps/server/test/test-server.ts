@@ -5,8 +5,8 @@ import type { FastifyInstance, LightMyRequestResponse } from 'fastify';
 
 import { buildServer } from '../src/build-server.ts';
 import { closeDependencies } from '../src/dependencies.ts';
-import { createRepositories } from '../src/repositories.ts';
-import { createDocumentStore, type DocumentStore } from '../src/sync/document-store.ts';
+import { createJobContext } from '../src/repositories.ts';
+import type { DocumentStore } from '../src/sync/document-store.ts';
 import { createTemporaryDatabase } from './temporary-database.ts';
 import { getMediaDirectory, openTestDependencies, type TestDependencies } from './test-dependencies.ts';
 
@@ -28,7 +28,7 @@ export async function startServerInstance(databaseUrl: string): Promise<TestServ
     app,
     url: await app.listen({ host: '127.0.0.1', port: 0 }),
     databaseUrl,
-    documentStore: createDocumentStore(dependencies, createRepositories(dependencies)),
+    documentStore: createJobContext(dependencies).documentStore,
     callEndpoint: ({ path }, body, caller) =>
       app.inject({
         method: 'POST',
