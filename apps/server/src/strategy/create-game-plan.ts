@@ -17,6 +17,7 @@ import {
   generateGamePlan,
   getCourseLayoutId,
   getGamePlanId,
+  MAX_HISTORY_ROUND_COUNT,
   planHoles,
   type GamePlan,
   type GamePlanRequest,
@@ -24,9 +25,6 @@ import {
 
 import type { JobContext } from '../context.ts';
 import { HttpError } from '../http/errors.ts';
-
-/** Enough for the recent trends and for a season's visits to one course. */
-const MAX_HISTORY_ROUND_COUNT = 60;
 
 /** Releases the event loop after each hole, so that live scores do not wait for the whole plan. */
 async function generateHoleByHole(request: GamePlanRequest): Promise<ReturnType<typeof generateGamePlan>> {
