@@ -38,7 +38,7 @@ export const scenes: Scenes = {
   },
   async 'not-synced--score-conflict'(context) {
     await enterRejectedScore(context, 'conflict', 'Bob entered their own 4 on hole 1, so theirs stands.');
-    await context.page.getByRole('button', { name: 'OK' }).waitFor();
+    await context.page.getByRole('button', { name: 'OK', exact: true }).waitFor();
   },
   async 'home--update-needed'({ page, server }) {
     await page.route(
