@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { RecapTranscriber } from '../features/coaching-inputs/pending-transcripts.tsx';
 import { FriendLinkOpener } from '../features/friends/friend-link-opener.tsx';
 import { LiveRoundReopener } from '../features/live-round/live-round-reopener.tsx';
 import { NotificationHandler } from '../features/notifications/notification-handler.tsx';
@@ -15,6 +16,7 @@ export function MemberLayout(): ReactNode {
       <LiveRoundReopener />
       <FriendLinkOpener />
       <NotificationHandler />
+      <RecapTranscriber />
       <ReminderScheduler />
     </>
   );
