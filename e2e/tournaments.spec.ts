@@ -49,6 +49,19 @@ test('starts a rehearsal from the list as a real practice plan', async ({ page, 
     .toMatchObject([{ source: 'tournament', sourceId: tournamentId, title: 'Rehearse holes 3 and 7' }]);
 });
 
+test('names the clubs of each hole in a started rehearsal', async ({ page, server }) => {
+  const { golfer, homeCard } = await createCourseGolfer(server);
+  await seedBagAndLayouts(golfer, homeCard);
+  const tournamentId = await seedTournament(server, golfer, homeCard, { daysToGo: 2 });
+  await openApp(page, golfer, `/tournaments/${tournamentId}`);
+
+  await tapButton(page, 'Start session');
+
+  await expect
+    .poll(async () => (await golfer.listDocuments(practicePlanType))[0]?.items.at(-1)?.reason)
+    .toMatch(/^Hole 3: 6 iron .* Hole 7: driver /);
+});
+
 test('sets up the round of the event from its tees', async ({ page, server }) => {
   const { golfer, homeCard } = await createCourseGolfer(server);
   const today = toCalendarDate(server.clock.getNow());

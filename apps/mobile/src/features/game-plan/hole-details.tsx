@@ -81,13 +81,13 @@ function TeeShotCard({ hole }: { hole: HolePlan }): ReactNode {
         </Text>
       </Column>
       {options.some(({ hazardChance }) => hazardChance > 0) && (
-        <Row canWrap>
+        <Row gap={8} canWrap>
           {options.map(({ clubId, hazardChance }) => (
-            <Row key={clubId} gap={8} style={{ flexGrow: 1 }}>
+            <Row key={clubId} gap={6} style={{ flexGrow: 1 }}>
               <ProgressRing
                 label={`Trouble with ${CLUBS[clubId].label}`}
                 fraction={hazardChance}
-                size={52}
+                size={48}
                 strokeWidth={5}
                 color={colors.danger}
               >

@@ -1,5 +1,5 @@
 import { formatDistance, getItemAt } from '@golf/domain/primitives';
-import { AIM_LABELS, getStrategyLine, type HolePlan } from '@golf/domain/strategy';
+import { AIM_LABELS, type HolePlan } from '@golf/domain/strategy';
 import { chunk } from 'es-toolkit/array/chunk';
 import { sumBy } from 'es-toolkit/math/sumBy';
 import type { ReactNode } from 'react';
@@ -38,7 +38,6 @@ export function RouteList({ holes, onSelect }: RouteListProps): ReactNode {
       {nine.map((hole, index) => (
         <Touchable
           key={index}
-          aria-label={`Target ${hole.targetScore} on hole ${hole.holeNumber}, par ${hole.par}. ${getStrategyLine(hole)}`}
           style={styles.row}
           onPress={() => onSelect(nineIndex * HOLES_PER_NINE + index)}
         >
@@ -52,7 +51,7 @@ export function RouteList({ holes, onSelect }: RouteListProps): ReactNode {
             </Text>
           </Column>
           <Text
-            variant="heading"
+            aria-label={`Target ${hole.targetScore}`} variant="heading"
             color="primary"
             align="right"
             maxFontSizeMultiplier={1}

@@ -22,11 +22,11 @@ interface RouteStripProps {
 export function RouteStrip({ hole, scaleYards = hole.lengthYards }: RouteStripProps): ReactNode {
   const styles = useStyles();
   return (
-    <Row aria-hidden gap={2} style={{ width: `${(100 * hole.lengthYards) / scaleYards}%`, minWidth: 64 }}>
+    <Row gap={2} style={{ width: `${(100 * hole.lengthYards) / scaleYards}%`, minWidth: 64 }}>
       {hole.shots.map(({ clubId, distanceYards }, index) => (
         <View key={index} style={[styles.shot, index === 0 && styles.teeShot, { flex: distanceYards }]}>
           <Text
-            variant="micro"
+            aria-label={CLUBS[clubId].label} variant="micro"
             color={index === 0 ? 'onPrimary' : 'primary'}
             numberOfLines={1}
             maxFontSizeMultiplier={1}

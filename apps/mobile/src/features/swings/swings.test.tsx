@@ -42,6 +42,23 @@ describe('Swing Capture', () => {
   });
 });
 
+describe('Your swings', () => {
+  it('says that a shrinking fault is improving', async () => {
+    const earlier = buildSwing({
+      id: crypto.randomUUID(),
+      createdAt: '2026-04-01T09:00:00.000Z',
+      result: buildSwingResult([buildMeasurement('earlyExtension', 38)]),
+    });
+
+    await renderApp({
+      url: '/swings',
+      documents: [earlier, buildSwing()].map((swing) => [swingAnalysisType, swing]),
+    });
+
+    expect(await screen.findByRole('heading', { name: 'Improving' })).toBeOnTheScreen();
+  });
+});
+
 describe('Swing Result', () => {
   it('opens on the frame of the main fault', async () => {
     await renderSwing({ view: 'faceOn', result: buildSwingResult([buildMeasurement('sway', 20)]) });
