@@ -96,7 +96,9 @@ function ClubsScreen({ bag: { clubs }, onStartOver }: { bag: Bag; onStartOver():
       <Sheet isOpen={isAdding} title="Add a club" onClose={() => setIsAdding(false)}>
         <Row gap={8} canWrap>
           {missingClubIds.map((clubId) => (
-            <Chip key={clubId} icon={Plus} label={CLUBS[clubId].label} onPress={() => addClub(clubId)} />
+            <Column key={clubId} style={{ flexGrow: 1, minWidth: '30%' }}>
+              <Chip label={CLUBS[clubId].label} onPress={() => addClub(clubId)} />
+            </Column>
           ))}
         </Row>
       </Sheet>

@@ -37,10 +37,7 @@ export function FirstPlan({ round, player, hasPlayStarted }: FirstPlanProps): Re
     );
   if (error instanceof ConnectionError)
     return (
-      <OfflineState
-        message="A new game plan needs a signal. You can play without one, and scoring works offline."
-        onRetry={generatePlan}
-      />
+      <OfflineState message="A new plan needs a signal. Scoring works without one." onRetry={generatePlan} />
     );
   if (error) return <ErrorState message={getErrorMessage(error)} onRetry={generatePlan} />;
   if (!isIdle || !hasPlayStarted) return <PlanningCard round={round} player={player} />;

@@ -99,8 +99,8 @@ export function HolePage({
               </Row>
             )}
           </Row>
-          <Row justify={onEditLayout ? 'space-between' : 'flex-end'}>
-            {onEditLayout && <MapButton icon={PencilLine} label="Edit the layout" onPress={onEditLayout} />}
+          {onEditLayout && <MapButton icon={PencilLine} label="Edit the layout" onPress={onEditLayout} />}
+          <Row justify="flex-end" style={{ marginTop: 'auto' }}>
             <MapButton
               icon={ChevronDown}
               label="Show the details"
@@ -127,7 +127,7 @@ const useStyles = createThemedStyles((colors) => ({
   map: {
     flexGrow: 1,
     minHeight: MIN_MAP_HEIGHT,
-    justifyContent: 'space-between',
+    gap: 8,
     paddingHorizontal: SCREEN_MARGIN,
     paddingTop: 8,
     paddingBottom: PANEL_OVERLAP + 12,

@@ -5,8 +5,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Card, CategoryPicture, CoachAvatar, Column, RADIUS, Row, Text, useTheme } from '../../ui/index.ts';
-import { HoleBars } from '../hole-map/hole-bars.tsx';
 import { useProfile } from '../profile/use-profile.ts';
+import { HoleBars } from './hole-bars.tsx';
 
 /** The subject of each key that rests on one figure, and so has a picture instead of a chart. */
 const PICTURE_CATEGORIES: Partial<Record<RoundKey['kind'], Category>> = {
@@ -63,7 +63,6 @@ function KeyChart({
   const keyColor = kind === 'hardHoles' ? 'danger' : 'positive';
   return (
     <HoleBars
-      height={44}
       bars={holes.map(({ holeNumber, expectedStrokes, par }) => ({
         holeNumber,
         value: expectedStrokes - par,

@@ -51,7 +51,8 @@ export function RouteList({ holes, onSelect }: RouteListProps): ReactNode {
             </Text>
           </Column>
           <Text
-            aria-label={`Target ${hole.targetScore}`} variant="heading"
+            aria-label={`Target ${hole.targetScore}`}
+            variant="heading"
             color="primary"
             align="right"
             maxFontSizeMultiplier={1}

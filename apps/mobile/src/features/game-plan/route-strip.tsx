@@ -26,7 +26,8 @@ export function RouteStrip({ hole, scaleYards = hole.lengthYards }: RouteStripPr
       {hole.shots.map(({ clubId, distanceYards }, index) => (
         <View key={index} style={[styles.shot, index === 0 && styles.teeShot, { flex: distanceYards }]}>
           <Text
-            aria-label={CLUBS[clubId].label} variant="micro"
+            aria-label={CLUBS[clubId].label}
+            variant="micro"
             color={index === 0 ? 'onPrimary' : 'primary'}
             numberOfLines={1}
             maxFontSizeMultiplier={1}

@@ -44,7 +44,7 @@ const TAB_OPTIONS = [
 ] as const;
 const TAB_CONTROLS = { shape: ShapeControls, hazards: HazardControls, green: GreenControls };
 /** Shares of the window's height. The map also takes any height that the controls leave. */
-const MIN_MAP_SHARES = { short: 0.27, tall: 0.37 };
+const MIN_MAP_SHARES = { short: 0.235, tall: 0.37 };
 
 type EditorParams = { courseCardId: string; holeNumber?: string; teeSetId?: string; roundId?: string };
 

@@ -55,6 +55,6 @@ export function AnalysisFailure({
           { label: 'Try again', onPress: () => requireMembership(retryClip) },
           { label: 'Use another clip', onPress: openCapture },
         ]
-      : [{ label: 'Try again with a new clip', onPress: openCapture }];
+      : [{ label: 'Try a new clip', onPress: openCapture }];
   return <EmptyState illustration="bunker" {...texts} actions={[...retryActions, PAIN_POINTS_ACTION]} />;
 }

@@ -1,4 +1,4 @@
-import { format } from 'date-fns/format';
+import { formatDate } from '@golf/domain/primitives';
 import { parseISO } from 'date-fns/parseISO';
 import type { ReactNode } from 'react';
 
@@ -8,12 +8,12 @@ const TILE_SIZE = 46;
 
 interface DateTileProps {
   date: string;
-  caption: 'weekday' | 'month';
-  tone?: Tone;
+  caption?: 'month';
+  tone: Tone;
 }
 
 /** A calendar leaf for the `YYYY-MM-DD` day `date`. */
-export function DateTile({ date, caption, tone = 'positive' }: DateTileProps): ReactNode {
+export function DateTile({ date, tone }: DateTileProps): ReactNode {
   const { colors } = useTheme();
   const { background, content } = TONE_COLORS[tone];
   const day = parseISO(date);
@@ -24,7 +24,7 @@ export function DateTile({ date, caption, tone = 'positive' }: DateTileProps): R
       style={{ width: TILE_SIZE, height: TILE_SIZE, borderRadius: 14, backgroundColor: colors[background] }}
     >
       <Text variant="micro" color={content} maxFontSizeMultiplier={1}>
-        {format(day, caption === 'weekday' ? 'EEE' : 'MMM')}
+        {formatDate(day, 'shortMonth')}
       </Text>
       <Text variant="subheading" color={content} maxFontSizeMultiplier={1} style={{ marginTop: -2 }}>
         {day.getDate()}

@@ -1,6 +1,5 @@
 import { formatDate, getItemAt } from '@golf/domain/primitives';
 import { PREP_PHASE_TEXTS, type PrepDay, type PrepPhase } from '@golf/domain/tournaments';
-import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { chunk } from 'es-toolkit/array/chunk';
 import { compact } from 'es-toolkit/array/compact';
@@ -49,7 +48,7 @@ function DayMark({ day, isSelected }: { day: PrepDay; isSelected: boolean }): Re
             color={hasSession ? 'onAccent' : 'onHeroMuted'}
             maxFontSizeMultiplier={1.15}
           >
-            {format(date, date.getDate() === 1 ? 'MMM' : 'd')}
+            {date.getDate() === 1 ? formatDate(date, 'shortMonth') : date.getDate()}
           </Text>
         )}
       </View>

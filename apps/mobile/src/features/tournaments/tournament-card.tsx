@@ -67,7 +67,7 @@ export function UpcomingTournamentCard({ tournament, isFeatured }: UpcomingTourn
   return (
     <Card onPress={openTournament}>
       <Row gap={12}>
-        <DateTile date={tournament.date} caption="month" tone="accent" />
+        <DateTile date={tournament.date} tone="accent" />
         <Column flex={1}>
           <Text variant="overline" color="textMuted" numberOfLines={2}>
             {tournament.name}

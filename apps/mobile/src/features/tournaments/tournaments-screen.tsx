@@ -49,7 +49,7 @@ function PastTournamentRow({ tournament, today }: { tournament: Tournament; toda
     <ListRow
       title={tournament.name}
       subtitle={`${formatEventDate(tournament.date, today)}${score ? '' : ' · No score'}`}
-      leading={<DateTile date={tournament.date} caption="month" tone="neutral" />}
+      leading={<DateTile date={tournament.date} tone="neutral" />}
       trailing={result}
       onPress={() => router.push(`/tournaments/${tournament.id}`)}
     />

@@ -7,10 +7,12 @@ import {
   Column,
   createThemedStyles,
   FONT_FAMILIES,
+  MIN_TARGET_SIZE,
   RADIUS,
   Row,
   Text,
   Touchable,
+  useIsShortWindow,
   useTheme,
 } from '../../../ui/index.ts';
 
@@ -34,7 +36,7 @@ function ClubHead({ club, isSelected }: { club: SwingClub; isSelected: boolean }
   const { outline, stamp } = CLUB_HEADS[club];
   const headColor = isSelected ? colors.primary : colors.textMuted;
   return (
-    <View aria-hidden style={{ flexGrow: 1, minHeight: 36, maxHeight: 56 }}>
+    <View aria-hidden style={{ flexGrow: 1, minHeight: 36, maxHeight: 60 }}>
       <Svg width="100%" height="100%" viewBox="0 0 64 44" style={StyleSheet.absoluteFill}>
         <Path d="M6 2l12 33" stroke={headColor} strokeWidth={3} strokeLinecap="round" />
         <Path d={outline} fill={headColor} />
@@ -62,8 +64,9 @@ export function ClubPicker({
   onChange(club: SwingClub): void;
 }): ReactNode {
   const styles = useStyles();
+  const isShortWindow = useIsShortWindow();
   return (
-    <Column role="radiogroup" aria-label="Club" gap={8} style={{ flexGrow: 1 }}>
+    <Column role="radiogroup" aria-label="Club" gap={8} style={{ flexGrow: 1, marginTop: 4 }}>
       {CLUB_ROWS.map((clubs, rowIndex) => (
         <Row key={rowIndex} gap={8} align="stretch" style={{ flexGrow: 1 }}>
           {clubs.map((club) => (
@@ -76,7 +79,7 @@ export function ClubPicker({
               style={[styles.tile, club === value && styles.selectedTile]}
               onPress={() => onChange(club)}
             >
-              <ClubHead club={club} isSelected={club === value} />
+              {!isShortWindow && <ClubHead club={club} isSelected={club === value} />}
               <Text variant="captionStrong" align="center" maxFontSizeMultiplier={1.3}>
                 {SWING_CLUB_LABELS[club]}
               </Text>
@@ -91,6 +94,7 @@ export function ClubPicker({
 const useStyles = createThemedStyles((colors) => ({
   tile: {
     flex: 1,
+    minHeight: MIN_TARGET_SIZE,
     justifyContent: 'center',
     gap: 6,
     paddingVertical: 8,

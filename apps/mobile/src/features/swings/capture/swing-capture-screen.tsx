@@ -25,6 +25,7 @@ import {
   SectionHeader,
   SegmentedControl,
   Text,
+  useIsShortWindow,
 } from '../../../ui/index.ts';
 import { MembersOnly } from '../../membership/members-only.tsx';
 import { useProfile } from '../../profile/use-profile.ts';
@@ -55,6 +56,7 @@ function CaptureForm(): ReactNode {
   const { handedness } = useProfile();
   const [setup, setSetup] = useLocalValue(lastSetupValue);
   const { pendingSource, problem, submitClip } = useClipSubmission({ ...setup, handedness });
+  const isShortWindow = useIsShortWindow();
   const isOffline = useSyncStatus() === 'offline';
 
   const footer = (
@@ -117,7 +119,7 @@ function CaptureForm(): ReactNode {
           {VIEW_TEXTS[setup.view].placement} Keep it still, with your whole body in the picture.
         </Text>
       </Column>
-      <SectionHeader title="Club" />
+      {!isShortWindow && <SectionHeader title="Club" />}
       <ClubPicker value={setup.club} onChange={(club) => setSetup({ ...setup, club })} />
     </Screen>
   );

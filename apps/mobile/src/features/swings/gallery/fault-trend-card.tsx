@@ -82,7 +82,7 @@ export function FaultTrendCard({ faultTrend, now, style }: FaultTrendCardProps):
   const firstValue = formatMeasurement(code, first.value, distanceUnit);
   const hasTrend = verdict !== 'baseline';
   const evidence = hasTrend
-    ? `from ${firstValue} to ${formatMeasurement(code, latest.value, distanceUnit)} over ${readings.length} swings.`
+    ? `${firstValue} → ${formatMeasurement(code, latest.value, distanceUnit)} over ${readings.length} swings.`
     : `${firstValue}. Practice, then film ${SWING_VIEW_LABELS[first.swing.view].toLowerCase()} again to see it change.`;
   return (
     <Card variant="hero" gap={4} style={style}>

@@ -69,7 +69,7 @@ export function SwingTile({ swing, now, onPress }: SwingTileProps): ReactNode {
         <Text variant="bodyStrong" maxFontSizeMultiplier={1.3}>
           {result ? formatTileTitle(result) : STATUS_TITLES[status]}
         </Text>
-        <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.3}>
+        <Text variant="micro" color="textMuted" maxFontSizeMultiplier={1.3}>
           {formatSwingSetup(swing)}
         </Text>
       </Column>
@@ -87,5 +87,5 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.tint,
   },
   failedPlaceholder: { backgroundColor: colors.dangerSurface },
-  caption: { padding: 7 },
+  caption: { paddingVertical: 7, paddingHorizontal: 4 },
 }));

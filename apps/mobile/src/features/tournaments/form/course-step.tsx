@@ -1,53 +1,42 @@
-import { courseCardType, getCourseHoleCount, type Course, type CourseCard } from '@golf/domain/courses';
+import { courseCardType, getCourseHoleCount, type CourseCard } from '@golf/domain/courses';
 import { formatDistance, getItemAt } from '@golf/domain/primitives';
-import { describeCardHole, formatHoleNumbers, listCardHoles, selectTeeSet } from '@golf/domain/strategy';
-import { sortBy } from 'es-toolkit/array/sortBy';
+import { describeCardHole, describeHoleFacts, listCardHoles } from '@golf/domain/strategy';
 import { sumBy } from 'es-toolkit/math/sumBy';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 
 import { useDocument } from '../../../sync/hooks.ts';
-import { Card, Column, SectionHeader, Text, useIsShortWindow } from '../../../ui/index.ts';
+import { Card, Column, SectionHeader, Text } from '../../../ui/index.ts';
 import { CoursePicker } from '../../courses/course-picker.tsx';
 import { TeePicker } from '../../courses/tee-picker.tsx';
-import { HoleBars } from '../../hole-map/hole-bars.tsx';
+import { useCourseLayout } from '../../hole-layout/use-course-layout.ts';
+import { FittedHoleMap } from '../../hole-map/fitted-hole-map.tsx';
 import { useProfile } from '../../profile/use-profile.ts';
 import type { StepProps } from './step-props.ts';
 
-const LONG_HOLE_COUNT = 3;
-
-/** The length of each hole from the chosen tees. It renders nothing unless the card has every distance. */
-function CourseLengthCard({ course, teeSetId }: { course: Course; teeSetId: string | null }): ReactNode {
+/** The first hole and the total length from the chosen tees. */
+function OpeningHoleCard({ card, teeSetId }: { card: CourseCard; teeSetId: string | null }): ReactNode {
   const { distanceUnit } = useProfile();
-  const isShortWindow = useIsShortWindow();
-  const holes = listCardHoles(course, teeSetId).map((hole) => describeCardHole(hole, null));
-  if (holes.some((hole) => hole.isLengthAssumed)) return null;
-  const longHoles = sortBy(sortBy(holes, ['lengthYards']).slice(-LONG_HOLE_COUNT), ['holeNumber']);
+  const courseLayout = useCourseLayout(card.id);
+  const holes = listCardHoles(card.course, teeSetId).map((hole) => describeCardHole(hole, courseLayout));
+  const firstHole = getItemAt(holes, 0);
+  const totalYards = sumBy(holes, (hole) => hole.lengthYards);
   return (
-    <Card variant="hero" gap={16}>
-      <Column gap={2}>
+    <Card variant="hero" gap={0} style={{ flexGrow: 1, flexDirection: 'row', minHeight: 170, padding: 0 }}>
+      <Column flex={1} gap={4} justify="flex-end" style={{ padding: 18 }}>
         <Text variant="overline" color="accent">
-          {selectTeeSet(course, teeSetId).name} tees · Par {sumBy(holes, (hole) => hole.par)}
+          The first tee
         </Text>
-        <Text variant="largeTitle" color="onHero">
-          {formatDistance(
-            sumBy(holes, (hole) => hole.lengthYards),
-            distanceUnit,
-          )}
+        <Text variant="subheading" color="onHero">
+          {describeHoleFacts({ ...firstHole, strokeIndex: null }, distanceUnit)}
         </Text>
-        <Text variant="caption" color="onHeroMuted">
-          The longest are {formatHoleNumbers(longHoles.map((hole) => hole.holeNumber))}.
-        </Text>
+        {holes.every((hole) => !hole.isLengthAssumed) && (
+          <Text variant="caption" color="onHeroMuted">
+            The course plays {formatDistance(totalYards, distanceUnit)} from these tees.
+          </Text>
+        )}
       </Column>
-      <HoleBars
-        height={isShortWindow ? 80 : 190}
-        labelColor="onHeroMuted"
-        bars={holes.map((hole) => ({
-          holeNumber: hole.holeNumber,
-          value: hole.lengthYards,
-          color: longHoles.includes(hole) ? 'accent' : 'borderStrong',
-        }))}
-      />
+      <FittedHoleMap hole={firstHole} insetTop={12} style={{ flex: 1 }} />
     </Card>
   );
 }
@@ -75,7 +64,7 @@ export function CourseStep({ control }: StepProps): ReactNode {
             teeSetId={teeField.value ?? ''}
             onChange={({ id }) => teeField.onChange(id)}
           />
-          <CourseLengthCard course={selectedCard.course} teeSetId={teeField.value} />
+          <OpeningHoleCard card={selectedCard} teeSetId={teeField.value} />
         </>
       )}
     </>

@@ -7,7 +7,6 @@ import {
 import { xor } from 'es-toolkit/array/xor';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { useWindowDimensions } from 'react-native';
 
 import {
   Card,
@@ -17,13 +16,14 @@ import {
   Row,
   SectionHeader,
   Stepper,
+  useIsShortWindow,
 } from '../../../ui/index.ts';
 import type { StepProps } from './step-props.ts';
 
-const PICTURE_HEIGHT_SHARE = 0.125;
+const TALL_PICTURE_HEIGHT = 118;
 
 export function PracticeStep({ control }: StepProps): ReactNode {
-  const { height } = useWindowDimensions();
+  const isShortWindow = useIsShortWindow();
   const { value: minutes, onChange: setMinutes } = useController({ control, name: 'practiceMinutes' }).field;
   const {
     field: { value, onChange },
@@ -53,7 +53,7 @@ export function PracticeStep({ control }: StepProps): ReactNode {
             columnCount={3}
             title={PRACTICE_LOCATION_LABELS[location]}
             picture={<LocationPicture location={location} />}
-            pictureHeight={height * PICTURE_HEIGHT_SHARE}
+            pictureHeight={isShortWindow ? undefined : TALL_PICTURE_HEIGHT}
             isSelected={value.includes(location)}
             onPress={() => onChange(xor(value, [location]))}
           />
