@@ -79,26 +79,6 @@ export function OptionCard({
   );
 }
 
-export function OptionTile({
-  title,
-  leading,
-  ...frameProps
-}: OptionProps & { leading?: ReactNode }): ReactNode {
-  const styles = useStyles();
-  return (
-    <OptionFrame
-      style={{ padding: 14, flexGrow: 1, flexShrink: 1, flexBasis: '40%', gap: 10 }}
-      {...frameProps}
-    >
-      {leading}
-      <Text variant="bodyStrong">{title}</Text>
-      <View style={styles.tileMark}>
-        <SelectionMark role={frameProps.role} isSelected={frameProps.isSelected} />
-      </View>
-    </OptionFrame>
-  );
-}
-
 const NARROW_TEXT_PROPS = { align: 'center', maxFontSizeMultiplier: 1.15 } as const;
 
 interface PictureTileProps extends OptionProps {
