@@ -57,6 +57,10 @@ export const scenes: Scenes = {
   'home--populated': (context) => openDemo(context, '/'),
   'home--scrolled': async (context) => scrollToText(await openDemo(context, '/'), 'See progress'),
   'home--first-use': (context) => openAsNewMember(context, '/'),
+  async 'home--first-use-tiles'(context) {
+    await openAsNewMember(context, '/');
+    await scrollToText(context.page, 'Daily rule');
+  },
   'home--fading': (context) => openAfterOneRound(context, '/'),
   'diagnosis--populated': (context) => openDemo(context, '/diagnosis'),
   'diagnosis--scrolled': async (context) =>
@@ -97,6 +101,7 @@ export const scenes: Scenes = {
     await openApp(page, golfer, '/handicap');
     await scrollToText(page, 'Drops out next');
   },
+  'handicap--differentials': async (context) => scrollToText(await openDemo(context, '/handicap'), 'Nines of'),
   'handicap--working': async (context) => tapButton(await openDemo(context, '/handicap'), /Nines of/),
   'handicap--need-rounds': (context) => openAfterOneRound(context, '/progress?section=handicap'),
   'past-round--total': (context) => openDemo(context, '/past-round'),

@@ -7,7 +7,7 @@ interface RulesTerm {
 const DEFINITIONS = {
   'abnormal course condition': 'Ground or a fixed object that isn’t meant to be part of the challenge.',
   'back-on-the-line relief': 'Dropping farther back, on a straight line that runs from the hole.',
-  'club-length': 'The unit that golfers measure with when they drop or tee a ball.',
+  'club-length': 'The unit that golfers measure with when they drop or tee a ball: about one long stride.',
   committee: 'The people in charge of the course or the competition.',
   concede: 'To give your opponent a putt, a hole or the match without making them play it.',
   embedded: 'Stuck in the dent that the ball made when it landed. Also called plugged.',

@@ -49,11 +49,11 @@ export function DiagnosisScreen(): ReactNode {
       )}
       <SectionHeader title="After that" />
       <ListCard>
-        {priorities.slice(1).map(({ category, reason }, index) => (
+        {priorities.slice(1).map(({ category, reason, evidence }, index) => (
           <ListRow
             key={category}
             title={`${index + 2}. ${CATEGORY_LABELS[category]}`}
-            subtitle={reason}
+            subtitle={evidence.every(({ source }) => source === 'vitality') ? 'Nothing to fix so far.' : reason}
             leading={<CategoryPicture category={category} style={styles.picture} />}
             onPress={() => openPlanner(category)}
           />

@@ -32,7 +32,7 @@ export function RecentStrokesLostCard({
 }): ReactNode {
   const { strokesLost, baseline, trackedHoleCount } = diagnosis;
   const caption = strokesLost
-    ? `a round against a ${describeBaseline(baseline)}. Estimated from ${trackedHoleCount} holes, allowing for the course.`
+    ? `a round against a ${describeBaseline(baseline)}. Course-adjusted estimate from ${trackedHoleCount} holes.`
     : UNTRACKED_CAPTION;
   return (
     <StrokesLostChart

@@ -59,7 +59,7 @@ export function TopPriorityCard({ diagnosis }: { diagnosis: Diagnosis }): ReactN
     <Card variant="hero" gap={10}>
       <Row gap={12}>
         <Column flex={1} gap={4}>
-          <Text variant="overline" color="accent">
+          <Text variant="overline" color="accent" maxFontSizeMultiplier={1.2}>
             First · {CATEGORY_LABELS[category]}
           </Text>
           <Text role="heading" variant="heading" color="onHero" maxFontSizeMultiplier={1.25}>
@@ -88,6 +88,6 @@ export function TopPriorityCard({ diagnosis }: { diagnosis: Diagnosis }): ReactN
 }
 
 const styles = StyleSheet.create({
-  picture: { width: 84, height: 72, borderRadius: RADIUS.control },
+  picture: { width: 72, height: 64, borderRadius: RADIUS.control },
   comparison: { flex: 1, padding: 12, borderRadius: RADIUS.control },
 });

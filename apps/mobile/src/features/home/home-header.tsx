@@ -1,3 +1,4 @@
+import { getHandicapEstimate } from '@golf/domain/diagnosis';
 import { formatDate } from '@golf/domain/primitives';
 import { formatHandicapIndex } from '@golf/domain/profile';
 import { router } from 'expo-router';
@@ -16,6 +17,7 @@ import {
   Touchable,
 } from '../../ui/index.ts';
 import { useHandicapIndex } from '../handicap/use-handicap-index.ts';
+import { useFinishedRounds } from '../rounds/use-finished-rounds.ts';
 
 function getGreeting(hour: number): string {
   if (hour >= 18 || hour < 4) return 'Good evening';
@@ -26,6 +28,7 @@ export function HomeHeader(): ReactNode {
   const styles = useStyles();
   const now = useNow();
   const handicapIndex = useHandicapIndex();
+  const isEstimate = getHandicapEstimate(useFinishedRounds()).handicapIndex !== null;
   return (
     <HeaderBar>
       <Column flex={1}>
@@ -45,7 +48,7 @@ export function HomeHeader(): ReactNode {
           {handicapIndex === null ? '–' : formatHandicapIndex(handicapIndex)}
         </Text>
         <Text variant="micro" color="textMuted" maxFontSizeMultiplier={1}>
-          {handicapIndex === null ? 'Handicap' : 'Est. HCP'}
+          {isEstimate ? 'Est. HCP' : 'Handicap'}
         </Text>
       </Touchable>
       <IconButton icon={Settings} label="Settings" onPress={() => router.push('/settings')} />

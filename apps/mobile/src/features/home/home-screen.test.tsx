@@ -2,9 +2,11 @@ import { historyEntryType } from '@golf/domain/history';
 import { findDrill } from '@golf/domain/drills';
 import { drillLogType, practicePlanType } from '@golf/domain/practice';
 import { DAY_MS } from '@golf/domain/primitives';
+import { profileType } from '@golf/domain/profile';
 import { roundType } from '@golf/domain/rounds';
+import { buildProfileSettings, USER_ID } from '@golf/domain/test/builders';
 import { buildPracticePlan } from '@golf/domain/test/practice-builders';
-import { buildDatedEntry, buildDatedLog, buildScoredRound } from '@golf/domain/test/progress-builders';
+import { buildDatedEntry, buildDatedLog, buildScoredRound, NOW } from '@golf/domain/test/progress-builders';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
@@ -61,6 +63,13 @@ it('recomputes Vitality on returning to the foreground', async () => {
   await act(() => addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
 
   expect(screen.getByText('1.5')).toBeOnTheScreen();
+});
+
+it('does not label a typed handicap as an estimate', async () => {
+  const settings = buildProfileSettings({ declaredHandicapIndex: 14.2 });
+  await renderApp({ documents: [[profileType, { ...settings, id: USER_ID, createdAt: NOW.toISOString() }]] });
+
+  expect(await screen.findByRole('button', { name: /14\.2/ })).toHaveTextContent('14.2Handicap');
 });
 
 it('shows the next planned session', async () => {

@@ -14,7 +14,7 @@ function LoopTile({ summary, overline }: { summary: LoopSummary; overline: strin
   const { kind, completions, nextTitle, isOnHold } = summary;
   const picture = (
     <TileBanner>
-      <LoopMedal kind={kind} size={58} />
+      <LoopMedal kind={kind} size={52} />
       <Column flex={1} gap={6}>
         <Text variant="micro" maxFontSizeMultiplier={1.1}>
           {describeCompletions(kind, completions)}

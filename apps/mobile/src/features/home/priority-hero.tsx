@@ -7,9 +7,10 @@ import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { router } from 'expo-router';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useNow } from '../../services/use-now.ts';
-import { Button, Card, CoachAvatar, Column, createThemedStyles, Row, Text } from '../../ui/index.ts';
+import { Button, Card, CoachAvatar, Column, OBJECT_COLORS, Row, Text } from '../../ui/index.ts';
 import { useDiagnosis } from '../diagnosis/use-diagnosis.ts';
 import { useOpenPlans, usePlanActions, usePlanProposal } from '../practice/use-plans.ts';
 import { useProfile } from '../profile/use-profile.ts';
@@ -34,7 +35,6 @@ function listDrillIds(plan: PlanDraft): string[] {
 
 /** The top priority with its evidence, and a plan for it that starts in one tap. */
 export function PriorityHero(): ReactNode {
-  const styles = useStyles();
   const { coachStyle } = useProfile();
   const today = toCalendarDate(useNow());
   const diagnosis = useDiagnosis();
@@ -105,7 +105,7 @@ export function PriorityHero(): ReactNode {
           <Text variant="caption" color="onHero">
             {getCoachLine(coachStyle, hasData ? 'priority' : 'noData', today)}
           </Text>
-          <Text variant="micro" color="onHeroMuted">
+          <Text variant="micro" color="onHeroMuted" maxFontSizeMultiplier={1.25}>
             AI may be wrong. Practice safely.
           </Text>
         </Column>
@@ -114,7 +114,7 @@ export function PriorityHero(): ReactNode {
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   reason: { fontSize: 14, lineHeight: 20 },
   start: { minHeight: 48 },
   coach: {
@@ -122,6 +122,6 @@ const useStyles = createThemedStyles((colors) => ({
     marginTop: 4,
     paddingHorizontal: 18,
     paddingVertical: 10,
-    backgroundColor: colors.scrim,
+    backgroundColor: OBJECT_COLORS.shadow,
   },
-}));
+});

@@ -41,8 +41,8 @@ export function StatsSection(): ReactNode {
     return (
       <NoRoundsState
         illustration="scorecard"
-        title="See where your shots go"
-        message="Score a round with putts and fairways, and compare your game with the next handicap step."
+        title="Know your game"
+        message="Score a round to see where your shots go."
       />
     );
   }

@@ -80,8 +80,8 @@ export function TimelineSection(): ReactNode {
       ListEmptyComponent={
         <NoRoundsState
           illustration="green"
-          title="Your story starts here"
-          message="Rounds, practice, swings, recaps and lesson notes all line up on this timeline."
+          title="Your golf story"
+          message="Rounds, practice, swings and notes all line up here."
         />
       }
     />

@@ -10,6 +10,7 @@ import {
   CategoryIcon,
   Column,
   createThemedStyles,
+  OBJECT_COLORS,
   RADIUS,
   Row,
   Text,
@@ -29,12 +30,17 @@ const SECTOR_ANGLES: Record<Category, number> = {
   courseManagement: 150,
 };
 
+/** Returns the radius, 0 to 100, of a sector whose area is proportional to `vitalityValue`. */
+function computeRadius(vitalityValue: number): number {
+  return 100 * Math.sqrt(vitalityValue / 100);
+}
+
 /** Returns the path of a 60° sector that points up from the origin. */
 function createSectorPath(radius: number): string {
   return `M0 0L${-radius / 2} ${(-radius * Math.sqrt(3)) / 2}a${radius} ${radius} 0 0 1 ${radius} 0z`;
 }
 
-/** A polar area chart: each sector's radius is its category's Vitality. */
+/** A polar area chart: each sector's area is its category's Vitality. */
 function VitalitySectors({ vitality }: { vitality: Vitality }): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
@@ -43,12 +49,12 @@ function VitalitySectors({ vitality }: { vitality: Vitality }): ReactNode {
       <Svg width="100%" height="100%" viewBox="-102 -102 204 204">
         {CATEGORIES.map((category) => (
           <G key={category} transform={`rotate(${SECTOR_ANGLES[category]})`}>
-            <Path d={createSectorPath(100)} fill={colors.heroControl} />
-            <Path d={createSectorPath(vitality[category].value)} fill={CATEGORY_COLORS[category]} />
+            <Path d={createSectorPath(100)} fill={CATEGORY_COLORS[category]} opacity={0.28} />
+            <Path d={createSectorPath(computeRadius(vitality[category].value))} fill={CATEGORY_COLORS[category]} />
             <Path d={createSectorPath(102)} fill="none" stroke={colors.hero} strokeWidth={4} />
           </G>
         ))}
-        <Circle r={VITALITY_ROUND_CAP} fill="none" stroke={colors.onHeroMuted} strokeDasharray="3 4" />
+        <Circle r={computeRadius(VITALITY_ROUND_CAP)} fill="none" stroke={colors.onHeroMuted} strokeDasharray="3 4" />
       </Svg>
     </View>
   );
@@ -115,5 +121,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderWidth: 1.5,
     borderColor: 'transparent',
   },
-  selectedOption: { backgroundColor: colors.scrim, borderColor: colors.accent },
+  selectedOption: { backgroundColor: OBJECT_COLORS.shadow, borderColor: colors.accent },
 }));

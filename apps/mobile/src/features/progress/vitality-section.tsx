@@ -28,8 +28,8 @@ export function VitalitySection(): ReactNode {
     return (
       <EmptyState
         illustration="chart"
-        title="Watch your game grow"
-        message="Every round and drill builds Vitality in six parts of your game. Your first one starts the chart."
+        title="Watch it grow"
+        message="Rounds and drills build Vitality in six parts of your game."
         actions={[
           { label: 'Build a plan', onPress: () => router.push('/planner') },
           { label: 'Start a round', variant: 'link', onPress: () => router.push('/rounds/new') },
