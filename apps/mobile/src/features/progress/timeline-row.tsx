@@ -1,6 +1,5 @@
 import { formatDate, toCalendarDate } from '@golf/domain/primitives';
 import type { TimelineItem } from '@golf/domain/progress';
-import { format } from 'date-fns/format';
 import { isSameMonth } from 'date-fns/isSameMonth';
 import { parseISO } from 'date-fns/parseISO';
 import type { ReactNode } from 'react';
@@ -39,7 +38,7 @@ export function TimelineRow({ item, previousItem }: TimelineRowProps): ReactNode
           {isNewDay && (
             <Column accessible align="center" style={styles.day}>
               <Text variant="micro" color="textMuted" maxFontSizeMultiplier={1.2}>
-                {format(date, 'EEE')}
+                {formatDate(date, 'shortWeekday')}
               </Text>
               <Text variant="heading" maxFontSizeMultiplier={1}>
                 {date.getDate()}
