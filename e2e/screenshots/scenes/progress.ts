@@ -101,7 +101,8 @@ export const scenes: Scenes = {
     await openApp(page, golfer, '/handicap');
     await scrollToText(page, 'Drops out next');
   },
-  'handicap--differentials': async (context) => scrollToText(await openDemo(context, '/handicap'), 'Nines of'),
+  'handicap--differentials': async (context) =>
+    scrollToText(await openDemo(context, '/handicap'), 'Nines of'),
   'handicap--working': async (context) => tapButton(await openDemo(context, '/handicap'), /Nines of/),
   'handicap--need-rounds': (context) => openAfterOneRound(context, '/progress?section=handicap'),
   'past-round--total': (context) => openDemo(context, '/past-round'),

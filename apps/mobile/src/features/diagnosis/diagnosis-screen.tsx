@@ -53,7 +53,9 @@ export function DiagnosisScreen(): ReactNode {
           <ListRow
             key={category}
             title={`${index + 2}. ${CATEGORY_LABELS[category]}`}
-            subtitle={evidence.every(({ source }) => source === 'vitality') ? 'Nothing to fix so far.' : reason}
+            subtitle={
+              evidence.every(({ source }) => source === 'vitality') ? 'Nothing to fix so far.' : reason
+            }
             leading={<CategoryPicture category={category} style={styles.picture} />}
             onPress={() => openPlanner(category)}
           />

@@ -94,7 +94,10 @@ export function DifferentialSheet({
   return (
     <Sheet isOpen title={`Differential ${differential}`} onClose={onClose}>
       <Card variant="tint" gap={4}>
-        <Text variant="subheading" maxFontSizeMultiplier={1.2}>{`${terms.join('\n+ ')} = ${differential}`}</Text>
+        <Text
+          variant="subheading"
+          maxFontSizeMultiplier={1.2}
+        >{`${terms.join('\n+ ')} = ${differential}`}</Text>
         <Text variant="caption">{describeStatus(entry, data)}</Text>
       </Card>
       {entry.ratedRounds.map((ratedRound) => (

@@ -50,11 +50,19 @@ function VitalitySectors({ vitality }: { vitality: Vitality }): ReactNode {
         {CATEGORIES.map((category) => (
           <G key={category} transform={`rotate(${SECTOR_ANGLES[category]})`}>
             <Path d={createSectorPath(100)} fill={CATEGORY_COLORS[category]} opacity={0.28} />
-            <Path d={createSectorPath(computeRadius(vitality[category].value))} fill={CATEGORY_COLORS[category]} />
+            <Path
+              d={createSectorPath(computeRadius(vitality[category].value))}
+              fill={CATEGORY_COLORS[category]}
+            />
             <Path d={createSectorPath(102)} fill="none" stroke={colors.hero} strokeWidth={4} />
           </G>
         ))}
-        <Circle r={computeRadius(VITALITY_ROUND_CAP)} fill="none" stroke={colors.onHeroMuted} strokeDasharray="3 4" />
+        <Circle
+          r={computeRadius(VITALITY_ROUND_CAP)}
+          fill="none"
+          stroke={colors.onHeroMuted}
+          strokeDasharray="3 4"
+        />
       </Svg>
     </View>
   );
