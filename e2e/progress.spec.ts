@@ -72,5 +72,5 @@ test('the timeline lists a finished round', async ({ page, server }) => {
 
   await page.getByRole('radio', { name: 'History' }).click();
 
-  await expect(page.getByRole('button', { name: /90 at Pine Hollow/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Pine Hollow \+18 · 18 holes 90/ })).toBeVisible();
 });

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { createThemedStyles, RADIUS } from '../../ui/index.ts';
 import { getDailyStatus } from '../rules/daily-rule-card.tsx';
 import { TopicIllustration } from '../rules/illustrations/topic-illustration.tsx';
-import { describeStreak, StreakBadge } from '../rules/streak-badge.tsx';
+import { StreakBadge } from '../rules/streak-badge.tsx';
 import { useDailyRule } from '../rules/use-daily-rule.ts';
 import { HomeTile } from './home-tile.tsx';
 
@@ -29,7 +29,6 @@ export function DailyRuleTile(): ReactNode {
       title={question.title}
       caption={caption}
       picture={picture}
-      accessibilityLabel={['Daily rule', describeStreak(streak), question.title, caption].join(', ')}
       onPress={() => router.push('/rules/daily')}
     />
   );

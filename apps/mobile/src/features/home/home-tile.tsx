@@ -12,15 +12,13 @@ interface HomeTileProps {
   caption: string;
   /** Fills the top of the tile. */
   picture: ReactNode;
-  accessibilityLabel?: string;
   onPress(): void;
 }
 
 /** Two fit side by side in a `Row` with `canWrap`. An odd one takes the full width. */
-export function HomeTile({ overline, title, caption, picture, ...cardProps }: HomeTileProps): ReactNode {
+export function HomeTile({ overline, title, caption, picture, onPress }: HomeTileProps): ReactNode {
   return (
-    <Card gap={0} style={styles.tile} {...cardProps}>
-      <View style={styles.picture}>{picture}</View>
+    <Card gap={0} style={styles.tile} onPress={onPress}>
       <Column gap={2} style={styles.text}>
         <Text
           variant="overline"
@@ -42,6 +40,7 @@ export function HomeTile({ overline, title, caption, picture, ...cardProps }: Ho
           {caption}
         </Text>
       </Column>
+      <View style={styles.picture}>{picture}</View>
     </Card>
   );
 }
@@ -65,8 +64,9 @@ export function TileBanner({
 }
 
 const styles = StyleSheet.create({
-  tile: { flexBasis: '45%', flexGrow: 1, padding: 0 },
+  // Reversed, so that the text precedes the picture in the accessible name.
+  tile: { flexDirection: 'column-reverse', flexBasis: '45%', flexGrow: 1, padding: 0 },
   picture: { height: 84 },
   banner: { position: 'absolute', inset: 0, paddingHorizontal: 10 },
-  text: { padding: 12 },
+  text: { flexGrow: 1, padding: 12 },
 });

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 
 import { useDocuments } from '../../sync/hooks.ts';
 import { Column, Text } from '../../ui/index.ts';
-import { describeCompletions } from '../loops/loop-card.tsx';
+import { describeCompletions } from '../loops/describe-completions.ts';
 import { LoopMedal } from '../loops/loop-medal.tsx';
 import { StepBar } from '../loops/step-bar.tsx';
 import { useLoopSummaries, useSuggestedChallengerKind, type LoopSummary } from '../loops/use-loops.ts';

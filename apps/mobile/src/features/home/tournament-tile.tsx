@@ -39,7 +39,7 @@ function CountdownTile({ tournament }: { tournament: Tournament }): ReactNode {
       }
       picture={
         <TileBanner background={background}>
-          <DateTile date={tournament.date} caption="month" tone="accent" />
+          <DateTile date={tournament.date} tone="accent" />
         </TileBanner>
       }
       onPress={() => router.push(`/tournaments/${tournament.id}`)}

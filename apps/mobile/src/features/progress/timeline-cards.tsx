@@ -44,12 +44,7 @@ function RoundCard({ finishedRound }: { finishedRound: FinishedRound }): ReactNo
   const { strokes, toPar } = computeRoundScore(finishedRound);
   const details = `${formatToPar(toPar)} · ${holes.length} holes${isScramble ? ' · Scramble' : ''}`;
   return (
-    <Card
-      gap={0}
-      style={styles.round}
-      accessibilityLabel={`${strokes} at ${round.course.name}, ${details}`}
-      onPress={() => router.push(`/rounds/${round.id}/summary`)}
-    >
+    <Card gap={0} style={styles.round} onPress={() => router.push(`/rounds/${round.id}/summary`)}>
       <Row style={styles.roundHeader}>
         <Column flex={1}>
           <Text variant="subheading" color="onHero" numberOfLines={2} maxFontSizeMultiplier={1.2}>

@@ -4,13 +4,9 @@ import type { ReactNode } from 'react';
 
 import { Icon, Row, Text } from '../../ui/index.ts';
 
-export function describeStreak(streak: number): string {
-  return `Streak: ${formatCount(streak, 'day')}`;
-}
-
 export function StreakBadge({ streak }: { streak: number }): ReactNode {
   return (
-    <Row accessible role="img" aria-label={describeStreak(streak)} gap={3}>
+    <Row accessible role="img" aria-label={`Streak: ${formatCount(streak, 'day')}`} gap={3}>
       <Icon icon={Flame} size={18} color={streak > 0 ? 'underPar' : 'textMuted'} />
       <Text variant="subheading" maxFontSizeMultiplier={1.2}>
         {streak}
