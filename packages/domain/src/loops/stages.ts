@@ -43,7 +43,7 @@ const UPRIGHT_PUTTING: StageVariant = {
   intensity: 1,
   contraindications: UPRIGHT_PUTTING_LOAD,
   instructions:
-    'Stand tall, hold the top of the grip and straighten up between putts. Rake balls back with the putter, and bend your knees to empty the hole.',
+    'Stand tall, hold the top of the grip and straighten up between putts. Rake balls back with the putter.',
 };
 
 const STAGE_DEFINITIONS: StageDefinition[] = [

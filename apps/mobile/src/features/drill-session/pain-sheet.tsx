@@ -45,9 +45,7 @@ export function PainSheet({ onSkipDrill, onClose }: PainSheetProps): ReactNode {
   );
   return (
     <Sheet isOpen title="Stop this drill" footer={footer} onClose={onClose}>
-      <Text color="textMuted">
-        Never practice through pain. Show where it hurts and your plans will work around it.
-      </Text>
+      <Text color="textMuted">Never practice through pain. Where is it?</Text>
       <BodyDiagram role="checkbox" selectedAreas={injury ? [injury.area] : []} onPressArea={selectArea} />
       {injury && (
         <SeverityPicker

@@ -1,5 +1,6 @@
 import { deleteDrillLog, type DrillLog, type PracticePlan } from '@golf/domain/practice';
 import List from 'lucide-react-native/icons/list';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -52,15 +53,7 @@ export function SessionHeader({
   function renderTrailing(step: PlanStep): ReactNode {
     const { drill, log } = step;
     if (log)
-      return (
-        <Button
-          variant="outline"
-          size="small"
-          label="Redo"
-          accessibilityLabel={`Redo ${drill.name}`}
-          onPress={() => reopenDrill(log)}
-        />
-      );
+      return <IconButton icon={RotateCcw} label={`Redo ${drill.name}`} onPress={() => reopenDrill(log)} />;
     return step === currentStep && <Badge tone="accent" label="Now" />;
   }
 

@@ -63,9 +63,9 @@ export function PracticeTimeHero(): ReactNode {
           </Column>
         ))}
       </Row>
-      <Row canWrap style={styles.legend}>
+      <Row canWrap gap={2}>
         {categories.map((category) => (
-          <Row key={category} gap={4}>
+          <Row key={category} gap={4} style={styles.legendEntry}>
             <View style={[styles.swatch, { backgroundColor: CATEGORY_COLORS[category] }]} />
             <Text variant="micro" color="onHeroMuted">
               {CATEGORY_LABELS[category]}
@@ -80,6 +80,6 @@ export function PracticeTimeHero(): ReactNode {
 const styles = StyleSheet.create({
   hero: { marginBottom: 12 },
   bar: { flexDirection: 'column-reverse', borderRadius: 7, overflow: 'hidden' },
-  legend: { rowGap: 2 },
+  legendEntry: { marginRight: 8 },
   swatch: { width: 8, height: 8, borderRadius: 4 },
 });

@@ -34,9 +34,14 @@ export function SessionChart({
           />
         ))}
       </Row>
-      <Row justify="space-between" canWrap style={styles.legend}>
+      <Row justify="space-between" gap={6} align="flex-start">
         {uniq(steps.map(({ drill }) => drill.kind)).map((kind) => (
-          <Text key={kind} variant="micro" color={isOnHero ? 'onHeroMuted' : 'textMuted'}>
+          <Text
+            key={kind}
+            variant="micro"
+            maxFontSizeMultiplier={1.2}
+            color={isOnHero ? 'onHeroMuted' : 'textMuted'}
+          >
             {kind === 'test' ? 'Test' : DRILL_KIND_LABELS[kind]}{' '}
             {sumMinutes(steps.filter(({ drill }) => drill.kind === kind).map(({ item }) => item))} min
           </Text>
@@ -46,4 +51,4 @@ export function SessionChart({
   );
 }
 
-const styles = StyleSheet.create({ bar: { borderRadius: 6 }, legend: { rowGap: 0 } });
+const styles = StyleSheet.create({ bar: { borderRadius: 6 } });

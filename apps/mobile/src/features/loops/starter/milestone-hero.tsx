@@ -4,7 +4,7 @@ import Play from 'lucide-react-native/icons/play';
 import Route from 'lucide-react-native/icons/route';
 import type { ReactNode } from 'react';
 
-import { Button, Card, Column, IconButton, Row, Text } from '../../../ui/index.ts';
+import { Button, Card, Column, IconButton, Row, Text, useIsShortWindow } from '../../../ui/index.ts';
 import { StepBar } from '../step-bar.tsx';
 import { StepPicture } from '../step-picture.tsx';
 import { useStarterProgress } from '../use-loops.ts';
@@ -12,6 +12,7 @@ import { useStarterProgress } from '../use-loops.ts';
 /** Leads a beginner's Home. */
 export function MilestoneHero({ milestone }: MilestoneProgress): ReactNode {
   const completions = useStarterProgress().map(({ isComplete }) => isComplete);
+  const isShortWindow = useIsShortWindow();
   return (
     <Card variant="hero">
       <Text variant="overline" color="accent">
@@ -22,7 +23,7 @@ export function MilestoneHero({ milestone }: MilestoneProgress): ReactNode {
         <Text role="heading" variant="title" color="onHero">
           {milestone.title}
         </Text>
-        <Text color="onHeroMuted">{milestone.summary}</Text>
+        {!isShortWindow && <Text color="onHeroMuted">{milestone.summary}</Text>}
       </Column>
       <StepPicture diagram={milestone.diagram} />
       <Row>
