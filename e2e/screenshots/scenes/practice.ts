@@ -132,7 +132,7 @@ export const scenes: Scenes = {
     await tapButton(context.page, 'Skip');
   },
   'drills--library': (context) => openDemo(context, '/drills'),
-  'drills--category': (context) => openDemo(context, '/drills', 'All Short Game drills'),
+  'drills--category': (context) => openDemo(context, '/drills', /^All \d+ Short Game drills/),
   'drills--filters': (context) => openDemo(context, '/drills', 'Filters'),
   async 'drills--search'(context) {
     await openInjured(context, '/drills');

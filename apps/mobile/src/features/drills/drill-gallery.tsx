@@ -48,7 +48,7 @@ export function DrillCarousels({ drills, onSelectCategory }: DrillCarouselsProps
     const categoryDrills = drills.filter((drill) => drill.category === category);
     const action = {
       label: `All ${categoryDrills.length}`,
-      accessibilityLabel: `All ${CATEGORY_LABELS[category]} drills`,
+      accessibilityLabel: `All ${categoryDrills.length} ${CATEGORY_LABELS[category]} drills`,
       onPress: () => onSelectCategory(category),
     };
     return (

@@ -7,7 +7,7 @@ import { listSceneLayers } from './diagram/scene-layers.ts';
 it('selects a category of the library from its carousel', async () => {
   await renderApp({ url: '/drills' });
 
-  await fireEvent.press(screen.getByRole('button', { name: 'All Putting drills' }));
+  await fireEvent.press(screen.getByRole('button', { name: /^All \d+ Putting drills/ }));
 
   expect(screen.getByRole('radio', { name: 'Putting' })).toBeChecked();
 });

@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Column, createThemedStyles, Row, Text, Touchable, useIsShortWindow } from '../../ui/index.ts';
-import { describeCompletions } from './describe-completions.ts';
 import { LoopMedal } from './loop-medal.tsx';
 import type { LoopSummary } from './use-loops.ts';
 
@@ -23,7 +22,6 @@ export function MedalLadder({ summaries }: { summaries: readonly LoopSummary[] }
         return (
           <Touchable
             key={kind}
-            aria-label={`${LOOP_TITLES[kind]}, ${describeCompletions(kind, completions)}`}
             style={styles.loop}
             onPress={() => router.push(`/loops/${kind}`)}
           >
