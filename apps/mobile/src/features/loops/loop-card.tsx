@@ -1,1 +1,0 @@
-export { describeCompletions } from './describe-completions.ts';
