@@ -106,7 +106,7 @@ export const scenes: Scenes = {
   'course-scan--result': (context) => scanCard(context),
   'course-scan--correction': (context) => scanCard(context, undefined, /^Check \d/),
   'course-scan--wrong-total': (context) => scanCard(context, undefined, /^Hole 2,/, '4'),
-  'course-scan--tees': (context) => scanCard(context, undefined, /^Blue tees/),
+  'course-scan--tees': (context) => scanCard(context, undefined, /^Blue/),
   'course-scan--ratings': (context) => scanCard(context, undefined, 'Skip the check'),
   'course-admin--sign-in': ({ page }) => page.goto('/admin'),
   async 'course-admin--queue'({ page, server, getDemoGolfer }) {

@@ -73,6 +73,7 @@ const leaderboardScenes: Scenes = Object.fromEntries(
 
 export const scenes: Scenes = {
   ...leaderboardScenes,
+  'round-setup--first-course': (context) => openAsNewMember(context, '/rounds/new'),
   'round-setup--group': (context) => openRepeatSetup(context),
   async 'round-setup--strokes'(context) {
     await openRepeatSetup(context);
@@ -119,6 +120,7 @@ export const scenes: Scenes = {
     await context.page.getByRole('button', { name: /Hcp/ }).first().click();
   },
   'group-results--share': (context) => openDemo(context, '/play', /18 holes · Nassau/, 'Share results'),
+  'group-results--four-games': (context) => openFoursome(context, ['wolf', 'nassau', 'skins'], '/results'),
   'friends--populated': (context) => openDemo(context, '/friends'),
   'friends--link-page': ({ page }) => page.goto('/add-friend?code=K7M1Q0X4'),
   'friends--from-link': (context) => openAsNewMember(context, '/friends?code=K7M1Q0X4'),

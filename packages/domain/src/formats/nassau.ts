@@ -118,7 +118,7 @@ export function scoreNassau(card: GameCard, game: NassauGame): Leaderboard {
       value: holeResults.length === 0 ? null : wonCount,
       detail:
         openCount > 0
-          ? `Up in ${formatCount(openCount, 'open bet')}`
+          ? `Up in ${formatCount(openCount, 'bet')}`
           : `of ${formatCount(bets.length, 'bet')}`,
     };
   });

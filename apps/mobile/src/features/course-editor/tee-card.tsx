@@ -35,7 +35,7 @@ export function TeeCard({ draft, teeIndex, warning, onPress }: TeeCardProps): Re
         <TeeMarker teeName={name} size={32} />
         <Column flex={1}>
           <Text variant="bodyStrong" maxFontSizeMultiplier={1.2}>
-            {name} tees
+            {name}
           </Text>
           {distances.length === draft.holeCount && (
             <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.2}>

@@ -30,7 +30,7 @@ export function TeesStep({ draft, header, finishButton, photos, onChange }: Step
           Do these match the card?
         </Text>
         <Text variant="caption" color="textMuted">
-          Your handicap uses them. Pinch the photo to zoom.
+          Your handicap uses them. Tap one to fix it.
         </Text>
       </Column>
       {draft.tees.map(({ id }, index) => (

@@ -57,7 +57,8 @@ function CourseChoices({ onSelect, onCreate }: CourseChoicesProps): ReactNode {
   const { createId } = useServices();
   const [query, setQuery] = useState('');
   const [origin, setOrigin] = useState(NO_POSITION);
-  const cards = filterCourseCards(useCourseCards(), query);
+  const allCards = useCourseCards();
+  const cards = filterCourseCards(allCards, query);
 
   function createCard(pathname: string): void {
     const newCardId = createId();
@@ -67,6 +68,7 @@ function CourseChoices({ onSelect, onCreate }: CourseChoicesProps): ReactNode {
 
   return (
     <Column gap={10}>
+      {allCards.length === 0 && (<><NewCardTiles onSelect={createCard} /><SectionHeader title="Or find it in the library" /></>)}
       <CourseSearchField query={query} onChange={setQuery} />
       <PositionPicker value={origin} onChange={setOrigin} />
       {origin.position && (
@@ -85,8 +87,7 @@ function CourseChoices({ onSelect, onCreate }: CourseChoicesProps): ReactNode {
           <LibraryResults query={query} position={null} listedCards={cards} onCreate={onCreate} />
         </>
       )}
-      <SectionHeader title="Add a course" />
-      <NewCardTiles onSelect={createCard} />
+      {allCards.length > 0 && (<><SectionHeader title="Add a course" /><NewCardTiles onSelect={createCard} /></>)}
     </Column>
   );
 }

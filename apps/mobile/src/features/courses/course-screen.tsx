@@ -35,6 +35,7 @@ import { CourseThumbnail } from './course-thumbnail.tsx';
 import { ReviewBadge } from './review-badge.tsx';
 import { CloseReviewButton, ReviewExplanation, SubmitButton } from './review-panel.tsx';
 
+const MAX_SHORT_NAME_LENGTH = 28;
 const EDIT_ROW = { title: 'Edit card', subtitle: 'Pars, distances, tees and ratings' };
 const EDIT_ROWS: Record<ReviewState, typeof EDIT_ROW> = {
   draft: EDIT_ROW,
@@ -75,6 +76,7 @@ export function CourseScreen(): ReactNode {
   const card = useDocument(courseCardType, courseCardId);
   if (!card) return <NotFoundScreen />;
   const { course, reviewState } = card;
+  const openEditor = (): void => router.push(`/courses/${card.id}/edit`);
   const reviewCard = (
     <Card>
       <Row justify="space-between" canWrap>
@@ -84,6 +86,7 @@ export function CourseScreen(): ReactNode {
         <ReviewBadge reviewState={reviewState} />
       </Row>
       <ReviewExplanation card={card} />
+      {reviewState === 'needsChanges' && <Button size="small" icon={PencilLine} label="Fix this card" onPress={openEditor} />}
       {reviewState === 'pending' ? <CloseReviewButton card={card} /> : <SubmitButton card={card} />}
     </Card>
   );
@@ -107,7 +110,7 @@ export function CourseScreen(): ReactNode {
                 {card.townName}
               </Text>
             )}
-            <Text role="heading" variant="title" color="onHero" maxFontSizeMultiplier={1.1}>
+            <Text role="heading" variant={course.name.length > MAX_SHORT_NAME_LENGTH ? 'subheading' : 'title'} color="onHero" maxFontSizeMultiplier={1.1}>
               {course.name}
             </Text>
             <Text variant="caption" color="onHeroMuted">
@@ -123,7 +126,7 @@ export function CourseScreen(): ReactNode {
         <ListRow
           {...EDIT_ROWS[reviewState]}
           leading={<IconTile icon={PencilLine} />}
-          onPress={reviewState === 'pending' ? undefined : () => router.push(`/courses/${card.id}/edit`)}
+          onPress={reviewState === 'pending' ? undefined : openEditor}
         />
         <HoleLayoutsRow courseCardId={card.id} />
       </ListCard>

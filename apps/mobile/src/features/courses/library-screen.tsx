@@ -73,7 +73,7 @@ export function LibraryScreen(): ReactNode {
         <EmptyState
           illustration="scorecard"
           title={cards.length === 0 ? 'Add your home course' : 'Not among your cards'}
-          message="Scan its scorecard, type in the pars, or see whether another member has added it."
+          message="Scan its scorecard, type in the pars, or find it in the library."
           actions={[{ label: 'Search the library', variant: 'link', onPress: () => setTab('library') }]}
         />
       );
@@ -85,7 +85,7 @@ export function LibraryScreen(): ReactNode {
           onUnlock={() => router.push('/paywall')}
         />
       );
-    if (search.isPending) return <LoadingState label="Searching" blockHeights={[86, 86, 86]} />;
+    if (search.isPending) return <LoadingState label="Searching" blockHeights={[140, 140, 140]} />;
     if (search.error instanceof ConnectionError)
       return (
         <OfflineState
@@ -114,7 +114,7 @@ export function LibraryScreen(): ReactNode {
         onChange={setTab}
       />
       {(tab === 'library' || cards.length > 0) && <CourseSearchField query={query} onChange={setQuery} />}
-      {tab === 'library' && isMember && <PositionPicker value={origin} onChange={setOrigin} />}
+      {tab === 'library' && isMember && !search.isError && <PositionPicker value={origin} onChange={setOrigin} />}
       {tab === 'mine' && decisionCount > 0 && (
         <Notice
           tone="positive"

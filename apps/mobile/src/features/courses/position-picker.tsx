@@ -8,6 +8,7 @@ import { useState, type ReactNode } from 'react';
 import { useServices } from '../../services/services.ts';
 import { Button, Column, ListCard, ListRow, Notice, Row, Sheet, Text, TextField } from '../../ui/index.ts';
 
+const BUTTON_STYLE = { flexGrow: 1, paddingHorizontal: 10 };
 const FAILURE_MESSAGES = {
   denied: 'Location access is off. Choose the nearest town instead.',
   unavailable: 'Your phone couldn’t find its position. Choose the nearest town instead.',
@@ -112,14 +113,14 @@ export function PositionPicker({
               icon={LocateFixed}
               label="I’m at this course"
               isLoading={isPending}
-              style={{ flexGrow: 1 }}
+              style={BUTTON_STYLE}
               onPress={selectPhonePosition}
             />
             <Button
               variant="outline"
               size="small"
               label="Nearest town"
-              style={{ flexGrow: 1 }}
+              style={BUTTON_STYLE}
               onPress={() => setIsSheetOpen(true)}
             />
           </Row>

@@ -46,7 +46,7 @@ function InviteCard({
   return (
     <Card style={styles.card}>
       <View style={styles.picture}>
-        <Illustration name="friends" style={StyleSheet.absoluteFill} />
+        <Illustration name="green" style={StyleSheet.absoluteFill} />
       </View>
       <Column align="center" gap={2} style={styles.heading}>
         <Avatar name={summary.organizerName} colorIndex={1} size={60} />

@@ -7,7 +7,6 @@ import type { ReactNode } from 'react';
 import {
   Button,
   Card,
-  Column,
   Icon,
   IconButton,
   NotFoundScreen,
@@ -69,17 +68,15 @@ export function LeaderboardScreen(): ReactNode {
         onSelect={(id) => router.setParams({ gameId: id })}
       />
       <Card variant="hero">
-        <Row>
-          <Column flex={1} gap={2}>
-            <Text variant="overline" color="accent">
-              {getGameTitle(game)}
-            </Text>
-            <Text role="heading" variant="heading" color="onHero">
-              {leaderboard.headline}
-            </Text>
-          </Column>
-          <Icon icon={FORMAT_ICONS[game.format]} size={30} color="accent" />
+        <Row gap={6} style={{ marginBottom: -8 }}>
+          <Icon icon={FORMAT_ICONS[game.format]} size={16} color="accent" />
+          <Text variant="overline" color="accent">
+            {getGameTitle(game)}
+          </Text>
         </Row>
+        <Text role="heading" variant="heading" color="onHero" maxFontSizeMultiplier={1.2}>
+          {leaderboard.headline}
+        </Text>
         {isMatch ? (
           <MatchScore {...ownRound} game={game} leaderboard={leaderboard} />
         ) : (

@@ -38,7 +38,6 @@ export function MatchScore({
           color={color}
           align="center"
           maxFontSizeMultiplier={1.3}
-          style={{ flexGrow: 1 }}
         >
           {getSideLabel(round, standing.playerIds, player)}
         </Text>

@@ -30,7 +30,8 @@ export function RuleSetHero({ control }: { control: Control<CustomRules> }): Rea
   const { colorScheme } = useTheme();
   const { value: base, onChange: setBase } = useController({ control, name: 'base' }).field;
   return (
-    <Card variant="hero" style={{ padding: 12 }}>
+    <>
+<Card variant="hero" style={{ padding: 12 }}>
       <ColorSchemeContext value="dark">
         <FormTextField
           control={control}
@@ -42,13 +43,12 @@ export function RuleSetHero({ control }: { control: Control<CustomRules> }): Rea
           maxFontSizeMultiplier={1.2}
           style={TEXT_STYLES.title}
         />
-        <SegmentedControl label="Scoring base" options={BASE_OPTIONS} value={base} onChange={setBase} />
       </ColorSchemeContext>
       <Row gap={12}>
         <BasePicture base={base} />
         <Column flex={1}>
           <Text variant="overline" color="accent">
-            Scoring base
+            Based on {CUSTOM_BASE_NAMES[base]}
           </Text>
           <Text variant="caption" color="onHeroMuted">
             {BASE_DESCRIPTIONS[base]}
@@ -56,5 +56,7 @@ export function RuleSetHero({ control }: { control: Control<CustomRules> }): Rea
         </Column>
       </Row>
     </Card>
+        <SegmentedControl variant="tabs" label="Scoring base" options={BASE_OPTIONS} value={base} onChange={setBase} />
+</>
   );
 }

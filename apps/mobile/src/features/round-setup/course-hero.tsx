@@ -4,7 +4,7 @@ import { describePlayOrder, getPlayerTeeSet } from '@golf/domain/rounds';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
 
-import { Card, ColorSchemeContext, Column, IconButton, Row, Text, useTheme } from '../../ui/index.ts';
+import { Card, ColorSchemeContext, Column, IconButton, Row, Text, useIsShortWindow, useTheme } from '../../ui/index.ts';
 import { HoleLengthChart } from '../courses/hole-length-chart.tsx';
 import { useProfile } from '../profile/use-profile.ts';
 import type { OwnRound } from '../rounds/use-round.ts';
@@ -16,6 +16,7 @@ export function CourseHero({
   onChangeCourse,
 }: OwnRound & { onChangeCourse(): void }): ReactNode {
   const { colors } = useTheme();
+  const maxBarHeight = useIsShortWindow() ? 24 : 44;
   const { distanceUnit } = useProfile();
   const { course, playOrder } = round;
   const { holes, rating } = getPlayerTeeSet(round, player);
@@ -43,7 +44,7 @@ export function CourseHero({
         {facts.filter(Boolean).join(' · ')}
       </Text>
       <ColorSchemeContext value="dark">
-        <HoleLengthChart holes={holes} maxBarHeight={44} color={colors.accent} playOrder={playOrder} />
+        <HoleLengthChart holes={holes} maxBarHeight={maxBarHeight} color={colors.accent} playOrder={playOrder} />
       </ColorSchemeContext>
     </Card>
   );

@@ -13,7 +13,7 @@ import type { ReactNode } from 'react';
 import { useServices } from '../../services/services.ts';
 import { useAccount } from '../../sync/account-context.ts';
 import { useEnqueueMutation } from '../../sync/hooks.ts';
-import { Button, Row, Screen, ScreenHeader, Text, useDiscardGuard } from '../../ui/index.ts';
+import { Button, Illustration, RADIUS, Row, Screen, ScreenHeader, Text, useDiscardGuard, useIsShortWindow } from '../../ui/index.ts';
 import { CoursePicker } from '../courses/course-picker.tsx';
 import { TeePicker } from '../courses/tee-picker.tsx';
 import { useHandicapIndex } from '../handicap/use-handicap-index.ts';
@@ -55,6 +55,7 @@ function DraftSections({
 function RoundSetup(): ReactNode {
   const { clock } = useServices();
   const enqueueMutation = useEnqueueMutation();
+  const isShortWindow = useIsShortWindow();
   const hasHandicap = useHandicapIndex() !== null;
   const { draft, hasGroupEdits, setDraft, selectCard } = useRoundDraft();
   const { discardSheet, disableGuard } = useDiscardGuard(hasGroupEdits);
@@ -88,9 +89,12 @@ function RoundSetup(): ReactNode {
   return (
     <Screen header={<ScreenHeader title={TITLE} />} footer={footer}>
       {!draft && (
-        <Text role="heading" variant="largeTitle">
-          Where are you playing?
-        </Text>
+        <>
+          {!isShortWindow && <Illustration name="green" style={{ height: 150, borderRadius: RADIUS.hero }} />}
+          <Text role="heading" variant="title" maxFontSizeMultiplier={1.1}>
+            Where are you playing?
+          </Text>
+        </>
       )}
       <CoursePicker
         selectedCardId={draft?.courseCardId ?? null}
