@@ -1,6 +1,7 @@
 import { courseCardType } from '@golf/domain/courses';
 import { buildCourse } from '@golf/domain/test/builders';
 import { SAMPLE_CARD } from '@golf/domain/test/sample-scorecard';
+import { decideSubmission } from '@golf/server/src/courses/review';
 import { publishNewCard, REVIEWER_EMAIL, submitNewCard } from '@golf/server/test/course-submissions';
 import { createTestMember } from '@golf/server/test/test-account';
 import { startTestServer } from '@golf/server/test/test-server';
@@ -53,6 +54,28 @@ test('returns to Round Setup with a card made of a name and pars', async ({ page
   await expect(page).toHaveURL(/rounds\/new/);
   await expect(page.getByText('Meadow Nine').first()).toBeVisible();
   await expect(page.getByRole('button', { name: 'Enter by hand' })).toBeHidden();
+});
+
+test('finds a library course in Round Setup from the phone’s position', async ({ page, server }) => {
+  const position = { latitude: 56.34, longitude: -2.8 };
+  await publishNewCard(server, await createTestMember(server), { course: buildCourse({ name: 'Eden Links', position }) });
+  await page.context().grantPermissions(['geolocation']);
+  await page.context().setGeolocation(position);
+  await openApp(page, await createTestMember(server), '/rounds/new');
+
+  for (const label of ['I’m at this course', /Eden Links/]) await tapButton(page, label);
+
+  await expect(page.getByRole('heading', { name: 'Eden Links' })).toBeVisible();
+});
+
+test('opens the editor from a request for changes', async ({ page, server }) => {
+  const golfer = await createTestMember(server);
+  await decideSubmission(server, await submitNewCard(golfer), { outcome: 'needsChanges', notes: 'Add the Gold tees.' });
+  await openApp(page, golfer, '/courses/status');
+
+  for (const label of ['Open card', 'Fix this card']) await tapButton(page, label);
+
+  await expect(page.getByRole('heading', { name: 'Edit card' })).toBeVisible();
 });
 
 test('saves a card scanned from two photos after its highlighted cells are checked', async ({

@@ -70,7 +70,7 @@ function CourseChoices({ onSelect, onCreate }: CourseChoicesProps): ReactNode {
     <Column gap={10}>
       {allCards.length === 0 && (<><NewCardTiles onSelect={createCard} /><SectionHeader title="Or find it in the library" /></>)}
       <CourseSearchField query={query} onChange={setQuery} />
-      <PositionPicker value={origin} onChange={setOrigin} />
+      <PositionPicker value={origin} canChooseTown={false} onChange={setOrigin} />
       {origin.position && (
         <LibraryResults query={query} position={origin.position} listedCards={[]} onCreate={onCreate} />
       )}

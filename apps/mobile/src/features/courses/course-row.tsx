@@ -39,11 +39,11 @@ export function CourseRow({ entry, reviewState = 'draft', actionLabel, onPress }
           <Text variant="subheading" numberOfLines={2} maxFontSizeMultiplier={1.25}>
             {course.name}
           </Text>
-          <Text variant="caption" color="textMuted">
+          <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.25}>
             {describeCourse(course)}
           </Text>
           {locationText !== '' && (
-            <Text variant="caption" color="textMuted">
+            <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.25}>
               {locationText}
             </Text>
           )}

@@ -10,8 +10,8 @@ import { Button, Column, ListCard, ListRow, Notice, Row, Sheet, Text, TextField 
 
 const BUTTON_STYLE = { flexGrow: 1, paddingHorizontal: 10 };
 const FAILURE_MESSAGES = {
-  denied: 'Location access is off. Choose the nearest town instead.',
-  unavailable: 'Your phone couldn’t find its position. Choose the nearest town instead.',
+  denied: 'Location access is off.',
+  unavailable: 'Your phone couldn’t find its position.',
 };
 
 export interface NamedPosition {
@@ -60,14 +60,15 @@ function TownSearch({ onSelect }: { onSelect(town: Town): void }): ReactNode {
   );
 }
 
-/** Takes a position from the phone or from the nearest town. */
-export function PositionPicker({
-  value,
-  onChange,
-}: {
+interface PositionPickerProps {
   value: NamedPosition;
+  /** Turn off inside a sheet, which cannot open the town sheet. */
+  canChooseTown?: boolean;
   onChange(value: NamedPosition): void;
-}): ReactNode {
+}
+
+/** Takes a position from the phone or from the nearest town. */
+export function PositionPicker({ value, canChooseTown = true, onChange }: PositionPickerProps): ReactNode {
   const { locator } = useServices();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const {
@@ -75,6 +76,7 @@ export function PositionPicker({
     isPending,
     data: lastResult,
   } = useMutation({ mutationFn: () => locator.findPosition() });
+  const alternative = canChooseTown ? 'Choose the nearest town instead.' : 'Search by name or town instead.';
 
   function selectPhonePosition(): void {
     findPosition(undefined, {
@@ -116,16 +118,10 @@ export function PositionPicker({
               style={BUTTON_STYLE}
               onPress={selectPhonePosition}
             />
-            <Button
-              variant="outline"
-              size="small"
-              label="Nearest town"
-              style={BUTTON_STYLE}
-              onPress={() => setIsSheetOpen(true)}
-            />
+{canChooseTown && <Button variant="outline" size="small" label="Nearest town" style={BUTTON_STYLE} onPress={() => setIsSheetOpen(true)} />}
           </Row>
           {lastResult && lastResult.status !== 'found' && (
-            <Notice tone="warning" message={FAILURE_MESSAGES[lastResult.status]} />
+            <Notice tone="warning" message={`${FAILURE_MESSAGES[lastResult.status]} ${alternative}`} />
           )}
         </>
       )}

@@ -68,8 +68,8 @@ const DIAGRAMS: Record<GameFormat, ReactNode> = {
   ),
   stableford: (
     <>
-      <Token x={44} y={65} width={60} text="Bogey 1" />
-      <Token x={104} y={65} width={50} text="Par 2" />
+      <Token x={53} y={65} width={60} text="Bogey 1" />
+      <Token x={112} y={65} width={50} text="Par 2" />
       <Token x={80} y={36} width={64} text="Birdie 3" fill={lime} />
     </>
   ),

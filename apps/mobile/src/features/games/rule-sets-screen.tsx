@@ -14,18 +14,18 @@ function RuleSetCard({ ruleSet: { id, name, base, items } }: { ruleSet: RuleSet 
   const tileStyle = useTileStyle();
   return (
     <Card style={{ padding: 0 }} gap={0} onPress={() => router.push(`/formats/${id}`)}>
-      <Card variant="hero" style={{ borderRadius: 0, padding: 14 }}>
+      <Card variant="tint" style={{ borderRadius: 0, padding: 14 }}>
         <Row gap={12}>
           <BasePicture base={base} />
           <Column flex={1}>
-            <Text variant="overline" color="accent" maxFontSizeMultiplier={1.15}>
+            <Text variant="overline" color="primary" maxFontSizeMultiplier={1.15}>
               {CUSTOM_BASE_NAMES[base]}
             </Text>
-            <Text variant="heading" color="onHero" maxFontSizeMultiplier={1.15}>
+            <Text variant="heading" maxFontSizeMultiplier={1.15}>
               {name}
             </Text>
           </Column>
-          <Icon icon={ChevronRight} size={18} color="onHeroMuted" />
+          <Icon icon={ChevronRight} size={18} color="textMuted" />
         </Row>
       </Card>
       <Row canWrap gap={14} align="flex-start" style={{ padding: 14 }}>

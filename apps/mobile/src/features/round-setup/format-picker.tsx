@@ -30,7 +30,7 @@ export function FormatPicker({
             title={FORMAT_DETAILS[format].name}
             description={`${FORMAT_DETAILS[format].summary}\n${describePlayerRange(format)}`}
             picture={<FormatPicture format={format} />}
-            pictureHeight={78}
+            pictureHeight={76}
             onPress={() => onSelect(format)}
           />
         ))}
