@@ -11,6 +11,7 @@ import {
   ColorSchemeContext,
   Column,
   Flagstick,
+  FONT_FAMILIES,
   Hills,
   OBJECT_COLORS,
   Picture,
@@ -21,7 +22,6 @@ import {
   Screen,
   SegmentedControl,
   Text,
-  TEXT_STYLES,
   TextField,
   useTheme,
 } from '../../ui/index.ts';
@@ -149,5 +149,5 @@ const styles = StyleSheet.create({
     borderRightWidth: 10,
     borderColor: OBJECT_COLORS.wood,
   },
-  nameInput: { ...TEXT_STYLES.subheading, fontSize: 20, paddingHorizontal: 8, textAlign: 'center' },
+  nameInput: { fontFamily: FONT_FAMILIES.display, fontSize: 20, paddingHorizontal: 8, textAlign: 'center' },
 });

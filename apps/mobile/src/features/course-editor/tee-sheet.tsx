@@ -28,17 +28,17 @@ import {
   ColorSchemeContext,
   Column,
   createFormResolver,
+  FONT_FAMILIES,
   FormTextField,
   Row,
   Sheet,
   Text,
-  TEXT_STYLES,
   useTheme,
   useToast,
 } from '../../ui/index.ts';
 import { TeeMarker } from '../courses/tee-marker.tsx';
 
-const NUMERAL_FIELD_PROPS = { placeholder: '–', maxFontSizeMultiplier: 1.2, style: TEXT_STYLES.title };
+const NUMERAL_FIELD_PROPS = { placeholder: '–', maxFontSizeMultiplier: 1.2, style: { fontFamily: FONT_FAMILIES.display, fontSize: 26 } };
 
 interface TeeSheetProps {
   draft: CourseDraft;
@@ -142,7 +142,7 @@ export function TeeSheet({ draft, teeIndex, onSave, onClose }: TeeSheetProps): R
                 autoCapitalize="words"
                 selectTextOnFocus
                 maxFontSizeMultiplier={1.2}
-                style={TEXT_STYLES.heading}
+                style={{ fontFamily: FONT_FAMILIES.display, fontSize: 22 }}
               />
             </Column>
           </Row>

@@ -7,11 +7,11 @@ import {
   Card,
   ColorSchemeContext,
   Column,
+  FONT_FAMILIES,
   FormTextField,
   Row,
   SegmentedControl,
   Text,
-  TEXT_STYLES,
   useTheme,
 } from '../../ui/index.ts';
 import { BasePicture } from './format-picture.tsx';
@@ -41,7 +41,7 @@ export function RuleSetHero({ control }: { control: Control<CustomRules> }): Rea
           placeholder="Name your game"
           keyboardAppearance={colorScheme}
           maxFontSizeMultiplier={1.2}
-          style={TEXT_STYLES.title}
+          style={{ fontFamily: FONT_FAMILIES.display, fontSize: 26 }}
         />
       </ColorSchemeContext>
       <Row gap={12}>
