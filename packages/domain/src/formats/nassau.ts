@@ -117,9 +117,7 @@ export function scoreNassau(card: GameCard, game: NassauGame): Leaderboard {
       holeValues: getLeadsByHole(card, computeRunningLeads(holeResults, Infinity), sideIndex),
       value: holeResults.length === 0 ? null : wonCount,
       detail:
-        openCount > 0
-          ? `Up in ${formatCount(openCount, 'bet')}`
-          : `of ${formatCount(bets.length, 'bet')}`,
+        openCount > 0 ? `Up in ${formatCount(openCount, 'bet')}` : `of ${formatCount(bets.length, 'bet')}`,
     };
   });
   const standings = rankResults(results, 'bets');

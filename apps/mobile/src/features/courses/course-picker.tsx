@@ -68,7 +68,12 @@ function CourseChoices({ onSelect, onCreate }: CourseChoicesProps): ReactNode {
 
   return (
     <Column gap={10}>
-      {allCards.length === 0 && (<><NewCardTiles onSelect={createCard} /><SectionHeader title="Or find it in the library" /></>)}
+      {allCards.length === 0 && (
+        <>
+          <NewCardTiles onSelect={createCard} />
+          <SectionHeader title="Or find it in the library" />
+        </>
+      )}
       <CourseSearchField query={query} onChange={setQuery} />
       <PositionPicker value={origin} canChooseTown={false} onChange={setOrigin} />
       {origin.position && (
@@ -87,7 +92,12 @@ function CourseChoices({ onSelect, onCreate }: CourseChoicesProps): ReactNode {
           <LibraryResults query={query} position={null} listedCards={cards} onCreate={onCreate} />
         </>
       )}
-      {allCards.length > 0 && (<><SectionHeader title="Add a course" /><NewCardTiles onSelect={createCard} /></>)}
+      {allCards.length > 0 && (
+        <>
+          <SectionHeader title="Add a course" />
+          <NewCardTiles onSelect={createCard} />
+        </>
+      )}
     </Column>
   );
 }

@@ -86,7 +86,9 @@ export function CourseScreen(): ReactNode {
         <ReviewBadge reviewState={reviewState} />
       </Row>
       <ReviewExplanation card={card} />
-      {reviewState === 'needsChanges' && <Button size="small" icon={PencilLine} label="Fix this card" onPress={openEditor} />}
+      {reviewState === 'needsChanges' && (
+        <Button size="small" icon={PencilLine} label="Fix this card" onPress={openEditor} />
+      )}
       {reviewState === 'pending' ? <CloseReviewButton card={card} /> : <SubmitButton card={card} />}
     </Card>
   );
@@ -110,7 +112,12 @@ export function CourseScreen(): ReactNode {
                 {card.townName}
               </Text>
             )}
-            <Text role="heading" variant={course.name.length > MAX_SHORT_NAME_LENGTH ? 'subheading' : 'title'} color="onHero" maxFontSizeMultiplier={1.1}>
+            <Text
+              role="heading"
+              variant={course.name.length > MAX_SHORT_NAME_LENGTH ? 'subheading' : 'title'}
+              color="onHero"
+              maxFontSizeMultiplier={1.1}
+            >
               {course.name}
             </Text>
             <Text variant="caption" color="onHeroMuted">

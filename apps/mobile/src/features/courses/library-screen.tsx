@@ -114,7 +114,9 @@ export function LibraryScreen(): ReactNode {
         onChange={setTab}
       />
       {(tab === 'library' || cards.length > 0) && <CourseSearchField query={query} onChange={setQuery} />}
-      {tab === 'library' && isMember && !search.isError && <PositionPicker value={origin} onChange={setOrigin} />}
+      {tab === 'library' && isMember && !search.isError && (
+        <PositionPicker value={origin} onChange={setOrigin} />
+      )}
       {tab === 'mine' && decisionCount > 0 && (
         <Notice
           tone="positive"

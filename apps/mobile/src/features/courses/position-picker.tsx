@@ -118,7 +118,15 @@ export function PositionPicker({ value, canChooseTown = true, onChange }: Positi
               style={BUTTON_STYLE}
               onPress={selectPhonePosition}
             />
-{canChooseTown && <Button variant="outline" size="small" label="Nearest town" style={BUTTON_STYLE} onPress={() => setIsSheetOpen(true)} />}
+            {canChooseTown && (
+              <Button
+                variant="outline"
+                size="small"
+                label="Nearest town"
+                style={BUTTON_STYLE}
+                onPress={() => setIsSheetOpen(true)}
+              />
+            )}
           </Row>
           {lastResult && lastResult.status !== 'found' && (
             <Notice tone="warning" message={`${FAILURE_MESSAGES[lastResult.status]} ${alternative}`} />

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { Share } from 'react-native';
 
 import { createMemoryLinkStorage } from '../../../test/memory-storage.ts';
 import { renderApp } from '../../../test/render-app.tsx';
@@ -42,4 +43,17 @@ it('does not reopen a friend link on return from Settings', async () => {
   await act(() => router.back());
 
   expect(getPathname()).toBe('/');
+});
+
+it('shares a link to the page on the server', async () => {
+  const shareContent = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  const fetch = (url) =>
+    url.endsWith('/v1/friends/code')
+      ? Promise.resolve(new Response('{"code":"ABCD2345"}'))
+      : Promise.reject(new TypeError('Network request failed'));
+  await renderApp({ services: { ...createTestServices(), serverUrl: 'https://golf.example' }, url: '/friends', fetch });
+
+  await fireEvent.press(await screen.findByRole('button', { name: 'Share link' }));
+
+  expect(shareContent.mock.calls[0][0].message).toContain('https://golf.example/add-friend?code=ABCD2345');
 });

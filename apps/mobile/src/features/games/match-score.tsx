@@ -33,12 +33,7 @@ export function MatchScore({
         style={{ padding: 10, borderRadius: RADIUS.control + 2, backgroundColor }}
       >
         <SideAvatars round={round} playerIds={standing.playerIds} size={44} />
-        <Text
-          variant="bodyStrong"
-          color={color}
-          align="center"
-          maxFontSizeMultiplier={1.3}
-        >
+        <Text variant="bodyStrong" color={color} align="center" maxFontSizeMultiplier={1.3}>
           {getSideLabel(round, standing.playerIds, player)}
         </Text>
         <Row gap={6}>

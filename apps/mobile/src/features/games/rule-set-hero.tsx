@@ -31,32 +31,38 @@ export function RuleSetHero({ control }: { control: Control<CustomRules> }): Rea
   const { value: base, onChange: setBase } = useController({ control, name: 'base' }).field;
   return (
     <>
-<Card variant="hero" style={{ padding: 12 }}>
-      <ColorSchemeContext value="dark">
-        <FormTextField
-          control={control}
-          name="name"
-          label="Format name"
-          isLabelHidden
-          placeholder="Name your game"
-          keyboardAppearance={colorScheme}
-          maxFontSizeMultiplier={1.2}
-          style={{ fontFamily: FONT_FAMILIES.display, fontSize: 26 }}
-        />
-      </ColorSchemeContext>
-      <Row gap={12}>
-        <BasePicture base={base} />
-        <Column flex={1}>
-          <Text variant="overline" color="accent">
-            Based on {CUSTOM_BASE_NAMES[base]}
-          </Text>
-          <Text variant="caption" color="onHeroMuted">
-            {BASE_DESCRIPTIONS[base]}
-          </Text>
-        </Column>
-      </Row>
-    </Card>
-        <SegmentedControl variant="tabs" label="Scoring base" options={BASE_OPTIONS} value={base} onChange={setBase} />
-</>
+      <Card variant="hero" style={{ padding: 12 }}>
+        <ColorSchemeContext value="dark">
+          <FormTextField
+            control={control}
+            name="name"
+            label="Format name"
+            isLabelHidden
+            placeholder="Name your game"
+            keyboardAppearance={colorScheme}
+            maxFontSizeMultiplier={1.2}
+            style={{ fontFamily: FONT_FAMILIES.display, fontSize: 26 }}
+          />
+        </ColorSchemeContext>
+        <Row gap={12}>
+          <BasePicture base={base} />
+          <Column flex={1}>
+            <Text variant="overline" color="accent">
+              Based on {CUSTOM_BASE_NAMES[base]}
+            </Text>
+            <Text variant="caption" color="onHeroMuted">
+              {BASE_DESCRIPTIONS[base]}
+            </Text>
+          </Column>
+        </Row>
+      </Card>
+      <SegmentedControl
+        variant="tabs"
+        label="Scoring base"
+        options={BASE_OPTIONS}
+        value={base}
+        onChange={setBase}
+      />
+    </>
   );
 }

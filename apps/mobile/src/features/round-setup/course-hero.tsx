@@ -4,7 +4,16 @@ import { describePlayOrder, getPlayerTeeSet } from '@golf/domain/rounds';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
 
-import { Card, ColorSchemeContext, Column, IconButton, Row, Text, useIsShortWindow, useTheme } from '../../ui/index.ts';
+import {
+  Card,
+  ColorSchemeContext,
+  Column,
+  IconButton,
+  Row,
+  Text,
+  useIsShortWindow,
+  useTheme,
+} from '../../ui/index.ts';
 import { HoleLengthChart } from '../courses/hole-length-chart.tsx';
 import { useProfile } from '../profile/use-profile.ts';
 import type { OwnRound } from '../rounds/use-round.ts';
@@ -44,7 +53,12 @@ export function CourseHero({
         {facts.filter(Boolean).join(' · ')}
       </Text>
       <ColorSchemeContext value="dark">
-        <HoleLengthChart holes={holes} maxBarHeight={maxBarHeight} color={colors.accent} playOrder={playOrder} />
+        <HoleLengthChart
+          holes={holes}
+          maxBarHeight={maxBarHeight}
+          color={colors.accent}
+          playOrder={playOrder}
+        />
       </ColorSchemeContext>
     </Card>
   );

@@ -13,7 +13,17 @@ import type { ReactNode } from 'react';
 import { useServices } from '../../services/services.ts';
 import { useAccount } from '../../sync/account-context.ts';
 import { useEnqueueMutation } from '../../sync/hooks.ts';
-import { Button, Illustration, RADIUS, Row, Screen, ScreenHeader, Text, useDiscardGuard, useIsShortWindow } from '../../ui/index.ts';
+import {
+  Button,
+  Illustration,
+  RADIUS,
+  Row,
+  Screen,
+  ScreenHeader,
+  Text,
+  useDiscardGuard,
+  useIsShortWindow,
+} from '../../ui/index.ts';
 import { CoursePicker } from '../courses/course-picker.tsx';
 import { TeePicker } from '../courses/tee-picker.tsx';
 import { useHandicapIndex } from '../handicap/use-handicap-index.ts';
