@@ -58,7 +58,9 @@ test('returns to Round Setup with a card made of a name and pars', async ({ page
 
 test('finds a library course in Round Setup from the phone’s position', async ({ page, server }) => {
   const position = { latitude: 56.34, longitude: -2.8 };
-  await publishNewCard(server, await createTestMember(server), { course: buildCourse({ name: 'Eden Links', position }) });
+  await publishNewCard(server, await createTestMember(server), {
+    course: buildCourse({ name: 'Eden Links', position }),
+  });
   await page.context().grantPermissions(['geolocation']);
   await page.context().setGeolocation(position);
   await openApp(page, await createTestMember(server), '/rounds/new');
@@ -70,7 +72,10 @@ test('finds a library course in Round Setup from the phone’s position', async 
 
 test('opens the editor from a request for changes', async ({ page, server }) => {
   const golfer = await createTestMember(server);
-  await decideSubmission(server, await submitNewCard(golfer), { outcome: 'needsChanges', notes: 'Add the Gold tees.' });
+  await decideSubmission(server, await submitNewCard(golfer), {
+    outcome: 'needsChanges',
+    notes: 'Add the Gold tees.',
+  });
   await openApp(page, golfer, '/courses/status');
 
   for (const label of ['Open card', 'Fix this card']) await tapButton(page, label);

@@ -38,7 +38,11 @@ import {
 } from '../../ui/index.ts';
 import { TeeMarker } from '../courses/tee-marker.tsx';
 
-const NUMERAL_FIELD_PROPS = { placeholder: '–', maxFontSizeMultiplier: 1.2, style: { fontFamily: FONT_FAMILIES.display, fontSize: 26 } };
+const NUMERAL_FIELD_PROPS = {
+  placeholder: '–',
+  maxFontSizeMultiplier: 1.2,
+  style: { fontFamily: FONT_FAMILIES.display, fontSize: 26 },
+};
 
 interface TeeSheetProps {
   draft: CourseDraft;

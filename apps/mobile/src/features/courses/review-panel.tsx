@@ -18,7 +18,7 @@ const EXPLANATIONS: Record<ReviewState, string> = {
   draft: 'Only you have this card. Submit it, and once a reviewer approves it every member can find it.',
   pending: 'A reviewer will check it, and we’ll let you know. You can play it in the meantime.',
   approved: 'Checked by a reviewer, and in the library for every member.',
-  needsChanges: 'Fix the card and submit it again. You can still play it as it is.',
+  needsChanges: 'Fix the card and submit it again. You can still play it.',
 };
 
 /** Says what the review state of `card` means, with the reviewer's notes. */

@@ -51,7 +51,11 @@ it('shares a link to the page on the server', async () => {
     url.endsWith('/v1/friends/code')
       ? Promise.resolve(new Response('{"code":"ABCD2345"}'))
       : Promise.reject(new TypeError('Network request failed'));
-  await renderApp({ services: { ...createTestServices(), serverUrl: 'https://golf.example' }, url: '/friends', fetch });
+  await renderApp({
+    services: { ...createTestServices(), serverUrl: 'https://golf.example' },
+    url: '/friends',
+    fetch,
+  });
 
   await fireEvent.press(await screen.findByRole('button', { name: 'Share link' }));
 

@@ -57,7 +57,7 @@ export function GameSheet({
     </>
   );
   return (
-    <Sheet isOpen title={name} footer={footer} onClose={onClose}>
+    <Sheet isOpen title={name} contentKey={game.id} footer={footer} onClose={onClose}>
       <Text color="textMuted">{description}</Text>
       <GameOptions
         round={round}

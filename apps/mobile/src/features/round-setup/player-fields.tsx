@@ -23,8 +23,7 @@ function getHint(round: Round, { id, userId }: PlayerSetup): string {
   if (hasPlayerScored(round, id))
     return 'Tees are fixed once a player has a score. Correcting the handicap changes net results on every hole.';
   const inviteStatus = round.players.find((player) => player.id === id)?.inviteStatus ?? 'invited';
-  if (userId === null || inviteStatus !== 'invited')
-    return 'A player without a handicap gets no strokes.';
+  if (userId === null || inviteStatus !== 'invited') return 'A player without a handicap gets no strokes.';
   return round.scores.some(isHoleScored)
     ? 'Leave the handicap blank to use their own when they accept.'
     : 'Their current handicap replaces this one if they accept before play starts.';

@@ -92,6 +92,7 @@ export function PlayerSheet({ editor, player, onClose }: PlayerSheetProps): Reac
     <Sheet
       isOpen
       title={setup.name || 'New guest'}
+      contentKey={setup.id}
       footer={footer}
       onClose={() => (isDirty ? saveValues() : onClose())}
     >

@@ -100,7 +100,7 @@ function RoundSetup(): ReactNode {
     <Screen header={<ScreenHeader title={TITLE} />} footer={footer}>
       {!draft && (
         <>
-          {!isShortWindow && <Illustration name="green" style={{ height: 150, borderRadius: RADIUS.hero }} />}
+          {!isShortWindow && <Illustration name="green" style={{ height: 216, borderRadius: RADIUS.hero }} />}
           <Text role="heading" variant="title" maxFontSizeMultiplier={1.1}>
             Where are you playing?
           </Text>
