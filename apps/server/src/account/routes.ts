@@ -23,7 +23,7 @@ export function registerAccountRoutes(app: FastifyInstance, context: RouteContex
     await enforceRateLimit(context, EXPORTS_PER_ACCOUNT, session.userId);
     analytics.captureEvent(session.userId, 'data_exported', { format });
     // A failure while streaming closes the connection, so a phone never receives a partial export as valid JSON.
-    const body = Readable.from(generateExportResponse(context, session, format), { objectMode: false });
+    const body = Readable.from(generateExportResponse(context, session, format));
     return reply.type('application/json; charset=utf-8').send(body);
   });
 

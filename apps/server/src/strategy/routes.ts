@@ -8,7 +8,7 @@ import { enforceRateLimit, type RateLimit } from '../http/rate-limit.ts';
 import { requireMember } from '../membership/require-member.ts';
 import { createGamePlan } from './create-game-plan.ts';
 
-/** A plan takes about 0.1 s of CPU time. The limit still allows an update after each of 18 layout edits. */
+/** Generation is CPU-bound. The limit still allows an update after each of 18 layout edits. */
 const GENERATION_LIMIT: RateLimit = { name: 'gamePlan', maxCount: 60, windowMs: HOUR_MS };
 
 export function registerStrategyRoutes(app: FastifyInstance, context: RouteContext): void {
