@@ -29,6 +29,10 @@
         width: 100%;
         height: 100%;
       }
+      /* A phone draws siblings in order. A browser draws a static Svg beneath every positioned one. */
+      svg {
+        position: relative;
+      }
       /* A phone applies thumbColor in both states. react-native-web draws the thumb of a checked Switch in teal. */
       div:has(+ input[role='switch']:checked) {
         background-color: #fff !important;

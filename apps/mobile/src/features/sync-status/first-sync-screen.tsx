@@ -11,7 +11,14 @@ export function FirstSyncScreen(): ReactNode {
   const { endSession } = useSession();
   const status = useSyncStatus();
   return (
-    <Screen header={<TabHeader subtitle="Fetching your game" title="One moment" />}>
+    <Screen
+      header={
+        <TabHeader
+          subtitle="Fetching your game"
+          title={status === 'online' ? 'One moment' : 'Almost there'}
+        />
+      }
+    >
       {status === 'online' && <LoadingState blockHeights={[220, 240, 110]} />}
       {status === 'offline' && (
         <OfflineState

@@ -71,7 +71,7 @@ export function RejectedChangesSheet({ onClose }: { onClose(): void }): ReactNod
   const groups = Object.entries(groupBy(rejectedEntries, serializeDocumentKey));
   return (
     <Sheet isOpen title="Not synced" onClose={onClose}>
-      <Text color="textMuted">These stay on this phone until you retry or discard them.</Text>
+      <Text color="textMuted">Kept on this phone until you retry or discard.</Text>
       {groups.map(([key, entries]) => (
         <RejectedDocumentCard
           key={key}

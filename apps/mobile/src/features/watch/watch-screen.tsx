@@ -53,7 +53,7 @@ const TIPS = [
   {
     picture: <CrownPicture />,
     title: 'One tap for par',
-    text: 'Tap the number, then turn the Digital Crown to adjust it.',
+    text: 'Tap the number, then adjust it with the Digital Crown.',
   },
   {
     picture: <OutOfRangePicture />,
