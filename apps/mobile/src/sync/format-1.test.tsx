@@ -103,13 +103,14 @@ it('keeps the checkpoint', () => {
 it.each([
   ['/coach', ['coachProviderNames', 'unansweredCoachQuestions']],
   [`/plans/${STARTED_PLAN_ID}/session`, ['drillAttempts']],
-  ['/practice', ['firstSyncFailureAt', 'localReminders', 'pushReminders']],
+  ['/practice', ['firstSyncFailureAt', 'localReminders', 'pushReminders', 'watchRoundId']],
   ['/rules/daily', ['isReminderOfferAnswered']],
-  [`/rounds/${LIVE_ROUND_ID}`, ['acknowledgedWatchEditIds', `currentHole:${LIVE_ROUND_ID}`, 'watchRoundId']],
+  [`/rounds/${LIVE_ROUND_ID}`, ['acknowledgedWatchEditIds', `currentHole:${LIVE_ROUND_ID}`]],
   ['/swings/new', ['lastSwingSetup', 'queuedUploads']],
 ])('parses the local values of %s', async (url, expectedKeys) => {
   const { services, rowStorage } = loadFixture();
   const readRows = jest.spyOn(rowStorage, 'readRows');
+  services.notifications.getPermission.mockResolvedValue('granted');
 
   await renderApp({ services: { ...services, watchBridge: IDLE_WATCH_BRIDGE }, url });
   await act(() => jest.advanceTimersByTimeAsync(5000));
