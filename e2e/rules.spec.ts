@@ -35,7 +35,7 @@ test('a non-member’s offline daily answer reaches a second phone', async ({ pa
   await expect.poll(() => golfer.listDocuments(rulesAnswerType)).toHaveLength(1);
   await openApp(secondPage, golfer);
 
-  await expect(secondPage.getByRole('button', { name: /You got it right Streak: 1 day$/ })).toBeVisible();
+  await expect(secondPage.getByRole('button', { name: /Streak: 1 day.*You got it right$/ })).toBeVisible();
 });
 
 test('a topic practiced offline raises its mastery', async ({ page, server }) => {

@@ -1,5 +1,5 @@
 import type { DifferentialEntry } from '@golf/domain/handicap';
-import { formatCount, getItemAt } from '@golf/domain/primitives';
+import { formatCount } from '@golf/domain/primitives';
 import { computeRoundScore } from '@golf/domain/stats';
 import { parseISO } from 'date-fns/parseISO';
 import { uniq } from 'es-toolkit/array/uniq';
@@ -10,7 +10,6 @@ import { useMemo, useState, type ReactNode } from 'react';
 
 import { useNow } from '../../services/use-now.ts';
 import { Button, Column, Icon, ListCard, ListRow, Notice, Row, SectionHeader, Text } from '../../ui/index.ts';
-import { CourseThumbnail } from '../courses/course-thumbnail.tsx';
 import { formatPastDate } from '../progress/format-past-date.ts';
 import { TitledCard } from '../progress/titled-card.tsx';
 import { useFinishedRounds } from '../rounds/use-finished-rounds.ts';
@@ -34,7 +33,6 @@ function DifferentialRow({ entry, isCounting, now, onPress }: DifferentialRowPro
     <ListRow
       title={courseNames.join(' and ')}
       subtitle={`${formatPastDate(parseISO(entry.playedOn), now)} · ${rounds.length === 1 ? 'Score' : 'Nines of'} ${scores}`}
-      leading={<CourseThumbnail courseName={getItemAt(courseNames, 0)} size={40} />}
       trailing={
         <Column align="flex-end">
           <Text variant="subheading" color={isCounting ? 'text' : 'textMuted'}>

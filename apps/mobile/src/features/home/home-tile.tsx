@@ -45,7 +45,7 @@ export function HomeTile({ overline, title, caption, picture, onPress }: HomeTil
   );
 }
 
-/** A tile's picture made of `children` in a row, over `background` or a plain sky. */
+/** A tile's picture made of `children` in a row, over `background` or the hero color. */
 export function TileBanner({
   background,
   children,
@@ -54,7 +54,7 @@ export function TileBanner({
   children: ReactNode;
 }): ReactNode {
   return (
-    <Column flex={1} style={{ backgroundColor: useTheme().sceneColors.sky }}>
+    <Column flex={1} style={{ backgroundColor: useTheme().colors.hero }}>
       {background}
       <Row gap={6} style={styles.banner}>
         {children}

@@ -16,10 +16,10 @@ function LoopTile({ summary, overline }: { summary: LoopSummary; overline: strin
     <TileBanner>
       <LoopMedal kind={kind} size={52} />
       <Column flex={1} gap={6}>
-        <Text variant="micro" maxFontSizeMultiplier={1.1}>
+        <Text variant="micro" color="onHero" maxFontSizeMultiplier={1.1}>
           {describeCompletions(kind, completions)}
         </Text>
-        <StepBar completions={completions} />
+        <StepBar isOnHero completions={completions} />
       </Column>
     </TileBanner>
   );

@@ -74,7 +74,7 @@ export function TimelineSection(): ReactNode {
       keyExtractor={(item) => item.id}
       getItemType={(item) => item.type}
       renderItem={({ item, index }) => <TimelineRow item={item} previousItem={items[index - 1]} />}
-      contentContainerStyle={SCREEN_CONTENT_STYLE}
+      contentContainerStyle={styles.content}
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={header}
       ListEmptyComponent={
@@ -89,6 +89,7 @@ export function TimelineSection(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  content: { ...SCREEN_CONTENT_STYLE, flexGrow: 1 },
   filters: { marginHorizontal: -SCREEN_MARGIN },
   filterContent: { gap: 8, paddingHorizontal: SCREEN_MARGIN },
 });
