@@ -69,10 +69,11 @@ describe('getSessionPlan', () => {
     expect(plan.items.at(-1)?.drillId).toBe('hole-walkthrough');
   });
 
-  it('rehearses two holes a session', () => {
-    expect([0, 1].map((sessionIndex) => planSession('rehearse', SIX_HOLES, sessionIndex).title)).toEqual([
+  it('gives each pair of holes its own rehearsal', () => {
+    expect([0, 1, 3].map((sessionIndex) => planSession('rehearse', SIX_HOLES, sessionIndex).title)).toEqual([
       'Rehearse holes 2 and 5',
       'Rehearse holes 7 and 11',
+      'Rehearse holes 16 and 18',
     ]);
   });
 

@@ -29,6 +29,8 @@ const REHEARSAL_DRILL_IDS: Record<PrepPhase, string[]> = {
   event: ['hole-walkthrough'],
 };
 const HOLES_PER_REHEARSAL = 2;
+/** Two sessions on the holes, then one on a course skill. */
+const REHEARSAL_CYCLE_LENGTH = 3;
 const BUILD_TOPIC_COUNT = 3;
 const MAX_LIGHT_MINUTES = 20;
 
@@ -70,7 +72,10 @@ export interface PrepContext extends Pick<PlanRequest, 'level' | 'limitations' |
 export function listRehearsedHoles({ dreadedHoles }: Tournament, { phase, sessionIndex }: PrepDay): number[] {
   if (REHEARSAL_DRILL_IDS[phase].length === 0) return [];
   const groups = chunk(dreadedHoles, HOLES_PER_REHEARSAL);
-  return groups[(sessionIndex ?? 0) % groups.length] ?? [];
+  const index = sessionIndex ?? 0;
+  // A course-skill day can be away from the range, so it does not use up a group's turn.
+  const skillDayCount = phase === 'rehearse' ? Math.floor(index / REHEARSAL_CYCLE_LENGTH) : 0;
+  return groups[(index - skillDayCount) % groups.length] ?? [];
 }
 
 /** Describes the route to rehearse, such as "3 wood at the left half, then 6 iron". */

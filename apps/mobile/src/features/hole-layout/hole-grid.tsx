@@ -1,27 +1,25 @@
+import type { CardHole } from '@golf/domain/strategy';
 import { chunk } from 'es-toolkit/array/chunk';
 import type { ReactNode } from 'react';
 
 import { Column, createThemedStyles, RADIUS, Row, Text, Touchable } from '../../ui/index.ts';
 
 interface HoleGridProps {
-  /** One short caption per hole, such as its par. Index 0 is hole 1. */
-  captions: readonly (string | null)[];
-  role: 'radio' | 'checkbox';
-  selectedHoleNumbers: readonly number[];
+  holes: readonly CardHole[];
+  selectedHoleNumber: number;
   onSelect(holeNumber: number): void;
 }
 
 /** The 9 or 18 holes of a course, in three rows. */
-export function HoleGrid({ captions, role, selectedHoleNumbers, onSelect }: HoleGridProps): ReactNode {
+export function HoleGrid({ holes, selectedHoleNumber, onSelect }: HoleGridProps): ReactNode {
   const styles = useStyles();
-  const cells = captions.map((caption, index) => {
-    const holeNumber = index + 1;
-    const isSelected = selectedHoleNumbers.includes(holeNumber);
+  const cells = holes.map(({ holeNumber, par }) => {
+    const isSelected = holeNumber === selectedHoleNumber;
     return (
       <Touchable
         key={holeNumber}
-        role={role}
-        aria-label={`Hole ${holeNumber}${caption === null ? '' : `, ${caption}`}`}
+        role="radio"
+        aria-label={`Hole ${holeNumber}, Par ${par}`}
         aria-checked={isSelected}
         hasHaptic
         style={[styles.cell, isSelected && styles.selectedCell]}
@@ -30,11 +28,9 @@ export function HoleGrid({ captions, role, selectedHoleNumbers, onSelect }: Hole
         <Text variant="heading" color={isSelected ? 'onPrimary' : 'text'} maxFontSizeMultiplier={1.2}>
           {holeNumber}
         </Text>
-        {caption !== null && (
-          <Text variant="micro" color={isSelected ? 'onPrimary' : 'textMuted'} maxFontSizeMultiplier={1.2}>
-            {caption}
-          </Text>
-        )}
+        <Text variant="micro" color={isSelected ? 'onPrimary' : 'textMuted'} maxFontSizeMultiplier={1.2}>
+          Par {par}
+        </Text>
       </Touchable>
     );
   });

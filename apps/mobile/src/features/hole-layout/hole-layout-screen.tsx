@@ -115,9 +115,8 @@ function LayoutEditor({ course, params }: { course: Course; params: EditorParams
       </ScrollView>
       <Sheet isOpen={isChoosingHole} title="Choose a hole" onClose={() => setIsChoosingHole(false)}>
         <HoleGrid
-          role="radio"
-          captions={cardHoles.map(({ par }) => `Par ${par}`)}
-          selectedHoleNumbers={[holeNumber]}
+          holes={cardHoles}
+          selectedHoleNumber={holeNumber}
           onSelect={(selectedNumber) => {
             setHoleNumber(selectedNumber);
             setIsChoosingHole(false);

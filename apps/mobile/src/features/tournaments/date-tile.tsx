@@ -8,7 +8,6 @@ const TILE_SIZE = 46;
 
 interface DateTileProps {
   date: string;
-  caption?: 'month';
   tone: Tone;
 }
 

@@ -27,7 +27,7 @@ function OpeningHoleCard({ card, teeSetId }: { card: CourseCard; teeSetId: strin
         <Text variant="overline" color="accent">
           The first tee
         </Text>
-        <Text variant="subheading" color="onHero">
+        <Text variant="subheading" color="onHero" maxFontSizeMultiplier={1.2}>
           {describeHoleFacts({ ...firstHole, strokeIndex: null }, distanceUnit)}
         </Text>
         {holes.every((hole) => !hole.isLengthAssumed) && (
