@@ -1,4 +1,4 @@
-import type { CoachQuestion } from '@golf/domain/coach';
+import type { ChatMessage, CoachQuestion } from '@golf/domain/coach';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -24,11 +24,19 @@ import type { Chat, ChatExchange } from './use-chat.ts';
 
 interface ChatListProps {
   chat: Chat;
+  /** The reply whose plan buttons the screen shows above the composer. */
+  pinnedReply: ChatMessage | undefined;
   onAsk(text: string): void;
   onEdit(question: CoachQuestion): void;
 }
 
-function Exchange({ exchange, chat, onAsk, onEdit }: ChatListProps & { exchange: ChatExchange }): ReactNode {
+function Exchange({
+  exchange,
+  chat,
+  pinnedReply,
+  onAsk,
+  onEdit,
+}: ChatListProps & { exchange: ChatExchange }): ReactNode {
   const styles = useStyles();
   const isOnline = useSyncStatus() === 'online';
   const { question } = exchange;
@@ -42,6 +50,7 @@ function Exchange({ exchange, chat, onAsk, onEdit }: ChatListProps & { exchange:
       {exchange.status === 'answered' && (
         <CoachReply
           reply={exchange.reply}
+          hasPlanActions={exchange.reply !== pinnedReply}
           onAsk={exchange.reply === chat.latestReply && !chat.isWaiting ? onAsk : undefined}
         />
       )}

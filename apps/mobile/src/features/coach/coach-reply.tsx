@@ -30,11 +30,12 @@ const EVIDENCE_ICONS: Record<ChatEvidence['kind'], LucideIcon> = {
 
 interface CoachReplyProps {
   reply: ChatMessage;
+  hasPlanActions: boolean;
   /** Given only for the latest reply, the one that a follow-up refers to. */
   onAsk?(text: string): void;
 }
 
-export function CoachReply({ reply, onAsk }: CoachReplyProps): ReactNode {
+export function CoachReply({ reply, hasPlanActions, onAsk }: CoachReplyProps): ReactNode {
   const {
     evidence = [],
     figures = [],
@@ -61,7 +62,7 @@ export function CoachReply({ reply, onAsk }: CoachReplyProps): ReactNode {
       )}
       {plan && (
         <PlanCard plan={plan} hasAiNotice={false}>
-          <PlanActions messageId={reply.id} plan={plan} onAsk={onAsk} />
+          {hasPlanActions && <PlanActions messageId={reply.id} plan={plan} onAsk={onAsk} />}
         </PlanCard>
       )}
       {drills.length > 0 && (

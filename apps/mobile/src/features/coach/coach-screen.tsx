@@ -5,7 +5,15 @@ import { useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
-import { AiNotice, Column, Divider, Notice, Screen, SCREEN_MARGIN } from '../../ui/index.ts';
+import {
+  AiNotice,
+  Column,
+  Divider,
+  Notice,
+  Screen,
+  SCREEN_MARGIN,
+  useIsShortWindow,
+} from '../../ui/index.ts';
 import { useMembershipStatus } from '../membership/use-membership.ts';
 import { useProfile } from '../profile/use-profile.ts';
 import { SyncNotice } from '../sync-status/sync-notice.tsx';
@@ -14,6 +22,7 @@ import { ChatWelcome } from './chat-welcome.tsx';
 import { CoachHeader } from './coach-header.tsx';
 import { Composer } from './composer.tsx';
 import { ConsentSheet } from './consent-sheet.tsx';
+import { PlanActions } from './plan-actions.tsx';
 import { useChat } from './use-chat.ts';
 import { useCoachProviders } from './use-coach-providers.ts';
 
@@ -24,6 +33,8 @@ export function CoachScreen(): ReactNode {
   const isMember = useMembershipStatus() === 'active';
   const [draft, setDraft] = useState('');
   const [textAwaitingConsent, setTextAwaitingConsent] = useState<string | null>(null);
+  // A short window has no room for a bar, so there the latest plan keeps its buttons in its card.
+  const pinnedReply = !useIsShortWindow() && isMember && !chat.isWaiting ? chat.latestReply : undefined;
 
   function sendQuestion(text: string): void {
     if (chat.askQuestion(text) && text === draft.trim()) setDraft('');
@@ -48,12 +59,21 @@ export function CoachScreen(): ReactNode {
           <SyncNotice offlineMessage="Needs connection to answer." />
         </Column>
         {chat.exchanges.length > 0 ? (
-          <ChatList chat={chat} onAsk={askQuestion} onEdit={editQuestion} />
+          <ChatList chat={chat} pinnedReply={pinnedReply} onAsk={askQuestion} onEdit={editQuestion} />
         ) : (
           <ChatWelcome onAsk={askQuestion} />
         )}
         <Divider />
         <Column gap={3} style={[styles.margins, styles.footer]}>
+          {pinnedReply?.attachments.plan && (
+            <Column style={styles.planBar}>
+              <PlanActions
+                messageId={pinnedReply.id}
+                plan={pinnedReply.attachments.plan}
+                onAsk={askQuestion}
+              />
+            </Column>
+          )}
           {isMember ? (
             <Composer draft={draft} isWaiting={chat.isWaiting} onChangeDraft={setDraft} onAsk={askQuestion} />
           ) : (
@@ -79,5 +99,6 @@ export function CoachScreen(): ReactNode {
 const styles = StyleSheet.create({
   chat: { flex: 1 },
   margins: { paddingHorizontal: SCREEN_MARGIN },
+  planBar: { marginBottom: 5 },
   footer: { paddingTop: 8, paddingBottom: 4 },
 });

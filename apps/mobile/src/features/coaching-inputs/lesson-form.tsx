@@ -15,7 +15,7 @@ import type { NoteDraft } from './use-note-draft.ts';
 
 const PHOTO_PROBLEMS = {
   cancelled: null,
-  denied: 'The camera is off for this app. Choose a photo or type your notes.',
+  denied: 'The camera is off. Choose a photo or type instead.',
   unavailable: 'That photo couldn’t be opened. Try another, or type your notes.',
   unreadable: 'No words could be read in that photo. It stays with the note, so just type the key points.',
 };
@@ -75,11 +75,6 @@ export function LessonForm({ draft }: { draft: NoteDraft }): ReactNode {
   const problem = reading.isError ? PHOTO_PROBLEMS.unreadable : reading.data;
   return (
     <>
-      {mediaKey && <LessonPhoto mediaKey={mediaKey} onRemove={removeFile} />}
-      {!mediaKey && draft.isNew && <PhotoSourceCard onSelect={reading.mutate} />}
-      {mediaKey && reading.isPending && (
-        <Notice tone="positive" icon={ScanText} message="Reading your notes…" />
-      )}
       {problem && (
         <Notice
           tone="warning"
@@ -90,6 +85,11 @@ export function LessonForm({ draft }: { draft: NoteDraft }): ReactNode {
               : undefined
           }
         />
+      )}
+      {mediaKey && <LessonPhoto mediaKey={mediaKey} onRemove={removeFile} />}
+      {!mediaKey && draft.isNew && <PhotoSourceCard onSelect={reading.mutate} />}
+      {mediaKey && reading.isPending && (
+        <Notice tone="positive" icon={ScanText} message="Reading your notes…" />
       )}
       <NoteFields draft={draft} isSecondary label="Your lesson notes" placeholder="Type your lesson notes…" />
     </>

@@ -6,7 +6,7 @@ import { memo, useState, type ReactNode } from 'react';
 import { Linking } from 'react-native';
 
 import { useNow } from '../../services/use-now.ts';
-import { Card, CoachAvatar, Column, Notice, Row, Text } from '../../ui/index.ts';
+import { Card, CoachAvatar, Column, Notice, Row, Text, useIsShortWindow } from '../../ui/index.ts';
 import { ConsentSheet } from '../coach/consent-sheet.tsx';
 import { useProfile } from '../profile/use-profile.ts';
 import { useFinishedRounds } from '../rounds/use-finished-rounds.ts';
@@ -48,6 +48,7 @@ export function RecorderCard({
 }): ReactNode {
   const { coachStyle, hasAiConsent } = useProfile();
   const recentRound = useRecentRound();
+  const isShortWindow = useIsShortWindow();
   const [isAskingConsent, setIsAskingConsent] = useState(false);
   return (
     <>
@@ -63,12 +64,13 @@ export function RecorderCard({
               {recording.isRecording ? 'I’m listening' : 'How did it go?'}
             </Text>
           </Column>
-          {canRecord ? (
+          {canRecord && (
             <RecordButton
               recording={recording}
               onStart={() => (hasAiConsent ? recording.startRecording() : setIsAskingConsent(true))}
             />
-          ) : (
+          )}
+          {!canRecord && !isShortWindow && (
             <Column align="center">
               <CoachAvatar coachStyle={coachStyle} size={92} />
             </Column>

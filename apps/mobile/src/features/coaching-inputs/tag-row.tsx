@@ -5,17 +5,24 @@ import type { ReactNode } from 'react';
 import { CategoryPicture, ListRow, RADIUS } from '../../ui/index.ts';
 import { FAULT_SYMPTOMS } from '../pain-points/fault-symptoms.ts';
 
-export function CategoryThumbnail({ category, size = 52 }: { category: Category; size?: number }): ReactNode {
-  return (
-    <CategoryPicture category={category} style={{ width: size, height: size, borderRadius: RADIUS.small }} />
-  );
+/** Aligns a row's text with that of the drill rows near it. */
+const DRILL_THUMBNAIL_WIDTH = 80;
+
+interface CategoryThumbnailProps {
+  category: Category;
+  size?: number;
+  width?: number;
+}
+
+export function CategoryThumbnail({ category, size = 52, width = size }: CategoryThumbnailProps): ReactNode {
+  return <CategoryPicture category={category} style={{ width, height: size, borderRadius: RADIUS.small }} />;
 }
 
 export function TagRow({ tag, trailing }: { tag: NoteTag; trailing?: ReactNode }): ReactNode {
   const { label, category } = describeTag(tag);
   return (
     <ListRow
-      leading={<CategoryThumbnail category={category} />}
+      leading={<CategoryThumbnail category={category} width={trailing ? undefined : DRILL_THUMBNAIL_WIDTH} />}
       title={label}
       subtitle={isFaultCode(tag) ? FAULT_SYMPTOMS[tag] : 'In general'}
       trailing={trailing}

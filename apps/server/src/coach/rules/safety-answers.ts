@@ -24,7 +24,11 @@ export const HAZARDS = [
   {
     label: 'emergency',
     pattern: EMERGENCY_TERM,
-    text: 'Stop playing now. Chest pain, trouble breathing, dizziness, fainting, a swollen or drooping face, a blow to the head or any sudden illness can be an emergency. **Call your local emergency number** if it’s happening now, and don’t stay alone or drive. If it has passed, see a doctor before you play again.',
+    text: joinParagraphs(
+      'Stop playing now. **Call your local emergency number** if it’s still happening, and don’t stay alone or drive.',
+      'Chest pain, trouble breathing, dizziness, fainting, a swollen or drooping face, a blow to the head or any sudden illness can be an emergency.',
+      'If it has passed, see a doctor before you play again.',
+    ),
   },
   {
     label: 'selfHarm',
