@@ -7,6 +7,8 @@ import { roundType } from '@golf/domain/rounds';
 import { buildProfileSettings, USER_ID } from '@golf/domain/test/builders';
 import { buildPracticePlan } from '@golf/domain/test/practice-builders';
 import { buildDatedEntry, buildDatedLog, buildScoredRound, NOW } from '@golf/domain/test/progress-builders';
+import { buildTournament } from '@golf/domain/test/tournament-builders';
+import { tournamentType } from '@golf/domain/tournaments';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
@@ -77,6 +79,14 @@ it('shows the next planned session', async () => {
   await renderApp({ documents: [[practicePlanType, plan]] });
 
   expect(await screen.findByRole('button', { name: /Next session/ })).toHaveTextContent(/Putting.*Sat/);
+});
+
+it('counts down to the next tournament', async () => {
+  await renderApp({ documents: [[tournamentType, buildTournament({ date: '2026-05-24' })]] });
+
+  expect(await screen.findByRole('button', { name: /^Club Championship/ })).toHaveTextContent(
+    /10 days to go/,
+  );
 });
 
 it('opens the chart of a fading category', async () => {
