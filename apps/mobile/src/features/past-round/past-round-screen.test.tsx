@@ -1,14 +1,15 @@
 import { courseCardType } from '@golf/domain/courses';
 import { roundType } from '@golf/domain/rounds';
+import { buildCourse, buildTeeSet } from '@golf/domain/test/builders';
 import { buildCourseCard } from '@golf/domain/test/course-builders';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { openStoredAccount, renderApp } from '../../../test/render-app.tsx';
 
-async function openScreen() {
+async function openScreen(card = buildCourseCard()) {
   const { services } = await renderApp({
     url: '/past-round',
-    documents: [[courseCardType, buildCourseCard()]],
+    documents: [[courseCardType, card]],
   });
   return { listStoredRounds: () => openStoredAccount(services).getDocuments(roundType) };
 }
@@ -80,4 +81,12 @@ it('counts a pickup in the running total as par + 5 without a handicap', async (
   await pressControls('Enter hole by hole', 'X, Pickup', '5, Par');
 
   expect(screen.getByText('14 strokes · +5')).toBeOnTheScreen();
+});
+
+it('defaults to the middle tees on a course without a round', async () => {
+  const teeSets = ['Blue', 'White', 'Red'].map((name) => buildTeeSet({ name }));
+
+  await openScreen(buildCourseCard({ course: buildCourse({ teeSets }) }));
+
+  expect(await screen.findByRole('radio', { name: /White/ })).toBeChecked();
 });

@@ -1,6 +1,13 @@
 import { getCourseHoleCount, type CourseCard } from '@golf/domain/courses';
-import { getItemAt, toCalendarDate } from '@golf/domain/primitives';
-import { addPastRound, deleteRound, isSameCourse, type FinishedRound } from '@golf/domain/rounds';
+import { toCalendarDate } from '@golf/domain/primitives';
+import {
+  addPastRound,
+  deleteRound,
+  isSameCourse,
+  selectTeeSetId,
+  type FinishedRound,
+} from '@golf/domain/rounds';
+import { selectTeeSet } from '@golf/domain/strategy';
 import { subDays } from 'date-fns/subDays';
 import { sumBy } from 'es-toolkit/math/sumBy';
 import { useState, type ReactNode } from 'react';
@@ -42,11 +49,13 @@ const TITLE = 'Add a past round';
 const LISTED_ROUND_COUNT = 3;
 const FOOTER_BUTTON_STYLE = { flex: 1, paddingHorizontal: 8 };
 
-/** Defaults to the tees last played on `card`, and to all of its holes. */
+/** Defaults to all holes of `card`, from the tees last played there or else the middle tees. */
 function createDetails(card: CourseCard, date: Date, finishedRounds: readonly FinishedRound[]): RoundDetails {
   const { teeSets } = card.course;
   const lastTeeSetId = finishedRounds.findLast(({ round }) => round.courseCardId === card.id)?.teeSet.id;
-  const teeSet = teeSets.find(({ id }) => id === lastTeeSetId) ?? getItemAt(teeSets, 0);
+  const teeSet =
+    teeSets.find(({ id }) => id === lastTeeSetId) ??
+    selectTeeSet(card.course, selectTeeSetId(card.course, null));
   return { card, teeSet, layout: getCourseHoleCount(card.course) === 9 ? 'front' : 'full', date };
 }
 
