@@ -1,5 +1,6 @@
-import { pullEndpoint, SYNC_EPOCH_CHANGED_CODE, type SyncEvent } from '@golf/domain/api';
+import { pullEndpoint, SYNC_EPOCH_CHANGED_CODE, type PullPage, type SyncEvent } from '@golf/domain/api';
 import type { Clock } from '@golf/domain/primitives';
+import { delay } from 'es-toolkit/promise/delay';
 
 import { ApiError, ConnectionError, type ApiClient } from '../services/api-client.ts';
 import type { LocalStore } from './local-store.ts';
@@ -48,6 +49,8 @@ export function createSyncClient({
   let isStopped = false;
   let failureCount = 0;
   let activeLoop: Promise<void> | null = null;
+  /** The request for the page after the stored cursor. It resolves to null when it fails. */
+  let prefetchedPage: Promise<PullPage | null> | null = null;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let unsubscribeFromStore: (() => void) | undefined;
 
@@ -75,13 +78,28 @@ export function createSyncClient({
     isPullNeeded = !scoreChange || !commitScoreChange(store, version, scoreChange, clock.getNow());
   }
 
+  /** Stores `page` while the next page loads. */
+  async function commitAndPrefetch(page: PullPage): Promise<void> {
+    const { cursor, syncEpoch } = page;
+    const nextPage = apiClient.callEndpoint(pullEndpoint, { cursor, syncEpoch }).catch(() => null);
+    // Storing blocks the thread, so the request must be sent first.
+    await delay(0);
+    if (isStopped) return;
+    commitPullPage(store, page, clock.getNow());
+    prefetchedPage = nextPage;
+  }
+
   async function pullPage(): Promise<void> {
-    isPullNeeded = false;
+    // A prefetched page can be older than the latest event, so another pull follows it.
+    isPullNeeded = prefetchedPage !== null;
     const { cursor, syncEpoch } = store.getCheckpoint();
-    const page = await apiClient.callEndpoint(pullEndpoint, { cursor, syncEpoch });
+    const page =
+      (await prefetchedPage) ?? (await apiClient.callEndpoint(pullEndpoint, { cursor, syncEpoch }));
+    prefetchedPage = null;
     if (isStopped) return;
     const isServerRestored = cursor > 0 && page.syncEpoch !== syncEpoch;
     if (isServerRestored) startRestoreRecovery(store, page.syncEpoch, clock.getNow());
+    else if (page.hasMore) await commitAndPrefetch(page);
     else commitPullPage(store, page, clock.getNow());
     isPullNeeded ||= isServerRestored || page.hasMore;
     if (!isPullNeeded) reparseUnreadableDocuments(store);
