@@ -40,6 +40,14 @@ test('saves water tapped behind the green', async ({ page, server }) => {
     .toMatchObject([{ holes: [{ layout: { greenHazards: { long: 'water' } } }] }]);
 });
 
+test('opens the layout of a par 3 on its green', async ({ page, server }) => {
+  const { golfer, homeCard } = await createCourseGolfer(server);
+
+  await openApp(page, golfer, `/hole-layouts?courseCardId=${homeCard.id}&holeNumber=3`);
+
+  await expect(page.getByRole('radio', { name: 'Green' })).toBeChecked();
+});
+
 test('steps a hazard to a round number of meters', async ({ page, server }) => {
   const { golfer, homeCard } = await createCourseGolfer(server, { distanceUnit: 'meters' });
   await openApp(page, golfer, `/hole-layouts?courseCardId=${homeCard.id}&holeNumber=6`);

@@ -132,6 +132,11 @@ export const scenes: Scenes = {
     await tapButton(context.page, /^Bunker left/);
   },
   'hole-layout--green': (context) => openLayoutTab(context, 3, 'Green'),
+  'hole-layout--wind': (context) => openLayoutTab(context, 7, 'Wind'),
+  async 'hole-layout--hole-picker'(context) {
+    await openLayoutTab(context, 7, 'Shape');
+    await tapButton(context.page, 'Choose a hole');
+  },
   'bag--first-use': async ({ page, server }) => openApp(page, await createTestMember(server), '/bag'),
   'bag--populated': openBag,
   async 'bag--wide-gap'(context) {

@@ -23,26 +23,27 @@ import {
   SCREEN_MARGIN,
   ScreenHeader,
   SegmentedControl,
-  Sheet,
   Text,
   useIsShortWindow,
 } from '../../ui/index.ts';
 import { FittedHoleMap } from '../hole-map/fitted-hole-map.tsx';
+import { NumberSheet } from '../live-round/number-sheet.tsx';
 import { useRequireMembership } from '../membership/use-membership.ts';
 import { useProfile } from '../profile/use-profile.ts';
+import { BearingControls } from './bearing-controls.tsx';
 import { GreenControls } from './green-controls.tsx';
 import { HazardControls } from './hazard-controls.tsx';
-import { HoleGrid } from './hole-grid.tsx';
 import { HoleNavigation } from './hole-navigation.tsx';
-import { ShapeControls } from './shape-controls.tsx';
+import { hasShapeControls, ShapeControls } from './shape-controls.tsx';
 import { useCourseLayout } from './use-course-layout.ts';
 
-const TAB_OPTIONS = [
-  { value: 'shape', label: 'Shape' },
-  { value: 'hazards', label: 'Trouble' },
-  { value: 'green', label: 'Green' },
-] as const;
-const TAB_CONTROLS = { shape: ShapeControls, hazards: HazardControls, green: GreenControls };
+const SHAPE_TAB = { value: 'shape', label: 'Shape', Controls: ShapeControls };
+const GREEN_TAB = { value: 'green', label: 'Green', Controls: GreenControls };
+const COMMON_TABS = [
+  { value: 'hazards', label: 'Trouble', Controls: HazardControls },
+  GREEN_TAB,
+  { value: 'bearing', label: 'Wind', Controls: BearingControls },
+];
 /** Shares of the window's height. The map also takes any height that the controls leave. */
 const MIN_MAP_SHARES = { short: 0.235, tall: 0.37 };
 
@@ -58,10 +59,11 @@ function LayoutEditor({ course, params }: { course: Course; params: EditorParams
   const courseLayout = useCourseLayout(courseCardId);
   const cardHoles = listCardHoles(course, teeSetId);
   const [holeNumber, setHoleNumber] = useState(cardHoles[Number(params.holeNumber) - 1]?.holeNumber ?? 1);
-  const [tab, setTab] = useState<keyof typeof TAB_CONTROLS>('shape');
+  const [tabValue, setTabValue] = useState(SHAPE_TAB.value);
   const [isChoosingHole, setIsChoosingHole] = useState(false);
   const hole = describeCardHole(getItemAt(cardHoles, holeNumber - 1), courseLayout);
-  const Controls = TAB_CONTROLS[tab];
+  const tabs = hasShapeControls(hole) ? [SHAPE_TAB, ...COMMON_TABS] : COMMON_TABS;
+  const tab = tabs.find(({ value }) => value === tabValue) ?? GREEN_TAB;
 
   const header = (
     <ScreenHeader
@@ -86,18 +88,18 @@ function LayoutEditor({ course, params }: { course: Course; params: EditorParams
         <SegmentedControl
           label="Part of the hole"
           variant="tabs"
-          options={TAB_OPTIONS}
-          value={tab}
-          onChange={(selectedTab) => setTab(selectedTab)}
+          options={tabs}
+          value={tab.value}
+          onChange={(value) => setTabValue(value)}
         />
       </View>
       <FittedHoleMap hole={hole} insetTop={12} style={[styles.map, { minHeight: height * minMapShare }]} />
       <ScrollView
-        key={`${holeNumber}-${tab}`}
+        key={`${holeNumber}-${tab.value}`}
         style={{ flexGrow: 0 }}
         contentContainerStyle={styles.controls}
       >
-        <Controls
+        <tab.Controls
           hole={hole}
           onChange={(changes) =>
             requireMembership(() =>
@@ -113,16 +115,16 @@ function LayoutEditor({ course, params }: { course: Course; params: EditorParams
           Saved as you go. Only you see these notes.
         </Text>
       </ScrollView>
-      <Sheet isOpen={isChoosingHole} title="Choose a hole" onClose={() => setIsChoosingHole(false)}>
-        <HoleGrid
-          holes={cardHoles}
-          selectedHoleNumber={holeNumber}
-          onSelect={(selectedNumber) => {
-            setHoleNumber(selectedNumber);
-            setIsChoosingHole(false);
-          }}
+      {isChoosingHole && (
+        <NumberSheet
+          title="Choose a hole"
+          options={cardHoles.map((cardHole) => cardHole.holeNumber)}
+          columnCount={cardHoles.length / 3}
+          value={holeNumber}
+          onSelect={setHoleNumber}
+          onClose={() => setIsChoosingHole(false)}
         />
-      </Sheet>
+      )}
     </Screen>
   );
 }

@@ -1,19 +1,10 @@
-import {
-  COMPASS_POINTS,
-  DEGREES_PER_COMPASS_POINT,
-  MIN_DOGLEG_HOLE_YARDS,
-  type HoleDescription,
-  type HoleLayout,
-} from '@golf/domain/strategy';
+import { MIN_DOGLEG_HOLE_YARDS, type HoleDescription, type HoleLayout } from '@golf/domain/strategy';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import CornerUpLeft from 'lucide-react-native/icons/corner-up-left';
 import CornerUpRight from 'lucide-react-native/icons/corner-up-right';
-import Wind from 'lucide-react-native/icons/wind';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
-import { Column, Icon, SegmentedControl, Text } from '../../ui/index.ts';
-import { DirectionPad } from './direction-pad.tsx';
+import { Column, SegmentedControl, Text } from '../../ui/index.ts';
 
 const DOGLEG_OPTIONS = [
   { value: 'left', label: 'Left', icon: CornerUpLeft },
@@ -43,20 +34,15 @@ function LabeledControl({ label, children }: { label: string; children: ReactNod
   );
 }
 
+/** A short par 3 has neither a fairway nor room for a dogleg. */
+export function hasShapeControls({ par, lengthYards }: HoleDescription): boolean {
+  return par > 3 || lengthYards >= MIN_DOGLEG_HOLE_YARDS;
+}
+
 export function ShapeControls({
   hole: { par, lengthYards, layout },
   onChange,
 }: LayoutControlProps): ReactNode {
-  const directions = COMPASS_POINTS.map((label, index) => {
-    const degrees = index * DEGREES_PER_COMPASS_POINT;
-    const isSelected = degrees === layout.bearingDegrees;
-    return {
-      degrees,
-      label,
-      isSelected,
-      onPress: () => onChange({ bearingDegrees: isSelected ? null : degrees }),
-    };
-  });
   return (
     <>
       {lengthYards >= MIN_DOGLEG_HOLE_YARDS && (
@@ -79,15 +65,6 @@ export function ShapeControls({
           />
         </LabeledControl>
       )}
-      <DirectionPad
-        title="Which way does it play?"
-        caption="Tee to green, for head and tail winds."
-        directions={directions}
-      >
-        <View style={{ transform: [{ rotate: `${layout.bearingDegrees ?? 0}deg` }] }}>
-          <Icon icon={layout.bearingDegrees === null ? Wind : ArrowUp} size={32} color="accent" />
-        </View>
-      </DirectionPad>
     </>
   );
 }
