@@ -1,24 +1,20 @@
 import { clamp } from 'es-toolkit/math/clamp';
 
 import type { PlayerHole } from '../rounds/index.ts';
+import { countFairwayResults } from '../stats/index.ts';
 import type { Side } from './game-plan.ts';
 
-/** Imaginary misses on each side, which keep a few real ones from moving the aim. */
+/** The pseudocount of each side, which keeps a few observed misses from moving the aim. */
 const PRIOR_MISS_COUNT = 4;
 /** For normal errors and half the fairways hit, the log odds of missing right are about 2.6 times the bias. */
 const LOG_ODDS_PER_DEVIATION = 2.6;
 const MAX_BIAS = 0.8;
 const MIN_NOTABLE_BIAS = 0.18;
 
-export function countMisses(holes: readonly PlayerHole[], side: Side): number {
-  return holes.filter(({ score }) => score.fairway === side).length;
-}
-
 /** Estimates the mean direction error from the fairway results of `holes`, in standard deviations. Positive is right. */
 export function estimateMissBias(holes: readonly PlayerHole[]): number {
-  const logOdds =
-    Math.log(countMisses(holes, 'right') + PRIOR_MISS_COUNT) -
-    Math.log(countMisses(holes, 'left') + PRIOR_MISS_COUNT);
+  const { left, right } = countFairwayResults(holes);
+  const logOdds = Math.log(right + PRIOR_MISS_COUNT) - Math.log(left + PRIOR_MISS_COUNT);
   return clamp(logOdds / LOG_ODDS_PER_DEVIATION, -MAX_BIAS, MAX_BIAS);
 }
 

@@ -4,9 +4,9 @@ import { meanBy } from 'es-toolkit/math/meanBy';
 import { round } from 'es-toolkit/math/round';
 
 import type { FinishedRound, PlayerHole } from '../rounds/index.ts';
-import { computeRoundStats, computeStatValue, getNextBaseline } from '../stats/index.ts';
+import { computeRoundStats, computeStatValue, countFairwayResults, getNextBaseline } from '../stats/index.ts';
 import type { HolePlan, RoundKey } from './game-plan.ts';
-import { countMisses, estimateMissBias, findUsualMiss } from './miss-pattern.ts';
+import { estimateMissBias, findUsualMiss } from './miss-pattern.ts';
 
 const KEY_COUNT = 3;
 const STRETCH_HOLE_COUNT = 3;
@@ -30,8 +30,8 @@ function measureMisses(holes: PlayerHole[]): Pattern[] {
   const missBias = estimateMissBias(holes);
   const side = findUsualMiss(missBias);
   if (!side) return [];
-  const percent =
-    (100 * countMisses(holes, side)) / (countMisses(holes, 'left') + countMisses(holes, 'right'));
+  const counts = countFairwayResults(holes);
+  const percent = (100 * counts[side]) / (counts.left + counts.right);
   const kind = side === 'left' ? 'missLeft' : 'missRight';
   return [{ kind, value: Math.round(percent), strokeCost: Math.abs(missBias) * STROKES_PER_MISS_BIAS }];
 }

@@ -48,6 +48,14 @@ describe('Game Plan without a connection', () => {
     expect(screen.getByText(/may breach Rule 4\.3a/)).toBeOnTheScreen();
   });
 
+  it('requests the plan of a round in play on a tap', async () => {
+    await renderGamePlan(startedRound);
+
+    await userEvent.press(screen.getByRole('button', { name: 'Make a plan' }));
+
+    expect(await screen.findByRole('heading', { name: 'Needs connection' })).toBeOnTheScreen();
+  });
+
   it('locks generation after a membership lapse', async () => {
     await renderGamePlan(newRound, [
       membershipType,

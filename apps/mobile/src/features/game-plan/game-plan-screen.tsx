@@ -53,11 +53,13 @@ function getPrimaryAction(props: RoundProps): ButtonProps {
   };
 }
 
-function PlanFrame({
-  children,
-  isPlanned,
-  ...props
-}: RoundProps & { children: ReactNode; isPlanned?: boolean }): ReactNode {
+interface PlanFrameProps extends RoundProps {
+  children: ReactNode;
+  /** Defaults to a secondary button that leaves for the round. */
+  footer?: ReactNode;
+}
+
+function PlanFrame({ children, footer, ...props }: PlanFrameProps): ReactNode {
   const { round, player } = props;
   return (
     <Screen
@@ -67,7 +69,7 @@ function PlanFrame({
           subtitle={`${round.course.name} · ${getPlayerTeeSet(round, player).name} tees`}
         />
       }
-      footer={<Button variant={isPlanned ? 'primary' : 'secondary'} {...getPrimaryAction(props)} />}
+      footer={footer ?? <Button variant="secondary" {...getPrimaryAction(props)} />}
     >
       {children}
     </Screen>
@@ -100,7 +102,7 @@ function SavedPlan({ gamePlan, ...props }: RoundProps & { gamePlan: GamePlan }):
   return (
     <>
       {openIndex === null ? (
-        <PlanFrame {...props} isPlanned>
+        <PlanFrame {...props} footer={<Button {...getPrimaryAction(props)} />}>
           {outdatedNotice}
           {isLive && hasPlayStarted(props) && <AdviceRuleNotice />}
           <PlanOverview
@@ -134,6 +136,7 @@ function SavedPlan({ gamePlan, ...props }: RoundProps & { gamePlan: GamePlan }):
 function RoundPlan(props: RoundProps): ReactNode {
   const gamePlan = useGamePlan(props.round.id);
   const bag = useBag();
+  const [isPlanRequested, setIsPlanRequested] = useState(!hasPlayStarted(props));
   if (gamePlan) return <SavedPlan {...props} gamePlan={gamePlan} />;
   if (props.player.status !== 'live') {
     return (
@@ -153,9 +156,27 @@ function RoundPlan(props: RoundProps): ReactNode {
         secondaryAction={{ ...getPrimaryAction(props), label: 'Play without a plan' }}
       />
     );
+  if (!isPlanRequested) {
+    const footer = (
+      <>
+        <Button label="Make a plan" onPress={() => setIsPlanRequested(true)} />
+        <Button variant="link" {...getPrimaryAction(props)} />
+      </>
+    );
+    return (
+      <PlanFrame {...props} footer={footer}>
+        <AdviceRuleNotice />
+        <EmptyState
+          illustration="green"
+          title="No plan yet"
+          message="Get a club, an aim line and a target for every hole."
+        />
+      </PlanFrame>
+    );
+  }
   return (
     <PlanFrame {...props}>
-      <FirstPlan {...props} hasPlayStarted={hasPlayStarted(props)} />
+      <FirstPlan {...props} />
     </PlanFrame>
   );
 }

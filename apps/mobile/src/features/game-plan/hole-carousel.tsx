@@ -28,12 +28,7 @@ export function HoleCarousel({
       renderItem={({ item: hole, index }) => {
         const { label, shortLabel = label } = CLUBS[getItemAt(hole.shots, 0).clubId];
         return (
-          <Card
-            gap={0}
-
-            style={styles.card}
-            onPress={() => onSelect(index)}
-          >
+          <Card gap={0} style={styles.card} onPress={() => onSelect(index)}>
             <HoleMap hole={hole} {...MAP_SIZE} />
             <Column style={styles.caption}>
               <Text variant="bodyStrong" numberOfLines={1} maxFontSizeMultiplier={1.3}>

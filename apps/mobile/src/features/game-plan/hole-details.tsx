@@ -13,7 +13,6 @@ import PencilLine from 'lucide-react-native/icons/pencil-line';
 import type { ReactNode } from 'react';
 
 import {
-  Card,
   Column,
   IconTile,
   ListCard,
@@ -25,23 +24,20 @@ import {
   useTheme,
 } from '../../ui/index.ts';
 import { useProfile } from '../profile/use-profile.ts';
+import { TitledCard } from '../progress/titled-card.tsx';
 import { RouteStrip } from './route-strip.tsx';
 
 function RouteCard({ hole }: { hole: HolePlan }): ReactNode {
   const { distanceUnit } = useProfile();
   const { shots, expectedStrokes, pastScores } = hole;
+  const history = pastScores
+    ? ` You average ${pastScores.averageStrokes.toFixed(1)} over ${formatCount(pastScores.playCount, 'visit')}.`
+    : '';
   return (
-    <Card>
-      <Column gap={2}>
-        <Text role="heading" variant="subheading">
-          Shot by shot
-        </Text>
-        <Text variant="caption" color="textMuted">
-          Expect about {expectedStrokes.toFixed(1)} here, putts included.
-          {pastScores &&
-            ` You average ${pastScores.averageStrokes.toFixed(1)} over ${formatCount(pastScores.playCount, 'visit')}.`}
-        </Text>
-      </Column>
+    <TitledCard
+      title="Shot by shot"
+      caption={`Expect about ${expectedStrokes.toFixed(1)} here, putts included.${history}`}
+    >
       <RouteStrip hole={hole} />
       {shots.map((shot, index) => (
         <Row key={index} accessible align="flex-start">
@@ -58,7 +54,7 @@ function RouteCard({ hole }: { hole: HolePlan }): ReactNode {
           </Text>
         </Row>
       ))}
-    </Card>
+    </TitledCard>
   );
 }
 
@@ -71,15 +67,10 @@ function TeeShotCard({ hole }: { hole: HolePlan }): ReactNode {
     ...(alternative ? [alternative] : []),
   ];
   return (
-    <Card>
-      <Column gap={2}>
-        <Text role="heading" variant="subheading">
-          Off the tee
-        </Text>
-        <Text variant="caption" color="textMuted">
-          About half of your tee shots finish inside the dashed ring. {describeAlternative(hole)}
-        </Text>
-      </Column>
+    <TitledCard
+      title="Off the tee"
+      caption={`About half of your tee shots finish inside the dashed ring. ${describeAlternative(hole) ?? ''}`}
+    >
       {options.some(({ hazardChance }) => hazardChance > 0) && (
         <Row gap={8} canWrap>
           {options.map(({ clubId, hazardChance }) => (
@@ -105,7 +96,7 @@ function TeeShotCard({ hole }: { hole: HolePlan }): ReactNode {
           ))}
         </Row>
       )}
-    </Card>
+    </TitledCard>
   );
 }
 

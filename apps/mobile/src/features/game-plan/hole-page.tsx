@@ -1,10 +1,9 @@
 import { summarizeWeather, type HolePlan } from '@golf/domain/strategy';
-import type { LucideIcon } from 'lucide-react-native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Wind from 'lucide-react-native/icons/wind';
-import { useRef, type ComponentRef, type ReactNode } from 'react';
+import { useRef, type ComponentProps, type ComponentRef, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -12,12 +11,11 @@ import {
   AiNotice,
   createThemedStyles,
   Icon,
-  MIN_TARGET_SIZE,
+  IconButton,
   RADIUS,
   Row,
   SCREEN_MARGIN,
   Text,
-  Touchable,
 } from '../../ui/index.ts';
 import { FittedHoleMap } from '../hole-map/fitted-hole-map.tsx';
 import { useMapColors } from '../hole-map/map-colors.ts';
@@ -30,23 +28,12 @@ const PANEL_OVERLAP = RADIUS.hero;
 /** Trouble behind the green needs more room below the weather badge. */
 const MAP_INSETS_TOP = { clear: 38, guarded: 52 };
 
-function MapButton({
-  icon,
-  label,
-  onPress,
-}: {
-  icon: LucideIcon;
-  label: string;
-  onPress(): void;
-}): ReactNode {
+/** The opaque disc keeps the icon legible over sand and water. */
+function MapButton(props: ComponentProps<typeof IconButton>): ReactNode {
   return (
-    <Touchable
-      aria-label={label}
-      style={[useStyles().mapButton, { backgroundColor: useMapColors().label }]}
-      onPress={onPress}
-    >
-      <Icon icon={icon} color="onHero" />
-    </Touchable>
+    <View style={[useStyles().mapButton, { backgroundColor: useMapColors().label }]}>
+      <IconButton variant="onHero" {...props} />
+    </View>
   );
 }
 
@@ -132,13 +119,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingTop: 8,
     paddingBottom: PANEL_OVERLAP + 12,
   },
-  mapButton: {
-    width: MIN_TARGET_SIZE,
-    height: MIN_TARGET_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.pill,
-  },
+  mapButton: { alignSelf: 'flex-start', borderRadius: RADIUS.pill },
   weather: { height: 34, paddingHorizontal: 12, borderRadius: RADIUS.pill },
   panel: { gap: 12, paddingHorizontal: SCREEN_MARGIN, paddingBottom: 10, backgroundColor: colors.background },
   summary: {

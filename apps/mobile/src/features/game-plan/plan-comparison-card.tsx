@@ -7,15 +7,13 @@ import { sumBy } from 'es-toolkit/math/sumBy';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { useAccount } from '../../sync/account-context.ts';
 import { useDocument } from '../../sync/hooks.ts';
-import { Card, Column, createThemedStyles, Icon, Row, Text } from '../../ui/index.ts';
+import { Card, Column, Icon, Row, Text, type ColorName } from '../../ui/index.ts';
+import { HoleBars } from './hole-bars.tsx';
 import { useGamePlan } from './use-game-plan.ts';
 
-const BAR_HEIGHT_PER_STROKE = 10;
-const MAX_DRAWN_STROKES = 4;
 const MIN_COSTLY_STROKES = 2;
 const MAX_NAMED_HOLE_COUNT = 3;
 
@@ -36,36 +34,9 @@ function describeHoles({ holes }: PlanComparison): string {
   return `${metText} You gave up ${sumBy(costlyHoles, (hole) => hole.strokesOverTarget)} shots on ${formatHoleNumbers(holeNumbers)}.`;
 }
 
-/** A bar for each hole: above the line when the golfer beat the target, and below it when they did not. */
-function ComparisonBars({ holes }: PlanComparison): ReactNode {
-  const styles = useStyles();
-  const getHeight = (strokes: number): number =>
-    Math.min(MAX_DRAWN_STROKES, Math.max(0, strokes)) * BAR_HEIGHT_PER_STROKE;
-  const differences = holes.map((hole) => hole.strokesOverTarget);
-  return (
-    <Row aria-hidden gap={3}>
-      {holes.map(({ playOrderIndex, holeNumber, strokesOverTarget }) => (
-        <Column key={playOrderIndex} flex={1} gap={2} style={styles.holeColumn}>
-          <Column justify="flex-end" style={{ height: getHeight(-Math.min(...differences)) }}>
-            <View style={[styles.gain, { height: getHeight(-strokesOverTarget) }]} />
-          </Column>
-          <View style={styles.baseline} />
-          <Column style={{ height: getHeight(Math.max(...differences)) }}>
-            <View style={[styles.loss, { height: getHeight(strokesOverTarget) }]} />
-          </Column>
-          <Text
-            variant="micro"
-            color="textMuted"
-            align="center"
-            maxFontSizeMultiplier={1}
-            style={styles.holeNumber}
-          >
-            {holeNumber}
-          </Text>
-        </Column>
-      ))}
-    </Row>
-  );
+function getBarColor(strokesOverTarget: number): ColorName {
+  if (strokesOverTarget === 0) return 'borderStrong';
+  return strokesOverTarget < 0 ? 'positive' : 'danger';
 }
 
 /** Compares a round with its game plan. It renders nothing without a plan. */
@@ -92,16 +63,15 @@ export function PlanComparisonCard({ roundId }: { roundId: string }): ReactNode 
         </Column>
         <Icon icon={ChevronRight} size={18} color="textMuted" />
       </Row>
-      <ComparisonBars {...comparison} />
+      <HoleBars
+        minRange={4}
+        bars={comparison.holes.map(({ holeNumber, strokesOverTarget }) => ({
+          holeNumber,
+          value: -strokesOverTarget,
+          color: getBarColor(strokesOverTarget),
+        }))}
+      />
       <Text variant="caption">{describeHoles(comparison)}</Text>
     </Card>
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  holeColumn: { maxWidth: 34 },
-  gain: { borderRadius: 3, backgroundColor: colors.positive },
-  loss: { borderRadius: 3, backgroundColor: colors.danger },
-  baseline: { height: 2, borderRadius: 1, backgroundColor: colors.borderStrong },
-  holeNumber: { fontSize: 9, marginHorizontal: -2 },
-}));

@@ -63,6 +63,7 @@ function KeyChart({
   const keyColor = kind === 'hardHoles' ? 'danger' : 'positive';
   return (
     <HoleBars
+      minRange={0.5}
       bars={holes.map(({ holeNumber, expectedStrokes, par }) => ({
         holeNumber,
         value: expectedStrokes - par,
