@@ -192,6 +192,16 @@ describe('from history entries', () => {
     ).toBe('putting');
   });
 
+  it('cites the diagnosed round before a recap of the same category', () => {
+    const round = buildScoredRound(getThreePuttScore);
+    const historyEntries = [buildDatedEntry(0, { type: 'voice', faultCodes: ['puttingPace'] })];
+    const { topPriority } = diagnoseGolfer(
+      { finishedRounds: toFinishedRounds(round), historyEntries },
+      round.id,
+    );
+    expect(topPriority.reason).toMatch(/^You three-putted 6 of 18 greens/);
+  });
+
   it('drops a fault that a later swing no longer shows', () => {
     const historyEntries = [
       buildDatedEntry(2, { faultCodes: ['sway'] }),

@@ -69,10 +69,12 @@ function describeSample(trackedHoleCount: number, roundCount: number): string {
   return `Estimated from ${trackedHoleCount} holes in your last ${formatCount(roundCount, 'round')}.`;
 }
 
-function createPriority(category: Category, signals: Signal[]): Priority {
+/** With `isSingleRound`, a weakness measured in that round leads the evidence. */
+function createPriority(category: Category, signals: Signal[], isSingleRound: boolean): Priority {
   // What the golfer did or said explains the advice better than a level or a Vitality score does.
   const rankedSignals = sortBy(signals, [
     ({ source }) => Number(source === 'level' || source === 'vitality'),
+    ({ source, faultCodes }) => -Number(isSingleRound && source === 'rounds' && faultCodes.length > 0),
     ({ weight }) => -weight,
   ]);
   const { headline, text } = getItemAt(rankedSignals, 0);
@@ -114,7 +116,7 @@ export function computeDiagnosis(record: GolferRecord, now: Date, roundId?: stri
     signals: signals.filter((signal) => signal.category === category),
   }));
   const priorities = sortBy(groups, [(group) => -sumBy(group.signals, (signal) => signal.weight)]).map(
-    (group) => createPriority(group.category, group.signals),
+    (group) => createPriority(group.category, group.signals, roundId !== undefined),
   );
   return {
     priorities,

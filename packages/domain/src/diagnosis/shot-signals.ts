@@ -76,7 +76,8 @@ function describeApproach(sample: ShotSample): Finding {
 
 function describeShortGame(sample: ShotSample): Finding {
   const { count, holeCount } = sample.stats.upAndDowns;
-  if (holeCount === 0) return { text: 'No up-and-down chances are on your cards yet.', faultCodes: [] };
+  if (holeCount === 0)
+    return { text: 'You had no up-and-down chances, so your chipping went untested.', faultCodes: [] };
   const hasBunkerTrouble =
     sample.stats.sandSaves.holeCount >= MIN_BUNKER_COUNT && isWorseThanBaseline('sandSaves', sample);
   return {

@@ -17,7 +17,7 @@ const SHOT_LABELS: Record<ShotCategory, string> = {
 };
 
 function describeDirection(loss: number): string {
-  return loss < 0 ? 'gained' : 'lost';
+  return loss > 0 ? 'lost' : 'gained';
 }
 
 function findLargestLoss({ byCategory }: StrokesLost): ShotCategory | undefined {
