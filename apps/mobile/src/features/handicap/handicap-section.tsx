@@ -88,6 +88,8 @@ export function HandicapSection(): ReactNode {
             <SectionHeader title="Score differentials" />
             <Text variant="caption" color="textMuted">
               The handicap that you played to in each round, allowing for how hard the course is.
+              {recentEntries.some((entry) => entry.scoreDifferential < 0) &&
+                ' Below zero is a plus handicap.'}
             </Text>
           </Column>
           <ListCard>

@@ -2,9 +2,13 @@ import type { HistoryEntry } from '@golf/domain/history';
 import { sumMinutes, type PracticePlan } from '@golf/domain/practice';
 import { formatCount } from '@golf/domain/primitives';
 import type { Breakthrough, TimelineItem } from '@golf/domain/progress';
-import { formatToPar, type FinishedRound } from '@golf/domain/rounds';
+import {
+  computePlayerTotals,
+  formatToPar,
+  formatTotalStrokes,
+  type FinishedRound,
+} from '@golf/domain/rounds';
 import { CATEGORY_LABELS, FAULTS, PRACTICE_LOCATION_LABELS } from '@golf/domain/skills';
-import { computeRoundScore } from '@golf/domain/stats';
 import { isAnalyzed, swingAnalysisType } from '@golf/domain/swings';
 import { router } from 'expo-router';
 import ListChecks from 'lucide-react-native/icons/list-checks';
@@ -41,8 +45,8 @@ const NOTE_ICONS = { voice: Mic, painPoint: ListChecks, lessonNote: NotebookPen 
 function RoundCard({ finishedRound }: { finishedRound: FinishedRound }): ReactNode {
   const styles = useStyles();
   const { round, player, holes, isScramble } = finishedRound;
-  const { strokes, toPar } = computeRoundScore(finishedRound);
-  const details = `${formatToPar(toPar)} · ${holes.length} holes${isScramble ? ' · Scramble' : ''}`;
+  const score = computePlayerTotals(round, player);
+  const details = `${formatToPar(score.toPar)} · ${holes.length} holes${isScramble ? ' · Scramble' : ''}`;
   return (
     <Card gap={0} style={styles.round} onPress={() => router.push(`/rounds/${round.id}/summary`)}>
       <Row style={styles.roundHeader}>
@@ -55,7 +59,7 @@ function RoundCard({ finishedRound }: { finishedRound: FinishedRound }): ReactNo
           </Text>
         </Column>
         <Text variant="largeTitle" color="accent" maxFontSizeMultiplier={1}>
-          {strokes}
+          {formatTotalStrokes(score)}
         </Text>
       </Row>
       {player.totalStrokes === null && <HoleMarks holes={holes} size={24} />}
