@@ -1,6 +1,7 @@
 import { countCalendarDays, getItemAt, toCalendarDate } from '@golf/domain/primitives';
 import { roundType } from '@golf/domain/rounds';
 import { createTestMember, expireMembership } from '@golf/server/test/test-account';
+import { orderBy } from 'es-toolkit';
 
 import { seedRounds } from '../../../dev/server/seed/rounds.ts';
 import { seedBagAndLayouts, seedTournament } from '../../../dev/server/seed/strategy.ts';
@@ -31,7 +32,7 @@ async function createRegularGolfer({ server }: SceneContext): Promise<CourseGolf
 async function openList(context: SceneContext): Promise<void> {
   const { page, server } = context;
   const { golfer, homeCard } = await createRegularGolfer(context);
-  const { playedOn } = getItemAt(await golfer.listDocuments(roundType), 0);
+  const { playedOn } = getItemAt(orderBy(await golfer.listDocuments(roundType), ['playedOn'], ['desc']), 0);
   const daysSinceRound = countCalendarDays(playedOn, toCalendarDate(server.clock.getNow()));
   await seedTournament(server, golfer, homeCard);
   await seedTournament(server, golfer, homeCard, { daysToGo: -daysSinceRound, ageInDays: 360 });
@@ -89,5 +90,9 @@ export const scenes: Scenes = {
   'tournament-prep--missed-day': (context) => openTournament(context, 12, 3),
   'tournament-prep--event-day': (context) => openTournament(context, 0),
   'tournament-prep--year-away': (context) => openTournament(context, 365),
+  async 'tournament-prep--result'(context) {
+    await openList(context);
+    await tapButton(context.page, /\+\d+$/);
+  },
   'tournament-prep--finished': (context) => openTournament(context, -2, 20),
 };

@@ -1,9 +1,10 @@
 import { describe, expect, it } from 'vitest';
 
 import { USER_ID } from '../../test/builders.ts';
+import { buildTotalRound, toFinishedRounds } from '../../test/progress-builders.ts';
 import { buildTournament, buildTournamentEntry } from '../../test/tournament-builders.ts';
 import { parseMutationArgs } from '../sync/index.ts';
-import { listUpcomingTournaments, saveTournament } from './tournament.ts';
+import { findEventRound, listUpcomingTournaments, saveTournament } from './tournament.ts';
 
 describe('saveTournament', () => {
   it.each([
@@ -39,5 +40,23 @@ describe('listUpcomingTournaments', () => {
       '2026-05-20',
       '2026-08-01',
     ]);
+  });
+});
+
+describe('findEventRound', () => {
+  const tournament = buildTournament({ courseCardId: crypto.randomUUID() });
+  const eventDetails = { playedOn: tournament.date, courseCardId: tournament.courseCardId };
+
+  it.each([
+    ['on another course', { courseCardId: crypto.randomUUID() }],
+    ['of nine holes', { playOrder: [1, 2, 3, 4, 5, 6, 7, 8, 9] }],
+    ['on the next day', { playedOn: '2026-06-12' }],
+  ])('ignores a later round %s', (_description, overrides) => {
+    const finishedRounds = toFinishedRounds(
+      buildTotalRound(70, { ...eventDetails, startedAt: '2026-06-11T09:00:00.000Z' }),
+      buildTotalRound(64, { ...eventDetails, startedAt: '2026-06-11T23:00:00.000Z', ...overrides }),
+    );
+
+    expect(findEventRound(tournament, finishedRounds)?.player.totalStrokes).toBe(70);
   });
 });

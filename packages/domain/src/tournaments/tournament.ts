@@ -87,16 +87,19 @@ export function listUpcomingTournaments(tournaments: readonly Tournament[], toda
   );
 }
 
-/** Returns the last of `finishedRounds` played on the day of `tournament`. */
+/** Returns the round played on the day of `tournament`. Of several, it prefers the event's course, then more holes. */
 export function findEventRound(
   tournament: Tournament,
   finishedRounds: readonly FinishedRound[],
 ): FinishedRound | undefined {
-  return finishedRounds.findLast(({ round }) => round.playedOn === tournament.date);
+  const sameDayRounds = finishedRounds.filter(({ round }) => round.playedOn === tournament.date);
+  return sortBy(sameDayRounds, [
+    ({ round }) => Number(round.courseCardId === tournament.courseCardId),
+    ({ holes }) => holes.length,
+  ]).at(-1);
 }
 
 export function describeCountdown(daysToGo: number): string {
-  if (daysToGo < 0) return 'Finished';
   if (daysToGo === 0) return 'Today';
   return daysToGo === 1 ? 'Tomorrow' : `${formatCount(daysToGo, 'day')} to go`;
 }

@@ -89,6 +89,20 @@ it('counts down to the next tournament', async () => {
   );
 });
 
+it('ends the countdown once the round of the event is finished', async () => {
+  const round = buildScoredRound((par) => ({ strokes: par }), { playedOn: '2026-05-14' });
+
+  await renderApp({
+    documents: [
+      [tournamentType, buildTournament({ date: '2026-05-14' })],
+      [roundType, round],
+    ],
+  });
+  await screen.findByRole('button', { name: /^Daily rule/ });
+
+  expect(screen.queryByText('Club Championship')).toBeNull();
+});
+
 it('opens the chart of a fading category', async () => {
   await renderApp({ documents: [[drillLogType, buildDatedLog(9, { category: 'shortGame' })]] });
 

@@ -1,12 +1,10 @@
-import { sumMinutes } from '@golf/domain/practice';
 import { toCalendarDate } from '@golf/domain/primitives';
-import { PRACTICE_LOCATION_LABELS } from '@golf/domain/skills';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useNow } from '../../services/use-now.ts';
 import { LocationPicture } from '../../ui/index.ts';
-import { describePlanTiming } from '../practice/plan-labels.ts';
+import { describePlanSetting, describePlanTiming } from '../practice/plan-labels.ts';
 import { useOpenPlans } from '../practice/use-plans.ts';
 import { useProfile } from '../profile/use-profile.ts';
 import { HomeTile } from './home-tile.tsx';
@@ -20,9 +18,7 @@ export function NextSessionTile(): ReactNode {
       overline="Next session"
       title={plan?.title ?? 'Nothing planned'}
       caption={
-        plan
-          ? `${describePlanTiming(plan, today)}\n${sumMinutes(plan.items)} min · ${PRACTICE_LOCATION_LABELS[plan.location]}`
-          : 'Build one for this week.'
+        plan ? `${describePlanTiming(plan, today)}\n${describePlanSetting(plan)}` : 'Build one for this week.'
       }
       picture={<LocationPicture location={plan?.location ?? practiceLocation} />}
       onPress={() => router.push(plan ? `/plans/${plan.id}` : '/planner')}

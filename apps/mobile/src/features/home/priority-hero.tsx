@@ -1,8 +1,7 @@
 import { getCoachLine } from '@golf/domain/coach-voice';
 import type { Diagnosis } from '@golf/domain/diagnosis';
-import { sumMinutes, type PlanDraft } from '@golf/domain/practice';
+import type { PlanDraft } from '@golf/domain/practice';
 import { getItemAt, toCalendarDate } from '@golf/domain/primitives';
-import { PRACTICE_LOCATION_LABELS } from '@golf/domain/skills';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { router } from 'expo-router';
 import Play from 'lucide-react-native/icons/play';
@@ -12,6 +11,7 @@ import { StyleSheet } from 'react-native';
 import { useNow } from '../../services/use-now.ts';
 import { Button, Card, CoachAvatar, Column, OBJECT_COLORS, Row, Text } from '../../ui/index.ts';
 import { useDiagnosis } from '../diagnosis/use-diagnosis.ts';
+import { describePlanSetting } from '../practice/plan-labels.ts';
 import { useOpenPlans, usePlanActions, usePlanProposal } from '../practice/use-plans.ts';
 import { useProfile } from '../profile/use-profile.ts';
 
@@ -87,7 +87,7 @@ export function PriorityHero(): ReactNode {
             {proposal.title}
           </Text>
           <Text variant="caption" color="onHeroMuted" maxFontSizeMultiplier={1.2}>
-            {sumMinutes(proposal.items)} min · {PRACTICE_LOCATION_LABELS[proposal.location]}
+            {describePlanSetting(proposal)}
           </Text>
         </Column>
         <Button

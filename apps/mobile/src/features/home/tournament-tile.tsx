@@ -1,21 +1,17 @@
-import { toCalendarDate } from '@golf/domain/primitives';
 import {
   describeCountdown,
   findNextSession,
   getSessionPlan,
-  listUpcomingTournaments,
-  tournamentType,
   type Tournament,
 } from '@golf/domain/tournaments';
 import { router } from 'expo-router';
 import { useMemo, type ReactNode } from 'react';
 
-import { useNow } from '../../services/use-now.ts';
-import { useDocuments } from '../../sync/hooks.ts';
 import { Flagstick, Hills, Picture } from '../../ui/index.ts';
 import { DateTile } from '../tournaments/date-tile.tsx';
 import { formatSessionDay } from '../tournaments/prep-text.ts';
 import { useTournamentPrep } from '../tournaments/use-tournament-prep.ts';
+import { useUpcomingTournaments } from '../tournaments/use-upcoming-tournaments.ts';
 import { HomeTile, TileBanner } from './home-tile.tsx';
 
 function CountdownTile({ tournament }: { tournament: Tournament }): ReactNode {
@@ -49,6 +45,6 @@ function CountdownTile({ tournament }: { tournament: Tournament }): ReactNode {
 
 /** The golfer's next tournament. It renders nothing when none is coming up. */
 export function TournamentTile(): ReactNode {
-  const [tournament] = listUpcomingTournaments(useDocuments(tournamentType), toCalendarDate(useNow()));
+  const [tournament] = useUpcomingTournaments();
   return tournament && <CountdownTile tournament={tournament} />;
 }

@@ -36,40 +36,49 @@ function PhaseLegend({ days }: Pick<PrepSchedule, 'days'>): ReactNode {
   );
 }
 
-interface CountdownCardProps extends Omit<ComponentProps<typeof PrepCalendar>, 'days'> {
+interface EventProps {
   tournament: Pick<Tournament, 'name' | 'date'>;
   schedule: PrepSchedule;
   today: string;
+}
+
+export function EventHeading({
+  tournament,
+  schedule,
+  today,
+  title,
+}: EventProps & { title: string }): ReactNode {
+  const { completedSessionCount } = schedule;
+  return (
+    <Column gap={2}>
+      <Text variant="overline" color="accent">
+        {tournament.name}
+      </Text>
+      <Text role="heading" variant="largeTitle" color="onHero" maxFontSizeMultiplier={1.2}>
+        {title}
+      </Text>
+      <Text variant="caption" color="onHeroMuted">
+        {formatEventDate(tournament.date, today)}
+        {completedSessionCount > 0 && ` · ${formatCount(completedSessionCount, 'session')} done`}
+      </Text>
+    </Column>
+  );
+}
+
+interface CountdownCardProps extends EventProps, Omit<ComponentProps<typeof PrepCalendar>, 'days'> {
   children?: ReactNode;
   onPress?(): void;
 }
 
 /** The days to go, over the calendar of the days that remain. */
-export function CountdownCard({
-  tournament,
-  schedule: { days, completedSessionCount },
-  today,
-  children,
-  onPress,
-  ...calendarProps
-}: CountdownCardProps): ReactNode {
+export function CountdownCard({ children, onPress, ...props }: CountdownCardProps): ReactNode {
+  const { days } = props.schedule;
   return (
     <Card variant="hero" gap={14} onPress={onPress}>
-      <Column gap={2}>
-        <Text variant="overline" color="accent">
-          {tournament.name}
-        </Text>
-        <Text role="heading" variant="largeTitle" color="onHero" maxFontSizeMultiplier={1.2}>
-          {describeCountdown(days.length - 1)}
-        </Text>
-        <Text variant="caption" color="onHeroMuted">
-          {formatEventDate(tournament.date, today)}
-          {completedSessionCount > 0 && ` · ${formatCount(completedSessionCount, 'session')} done`}
-        </Text>
-      </Column>
+      <EventHeading {...props} title={describeCountdown(days.length - 1)} />
       {days.length > 1 && (
         <>
-          <PrepCalendar days={days} {...calendarProps} />
+          <PrepCalendar days={days} selectedDate={props.selectedDate} onSelect={props.onSelect} />
           <PhaseLegend days={days} />
         </>
       )}

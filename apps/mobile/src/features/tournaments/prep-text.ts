@@ -1,6 +1,4 @@
-import { sumMinutes, type PlanDraft } from '@golf/domain/practice';
 import { countCalendarDays, formatDate } from '@golf/domain/primitives';
-import { PRACTICE_LOCATION_LABELS } from '@golf/domain/skills';
 
 /** Formats `date` with its weekday, or with its year when that differs from that of `today`. */
 export function formatEventDate(date: string, today: string): string {
@@ -9,8 +7,4 @@ export function formatEventDate(date: string, today: string): string {
 
 export function formatSessionDay(date: string, today: string): string {
   return ['Today', 'Tomorrow'][countCalendarDays(today, date)] ?? formatDate(date, 'longWithWeekday');
-}
-
-export function summarizeSession(plan: PlanDraft): string {
-  return `${sumMinutes(plan.items)} min · ${PRACTICE_LOCATION_LABELS[plan.location]}`;
 }

@@ -1,23 +1,20 @@
-import { toCalendarDate } from '@golf/domain/primitives';
 import {
   describeCountdown,
   findNextSession,
   getSessionPlan,
-  listUpcomingTournaments,
-  tournamentType,
   type Tournament,
 } from '@golf/domain/tournaments';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useMemo, type ReactNode } from 'react';
 
-import { useNow } from '../../services/use-now.ts';
-import { useDocuments } from '../../sync/hooks.ts';
 import { Card, Column, Icon, LocationPicture, RADIUS, Row, Text } from '../../ui/index.ts';
+import { describePlanSetting } from '../practice/plan-labels.ts';
 import { CountdownCard } from './countdown-card.tsx';
 import { DateTile } from './date-tile.tsx';
-import { formatSessionDay, summarizeSession } from './prep-text.ts';
+import { formatSessionDay } from './prep-text.ts';
 import { useTournamentPrep, type TournamentPrep } from './use-tournament-prep.ts';
+import { useUpcomingTournaments } from './use-upcoming-tournaments.ts';
 
 function NextSession({ today, schedule, context }: TournamentPrep): ReactNode {
   const day = findNextSession(schedule);
@@ -34,7 +31,7 @@ function NextSession({ today, schedule, context }: TournamentPrep): ReactNode {
           {formatSessionDay(day.date, today)}: {plan.title}
         </Text>
         <Text variant="caption" color="textMuted">
-          {summarizeSession(plan)}
+          {describePlanSetting(plan)}
         </Text>
       </Column>
       <Icon icon={ChevronRight} size={18} color="textMuted" />
@@ -84,6 +81,6 @@ export function UpcomingTournamentCard({ tournament, isFeatured }: UpcomingTourn
 
 /** The golfer's next tournament. It renders nothing when none is coming up. */
 export function TournamentCard(): ReactNode {
-  const [tournament] = listUpcomingTournaments(useDocuments(tournamentType), toCalendarDate(useNow()));
+  const [tournament] = useUpcomingTournaments();
   return tournament ? <UpcomingTournamentCard tournament={tournament} /> : null;
 }

@@ -57,7 +57,7 @@ export function TournamentFrame({
       <ConfirmSheet
         isOpen={isDeleting}
         title="Delete this tournament?"
-        message="Its schedule goes with it. Sessions you finished stay in your history."
+        message="Its schedule goes with it. Sessions you started or finished stay in your history."
         confirmLabel="Delete"
         onConfirm={removeTournament}
         onClose={() => setIsDeleting(false)}

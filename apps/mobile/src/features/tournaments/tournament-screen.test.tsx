@@ -1,7 +1,7 @@
 import { practicePlanType } from '@golf/domain/practice';
 import { roundType } from '@golf/domain/rounds';
-import { buildFinishedRound } from '@golf/domain/test/builders';
 import { buildPracticePlan } from '@golf/domain/test/practice-builders';
+import { buildScoredRound } from '@golf/domain/test/progress-builders';
 import { buildTournament } from '@golf/domain/test/tournament-builders';
 import { tournamentType } from '@golf/domain/tournaments';
 import { fireEvent, screen } from '@testing-library/react-native';
@@ -35,24 +35,39 @@ describe('Tournament Prep', () => {
     expect(screen.getByText('Jun 14 to Jul 18')).toBeOnTheScreen();
   });
 
-  it('shows the score of a past event', async () => {
-    const scores = Array.from({ length: 18 }, () => ({ strokes: 5 }));
-    const round = { ...buildFinishedRound(scores), playedOn: '2026-05-10' };
+  it.each([
+    ['a past event', '2026-05-10'],
+    ['an event finished today', '2026-05-14'],
+  ])('shows the score of %s', async (_description, date) => {
+    const round = buildScoredRound(() => ({ strokes: 5 }), { playedOn: date });
 
-    await renderTournament(buildTournament({ date: '2026-05-10', savedOn: '2026-05-01' }), [
-      roundType,
-      round,
-    ]);
+    await renderTournament(buildTournament({ date, savedOn: '2026-05-01' }), [roundType, round]);
 
-    expect(await screen.findByRole('heading', { name: 'You shot 90' })).toBeOnTheScreen();
+    expect(await screen.findByRole('heading', { name: 'You shot 90 (+18)' })).toBeOnTheScreen();
   });
 
-  it('deletes an overdue session with its tournament', async () => {
+  it('leaves the event out of the earlier average on a dreaded hole', async () => {
+    const courseCardId = crypto.randomUUID();
+
+    await renderTournament(
+      buildTournament({ date: '2026-05-10', savedOn: '2026-05-01', courseCardId, dreadedHoles: [1] }),
+      [roundType, buildScoredRound(() => ({ strokes: 6 }), { courseCardId, playedOn: '2026-05-03' })],
+      [roundType, buildScoredRound(() => ({ strokes: 4 }), { courseCardId, playedOn: '2026-05-10' })],
+    );
+
+    expect(await screen.findByText('You averaged 6.0 before')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['deletes', 'planned', 0],
+    ['keeps', 'inProgress', 1],
+    ['keeps', 'done', 1],
+  ])('%s a session with status %s when its tournament is deleted', async (_effect, status, expectedCount) => {
     const tournament = buildTournament({ savedOn: '2026-05-01' });
     const plan = buildPracticePlan(['hole-walkthrough'], {
       source: 'tournament',
       sourceId: tournament.id,
-      status: 'planned',
+      status,
       scheduledOn: '2026-05-12',
     });
     const { services } = await renderTournament(tournament, [practicePlanType, plan]);
@@ -60,6 +75,6 @@ describe('Tournament Prep', () => {
 
     await fireEvent.press(await screen.findByRole('button', { name: 'Delete' }));
 
-    expect(openStoredAccount(services).getDocuments(practicePlanType)).toEqual([]);
+    expect(openStoredAccount(services).getDocuments(practicePlanType)).toHaveLength(expectedCount);
   });
 });

@@ -1,6 +1,5 @@
 import { courseCardType } from '@golf/domain/courses';
 import { getItemAt } from '@golf/domain/primitives';
-import { computeRoundScore } from '@golf/domain/stats';
 import {
   findEventRound,
   findNextSession,
@@ -15,7 +14,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useMemo, useState, type ReactNode } from 'react';
 
 import { useDocument } from '../../sync/hooks.ts';
-import { Button, Column, EmptyState, NotFoundScreen, Notice, SectionHeader, Text } from '../../ui/index.ts';
+import { Button, Column, NotFoundScreen, Notice, SectionHeader, Text } from '../../ui/index.ts';
 import { PlanCard } from '../practice/plan-card.tsx';
 import { useFinishedRounds } from '../rounds/use-finished-rounds.ts';
 import { CountdownCard } from './countdown-card.tsx';
@@ -23,6 +22,7 @@ import { DreadedHoles } from './dreaded-holes.tsx';
 import { formatSessionDay } from './prep-text.ts';
 import { SessionActions } from './session-actions.tsx';
 import { TournamentFrame } from './tournament-frame.tsx';
+import { TournamentResult } from './tournament-result.tsx';
 import { useHolePlanner } from './use-hole-planner.ts';
 import { useTournamentPrep, type TournamentPrep } from './use-tournament-prep.ts';
 
@@ -100,32 +100,11 @@ function UpcomingTournament({ today, schedule, context }: TournamentPrep): React
   );
 }
 
-function PastTournament({ today, schedule, context: { tournament } }: TournamentPrep): ReactNode {
-  const eventRound = findEventRound(tournament, useFinishedRounds());
-  const footer = eventRound ? (
-    <Button label="See the round" onPress={() => router.push(`/rounds/${eventRound.round.id}/summary`)} />
-  ) : (
-    <Button label="Add the round" onPress={() => router.push('/past-round')} />
-  );
-  return (
-    <TournamentFrame tournament={tournament} footer={footer}>
-      <CountdownCard tournament={tournament} schedule={schedule} today={today} />
-      <EmptyState
-        illustration="trophy"
-        title={eventRound ? `You shot ${computeRoundScore(eventRound).strokes}` : 'How did it go?'}
-        message={
-          eventRound
-            ? 'The summary shows what to work on next.'
-            : 'Add the card and your coach will plan from it.'
-        }
-      />
-    </TournamentFrame>
-  );
-}
-
 function SavedTournament({ tournament }: { tournament: Tournament }): ReactNode {
   const prep = useTournamentPrep(tournament);
-  return prep.schedule.days.length > 0 ? <UpcomingTournament {...prep} /> : <PastTournament {...prep} />;
+  const eventRound = findEventRound(tournament, useFinishedRounds());
+  const isOver = eventRound !== undefined || tournament.date < prep.today;
+  return isOver ? <TournamentResult {...prep} eventRound={eventRound} /> : <UpcomingTournament {...prep} />;
 }
 
 export function TournamentScreen(): ReactNode {

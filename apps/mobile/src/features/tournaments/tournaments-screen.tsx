@@ -1,12 +1,6 @@
 import { toCalendarDate } from '@golf/domain/primitives';
-import { formatToPar } from '@golf/domain/rounds';
-import { computeRoundScore } from '@golf/domain/stats';
-import {
-  findEventRound,
-  listUpcomingTournaments,
-  tournamentType,
-  type Tournament,
-} from '@golf/domain/tournaments';
+import { computePlayerTotals, formatToPar, formatTotalStrokes } from '@golf/domain/rounds';
+import { findEventRound, tournamentType, type Tournament } from '@golf/domain/tournaments';
 import { difference } from 'es-toolkit/array/difference';
 import { orderBy } from 'es-toolkit/array/orderBy';
 import { router } from 'expo-router';
@@ -31,14 +25,15 @@ import { useFinishedRounds } from '../rounds/use-finished-rounds.ts';
 import { DateTile } from './date-tile.tsx';
 import { formatEventDate } from './prep-text.ts';
 import { UpcomingTournamentCard } from './tournament-card.tsx';
+import { useUpcomingTournaments } from './use-upcoming-tournaments.ts';
 
 function PastTournamentRow({ tournament, today }: { tournament: Tournament; today: string }): ReactNode {
   const eventRound = findEventRound(tournament, useFinishedRounds());
-  const score = eventRound && computeRoundScore(eventRound);
+  const score = eventRound && computePlayerTotals(eventRound.round, eventRound.player);
   const result = score ? (
     <Column align="center">
       <Text variant="heading" maxFontSizeMultiplier={1.2}>
-        {score.strokes}
+        {formatTotalStrokes(score)}
       </Text>
       <Text variant="micro" color="textMuted">
         {formatToPar(score.toPar)}
@@ -60,7 +55,7 @@ export function TournamentsScreen(): ReactNode {
   const tournaments = useDocuments(tournamentType);
   const today = toCalendarDate(useNow());
   const requireMembership = useRequireMembership();
-  const upcomingTournaments = listUpcomingTournaments(tournaments, today);
+  const upcomingTournaments = useUpcomingTournaments();
   const pastTournaments = orderBy(difference(tournaments, upcomingTournaments), ['date'], ['desc']);
   const addButton = (
     <Button
