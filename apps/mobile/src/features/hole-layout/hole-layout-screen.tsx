@@ -111,7 +111,7 @@ function LayoutEditor({ course, params }: { course: Course; params: EditorParams
             )
           }
         />
-        <Text variant="caption" color="textMuted" align="center">
+        <Text variant="caption" color="textMuted" align="center" maxFontSizeMultiplier={1.1}>
           Saved as you go. Only you see these notes.
         </Text>
       </ScrollView>
