@@ -25,7 +25,7 @@ it.each([
   [100, 'break100'],
   [94, 'break90'],
   [89, 'break80'],
-  [74, 'break80'],
+  [74, undefined],
 ])('suggests for an average of %i the loop %s', (averageScore, expectedKind) => {
   expect(suggestChallengerKind(averageScore)).toBe(expectedKind);
 });

@@ -142,7 +142,7 @@ export function getBenchmarkHandicap(kind: ChallengerKind): number {
   return LOOP_BENCHMARKS[kind].handicap;
 }
 
-/** Returns the loop of the next barrier below the 18-hole `averageScore`. */
-export function suggestChallengerKind(averageScore: number): ChallengerKind {
-  return CHALLENGER_KINDS.find((kind) => averageScore >= LOOP_BENCHMARKS[kind].targetScore) ?? 'break80';
+/** Returns the loop of the next barrier below the 18-hole `averageScore`, or undefined below 80. */
+export function suggestChallengerKind(averageScore: number): ChallengerKind | undefined {
+  return CHALLENGER_KINDS.find((kind) => averageScore >= LOOP_BENCHMARKS[kind].targetScore);
 }

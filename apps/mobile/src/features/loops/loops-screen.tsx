@@ -7,7 +7,7 @@ import { useLoopSummaries, useSuggestedChallengerKind } from './use-loops.ts';
 
 export function LoopsScreen(): ReactNode {
   const summaries = useLoopSummaries();
-  const suggestedKind = useSuggestedChallengerKind();
+  const suggestedKind = useSuggestedChallengerKind() ?? 'break80';
   const activeLoops = summaries.filter(({ isActive, nextStep }) => isActive && nextStep);
   const suggestion = summaries
     .slice(summaries.findIndex(({ kind }) => kind === suggestedKind))

@@ -98,7 +98,7 @@ export function useLoopSummaries(): LoopSummary[] {
   });
 }
 
-export function useSuggestedChallengerKind(): ChallengerKind {
+export function useSuggestedChallengerKind(): ChallengerKind | undefined {
   const handicap = estimateHandicap({ profile: useProfile(), finishedRounds: useFinishedRounds() });
   return suggestChallengerKind(STANDARD_PAR + handicap + AVERAGE_STROKES_OVER_INDEX);
 }
