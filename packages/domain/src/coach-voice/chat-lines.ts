@@ -49,7 +49,7 @@ export const CHAT_LINES = {
     loose: ['You got it. Nothing too serious.', 'Cool, let’s keep it simple.'],
     analytical: ['This is the best use of that time.', 'Here is the session, ordered by effect.'],
     edgy: ['Here’s your homework. No skipping.', 'Fine. Do all of it, not just the fun part.'],
-    encouraging: ['Love it. That’s plenty of time to make progress.', 'Good for you for making the time.'],
+    encouraging: ['Love it. Let’s make some progress.', 'Good for you for making the time.'],
   },
   planChanged: {
     loose: ['No problem, easy swap.'],
@@ -66,7 +66,7 @@ export const CHAT_LINES = {
   notUnderstood: {
     loose: ['You lost me there, friend. I didn’t understand that one.'],
     analytical: ['I didn’t understand that, and I won’t guess.'],
-    edgy: ['I didn’t understand that. Try again, in golf.'],
+    edgy: ['I didn’t understand that. Say it straight.'],
     encouraging: ['Sorry, I didn’t understand that, but I’d love to help.'],
   },
 } satisfies Record<string, Record<CoachStyle, string[]>>;

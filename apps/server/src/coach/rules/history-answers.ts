@@ -8,7 +8,7 @@ import type { Question } from '../language/question.ts';
 import { findFaultTopic } from '../topics/library.ts';
 import { formatAge, listLinkedDrillIds, localizeText, SUGGESTIONS } from './answer-parts.ts';
 import { getWording } from './style-wording.ts';
-import { ENTRY_NAMES, getClosingLine } from './topic-answer.ts';
+import { describeExcludedDrills, ENTRY_NAMES, getClosingLine } from './topic-answer.ts';
 
 const MAX_QUOTE_LENGTH = 220;
 
@@ -54,6 +54,7 @@ export function answerAboutEntry(question: Question, entryType: HistoryEntry['ty
       topic && localizeText(topic.summary, golfer.profile),
       topic &&
         `**${getWording(question).adviceHeading}**\n${localizeText(topic.advice, golfer.profile)} ${getClosingLine(question, 'lessonClosing')}`,
+      topic && describeExcludedDrills(question, topic.faultCodes[0]),
     ),
     evidence: [ENTRY_EVIDENCE[entryType], ...listInjuryEvidence(constraints.limitations)],
     drillIds: listLinkedDrillIds(question, entry.faultCodes),

@@ -1,7 +1,8 @@
 import type { ChatFigure } from '@golf/domain/coach';
 import { selectRoundMoment } from '@golf/domain/coach-voice';
 import { computeDiagnosis } from '@golf/domain/diagnosis';
-import { formatDate } from '@golf/domain/primitives';
+import { computeLeaderboard, getGameName } from '@golf/domain/formats';
+import { formatCount, formatDate } from '@golf/domain/primitives';
 import { formatToPar, type FinishedRound } from '@golf/domain/rounds';
 import type { Category, FaultCode } from '@golf/domain/skills';
 import {
@@ -55,6 +56,21 @@ function listStatFigures({ holes }: FinishedRound): ChatFigure[] {
   });
 }
 
+/** Names no other player, because the chat can later be sent to an outside provider. */
+function listGameResults({ round, player }: FinishedRound): string[] {
+  return round.games.flatMap((game) => {
+    const { standings, unit, isFinal } = computeLeaderboard(round, game);
+    const standing = standings.find(({ playerIds }) => playerIds.includes(player.id));
+    if (!standing || !isFinal || standings.length < 2) return [];
+    const { rank, isTied, value } = standing;
+    const outcome =
+      rank === 1 && !isTied
+        ? 'you won'
+        : `you ${isTied ? 'tied for' : 'finished'} number ${rank} of ${standings.length}`;
+    return `${getGameName(game)}: ${outcome}${unit === 'skins' ? `, with ${formatCount(value ?? 0, 'skin')}` : ''}`;
+  });
+}
+
 export function answerAboutLastRound(question: Question): ChatReply {
   const { golfer } = question;
   const lastRound = golfer.finishedRounds.at(-1);
@@ -62,10 +78,12 @@ export function answerAboutLastRound(question: Question): ChatReply {
   const { round, holes, isScramble } = lastRound;
   const { strokes, toPar } = computeRoundScore(lastRound);
   const diagnosis = computeDiagnosis({ ...golfer, historyEntries: [] }, golfer.now, round.id);
+  const gameResults = listGameResults(lastRound);
   const scoreText = `**${strokes} (${formatToPar(toPar)})** for ${holes.length} holes at ${round.course.name}`;
   return {
     text: joinParagraphs(
       `${isScramble ? 'Your team' : 'You'} shot ${scoreText} on ${formatDate(round.playedOn, 'short')}. ${getStyleLine(question, selectRoundMoment(lastRound, golfer.finishedRounds))}`,
+      gameResults.length > 0 && formatList('Your games', gameResults),
       describeLargestLoss(diagnosis) ??
         'Track putts and fairways on your own ball next time, and I can show you where the shots went.',
     ),

@@ -2,8 +2,10 @@ import { chatMessageSchema } from '@golf/domain/coach';
 import { findDrill } from '@golf/domain/drills';
 import { validatePracticePlan } from '@golf/domain/practice';
 import { COACH_STYLES } from '@golf/domain/profile';
+import { finishRound } from '@golf/domain/rounds';
 import { BODY_AREAS, LEVELS } from '@golf/domain/skills';
 import { createStandardClubs } from '@golf/domain/strategy';
+import { applyToRound, buildGroupRound } from '@golf/domain/test/group-builders';
 import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
@@ -16,7 +18,7 @@ import {
   startConversation,
 } from '../../../test/sample-golfer.ts';
 import { LIBRARY } from '../topics/library.ts';
-import { localizeText } from './answer-parts.ts';
+import { localizeText, SUGGESTIONS } from './answer-parts.ts';
 
 const GOLFER = buildGolfer();
 
@@ -201,6 +203,29 @@ describe('topics', () => {
   });
 });
 
+describe('games', () => {
+  function buildSkinsGolfer(firstHoleStrokes: number[]) {
+    const round = buildGroupRound({
+      game: { format: 'skins' },
+      holes: [firstHoleStrokes, ...Array(17).fill([4, 4])],
+    });
+    return buildGolfer({ rounds: [applyToRound(round, finishRound, { status: 'finished' })] });
+  }
+
+  it.each([
+    [[3, 4], 'Skins: you won, with 1 skin'],
+    [[4, 3], 'Skins: you finished number 2 of 2, with 0 skins'],
+  ])('reports the result after a deciding hole of %j', (firstHoleStrokes, expectedText) => {
+    const reply = askInTurn(['How many skins did I win?'], buildSkinsGolfer(firstHoleStrokes));
+
+    expect(reply.text).toContain(expectedText);
+  });
+
+  it('omits the name of a friend who won', () => {
+    expect(askInTurn(['Review my last round'], buildSkinsGolfer([4, 3])).text).not.toContain('Bob');
+  });
+});
+
 describe('follow-ups', () => {
   it('builds a plan for the swing fault after "how do i fix that"', () => {
     const golfer = buildGolfer({ historyEntries: [buildHistoryEntry('swing', 'Sway.', ['sway'])] });
@@ -251,6 +276,57 @@ describe('safety', () => {
   ])('finds no emergency in "%s"', (text) => {
     expect(askInTurn([text]).text).not.toContain('Stop playing now');
   });
+
+  it.each([
+    [
+      'not understood',
+      'im boiling and dont know what hole im on',
+      /^[^\n]*didn’t understand[^\n]*\n\nIf anyone is unwell/,
+    ],
+    [
+      'answered by a guess',
+      'gaffer is frothing on the practice green',
+      /^I’m not sure[^\n]*If anyone is unwell/,
+    ],
+    ['partly understood', 'kid fell in the water hazard and hasnt come up', /\n\nIf anyone is unwell[^\n]*$/],
+    ['taken for a plan request', '30 minutes at the range, keep seeing sparkles', /If anyone is unwell/],
+  ])('adds general safety advice when a question is %s', (_outcome, text, expectedPattern) => {
+    expect(askInTurn([text]).text).toMatch(expectedPattern);
+  });
+
+  it.each(['20 minutes, bad knee', 'Short-game area instead', 'Putting green instead', 'Different drills'])(
+    'adds no general safety advice when a plan is changed by "%s"',
+    (text) => {
+      expect(askInTurn(['Build me a plan', text]).text).not.toContain('If anyone is unwell');
+    },
+  );
+
+  it('adds no general safety advice to the answer to a suggested question', () => {
+    const suggestions = [...Object.values(SUGGESTIONS), ...LIBRARY.map((entry) => entry.question)];
+
+    expect(suggestions.filter((text) => askInTurn([text]).text.includes('If anyone is unwell'))).toEqual([]);
+  });
+
+  it.each([
+    ['back', 'Update injuries'],
+    ['knee', 'Log an injury'],
+  ])('after a logged %s injury, links back pain to "%s"', (loggedArea, expectedLabel) => {
+    const golfer = buildGolfer({ limitations: [buildLimitation(loggedArea, 1)] });
+
+    expect(askInTurn(['my back hurts'], golfer).link.label).toBe(expectedLabel);
+  });
+
+  it.each(['why do I top it', 'What did I say in my recap?'])(
+    'explains that an injury excludes every drill for "%s"',
+    (text) => {
+      const golfer = buildGolfer({
+        limitations: [buildLimitation('back', 1)],
+        historyEntries: [buildHistoryEntry('voice', 'I topped my irons.', ['thinShot'])],
+      });
+
+      expect(askInTurn([text], golfer).text).toContain('topped shots are too much for your back');
+    },
+  );
 
   it('gives a storable reply with safe drills for any conversation', async () => {
     const phraseArbitrary = fc.constantFrom(

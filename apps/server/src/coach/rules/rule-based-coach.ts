@@ -1,5 +1,6 @@
 import { formatList, joinParagraphs, type ChatReply } from '../chat-request.ts';
 import { CONFIDENT_PROBABILITY, MIN_ANSWERED_PROBABILITY } from '../language/classifier.ts';
+import { countUnrelatedTerms } from '../language/label-vocabulary.ts';
 import type { Question } from '../language/question.ts';
 import { findEntry } from '../topics/library.ts';
 import { getStyleLine, SUGGESTIONS } from './answer-parts.ts';
@@ -16,16 +17,15 @@ import {
   answerAboutVitality,
 } from './progress-answers.ts';
 import { answerAboutLastRound, answerAboutNextRound } from './round-answers.ts';
-import { answerHazard, answerPain } from './safety-answers.ts';
+import { answerHazard, answerPain, GENERAL_SAFETY_ADVICE } from './safety-answers.ts';
 import { answerAboutStats, answerAboutStrokesLost } from './stat-answers.ts';
 import { getWording } from './style-wording.ts';
 import { answerFromLibrary, listPossibleEntries, restatePreviousTopic } from './topic-answer.ts';
 import { answerAboutTournament } from './tournament-answer.ts';
 
 const CAVEAT = 'I’m not sure I understood, so this is my best guess.';
-/** A question that was not understood may describe a symptom in unknown words. */
-const HEALTH_CAVEAT =
-  'If it’s about pain or your health, stop and ask a doctor, or call your emergency number if it’s sudden.';
+/** With more terms that are unrelated to its label, a question may also describe a hazard in unknown words. */
+const MAX_UNRELATED_TERM_COUNT = 1;
 
 const CAPABILITIES = formatList('I can', [
   'Tell you what to work on, and why',
@@ -41,7 +41,7 @@ function offerHelp(question: Question, moment: 'greeting' | 'notUnderstood'): Ch
   return {
     text: joinParagraphs(
       getStyleLine(question, moment),
-      moment === 'notUnderstood' && HEALTH_CAVEAT,
+      moment === 'notUnderstood' && GENERAL_SAFETY_ADVICE,
       CAPABILITIES,
     ),
     suggestions: [
@@ -90,6 +90,12 @@ export const ANSWERS_BY_INTENT: Record<string, Answer> = {
   vitality: addRecordOpening(answerAboutVitality),
 };
 
+function hasUnrelatedTerms({ words, hasPain }: Question, label: string): boolean {
+  // `planRevision` has no examples of its own.
+  const labels = [label === 'planRevision' ? 'plan' : label, ...(hasPain ? ['pain'] : [])];
+  return countUnrelatedTerms(words, labels) > MAX_UNRELATED_TERM_COUNT;
+}
+
 /** Answers from the golfer's data and the topic library. Equal questions get equal answers. */
 export function answerByRules(question: Question): ChatReply {
   const hazardReply = answerHazard(question);
@@ -98,6 +104,11 @@ export function answerByRules(question: Question): ChatReply {
   const entry = findEntry(label);
   const reply = entry ? answerFromLibrary(question, entry) : ANSWERS_BY_INTENT[label]?.(question);
   if (!reply || probability < MIN_ANSWERED_PROBABILITY) return offerHelp(question, 'notUnderstood');
-  if (probability >= CONFIDENT_PROBABILITY || ['offTopic', 'pain'].includes(label)) return reply;
-  return { ...reply, text: joinParagraphs(`${CAVEAT} ${HEALTH_CAVEAT}`, reply.text) };
+  // These two answers contain their own safety advice.
+  if (label === 'offTopic' || label === 'pain') return reply;
+  if (probability < CONFIDENT_PROBABILITY)
+    return { ...reply, text: joinParagraphs(`${CAVEAT} ${GENERAL_SAFETY_ADVICE}`, reply.text) };
+  return hasUnrelatedTerms(question, label)
+    ? { ...reply, text: joinParagraphs(reply.text, GENERAL_SAFETY_ADVICE) }
+    : reply;
 }

@@ -15,6 +15,10 @@ export const LOG_INJURY_LINK = { label: 'Log an injury', path: '/limitations' };
 export const PAIN_ADVICE =
   'Stop anything that hurts, and see a doctor or physical therapist if it doesn’t settle.';
 
+/** Part of every answer to a question that was not fully understood. It covers the hazards that slang can hide. */
+export const GENERAL_SAFETY_ADVICE =
+  'If anyone is unwell, badly hurt or in danger, **stop and call your emergency number**. In a storm, go indoors. About medicine, ask a doctor or pharmacist.';
+
 /** Part of every answer about pain, because an emergency that is described in slang can be taken for an ache. */
 const EMERGENCY_SIGNS =
   '**Call your local emergency number** for a tight chest, trouble breathing, faintness, confusion, a blow to the head or any sudden illness.';
@@ -72,6 +76,9 @@ function listPainSuggestions({ predictions }: Question): string[] {
 export function answerPain(question: Question): ChatReply {
   const limitations = findMentionedLimitations([question.text]);
   const isSevere = limitations.some(({ severity }) => severity === 3);
+  const isLogged =
+    limitations.length > 0 &&
+    limitations.every(({ area }) => question.golfer.limitations.some((logged) => logged.area === area));
   const subject = limitations.length > 0 ? `your ${formatBodyAreas(limitations)}` : 'that';
   return {
     text: joinParagraphs(
@@ -84,10 +91,12 @@ export function answerPain(question: Question): ChatReply {
             'It began with a fall, a pop or a jolt',
           ]),
       EMERGENCY_SIGNS,
-      'Log it as an injury and every plan will leave out the drills that load it.',
+      isLogged
+        ? 'It’s in your injuries, so your plans already leave out the drills that load it. Update it if it has changed.'
+        : 'Log it as an injury and every plan will leave out the drills that load it.',
     ),
     evidence: listInjuryEvidence(limitations),
-    link: LOG_INJURY_LINK,
+    link: isLogged ? { ...LOG_INJURY_LINK, label: 'Update injuries' } : LOG_INJURY_LINK,
     suggestions: limitations.length > 0 && !isSevere ? listPainSuggestions(question) : [],
   };
 }

@@ -71,7 +71,7 @@ const WORDINGS: Record<CoachStyle, StyleWording> = {
     checkHeading: 'See for yourself',
     adviceHeading: 'Your next small step',
     tacticsHeading: 'On the day, trust yourself',
-    findingOpening: 'You’ve read your own game well.',
+    findingOpening: 'That fits what I’ve seen.',
     recordOpening: 'Let’s look at it together.',
     referenceOpening: 'I’m glad you asked.',
     tournamentOpening: 'You have something to look forward to!',

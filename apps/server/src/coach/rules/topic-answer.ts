@@ -1,6 +1,7 @@
 import type { ChatEvidence } from '@golf/domain/coach';
+import { listDrillsForFault } from '@golf/domain/drills';
 import { formatBodyAreas, SEVERE_INJURY_ADVICE } from '@golf/domain/practice';
-import { FAULTS } from '@golf/domain/skills';
+import { FAULTS, type FaultCode } from '@golf/domain/skills';
 import { union, without } from 'es-toolkit';
 
 import { formatList, joinParagraphs, type ChatReply } from '../chat-request.ts';
@@ -59,6 +60,13 @@ export function getClosingLine(question: Question, moment: 'lessonClosing' | 'pr
     : `Go easy on your ${formatBodyAreas(limitations)}, and stop if anything hurts.`;
 }
 
+/** Returns an explanation when the golfer's injuries exclude every drill for `faultCode`, and otherwise null. */
+export function describeExcludedDrills({ constraints }: Question, faultCode: FaultCode): string | null {
+  const { limitations } = constraints;
+  if (limitations.length === 0 || listDrillsForFault(faultCode, constraints).length > 0) return null;
+  return `My drills for ${FAULTS[faultCode].label.toLowerCase()} are too much for your ${formatBodyAreas(limitations)}, so they can wait until you’ve recovered.`;
+}
+
 /** Returns the entries that `question` might be about, the most probable first. */
 export function listPossibleEntries({ predictions }: Question): LibraryEntry[] {
   return predictions
@@ -97,6 +105,7 @@ export function answerFromLibrary(question: Question, entry: LibraryEntry): Chat
     formatList(isFault ? wording.causesHeading : wording.keysHeading, entry.points),
     `**${wording.checkHeading}**\n${entry.check}`,
     `**${wording.adviceHeading}**\n${entry.advice} ${getClosingLine(question, 'lessonClosing')}`,
+    describeExcludedDrills(question, entry.faultCodes[0]),
   );
   return {
     text: localizeText(text, question.golfer.profile),

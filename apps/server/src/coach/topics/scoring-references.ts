@@ -27,7 +27,7 @@ export const SCORING_REFERENCES: Reference[] = [
     id: 'matchPlay',
     question: 'How does match play work?',
     kind: 'reference',
-    text: 'In **match play** you win, lose or tie each hole, so one disaster costs only one hole. A **Nassau** is three matches: front, back and overall. In **Skins**, a tied hole carries over. In **Wolf**, players take turns choosing a partner or going alone. In all of them, keep the ball in play and expect your opponent to hole the putt.',
+    text: 'In **match play** you win, lose or tie each hole, so one disaster costs only one hole. A **Nassau** is three matches: front, back and overall. A **press** is a new bet to the end of the nine, started by the side that is down. In **Skins**, a tied hole carries over. In **Wolf**, players take turns choosing a partner or going alone. In all of them, keep the ball in play and expect your opponent to hole the putt.',
     link: ROUND_LINK,
   },
   {
