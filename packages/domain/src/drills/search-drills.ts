@@ -14,14 +14,22 @@ const CATEGORY_KEYWORDS: Partial<Record<Category, string>> = {
   teeShots: 'driving',
   courseManagement: 'strategy',
 };
-const STOP_WORDS = new Set(['a', 'and', 'drill', 'drills', 'fix', 'for', 'how', 'i', 'my', 'the', 'to']);
+const STOP_WORDS = new Set(
+  'a and at drill drills fix for how i in is it my of on so that the to with you your'.split(' '),
+);
 /** Shorter terms are one edit away from unrelated words, such as "hook" and "look". */
 const MIN_FUZZY_TERM_LENGTH = 5;
+
+/** Replaces MiniSearch's tokenizer, whose Unicode character classes are slow without a JIT compiler. */
+function listTerms(text: string): string[] {
+  const words = text.toLowerCase().split(/[\s.,:;?!'’"“”()-]+/);
+  return words.filter((word) => word !== '' && !STOP_WORDS.has(word));
+}
 
 const getSearchIndex = once(() => {
   const searchIndex = new MiniSearch({
     fields: ['name', 'faults', 'category', 'details'],
-    processTerm: (term) => (STOP_WORDS.has(term.toLowerCase()) ? null : term.toLowerCase()),
+    tokenize: listTerms,
     searchOptions: {
       boost: { name: 3, faults: 3, category: 2 },
       combineWith: 'AND',
@@ -43,8 +51,7 @@ const getSearchIndex = once(() => {
 
 /** Returns the drills that match `query`, best first, allowing for typos. A blank `query` matches all, by category. */
 export function searchDrills(query: string): readonly Drill[] {
-  const terms = query.toLowerCase().split(/\s+/);
-  if (terms.every((term) => term === '' || STOP_WORDS.has(term)))
+  if (listTerms(query).length === 0)
     return sortBy(DRILLS, [(drill) => CATEGORIES.indexOf(drill.category), 'name']);
   return getSearchIndex()
     .search(query.slice(0, MAX_DRILL_QUERY_LENGTH))
