@@ -5,15 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
-import {
-  AiNotice,
-  Column,
-  Divider,
-  Notice,
-  Screen,
-  SCREEN_MARGIN,
-  useIsShortWindow,
-} from '../../ui/index.ts';
+import { AiNotice, Column, Divider, Notice, Screen, SCREEN_MARGIN } from '../../ui/index.ts';
 import { useMembershipStatus } from '../membership/use-membership.ts';
 import { useProfile } from '../profile/use-profile.ts';
 import { SyncNotice } from '../sync-status/sync-notice.tsx';
@@ -33,8 +25,8 @@ export function CoachScreen(): ReactNode {
   const isMember = useMembershipStatus() === 'active';
   const [draft, setDraft] = useState('');
   const [textAwaitingConsent, setTextAwaitingConsent] = useState<string | null>(null);
-  // A short window has no room for a bar, so there the latest plan keeps its buttons in its card.
-  const pinnedReply = !useIsShortWindow() && isMember && !chat.isWaiting ? chat.latestReply : undefined;
+  // While a question is typed the keyboard leaves no room for a bar, so the plan's buttons return to its card.
+  const pinnedReply = draft === '' && isMember && !chat.isWaiting ? chat.latestReply : undefined;
 
   function sendQuestion(text: string): void {
     if (chat.askQuestion(text) && text === draft.trim()) setDraft('');

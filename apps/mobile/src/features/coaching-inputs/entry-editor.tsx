@@ -1,4 +1,5 @@
 import type { HistoryEntry } from '@golf/domain/history';
+import { formatDate } from '@golf/domain/primitives';
 import type { ReactNode } from 'react';
 
 import { useUploadQueue } from '../../sync/upload-hooks.tsx';
@@ -34,9 +35,10 @@ function EditorFrame({
   ) : (
     <Button variant="secondary" label="Cancel" onPress={onClose} />
   );
+  const title = `Edit ${ENTRY_LABELS[entry.type].toLowerCase()}`;
   return (
     <Screen
-      header={<ScreenHeader title={`Edit ${ENTRY_LABELS[entry.type].toLowerCase()}`} />}
+      header={<ScreenHeader title={title} subtitle={formatDate(entry.createdAt, 'long')} />}
       footer={footer}
     >
       {children}

@@ -21,6 +21,7 @@ interface NoteFieldsProps {
 export function NoteFields({ draft, isSecondary, ...fieldProps }: NoteFieldsProps): ReactNode {
   const fullHeight = useWindowDimensions().height * HEIGHT_FRACTION;
   const hasText = draft.text.trim() !== '';
+  const minHeight = isSecondary && !hasText ? SECONDARY_HEIGHT : fullHeight;
   return (
     <>
       <TextField
@@ -29,11 +30,7 @@ export function NoteFields({ draft, isSecondary, ...fieldProps }: NoteFieldsProp
         multiline
         value={draft.text}
         errorMessage={draft.errorMessage}
-        style={{
-          minHeight: isSecondary && !hasText ? SECONDARY_HEIGHT : fullHeight,
-          maxHeight: 260,
-          borderRadius: RADIUS.card,
-        }}
+        style={{ minHeight, maxHeight: 260, borderRadius: RADIUS.card }}
         onChangeText={draft.setText}
       />
       {(hasText || draft.attachment.mediaKey !== null) && (

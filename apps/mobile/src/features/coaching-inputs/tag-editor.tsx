@@ -1,4 +1,5 @@
-import { describeTag, type NoteTag } from '@golf/domain/history';
+import { listDrillsForFault } from '@golf/domain/drills';
+import { describeTag, isFaultCode, type NoteTag } from '@golf/domain/history';
 import { CATEGORIES, CATEGORY_LABELS, FAULT_CODES, FAULTS } from '@golf/domain/skills';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
@@ -7,16 +8,18 @@ import { useState, type ReactNode } from 'react';
 import {
   Button,
   CategoryIcon,
+  CategoryPicture,
   Chip,
   Column,
   IconButton,
-  ListCard,
   Row,
   Sheet,
   Text,
 } from '../../ui/index.ts';
+import { DiagramThumbnail } from '../drills/diagram/diagram-thumbnail.tsx';
+import { GalleryTile, TileRows } from '../drills/gallery-tile.tsx';
 import { CoachComment } from './coach-comment.tsx';
-import { TagRow } from './tag-row.tsx';
+import { describeSymptom } from './tag-row.tsx';
 
 interface TagEditorProps {
   tags: readonly NoteTag[];
@@ -47,6 +50,25 @@ function TagChecklist({ tags, onToggle }: TagEditorProps): ReactNode {
   ));
 }
 
+/** Illustrates a fault with the diagram of a drill that treats it. */
+function TagTile({ tag, onRemove }: { tag: NoteTag; onRemove(): void }): ReactNode {
+  const { label, category } = describeTag(tag);
+  const [drill] = isFaultCode(tag) ? listDrillsForFault(tag, { level: 'competitive', limitations: [] }) : [];
+  const picture = (
+    <>
+      {drill ? (
+        <DiagramThumbnail diagram={drill.diagram} width="100%" borderRadius={0} />
+      ) : (
+        <CategoryPicture category={category} style={{ flex: 1 }} />
+      )}
+      <Column style={{ position: 'absolute', top: 6, right: 6 }}>
+        <IconButton icon={X} label={`Remove ${label}`} onPress={onRemove} />
+      </Column>
+    </>
+  );
+  return <GalleryTile picture={picture} title={label} caption={describeSymptom(tag)} />;
+}
+
 /** Shows the problems that the coach found in a note, and lets the golfer correct them. */
 export function TagEditor({ tags, onToggle }: TagEditorProps): ReactNode {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -59,24 +81,11 @@ export function TagEditor({ tags, onToggle }: TagEditorProps): ReactNode {
         message={hasTags ? 'Remove anything I got wrong.' : 'Add anything I missed.'}
         trailing={<IconButton icon={Plus} label="Add a tag" onPress={() => setIsSheetOpen(true)} />}
       />
-      {hasTags && (
-        <ListCard>
-          {tags.map((tag) => (
-            <TagRow
-              key={tag}
-              tag={tag}
-              trailing={
-                <IconButton
-                  icon={X}
-                  variant="secondary"
-                  label={`Remove ${describeTag(tag).label}`}
-                  onPress={() => onToggle(tag)}
-                />
-              }
-            />
-          ))}
-        </ListCard>
-      )}
+      <TileRows>
+        {tags.map((tag) => (
+          <TagTile key={tag} tag={tag} onRemove={() => onToggle(tag)} />
+        ))}
+      </TileRows>
       <Sheet
         isOpen={isSheetOpen}
         title="What needs work?"

@@ -18,14 +18,12 @@ export function CategoryThumbnail({ category, size = 52, width = size }: Categor
   return <CategoryPicture category={category} style={{ width, height: size, borderRadius: RADIUS.small }} />;
 }
 
-export function TagRow({ tag, trailing }: { tag: NoteTag; trailing?: ReactNode }): ReactNode {
+export function describeSymptom(tag: NoteTag): string {
+  return isFaultCode(tag) ? FAULT_SYMPTOMS[tag] : 'In general';
+}
+
+export function TagRow({ tag }: { tag: NoteTag }): ReactNode {
   const { label, category } = describeTag(tag);
-  return (
-    <ListRow
-      leading={<CategoryThumbnail category={category} width={trailing ? undefined : DRILL_THUMBNAIL_WIDTH} />}
-      title={label}
-      subtitle={isFaultCode(tag) ? FAULT_SYMPTOMS[tag] : 'In general'}
-      trailing={trailing}
-    />
-  );
+  const thumbnail = <CategoryThumbnail category={category} width={DRILL_THUMBNAIL_WIDTH} />;
+  return <ListRow leading={thumbnail} title={label} subtitle={describeSymptom(tag)} />;
 }

@@ -13,6 +13,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import { useServices } from '../../services/services.ts';
 import { createThemedStyles, Icon, RADIUS, Text, Touchable } from '../../ui/index.ts';
+import { formatSeconds } from '../coaching-inputs/format-seconds.ts';
 
 const TICK_INTERVAL_MS = 250;
 
@@ -40,7 +41,7 @@ export function TimerButton({ timer, minutes, onChange }: TimerButtonProps): Rea
   const remainingSeconds = computeRemainingSeconds(timer, minutes, now);
   const state = getTimerState(timer, remainingSeconds);
   const { icon, action, color } = APPEARANCES[state];
-  const timeText = `${Math.floor(remainingSeconds / 60)}:${String(remainingSeconds % 60).padStart(2, '0')}`;
+  const timeText = formatSeconds(remainingSeconds);
 
   useEffect(() => {
     if (state !== 'running') return;

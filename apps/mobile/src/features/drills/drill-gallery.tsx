@@ -89,8 +89,8 @@ export function DrillCarousels({ drills, onSelectCategory }: DrillCarouselsProps
 
 const styles = StyleSheet.create({
   grid: { paddingHorizontal: SCREEN_MARGIN - TILE_GAP / 2, paddingBottom: 24 },
-  gridTile: { flexGrow: 1, margin: TILE_GAP / 2 },
+  gridTile: { margin: TILE_GAP / 2 },
   header: { paddingHorizontal: SCREEN_MARGIN },
   carousel: { gap: TILE_GAP, paddingHorizontal: SCREEN_MARGIN, paddingBottom: 12 },
-  carouselTile: { width: 148 },
+  carouselTile: { flexGrow: 0, width: 148 },
 });

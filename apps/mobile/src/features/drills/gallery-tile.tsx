@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { Children, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Card, Column, Text } from '../../ui/index.ts';
@@ -13,7 +13,7 @@ interface GalleryTileProps {
   caption: string;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
-  onPress(): void;
+  onPress?(): void;
 }
 
 export function GalleryTile({
@@ -40,8 +40,21 @@ export function GalleryTile({
   );
 }
 
+/** Lays `children` out two to a row. */
+export function TileRows({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <View style={styles.rows}>
+      {Children.map(children, (tile) => (
+        <View style={styles.cell}>{tile}</View>
+      ))}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
-  tile: { padding: 0 },
+  rows: { flexDirection: 'row', flexWrap: 'wrap', margin: -5 },
+  cell: { width: '50%', padding: 5 },
+  tile: { flexGrow: 1, padding: 0 },
   picture: { width: '100%', aspectRatio: THUMBNAIL_ASPECT_RATIO, overflow: 'hidden' },
   details: { flexGrow: 1, paddingHorizontal: 11, paddingTop: 9, paddingBottom: 11 },
 });

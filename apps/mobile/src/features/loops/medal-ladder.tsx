@@ -20,11 +20,7 @@ export function MedalLadder({ summaries }: { summaries: readonly LoopSummary[] }
       {summaries.map(({ kind, completions }, columnIndex) => {
         const completedCount = completions.filter(Boolean).length;
         return (
-          <Touchable
-            key={kind}
-            style={styles.loop}
-            onPress={() => router.push(`/loops/${kind}`)}
-          >
+          <Touchable key={kind} style={styles.loop} onPress={() => router.push(`/loops/${kind}`)}>
             <LoopMedal kind={kind} size={64} />
             <Column
               gap={2}

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { LocationPicture, PictureTile, Row } from '../../ui/index.ts';
 
-export const COMPACT_TILE_PROPS = { columnCount: 3, pictureHeight: 50 } as const;
+export const COMPACT_TILE_PROPS = { columnCount: 3, pictureHeight: 44 } as const;
 
 interface LocationPickerProps {
   value: PracticeLocation | null;

@@ -11,25 +11,13 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import { useMemo, type ReactNode } from 'react';
 
 import { useDocuments } from '../../sync/hooks.ts';
-import { CoachAvatar, Column, ListCard, Notice, Row, Text } from '../../ui/index.ts';
+import { CoachAvatar, ListCard, Notice, Row, Text } from '../../ui/index.ts';
 import { useProfile } from '../profile/use-profile.ts';
+import { FigureRow } from '../rounds/figure-row.tsx';
 import { VitalityChangesCard } from '../vitality/vitality-changes-card.tsx';
 import { DrillResultRow } from './drill-result-row.tsx';
 import { PlanHero } from './plan-hero.tsx';
 import { usePlanProgress } from './use-plan-progress.ts';
-
-function Figure({ value, label }: { value: string | number; label: string }): ReactNode {
-  return (
-    <Column>
-      <Text variant="largeTitle" color="onHero">
-        {value}
-      </Text>
-      <Text variant="caption" color="onHeroMuted">
-        {label}
-      </Text>
-    </Column>
-  );
-}
 
 /** The totals, personal bests, Vitality changes and drill results of the finished `plan`. */
 export function PlanResults({
@@ -47,14 +35,15 @@ export function PlanResults({
   const personalBests = useMemo(() => listPersonalBests(allLogs), [allLogs]);
   const completedLogs = logs.filter((log) => !log.isSkipped);
   const { scoredCount, metCount } = countTargets(logs, level);
+  const figures = [
+    { label: 'Minutes', value: sumMinutes(completedLogs) },
+    { label: 'Drills', value: `${completedLogs.length}/${steps.length}` },
+    ...(scoredCount > 0 ? [{ label: 'Targets', value: `${metCount}/${scoredCount}` }] : []),
+  ];
   return (
     <>
       <PlanHero plan={plan} overline={overline} subtitle={PRACTICE_LOCATION_LABELS[plan.location]}>
-        <Row gap={26} canWrap style={{ rowGap: 8 }}>
-          <Figure value={sumMinutes(completedLogs)} label="Minutes" />
-          <Figure value={`${completedLogs.length}/${steps.length}`} label="Drills" />
-          {scoredCount > 0 && <Figure value={`${metCount}/${scoredCount}`} label="Targets" />}
-        </Row>
+        <FigureRow figures={figures} />
         {coachLine !== undefined && (
           <Row>
             <CoachAvatar coachStyle={coachStyle} size={40} />

@@ -14,7 +14,6 @@ import {
   ListRow,
   PictureTile,
   Row,
-  SectionHeader,
   SwitchRow,
   Text,
 } from '../../ui/index.ts';
@@ -48,7 +47,31 @@ export function PlannerForm({ value, preview, onChange }: PlannerFormProps): Rea
   return (
     <>
       <MinutesHero plan={preview} onChange={(minutes) => onChange({ ...value, minutes })} />
-      <SectionHeader title="Where are you?" />
+      <ListCard>
+        {limitations.length > 0 ? (
+          <SwitchRow
+            title="Work around injuries"
+            subtitle={
+              value.ignoresLimitations
+                ? 'Off for this plan only. Risky drills carry a caution.'
+                : `Sparing your ${formatBodyAreas(limitations)}`
+            }
+            leading={injuryTile}
+            value={!value.ignoresLimitations}
+            onChange={(isOn) => onChange({ ...value, ignoresLimitations: !isOn })}
+          />
+        ) : (
+          <ListRow
+            title="Anything sore?"
+            subtitle="The plan works around it"
+            leading={injuryTile}
+            onPress={() => router.push('/limitations')}
+          />
+        )}
+      </ListCard>
+      <Text role="heading" variant="subheading">
+        Where are you?
+      </Text>
       <LocationPicker
         value={value.location}
         onChange={(location) =>
@@ -86,28 +109,6 @@ export function PlannerForm({ value, preview, onChange }: PlannerFormProps): Rea
           {unavailableCategories.map((category) => CATEGORY_LABELS[category]).join(', ')}.
         </Text>
       )}
-      <ListCard>
-        {limitations.length > 0 ? (
-          <SwitchRow
-            title="Work around injuries"
-            subtitle={
-              value.ignoresLimitations
-                ? 'Off for this plan only. Risky drills carry a caution.'
-                : `Sparing your ${formatBodyAreas(limitations)}`
-            }
-            leading={injuryTile}
-            value={!value.ignoresLimitations}
-            onChange={(isOn) => onChange({ ...value, ignoresLimitations: !isOn })}
-          />
-        ) : (
-          <ListRow
-            title="Anything sore?"
-            subtitle="Log it and the plan works around it"
-            leading={injuryTile}
-            onPress={() => router.push('/limitations')}
-          />
-        )}
-      </ListCard>
     </>
   );
 }

@@ -1,8 +1,9 @@
 import { listReplacementDrills, replacePlanItem, type PlanDraft, type PlanItem } from '@golf/domain/practice';
 import type { ReactNode } from 'react';
 
-import { EmptyState, Row, Sheet, Text } from '../../ui/index.ts';
+import { EmptyState, Sheet, Text } from '../../ui/index.ts';
 import { DrillTile } from '../drills/drill-tile.tsx';
+import { TileRows } from '../drills/gallery-tile.tsx';
 import { useActiveLimitations } from '../limitations/use-active-limitations.ts';
 import { useProfile } from '../profile/use-profile.ts';
 import type { PlanStep } from './use-plan-progress.ts';
@@ -42,19 +43,18 @@ export function SwapDrillSheet({
       ) : (
         <>
           <Text color="textMuted">These fit in place of {step.drill.name}, closest first.</Text>
-          <Row canWrap gap={0} align="stretch" justify="space-between" style={{ rowGap: 10 }}>
+          <TileRows>
             {drills.map((drill) => (
               <DrillTile
                 key={drill.id}
                 drill={drill}
-                style={{ width: '48.5%' }}
                 onPress={() => {
                   onChangeItems(replacePlanItem(plan, step.item, drill));
                   onClose();
                 }}
               />
             ))}
-          </Row>
+          </TileRows>
         </>
       )}
     </Sheet>

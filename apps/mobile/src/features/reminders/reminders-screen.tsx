@@ -17,16 +17,16 @@ import {
   Button,
   Card,
   Column,
+  HeroLandscape,
   IconTile,
   ListCard,
   ListRow,
   LoadingState,
-  Row,
   Screen,
   ScreenHeader,
-  SectionHeader,
   SwitchRow,
   Text,
+  useIsShortWindow,
 } from '../../ui/index.ts';
 import { useMembershipStatus } from '../membership/use-membership.ts';
 import { readReminderSchedule } from './stored-schedule.ts';
@@ -50,31 +50,35 @@ const SWITCHES = [
 ] as const;
 
 interface StatusCardProps {
-  isEnabled?: boolean;
-  overline: string;
+  /** The instant of the next reminder, if one is scheduled. */
+  dueAt?: string;
   title: string;
   message: string;
   children?: ReactNode;
 }
 
-function StatusCard({ isEnabled = false, overline, title, message, children }: StatusCardProps): ReactNode {
+/** Shows `title` and `message` as a notification on a lock screen. */
+function StatusCard({ dueAt, title, message, children }: StatusCardProps): ReactNode {
+  const isShortWindow = useIsShortWindow();
   return (
-    <Card variant="hero">
-      <Text variant="overline" color="accent">
-        {overline}
-      </Text>
-      <Row gap={12} align="flex-start">
-        <IconTile icon={isEnabled ? Bell : BellOff} color="accent" backgroundColor="heroControl" />
-        <Column flex={1} gap={2}>
-          <Text variant="subheading" color="onHero">
-            {title}
-          </Text>
-          <Text variant="caption" color="onHeroMuted">
-            {message}
-          </Text>
-        </Column>
-      </Row>
+    <Card variant="hero" style={{ flexGrow: 1 }}>
+      <Column align="center">
+        <Text variant="overline" color="accent">
+          {dueAt ? `Next · ${formatDate(dueAt, 'shortWithWeekday')}` : 'Reminders'}
+        </Text>
+        <Text variant="largeTitle" color="onHero">
+          {dueAt ? formatDate(dueAt, 'time') : 'All quiet'}
+        </Text>
+      </Column>
+      <ListCard>
+        <ListRow leading={<IconTile icon={dueAt ? Bell : BellOff} />} title={title} subtitle={message} />
+      </ListCard>
       {children}
+      {!isShortWindow && (
+        <Column style={{ flexGrow: 1, minHeight: 145, margin: -18, marginTop: 0, overflow: 'hidden' }}>
+          <HeroLandscape style={{ position: 'absolute', bottom: 0 }} />
+        </Column>
+      )}
     </Card>
   );
 }
@@ -92,19 +96,11 @@ function NextReminderCard(): ReactNode {
   if (!reminder)
     return (
       <StatusCard
-        overline="Next reminder"
         title="Nothing coming up"
         message="You’ll hear from us only about what’s switched on below."
       />
     );
-  return (
-    <StatusCard
-      isEnabled
-      overline={`Next · ${formatDate(reminder.dueAt, 'shortWithTime')}`}
-      title={reminder.title}
-      message={reminder.body}
-    />
-  );
+  return <StatusCard dueAt={reminder.dueAt} title={reminder.title} message={reminder.body} />;
 }
 
 function PermissionCard(): ReactNode {
@@ -116,18 +112,13 @@ function PermissionCard(): ReactNode {
       return <NextReminderCard />;
     case 'undetermined':
       return (
-        <StatusCard
-          overline="Off for now"
-          title="A nudge when it helps"
-          message="Allow notifications to get the reminders below."
-        >
+        <StatusCard title="A nudge when it helps" message="Allow notifications to get the reminders below.">
           <Button variant="accent" label="Allow notifications" onPress={requestPermission} />
         </StatusCard>
       );
     case 'denied':
       return (
         <StatusCard
-          overline="Off for now"
           title="Notifications are blocked"
           message="Turn them on for Golf Improvement in your phone’s settings."
         >
@@ -145,7 +136,6 @@ export function RemindersScreen(): ReactNode {
   return (
     <Screen header={<ScreenHeader title="Notifications" />}>
       <PermissionCard />
-      <SectionHeader title="Reminders" />
       <ListCard>
         {SWITCHES.map(({ key, icon, ...text }) => (
           <SwitchRow
@@ -157,7 +147,7 @@ export function RemindersScreen(): ReactNode {
           />
         ))}
         <ListRow
-          title="Time of day"
+          title="Time"
           leading={<IconTile icon={Clock} size={40} />}
           trailing={
             <DateTimePicker

@@ -16,7 +16,7 @@ export function MilestoneHero({ milestone }: MilestoneProgress): ReactNode {
   return (
     <Card variant="hero">
       <Text variant="overline" color="accent">
-        Starter Loop · {MILESTONES.indexOf(milestone) + 1} of {MILESTONES.length}
+        Starter Loop · Lesson {MILESTONES.indexOf(milestone) + 1}
       </Text>
       <StepBar completions={completions} isOnHero />
       <Column gap={4}>
