@@ -1,3 +1,4 @@
+import { acceptInvite, roundInviteType } from '@golf/domain/friends';
 import { roundType, setHoleScore } from '@golf/domain/rounds';
 import { PLAYER_IDS } from '@golf/domain/test/group-builders';
 import { createTestMember } from '@golf/server/test/test-account';
@@ -96,4 +97,25 @@ test('tells an offline scorer that the player’s own score stands', async ({ pa
 
   await expect(page.getByText('Jordan Lee entered their own 4 on hole 1, so theirs stands.')).toBeVisible();
   await expect(page.getByText('couldn’t be synced')).toBeHidden();
+});
+
+test('tells the organizer when a friend’s own index replaces the typed one', async ({ page, server }) => {
+  const { organizer, friend, roundId } = await startRound(server, { playerCount: 2 });
+  const [invite] = await friend.listDocuments(roundInviteType);
+  await openApp(page, organizer, `/rounds/${roundId}`);
+  await getScoreRow(page, 'Jordan').waitFor();
+
+  await friend.applyMutation(acceptInvite, { id: invite.id, handicapIndex: 7.3 });
+
+  await expect(page.getByText('Jordan Lee now plays off 7.3, not 9.1.')).toBeVisible();
+});
+
+test('selects a format that was created while adding a game', async ({ page, server }) => {
+  await openApp(page, await createGolferWithCard(server), '/rounds/new');
+  for (const name of [/Pine Hollow/, /Add a game/, /^Custom/, 'New format']) await tapButton(page, name);
+  await page.getByRole('textbox', { name: 'Format name' }).fill('Thursday junk');
+
+  for (const name of [/Greenie/, 'Save format']) await tapButton(page, name);
+
+  await expect(page.getByRole('radio', { name: /Thursday junk/ })).toBeChecked();
 });

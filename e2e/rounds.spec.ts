@@ -108,6 +108,16 @@ test('shows every scoring control at 360 by 640 without scrolling', async ({ pag
   await expect(page.getByRole('button', { name: /^Penalties/ })).toBeInViewport({ ratio: 1 });
 });
 
+test('scores a birdie in one tap at 360 by 640', async ({ page, server }) => {
+  const { organizer, roundId } = await startRound(server);
+  await page.setViewportSize({ width: 360, height: 640 });
+  await openApp(page, organizer, `/rounds/${roundId}`);
+
+  await tapButton(page, 'Decrease strokes');
+
+  await expect(page.getByRole('radio', { name: '3, Birdie' })).toBeChecked();
+});
+
 test('shows a foursome’s press at 360 by 640 without scrolling', async ({ page, server }) => {
   const { organizer, roundId } = await startRound(server, {
     holes: [[3, 3, 7, 7]],

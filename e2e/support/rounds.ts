@@ -17,6 +17,8 @@ const PLAYERS = [
   { name: 'Jordan Lee', handicapIndex: 9.1 },
   { name: 'Priya', handicapIndex: 18.4 },
   { name: 'Marco', handicapIndex: 22 },
+  { name: 'Bartholomew', handicapIndex: -1.5 },
+  { name: 'Sam', handicapIndex: 28 },
 ];
 
 export interface RoundOptions {
@@ -42,7 +44,7 @@ export async function createGolferWithCard(server: JobContext): Promise<TestAcco
   return golfer;
 }
 
-/** Starts a round today for Alex, then Jordan (a friend), then two guests. */
+/** Starts a round today for Alex, then Jordan (a friend), then guests. */
 export async function startRound(
   server: JobContext,
   {

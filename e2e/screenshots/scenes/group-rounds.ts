@@ -121,6 +121,13 @@ export const scenes: Scenes = {
   },
   'group-results--share': (context) => openDemo(context, '/play', /18 holes · Nassau/, 'Share results'),
   'group-results--four-games': (context) => openFoursome(context, ['wolf', 'nassau', 'skins'], '/results'),
+  async 'group-results--six-players'({ page, server }) {
+    const { organizer, roundId } = await startRound(server, {
+      holes: HOLES.map((entries) => [...entries, 4, 6]),
+      games: [{ format: 'stableford' }, { format: 'skins' }],
+    });
+    await openApp(page, organizer, `/rounds/${roundId}/results`);
+  },
   'friends--populated': (context) => openDemo(context, '/friends'),
   'friends--link-page': ({ page }) => page.goto('/add-friend?code=K7M1Q0X4'),
   'friends--from-link': (context) => openAsNewMember(context, '/friends?code=K7M1Q0X4'),

@@ -86,7 +86,8 @@ export const scenes: Scenes = {
   },
   async 'live-round--putts-cleared'(context) {
     await openLiveRound(context, { holes: getHoles(2) });
-    for (const name of ['4, Bogey', '2', '2, Birdie']) await tapRadio(context.page, name);
+    for (const name of ['3, Par', '2']) await tapRadio(context.page, name);
+    await tapButton(context.page, 'Decrease strokes');
   },
   async 'live-round--penalties'(context) {
     await scoreSeventhHole(context);

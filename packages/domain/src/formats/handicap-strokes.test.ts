@@ -3,7 +3,7 @@ import { expect, it } from 'vitest';
 
 import { buildCourse, buildTeeSet } from '../../test/builders.ts';
 import { buildGroupRound } from '../../test/group-builders.ts';
-import { computeCardStrokes } from './handicap-strokes.ts';
+import { computeCardStrokes, computeNetStrokes } from './handicap-strokes.ts';
 
 /** Unrated tees make each course handicap equal its index. */
 const mensTee = buildTeeSet({ rating: null });
@@ -68,4 +68,27 @@ it('marks no strokes for a gross game', () => {
 
 it('marks full handicaps on a round without games', () => {
   expect(getStrokes(undefined, buildPlayers(20, -2)).map(sum)).toEqual([20, -2]);
+});
+
+it.each([
+  ['no game', undefined, 70],
+  ['a Nassau off the lowest handicap', { format: 'nassau' }, 70],
+  ['gross Skins', { format: 'skins', isNet: false }, 70],
+  ['Stroke Play at 95%', { format: 'strokePlay' }, 71],
+  ['a gross Scramble', { format: 'scramble', isNet: false }, null],
+])('computes the net score of a 20 who shoots 90 with %s', (_title, game, expected) => {
+  const round = buildGroupRound({
+    game,
+    players: buildPlayers(20, 12),
+    course: buildCourse({ teeSets: [mensTee] }),
+    holes: Array(18).fill([5, 5]),
+  });
+
+  expect(computeNetStrokes(round, round.players[0])).toBe(expected);
+});
+
+it('computes no net score without a handicap', () => {
+  const round = buildGroupRound({ holes: [[5]] });
+
+  expect(computeNetStrokes(round, round.players[0])).toBeNull();
 });

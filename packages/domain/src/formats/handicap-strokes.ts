@@ -4,6 +4,7 @@ import { allocateHandicapStrokes, applyHandicapAllowance, computeMatchStrokes } 
 import { getItemAt } from '../primitives/index.ts';
 import {
   findCourseHandicap,
+  getCardHoles,
   getEntryIndex,
   getPlayerHoles,
   getSidePlayers,
@@ -14,6 +15,7 @@ import {
 } from '../rounds/index.ts';
 import { createFieldGame } from './catalog.ts';
 import { computeTeamHandicap } from './scramble.ts';
+import { sumValues } from './standings.ts';
 
 interface Entrant {
   player: Player;
@@ -29,6 +31,10 @@ export function isPlayedOffLowest(game: Game): boolean {
 /** Whether strokes, and so handicaps, affect the result of `game`. */
 export function isScoredByStrokes(game: Game): boolean {
   return game.format !== 'custom' || game.rules.base !== 'none';
+}
+
+export function usesHandicaps(game: Game): boolean {
+  return game.isNet && isScoredByStrokes(game);
 }
 
 function computePlayingHandicaps(round: Round, game: Game, entrants: Entrant[]): number[] {
@@ -55,7 +61,7 @@ function computePlayingHandicaps(round: Round, game: Game, entrants: Entrant[]):
 
 /** Returns the strokes that each player of `game` receives per hole in play order. It is empty for a gross game. */
 export function computeReceivedStrokes(round: Round, game: Game): Record<string, number[]> {
-  if (!game.isNet || !isScoredByStrokes(game)) return {};
+  if (!usesHandicaps(game)) return {};
   const entrants = getSidePlayers(round, game.sides.flat()).map((player) => ({
     player,
     holes: getPlayerHoles(round, player),
@@ -76,6 +82,20 @@ export function computeReceivedStrokes(round: Round, game: Game): Record<string,
 export function computeCardStrokes(round: Round): Record<string, number[]> {
   if (round.games.length === 0)
     return computeReceivedStrokes(round, { ...createFieldGame(round), isNet: true });
-  const netGame = round.games.find((game) => game.isNet && isScoredByStrokes(game));
+  const netGame = round.games.find(usesHandicaps);
   return netGame ? computeReceivedStrokes(round, netGame) : {};
+}
+
+/** Returns the net total of the scored holes of `player`. Strokes off the lowest handicap give no net score. */
+export function computeNetStrokes(round: Round, player: Player): number | null {
+  const games = round.games.filter(
+    (game) => game.format === 'scramble' || (usesHandicaps(game) && !isPlayedOffLowest(game)),
+  );
+  const receivedStrokes = computeCardStrokes({ ...round, games })[player.id];
+  if (!receivedStrokes || player.handicapIndex === null) return null;
+  return sumValues(
+    getCardHoles(round, player).map(
+      ({ countedStrokes }, index) => countedStrokes && countedStrokes - getItemAt(receivedStrokes, index),
+    ),
+  );
 }

@@ -1,3 +1,4 @@
+import { formatCount } from '../primitives/index.ts';
 import { formatToPar, type Game, type Round } from '../rounds/index.ts';
 import { scoreBestBall } from './best-ball.ts';
 import { scoreCustom } from './custom.ts';
@@ -9,6 +10,8 @@ import { scoreStableford } from './stableford.ts';
 import type { Leaderboard, StandingUnit } from './standings.ts';
 import { scoreStrokePlay } from './stroke-play.ts';
 import { scoreWolf } from './wolf.ts';
+
+const MAX_SUMMARY_SIDE_COUNT = 5;
 
 /** Derives the standings of `game` from the current scores of `round`. */
 export function computeLeaderboard(round: Round, game: Game): Leaderboard {
@@ -35,10 +38,21 @@ export function computeLeaderboard(round: Round, game: Game): Leaderboard {
   }
 }
 
+export function isMatchUnit(unit: StandingUnit): boolean {
+  return unit === 'holesUp' || unit === 'bets';
+}
+
 export function formatStandingValue(value: number | null, unit: StandingUnit): string {
   if (value === null) return '–';
+  if (unit === 'bets') return formatCount(value, 'bet');
   if (unit === 'holesUp' && value === 0) return 'AS';
   if (unit === 'holesUp') return `${Math.abs(value)} ${value > 0 ? 'up' : 'dn'}`;
   const isSigned = unit === 'toPar' || value < 0 || (unit === 'signedPoints' && value > 0);
   return isSigned ? formatToPar(value) : String(value);
+}
+
+/** Returns one line with every side's value. A match, or a field too large for a line, has its `headline`. */
+export function summarizeLeaderboard({ unit, standings, headline }: Leaderboard): string {
+  if (isMatchUnit(unit) || standings.length > MAX_SUMMARY_SIDE_COUNT) return headline;
+  return standings.map(({ name, value }) => `${name} ${formatStandingValue(value, unit)}`).join(', ');
 }

@@ -1,7 +1,8 @@
 import { range } from 'es-toolkit';
 import { expect, it } from 'vitest';
 
-import { buildGroupRound, getLeaderboard } from '../../test/group-builders.ts';
+import { applyToRound, buildGroupRound, getLeaderboard, getSideValues } from '../../test/group-builders.ts';
+import { finishRound } from '../rounds/index.ts';
 import { buildGameCard } from './game-card.ts';
 import { computeNassauBets, findPressingSide } from './nassau.ts';
 
@@ -45,6 +46,16 @@ it('scores each nine and the total separately', () => {
   const round = buildNassau([1, ...Array(15).fill(0), -1, -1]);
 
   expect(getLeaderboard(round).headline).toBe('Bob wins 2–1');
+});
+
+it('counts an open bet for the side that is up in it', () => {
+  expect(getSideValues(buildNassau([-1]))).toEqual([0, 2]);
+});
+
+it('counts only decided bets in a round that ends early', () => {
+  const round = applyToRound(buildNassau([1, ...Array(9).fill(0)]), finishRound, { status: 'finished' });
+
+  expect(getSideValues(round)).toEqual([1, 0]);
 });
 
 it('plays the back nine first after a start on the 10th', () => {

@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit/math/range';
 import { sum } from 'es-toolkit/math/sum';
 
-import { formatCount, getItemAt } from '../primitives/index.ts';
+import { getItemAt } from '../primitives/index.ts';
 import type { GameOfFormat } from '../rounds/index.ts';
 import { describeMissingScores, type GameCard, type GameSide } from './game-card.ts';
 import {
@@ -103,26 +103,26 @@ function describeResult(standings: Standing[]): string {
     : `${describeSideAction(winner, 'win')} ${winner.value}–${loser.value}`;
 }
 
+/** Ranks the sides by bets won. Until the game is final, a bet also counts for the side that is up in it. */
 export function scoreNassau(card: GameCard, game: NassauGame): Leaderboard {
   const holeCount = card.round.playOrder.length;
   const holeResults = getHoleResults(card);
   const bets = computeNassauBets(card, game);
+  const missingScores = describeMissingScores(card, holeResults.length);
+  const isFinal = missingScores === null && (card.isClosed || holeResults.length === holeCount);
   const results = card.sides.map(({ playerIds, name }, sideIndex) => {
     const ledBets = bets.filter(({ lead }) => orientLead(lead, sideIndex) > 0);
     const wonCount = ledBets.filter(({ isDecided }) => isDecided).length;
-    const openCount = ledBets.length - wonCount;
+    const openCount = isFinal ? 0 : ledBets.length - wonCount;
     return {
       playerIds,
       name,
       holeValues: getLeadsByHole(card, computeRunningLeads(holeResults, Infinity), sideIndex),
-      value: holeResults.length === 0 ? null : wonCount,
-      detail:
-        openCount > 0 ? `Up in ${formatCount(openCount, 'bet')}` : `of ${formatCount(bets.length, 'bet')}`,
+      value: holeResults.length === 0 ? null : wonCount + openCount,
+      detail: openCount > 0 ? `${wonCount} won, up in ${openCount}` : `${wonCount} of ${bets.length} won`,
     };
   });
   const standings = rankResults(results, 'bets');
-  const missingScores = describeMissingScores(card, holeResults.length);
-  const isFinal = missingScores === null && (card.isClosed || holeResults.length === holeCount);
   const currentNine = bets.findLast((bet) => bet.endIndex - bet.startIndex === 9 && bet.playedHoleCount > 0);
   const status = currentNine
     ? `${describeBet(card, currentNine)} on the ${currentNine.name.toLowerCase()}`

@@ -1,5 +1,6 @@
 export * from './add-past-round.ts';
 export * from './card-totals.ts';
+export * from './change-notices.ts';
 export * from './course-history.ts';
 export * from './game-mutations.ts';
 export * from './game-sides.ts';

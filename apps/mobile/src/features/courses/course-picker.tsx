@@ -5,9 +5,19 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 
 import { getErrorMessage } from '../../services/api-client.ts';
 import { useServices } from '../../services/services.ts';
-import { Column, LoadingState, Notice, SectionHeader, Sheet, Text } from '../../ui/index.ts';
+import {
+  Column,
+  ListCard,
+  ListRow,
+  LoadingState,
+  Notice,
+  SectionHeader,
+  Sheet,
+  Text,
+} from '../../ui/index.ts';
 import { CourseRow } from './course-row.tsx';
 import { CourseSearchField } from './course-search-field.tsx';
+import { CourseThumbnail } from './course-thumbnail.tsx';
 import { NewCardTiles } from './new-card-tiles.tsx';
 import { NO_POSITION, PositionPicker } from './position-picker.tsx';
 import { useCourseCards } from './use-course-cards.ts';
@@ -102,6 +112,15 @@ function CourseChoices({ onSelect, onCreate }: CourseChoicesProps): ReactNode {
   );
 }
 
+function SelectedCourse({ name, onPress }: { name: string; onPress(): void }): ReactNode {
+  const thumbnail = <CourseThumbnail courseName={name} size={44} />;
+  return (
+    <ListCard>
+      <ListRow title={name} subtitle="Change course" leading={thumbnail} onPress={onPress} />
+    </ListCard>
+  );
+}
+
 interface CoursePickerProps {
   selectedCardId: string | null;
   /** Replaces the row of the selected card. */
@@ -138,7 +157,7 @@ export function CoursePicker({ selectedCardId, renderSelection, onSelect }: Cour
   const openChoices = (): void => setIsSheetOpen(true);
   const selection =
     renderSelection?.(openChoices) ??
-    (selectedCard && <CourseRow entry={selectedCard} actionLabel="Change" onPress={openChoices} />);
+    (selectedCard && <SelectedCourse name={selectedCard.course.name} onPress={openChoices} />);
   if (!selection) return choices;
   return (
     <>

@@ -17,12 +17,10 @@ interface CourseRowProps {
   /** A Course Card or a library course. */
   entry: { id: string; course: Course; townName: string | null; distanceKilometers?: number | null };
   reviewState?: ReviewState;
-  /** Replaces the chevron. */
-  actionLabel?: string;
   onPress(): void;
 }
 
-export function CourseRow({ entry, reviewState = 'draft', actionLabel, onPress }: CourseRowProps): ReactNode {
+export function CourseRow({ entry, reviewState = 'draft', onPress }: CourseRowProps): ReactNode {
   const { sceneColors } = useTheme();
   const { course, townName, distanceKilometers = null } = entry;
   const [unitKilometers, unit] =
@@ -48,13 +46,7 @@ export function CourseRow({ entry, reviewState = 'draft', actionLabel, onPress }
             </Text>
           )}
         </Column>
-        {actionLabel ? (
-          <Text variant="captionStrong" color="primary" style={{ marginRight: 4 }}>
-            {actionLabel}
-          </Text>
-        ) : (
-          <Icon icon={ChevronRight} size={18} color="textMuted" />
-        )}
+        <Icon icon={ChevronRight} size={18} color="textMuted" />
       </Row>
       <HoleLengthChart
         holes={getItemAt(course.teeSets, 0).holes}

@@ -5,7 +5,7 @@ import { capitalize } from 'es-toolkit/string/capitalize';
 import { useState, type ReactNode } from 'react';
 
 import { Card, Column, Row, Text } from '../../ui/index.ts';
-import { createCourseRow, ScoreGrid } from '../rounds/score-grid.tsx';
+import { createCourseRows, ScoreGrid } from '../rounds/score-grid.tsx';
 import { TeeChips } from './tee-chips.tsx';
 
 export function CourseFigure({ label, value }: { label: string; value?: string | number | null }): ReactNode {
@@ -26,27 +26,11 @@ export function CourseScorecard({ course }: { course: Course }): ReactNode {
   const [chosenIndex, setChosenIndex] = useState(0);
   const teeIndex = Math.min(chosenIndex, course.teeSets.length - 1);
   const { holes, rating } = getItemAt(course.teeSets, teeIndex);
-  const unitLabel = capitalize(course.distanceUnit);
   const figures = [
     { label: 'Par', value: computeTotalPar(holes) },
-    { label: unitLabel, value: computeTotalDistance(holes) },
+    { label: capitalize(course.distanceUnit), value: computeTotalDistance(holes) },
     { label: holes.length === 9 ? 'Rating, 18' : 'Rating', value: rating?.courseRating.toFixed(1) },
     { label: 'Slope', value: rating?.slopeRating },
-  ];
-  const rows = [
-    ...createCourseRow(
-      unitLabel,
-      holes.map((hole) => hole.distance),
-    ),
-    ...createCourseRow(
-      'Par',
-      holes.map((hole) => hole.par),
-    ),
-    ...createCourseRow(
-      'Index',
-      holes.map((hole) => hole.strokeIndex),
-      false,
-    ),
   ];
   return (
     <>
@@ -58,7 +42,7 @@ export function CourseScorecard({ course }: { course: Course }): ReactNode {
           ))}
         </Row>
       </Card>
-      <ScoreGrid playOrder={range(1, holes.length + 1)} rows={rows} />
+      <ScoreGrid playOrder={range(1, holes.length + 1)} rows={createCourseRows(holes, course.distanceUnit)} />
     </>
   );
 }

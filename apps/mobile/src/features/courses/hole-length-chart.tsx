@@ -11,6 +11,8 @@ const REGULATION_PUTT_COUNT = 2;
 
 interface HoleLengthChartProps {
   holes: TeeHole[];
+  /** Replaces the hole numbers. */
+  labels?: string[];
   maxBarHeight: number;
   color: string;
   /** Highlights only these hole numbers, with a flag on the first. */
@@ -18,8 +20,15 @@ interface HoleLengthChartProps {
 }
 
 /** Draws each of `holes` as a bar of its length. */
-export function HoleLengthChart({ holes, maxBarHeight, color, playOrder }: HoleLengthChartProps): ReactNode {
+export function HoleLengthChart({
+  holes,
+  labels,
+  maxBarHeight,
+  color,
+  playOrder,
+}: HoleLengthChartProps): ReactNode {
   const { colors } = useTheme();
+  const labelStyle = labels ? ({ textAlign: 'center' } as const) : { fontSize: 9 };
   const hasDistances = computeTotalDistance(holes) !== null;
   const lengths = holes.map(({ par, distance }) =>
     hasDistances && distance ? distance : par - REGULATION_PUTT_COUNT,
@@ -43,8 +52,8 @@ export function HoleLengthChart({ holes, maxBarHeight, color, playOrder }: HoleL
               }}
             />
           </Column>
-          <Text variant="micro" color="textMuted" maxFontSizeMultiplier={1} style={{ fontSize: 9 }}>
-            {index + 1}
+          <Text variant="micro" color="textMuted" maxFontSizeMultiplier={1} style={labelStyle}>
+            {labels?.[index] ?? index + 1}
           </Text>
         </Column>
       ))}

@@ -15,7 +15,7 @@ const RESULT_BADGES = {
 
 function describeRecord(winCount: number, lossCount: number, roundCount: number): string {
   if (roundCount === 0) return 'No rounds together yet';
-  const score = `${winCount}–${lossCount}${roundCount === HEAD_TO_HEAD_ROUND_COUNT ? ` over the last ${roundCount}` : ''}`;
+  const score = `${winCount}–${lossCount}${roundCount === HEAD_TO_HEAD_ROUND_COUNT ? ` over the last ${roundCount} rounds` : ''}`;
   if (winCount === lossCount) return `All square, ${score}`;
   return `You ${winCount > lossCount ? 'lead' : 'trail'} ${score}`;
 }

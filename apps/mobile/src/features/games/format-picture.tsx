@@ -1,4 +1,5 @@
-import type { CustomBase, GameFormat } from '@golf/domain/rounds';
+import { formatStandingValue } from '@golf/domain/formats';
+import type { CustomBase, CustomRules, GameFormat } from '@golf/domain/rounds';
 import { range } from 'es-toolkit/math/range';
 import type { ReactNode } from 'react';
 import { Circle, Ellipse, Path, Rect } from 'react-native-svg';
@@ -30,6 +31,22 @@ function CoinStack({ x, coinCount }: { x: number; coinCount: number }): ReactNod
       stroke={wood}
     />
   ));
+}
+
+/** Up to five of `values`, in two staggered rows. */
+function PointTokens({ values }: { values: number[] }): ReactNode {
+  return values
+    .slice(0, 5)
+    .map((points, index, { length }) => (
+      <Token
+        key={index}
+        x={80 + 10 * (2 * index + 1 - length)}
+        y={index % 2 === 0 ? 38 : 65}
+        width={30}
+        text={formatStandingValue(points, 'signedPoints')}
+        fill={points > 0 ? lime : PENALTY_COLOR}
+      />
+    ));
 }
 
 const DIAGRAMS: Record<GameFormat, ReactNode> = {
@@ -103,13 +120,7 @@ const DIAGRAMS: Record<GameFormat, ReactNode> = {
       <Golfer x={133} y={63} capColor={gold} />
     </>
   ),
-  custom: (
-    <>
-      <Token x={63} y={39} width={30} text="+1" fill={lime} />
-      <Token x={97} y={39} width={30} text="+2" fill={lime} />
-      <Token x={80} y={66} width={30} text="−1" fill={PENALTY_COLOR} />
-    </>
-  ),
+  custom: <PointTokens values={[1, 2, -1]} />,
 };
 
 /** A diagram of how `format` is scored. */
@@ -129,5 +140,14 @@ export function BasePicture({ base }: { base: CustomBase }): ReactNode {
       format={base === 'none' ? 'custom' : base}
       style={{ width: 112, height: 70, borderRadius: RADIUS.control }}
     />
+  );
+}
+
+export function RulesPicture({ rules }: { rules: CustomRules }): ReactNode {
+  return (
+    <Picture style={{ width: 88, height: 72, borderRadius: RADIUS.control, margin: -4 }}>
+      <Hills />
+      <PointTokens values={rules.items.map(({ points }) => points)} />
+    </Picture>
   );
 }

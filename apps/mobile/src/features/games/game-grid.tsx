@@ -1,4 +1,10 @@
-import { formatStandingValue, sumValues, type Leaderboard, type StandingUnit } from '@golf/domain/formats';
+import {
+  formatStandingValue,
+  isMatchUnit,
+  sumValues,
+  type Leaderboard,
+  type StandingUnit,
+} from '@golf/domain/formats';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -16,12 +22,8 @@ const TITLES: Record<StandingUnit, string> = {
   bets: 'Holes up overall',
 };
 
-function isRunningLead(unit: StandingUnit): boolean {
-  return unit === 'holesUp' || unit === 'bets';
-}
-
 function formatNineTotal(values: (number | null)[], unit: StandingUnit): string {
-  return isRunningLead(unit)
+  return isMatchUnit(unit)
     ? formatStandingValue(values.findLast((value) => value !== null) ?? null, 'holesUp')
     : formatStandingValue(sumValues(values), unit);
 }
@@ -29,12 +31,12 @@ function formatNineTotal(values: (number | null)[], unit: StandingUnit): string 
 function ValueCell({ value, unit }: { value: number | null; unit: StandingUnit }): ReactNode {
   const styles = useStyles();
   if (value === null) return null;
-  if (!isRunningLead(unit) && unit !== 'skins')
+  if (!isMatchUnit(unit) && unit !== 'skins')
     return <GridText color={value === 0 ? 'textMuted' : 'text'}>{formatStandingValue(value, unit)}</GridText>;
   if (value <= 0)
     return (
       <GridText isSmall color="textMuted">
-        {value === 0 && isRunningLead(unit) ? 'AS' : '·'}
+        {value === 0 && isMatchUnit(unit) ? 'AS' : '·'}
       </GridText>
     );
   return (
@@ -57,7 +59,7 @@ export function GameGrid({
       label: getShortSideLabel(round, playerIds, player),
       kind: 'score',
       renderCell: (index) => <ValueCell value={getValue(index)} unit={unit} />,
-      describeCell: (index) => formatStandingValue(getValue(index), isRunningLead(unit) ? 'holesUp' : unit),
+      describeCell: (index) => formatStandingValue(getValue(index), isMatchUnit(unit) ? 'holesUp' : unit),
       formatTotal: (indexes) => formatNineTotal(indexes.map(getValue), unit),
     };
   });

@@ -1,4 +1,4 @@
-import { computeLeaderboard, computeReceivedStrokes, getRankedGames } from '@golf/domain/formats';
+import { computeLeaderboard, getRankedGames, isMatchUnit } from '@golf/domain/formats';
 import { getItemAt } from '@golf/domain/primitives';
 import { router, useLocalSearchParams } from 'expo-router';
 import Share from 'lucide-react-native/icons/share';
@@ -16,7 +16,7 @@ import {
   SectionHeader,
   Text,
 } from '../../ui/index.ts';
-import { useOpenHole } from '../rounds/use-open-hole.ts';
+import { useOpenHole } from '../rounds/use-current-hole.ts';
 import { Scorecard } from '../rounds/scorecard.tsx';
 import { useRouteRound, useRouteRoundId } from '../rounds/use-round.ts';
 import { SyncNotice } from '../sync-status/sync-notice.tsx';
@@ -38,7 +38,6 @@ export function LeaderboardScreen(): ReactNode {
   const games = getRankedGames(round);
   const game = games.find(({ id }) => id === gameId) ?? getItemAt(games, 0);
   const leaderboard = computeLeaderboard(round, game);
-  const isMatch = game.format === 'matchPlay' || game.format === 'nassau';
   const isPlainCard = game.format === 'strokePlay' || game.format === 'scramble';
   return (
     <Screen
@@ -77,7 +76,7 @@ export function LeaderboardScreen(): ReactNode {
         <Text role="heading" variant="heading" color="onHero" maxFontSizeMultiplier={1.2}>
           {leaderboard.headline}
         </Text>
-        {isMatch ? (
+        {isMatchUnit(leaderboard.unit) ? (
           <MatchScore {...ownRound} game={game} leaderboard={leaderboard} />
         ) : (
           <StandingsList key={game.id} {...ownRound} leaderboard={leaderboard} />
@@ -86,11 +85,7 @@ export function LeaderboardScreen(): ReactNode {
       {game.format === 'nassau' && <NassauBets round={round} game={game} />}
       {!isPlainCard && <GameGrid {...ownRound} leaderboard={leaderboard} />}
       <SectionHeader title="Scorecard" />
-      <Scorecard
-        {...ownRound}
-        receivedStrokes={computeReceivedStrokes(round, game)}
-        onSelectHole={openHole}
-      />
+      <Scorecard round={{ ...round, games: [game] }} player={player} onSelectHole={openHole} />
     </Screen>
   );
 }

@@ -1,5 +1,4 @@
 import { formatStandingValue, getLeaders, type Leaderboard, type Standing } from '@golf/domain/formats';
-import { getItemAt } from '@golf/domain/primitives';
 import type { Game } from '@golf/domain/rounds';
 import { sortBy } from 'es-toolkit/array/sortBy';
 import Trophy from 'lucide-react-native/icons/trophy';
@@ -26,6 +25,7 @@ export function MatchScore({
     const backgroundColor = isLeader ? colors.accent : colors.heroControl;
     return (
       <Column
+        key={standing.playerIds.join()}
         accessible
         flex={1}
         align="center"
@@ -33,14 +33,19 @@ export function MatchScore({
         style={{ padding: 10, borderRadius: RADIUS.control + 2, backgroundColor }}
       >
         <SideAvatars round={round} playerIds={standing.playerIds} size={44} />
-        <Text variant="bodyStrong" color={color} align="center" maxFontSizeMultiplier={1.3}>
+        <Text
+          variant="bodyStrong"
+          color={color}
+          align="center"
+          maxFontSizeMultiplier={1.3}
+          style={{ flexGrow: 1 }}
+        >
           {getSideLabel(round, standing.playerIds, player)}
         </Text>
         <Row gap={6}>
           {isLeader && <Icon icon={Trophy} color={color} />}
           <Text variant="largeTitle" color={color} maxFontSizeMultiplier={1}>
             {formatStandingValue(standing.value, unit)}
-            {unit === 'bets' && standing.value !== null && ' won'}
           </Text>
         </Row>
         <Text variant="caption" color={color} align="center" maxFontSizeMultiplier={1.3}>
@@ -52,8 +57,7 @@ export function MatchScore({
 
   return (
     <Row align="stretch" gap={4} style={{ marginHorizontal: -10, marginBottom: -10 }}>
-      {renderSide(getItemAt(sides, 0))}
-      {renderSide(getItemAt(sides, 1))}
+      {sides.map(renderSide)}
     </Row>
   );
 }

@@ -4,8 +4,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { renderApp } from '../../../test/render-app.tsx';
 
-function openResults() {
-  const round = buildGroupRound({ game: { format: 'matchPlay' }, holes: [[4, 6]] });
+function openResults(options = { game: { format: 'matchPlay' }, holes: [[4, 6]] }) {
+  const round = buildGroupRound(options);
   return renderApp({ url: `/rounds/${round.id}/results`, documents: [[roundType, round]] });
 }
 
@@ -23,5 +23,11 @@ it('shares the results as an image', async () => {
 it('adds the gross result to a round that has no such game', async () => {
   await openResults();
 
-  expect(screen.getByText('Stroke Play · Gross: Ann leads by 2')).toBeOnTheScreen();
+  expect(screen.getByText('Gross: Ann E, Bob +2')).toBeOnTheScreen();
+});
+
+it('lists the last of six players', async () => {
+  await openResults({ holes: [[3, 4, 5, 6, 7, 8]] });
+
+  expect(screen.getByText('6 · Flo')).toBeOnTheScreen();
 });

@@ -3,7 +3,9 @@ import {
   createFieldGame,
   formatRank,
   formatStandingValue,
+  getGameName,
   getLeaders,
+  summarizeLeaderboard,
   type Leaderboard,
 } from '@golf/domain/formats';
 import { getItemAt } from '@golf/domain/primitives';
@@ -19,9 +21,11 @@ import { CardText, CardThemeContext } from '../sharing/card-theme.tsx';
 import { ShareScreen } from '../sharing/share-screen.tsx';
 import { getGameTitle } from './game-text.ts';
 
-/** The heights of the podium's steps by rank. Sides beyond them are left off the card. */
+/** The heights of the podium's steps by rank. A game with more sides gets a table. */
 const STEP_HEIGHTS = [74, 58, 48, 40];
+const MAX_TWO_COLUMN_SIDE_COUNT = 10;
 const MAX_OTHER_GAME_COUNT = 3;
+const TABLE_CELL_STYLE = { height: 20, paddingHorizontal: 6, borderRadius: 6 };
 
 /** Returns the games of `round`, followed by gross scores unless one of them already shows those. */
 function getResultGames(round: Round): Game[] {
@@ -31,18 +35,12 @@ function getResultGames(round: Round): Game[] {
   return hasGrossScores ? round.games : [...round.games, createFieldGame(round)];
 }
 
-function Podium({
-  round,
-  leaderboard: { standings, unit },
-}: {
-  round: Round;
-  leaderboard: Leaderboard;
-}): ReactNode {
+function Podium({ round, standings, unit }: Leaderboard & { round: Round }): ReactNode {
   const { highlight, skyTop } = use(CardThemeContext);
   const { text: textColor } = useTheme().colors;
   return (
     <Row gap={6} align="flex-end">
-      {standings.slice(0, STEP_HEIGHTS.length).map((standing) => {
+      {standings.map((standing) => {
         const { playerIds, name, rank, value } = standing;
         const isLeader = getLeaders(standings).includes(standing);
         const textStyle = { color: isLeader ? skyTop : textColor };
@@ -76,7 +74,31 @@ function Podium({
   );
 }
 
-/** A share card with the podium of the route's `gameId`, or of the first game, and a line for each other game. */
+function StandingsTable({ standings, unit }: Leaderboard): ReactNode {
+  const backgroundColor = `${useTheme().colors.text}1F`;
+  const width = standings.length > MAX_TWO_COLUMN_SIDE_COUNT ? '32.5%' : '49.4%';
+  return (
+    <Row canWrap gap={3}>
+      {standings.map((standing) => (
+        <Row
+          key={standing.playerIds.join()}
+          accessible
+          gap={2}
+          style={[TABLE_CELL_STYLE, { width, backgroundColor }]}
+        >
+          <CardText variant="micro" style={{ flex: 1 }}>
+            {formatRank(standing)} · {standing.name}
+          </CardText>
+          <CardText variant="captionStrong" isHighlighted={getLeaders(standings).includes(standing)}>
+            {formatStandingValue(standing.value, unit)}
+          </CardText>
+        </Row>
+      ))}
+    </Row>
+  );
+}
+
+/** A share card with the standings of the route's `gameId`, or of the first game, and a line for each other game. */
 export function ResultsScreen(): ReactNode {
   const round = useRouteRound()?.round;
   const { gameId } = useLocalSearchParams<{ gameId?: string }>();
@@ -85,23 +107,31 @@ export function ResultsScreen(): ReactNode {
   const games = getResultGames(round);
   const mainGame = games.find(({ id }) => id === gameId) ?? getItemAt(games, 0);
   const leaderboard = computeLeaderboard(round, mainGame);
+  const otherGames = without(games, mainGame);
   return (
     <ShareScreen overline={getGameTitle(mainGame)} title={round.course.name} date={round.playedOn}>
       <CardText role="heading" variant="bodyStrong" isHighlighted adjustsFontSizeToFit>
         {leaderboard.headline}
       </CardText>
-      <Podium round={round} leaderboard={leaderboard} />
+      {leaderboard.standings.length > STEP_HEIGHTS.length ? (
+        <StandingsTable {...leaderboard} />
+      ) : (
+        <Podium round={round} {...leaderboard} />
+      )}
       <Column gap={2}>
-        {without(games, mainGame)
-          .slice(0, MAX_OTHER_GAME_COUNT)
-          .map((game) => (
-            <CardText key={game.id} variant="micro">
-              <CardText variant="micro" isHighlighted>
-                {getGameTitle(game)}:
-              </CardText>{' '}
-              {computeLeaderboard(round, game).headline}
-            </CardText>
-          ))}
+        {otherGames.slice(0, MAX_OTHER_GAME_COUNT).map((game) => (
+          <CardText key={game.id} variant="micro" numberOfLines={2}>
+            <CardText variant="micro" isHighlighted>
+              {round.games.includes(game) ? getGameName(game) : 'Gross'}:
+            </CardText>{' '}
+            {summarizeLeaderboard(computeLeaderboard(round, game))}
+          </CardText>
+        ))}
+        {otherGames.length > MAX_OTHER_GAME_COUNT && (
+          <CardText variant="micro">
+            Not shown: {otherGames.slice(MAX_OTHER_GAME_COUNT).map(getGameName).join(', ')}
+          </CardText>
+        )}
       </Column>
     </ShareScreen>
   );

@@ -42,5 +42,5 @@ export const HolePage = memo(function HolePage({ playOrderIndex, isGroupView }: 
 
 const styles = StyleSheet.create({
   page: { flexGrow: 1, gap: 8, paddingHorizontal: SCREEN_MARGIN, paddingTop: 8, paddingBottom: 12 },
-  compactPage: { gap: 5, paddingTop: 4, paddingBottom: 0 },
+  compactPage: { gap: 7, paddingTop: 4, paddingBottom: 0 },
 });

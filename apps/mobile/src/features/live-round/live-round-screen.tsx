@@ -13,14 +13,14 @@ import { useAccount } from '../../sync/account-context.ts';
 import { NotFoundScreen, Screen } from '../../ui/index.ts';
 import { selectFinishedRounds } from '../rounds/use-finished-rounds.ts';
 import { useOwnRound, useRoundValue, useRouteRoundId, type OwnRound } from '../rounds/use-round.ts';
-import { useStoredHoleIndex } from '../rounds/use-stored-hole-index.ts';
+import { useStoredHoleIndex } from '../rounds/use-current-hole.ts';
 import { HolePager } from './hole-pager.tsx';
 import { HoleStrip } from './hole-strip.tsx';
 import { LiveFooter } from './live-footer.tsx';
 import { LiveHeader } from './live-header.tsx';
 import { LiveRoundContext } from './live-round-context.ts';
 import { RoundMenuSheet, type MenuStep } from './round-menu-sheet.tsx';
-import { useClearedStatsNotice } from './use-cleared-stats-notice.ts';
+import { useChangeNotices } from './use-change-notices.ts';
 
 /** Returns the current `playOrderIndex`, which is stored so that the app reopens on it. */
 function useCurrentHole({ round, player }: OwnRound): [number, (playOrderIndex: number) => void] {
@@ -54,7 +54,7 @@ function LiveRound({ round, player }: OwnRound): ReactNode {
     }),
     [round, player, recentCourseHoles],
   );
-  useClearedStatsNotice(round.id, player.id);
+  useChangeNotices(round.id, player.id);
 
   const isScramble = findScrambleTeam(round.games, player.id) !== undefined;
   const canSwitchView = round.players.length > 1 && !isScramble;

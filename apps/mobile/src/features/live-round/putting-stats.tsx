@@ -10,7 +10,6 @@ import {
 import { range } from 'es-toolkit/math/range';
 import { useState, type ReactNode } from 'react';
 
-import { Column } from '../../ui/index.ts';
 import { useProfile } from '../profile/use-profile.ts';
 import { NumberSheet } from './number-sheet.tsx';
 import { StatSelector } from './stat-controls.tsx';
@@ -29,7 +28,7 @@ export function PuttingStats({ score, onChange }: PuttingStatsProps): ReactNode 
   const maximumPutts = getStatMaximums(score).putts;
   const manyPuttsLabel = (score.putts ?? 0) < MANY_PUTTS ? `${MANY_PUTTS}+` : String(score.putts);
   return (
-    <Column gap={2}>
+    <>
       <StatSelector
         label="Putts"
         options={range(MANY_PUTTS + 1).map((putts) => ({
@@ -61,6 +60,6 @@ export function PuttingStats({ score, onChange }: PuttingStatsProps): ReactNode 
           onClose={() => setIsSheetOpen(false)}
         />
       )}
-    </Column>
+    </>
   );
 }

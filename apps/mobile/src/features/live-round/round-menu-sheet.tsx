@@ -5,10 +5,10 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 
 import { useAccount } from '../../sync/account-context.ts';
-import { Button, IconButton, ListCard, PictureTile, Row, Sheet, Text } from '../../ui/index.ts';
+import { Button, IconButton, ListCard, Row, Sheet, Text } from '../../ui/index.ts';
 import { describeDeletion, useDeleteRound } from '../rounds/delete-round.ts';
 import { RoundDateRow } from '../rounds/round-date-row.tsx';
-import { ShortcutPicture } from '../rounds/shortcut-picture.tsx';
+import { ShortcutTiles } from '../rounds/shortcut-tiles.tsx';
 import { FinishOptions } from './finish-options.tsx';
 import { useLiveRound } from './live-round-context.ts';
 
@@ -43,18 +43,7 @@ export function RoundMenuSheet({ step, onChangeStep, onSelectHole }: RoundMenuSh
     <Sheet isOpen title={STEP_TITLES[step]} onClose={closeSheet}>
       {step === 'menu' && (
         <>
-          <Row gap={8} align="stretch">
-            {LINKS.map(({ path, pictureName, title }) => (
-              <PictureTile
-                key={path}
-                role="button"
-                columnCount={3}
-                title={title}
-                picture={<ShortcutPicture name={pictureName} />}
-                onPress={() => openLink(path)}
-              />
-            ))}
-          </Row>
+          <ShortcutTiles shortcuts={LINKS} onOpen={openLink} />
           {canOrganizeRound(blankRound, userId) && (
             <ListCard>
               <RoundDateRow round={blankRound} player={player} />

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { createThemedStyles, Icon, MIN_TARGET_SIZE, RADIUS, Row, Text, Touchable } from '../../ui/index.ts';
+import { createThemedStyles, Icon, RADIUS, Row, Text, Touchable } from '../../ui/index.ts';
 import { MAX_CONTROL_TEXT_SCALE, SCORING_CONTROL_SIZE } from './layout-metrics.ts';
 
 interface StatSelectorProps<Value> {
@@ -41,7 +41,7 @@ export function StatSelector<Value extends string | number>({
               aria-checked={isSelected}
               disabled={option.isDisabled}
               hasHaptic
-              style={[styles.segment, isSmall && styles.smallSegment, isSelected && styles.selectedSegment]}
+              style={[styles.segment, isSelected && styles.selectedSegment]}
               onPress={() => onChange(isSelected ? null : option.value)}
             >
               {option.icon && <Icon icon={option.icon} size={16} color={color} />}
@@ -105,7 +105,6 @@ const useStyles = createThemedStyles((colors) => {
       backgroundColor: colors.surfaceMuted,
     },
     segment: { ...control, flexDirection: 'row', gap: 3 },
-    smallSegment: { minHeight: MIN_TARGET_SIZE },
     selectedSegment: { backgroundColor: colors.primary },
     tile: { ...control, borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
     positiveTile: { borderColor: colors.tint, backgroundColor: colors.tint },

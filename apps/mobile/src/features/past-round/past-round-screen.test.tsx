@@ -56,7 +56,7 @@ it('removes the round on Undo', async () => {
 it('saves a back nine entered by hole', async () => {
   const { listStoredRounds } = await openScreen();
 
-  await pressControls('Back nine', 'Enter hole by hole', ...Array(7).fill(/^5,/));
+  await pressControls('Back 9', 'Enter hole by hole', ...Array(7).fill(/^5,/));
   await pressControls('11+, More', /^12,/, 'X, Pickup', 'Save round');
 
   expect(listStoredRounds()).toMatchObject([

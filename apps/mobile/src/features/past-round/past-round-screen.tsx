@@ -21,7 +21,6 @@ import {
   createFormResolver,
   EmptyState,
   ListCard,
-  ListRow,
   navigateBack,
   Row,
   Screen,
@@ -31,7 +30,6 @@ import {
   useToast,
 } from '../../ui/index.ts';
 import { CoursePicker } from '../courses/course-picker.tsx';
-import { CourseThumbnail } from '../courses/course-thumbnail.tsx';
 import { useCourseCards } from '../courses/use-course-cards.ts';
 import { useHandicapIndex } from '../handicap/use-handicap-index.ts';
 import { MembersOnly } from '../membership/members-only.tsx';
@@ -57,20 +55,6 @@ function createDetails(card: CourseCard, date: Date, finishedRounds: readonly Fi
     teeSets.find(({ id }) => id === lastTeeSetId) ??
     selectTeeSet(card.course, selectTeeSetId(card.course, null));
   return { card, teeSet, layout: getCourseHoleCount(card.course) === 9 ? 'front' : 'full', date };
-}
-
-function SelectedCourse({ card, onPress }: { card: CourseCard; onPress(): void }): ReactNode {
-  const { name } = card.course;
-  return (
-    <ListCard>
-      <ListRow
-        title={name}
-        subtitle="Change course"
-        leading={<CourseThumbnail courseName={name} size={44} />}
-        onPress={onPress}
-      />
-    </ListCard>
-  );
 }
 
 /** The latest rounds on `card`, so that the golfer does not add one twice. */
@@ -151,9 +135,6 @@ function PastRoundForm(): ReactNode {
   const coursePicker = (
     <CoursePicker
       selectedCardId={details?.card.id ?? null}
-      renderSelection={
-        details && ((openChoices) => <SelectedCourse card={details.card} onPress={openChoices} />)
-      }
       onSelect={(card) => setDetails(createDetails(card, details?.date ?? yesterday, finishedRounds))}
     />
   );

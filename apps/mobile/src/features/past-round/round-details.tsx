@@ -8,15 +8,11 @@ import type { ReactNode } from 'react';
 import { useServices } from '../../services/services.ts';
 import { Notice, Row, SegmentedControl, Text } from '../../ui/index.ts';
 import { TeePicker } from '../courses/tee-picker.tsx';
+import { LAYOUT_OPTIONS } from '../round-setup/holes-picker.tsx';
 
 type Layout = keyof typeof ROUND_LAYOUTS;
 
-const FULL_COURSE_OPTIONS: { value: Layout; label: string }[] = [
-  { value: 'full', label: '18 holes' },
-  { value: 'front', label: 'Front nine' },
-  { value: 'back', label: 'Back nine' },
-];
-const NINE_HOLE_COURSE_OPTIONS: typeof FULL_COURSE_OPTIONS = [
+const NINE_HOLE_COURSE_OPTIONS: { value: Layout; label: string }[] = [
   { value: 'front', label: '9 holes' },
   { value: 'full', label: '18 holes' },
 ];
@@ -69,7 +65,7 @@ export function RoundDetailFields({
       )}
       <SegmentedControl
         label="Holes played"
-        options={getCourseHoleCount(course) === 9 ? NINE_HOLE_COURSE_OPTIONS : FULL_COURSE_OPTIONS}
+        options={getCourseHoleCount(course) === 9 ? NINE_HOLE_COURSE_OPTIONS : LAYOUT_OPTIONS}
         value={details.layout}
         onChange={(layout) => onChange({ ...details, layout })}
       />

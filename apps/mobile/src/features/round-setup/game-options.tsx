@@ -18,7 +18,7 @@ import { pick } from 'es-toolkit/object/pick';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 
 import {
   Button,
@@ -31,6 +31,7 @@ import {
   SwitchRow,
   Text,
 } from '../../ui/index.ts';
+import { RulesPicture } from '../games/format-picture.tsx';
 import { useRuleSets } from '../games/use-rule-sets.ts';
 import { SidesPicker } from './sides-picker.tsx';
 
@@ -92,16 +93,29 @@ function HandicapOptions({ round, game, onChange }: GameOptionsProps): ReactNode
   );
 }
 
+function toRules(ruleSet: CustomRules): CustomRules {
+  return pick(ruleSet, ['name', 'base', 'items']);
+}
+
 function RulesPicker({ game, onChange }: Omit<GameOptionsProps<GameOfFormat<'custom'>>, 'round'>): ReactNode {
-  const savedRules = useRuleSets().map((ruleSet): CustomRules => pick(ruleSet, ['name', 'base', 'items']));
+  const ruleSets = useRuleSets();
+  const knownRuleSets = useRef(ruleSets);
+  // Selects a format that the golfer has just saved from here.
+  useEffect(() => {
+    const newRuleSet = ruleSets.find(({ id }) => !knownRuleSets.current.some((known) => known.id === id));
+    knownRuleSets.current = ruleSets;
+    if (newRuleSet) onChange({ ...game, rules: toRules(newRuleSet) });
+  }, [ruleSets, game, onChange]);
+
   return (
     <>
       <Column role="radiogroup" aria-label="Rules" gap={8}>
-        {uniqWith([...savedRules, STARTER_RULES, game.rules], isEqual).map((rules, index) => (
+        {uniqWith([...ruleSets.map(toRules), STARTER_RULES, game.rules], isEqual).map((rules, index) => (
           <OptionCard
             key={index}
             title={rules.name}
             description={describeRules(rules)}
+            leading={<RulesPicture rules={rules} />}
             isSelected={isEqual(rules, game.rules)}
             onPress={() => onChange({ ...game, rules })}
           />

@@ -11,7 +11,7 @@ import { useServices } from '../../services/services.ts';
 import { Chip, Row, SegmentedControl } from '../../ui/index.ts';
 import { NumberSheet } from '../live-round/number-sheet.tsx';
 
-const LAYOUT_OPTIONS = [
+export const LAYOUT_OPTIONS = [
   { value: 'full', label: '18 holes' },
   { value: 'front', label: 'Front 9' },
   { value: 'back', label: 'Back 9' },

@@ -13,6 +13,8 @@ import { Avatar } from '../rounds/player-avatar.tsx';
 import { describeHandicap } from './player-lineup.tsx';
 
 const MAX_RECENT_GUEST_COUNT = 6;
+const { lime, forest, gold } = OBJECT_COLORS;
+const PHONE_PROPS = { y: 20, width: 38, height: 62, rx: 8, fill: lime, stroke: forest, strokeWidth: 3 };
 
 /** Returns friends and recent guests who are not in `round`, with the tees and handicap that they last played off. */
 function useAvailablePartners(round: Round): Partner[] {
@@ -28,21 +30,6 @@ function useAvailablePartners(round: Round): Partner[] {
   return [...friends, ...guests].filter(
     (partner) =>
       !round.players.some(({ userId, name }) => (userId ?? name) === (partner.userId ?? partner.name)),
-  );
-}
-
-function Phone({ x }: { x: number }): ReactNode {
-  return (
-    <Rect
-      x={x - 19}
-      y={20}
-      width={38}
-      height={62}
-      rx={8}
-      fill={OBJECT_COLORS.lime}
-      stroke={OBJECT_COLORS.forest}
-      strokeWidth={3}
-    />
   );
 }
 
@@ -79,7 +66,7 @@ export function PartnerPicker({
           picture={
             <Picture>
               <Hills />
-              <Golfer x={56} y={62} capColor={OBJECT_COLORS.gold} />
+              <Golfer x={56} y={62} capColor={gold} />
               <Token x={102} y={42} width={62} text="4 · 5 · 3" />
             </Picture>
           }
@@ -92,9 +79,9 @@ export function PartnerPicker({
           picture={
             <Picture>
               <Hills />
-              <Phone x={54} />
+              <Rect x={35} {...PHONE_PROPS} />
               <Golfer x={53} y={52} capColor={RED} />
-              <Phone x={106} />
+              <Rect x={87} {...PHONE_PROPS} />
               <Golfer x={105} y={52} capColor={BLUE} />
             </Picture>
           }

@@ -26,7 +26,7 @@ function getHint(round: Round, { id, userId }: PlayerSetup): string {
   if (userId === null || inviteStatus !== 'invited') return 'A player without a handicap gets no strokes.';
   return round.scores.some(isHoleScored)
     ? 'Leave the handicap blank to use their own when they accept.'
-    : 'Their current handicap replaces this one if they accept before play starts.';
+    : 'Their current handicap replaces this one if they accept before the first score.';
 }
 
 interface PlayerFieldsProps {

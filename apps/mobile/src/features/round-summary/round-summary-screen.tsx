@@ -32,7 +32,7 @@ import { FORMAT_ICONS } from '../games/format-icons.ts';
 import { getGameTitle } from '../games/game-text.ts';
 import { RoundPlanButton, RoundPlanCard } from '../practice/round-plan-card.tsx';
 import { useProfile } from '../profile/use-profile.ts';
-import { useOpenHole } from '../rounds/use-open-hole.ts';
+import { useOpenHole } from '../rounds/use-current-hole.ts';
 import { Scorecard } from '../rounds/scorecard.tsx';
 import { ScoringCard } from '../rounds/scoring-card.tsx';
 import { useFinishedRounds } from '../rounds/use-finished-rounds.ts';

@@ -15,24 +15,17 @@ export function SummaryActions({ round, player }: OwnRound): ReactNode {
   const { userId } = useAccount();
   const deleteRound = useDeleteRound(round.id);
   const [openSheet, setOpenSheet] = useState<'total' | 'delete' | null>(null);
+  const isTotalOnly = player.totalStrokes !== null;
   const closeSheet = (): void => setOpenSheet(null);
   return (
     <>
       <SectionHeader title="Something not right?" />
       <ListCard>
-        {player.totalStrokes === null ? (
-          <ListRow
-            title="Correct a handicap"
-            leading={<IconTile icon={Pencil} size={40} />}
-            onPress={() => router.push(`/rounds/${round.id}/group`)}
-          />
-        ) : (
-          <ListRow
-            title="Correct the score"
-            leading={<IconTile icon={Pencil} size={40} />}
-            onPress={() => setOpenSheet('total')}
-          />
-        )}
+        <ListRow
+          title={isTotalOnly ? 'Correct the score' : 'Correct a handicap'}
+          leading={<IconTile icon={Pencil} size={40} />}
+          onPress={() => (isTotalOnly ? setOpenSheet('total') : router.push(`/rounds/${round.id}/group`))}
+        />
         {canOrganizeRound(round, userId) && <RoundDateRow round={round} player={player} />}
         <ListRow
           title="Delete round"

@@ -24,9 +24,7 @@ import { SideAvatars } from './player-avatar.tsx';
 import { describeCardFacts, describeLiveStatus } from './round-text.ts';
 import { describeScore, ScoreMark } from './score-mark.tsx';
 import type { OwnRound } from './use-round.ts';
-import { useStoredHoleIndex } from './use-stored-hole-index.ts';
-
-const MAX_AVATAR_COUNT = 4;
+import { useStoredHoleIndex } from './use-current-hole.ts';
 
 /** The nine of `holes` that includes `currentIndex`. */
 function CurrentNine({ holes, currentIndex }: { holes: PlayerHole[]; currentIndex: number }): ReactNode {
@@ -58,7 +56,7 @@ function GroupStatus({ round }: { round: Round }): ReactNode {
   const [game] = round.games;
   return (
     <Row>
-      <SideAvatars round={round} playerIds={playerIds.slice(0, MAX_AVATAR_COUNT)} size={30} />
+      <SideAvatars round={round} playerIds={playerIds} size={30} />
       <Text variant="captionStrong" color="onHero" numberOfLines={3}>
         {game ? computeLeaderboard(round, game).headline : getSideName(round, playerIds)}
       </Text>

@@ -19,7 +19,6 @@ import {
   IconButton,
   ListCard,
   Notice,
-  PictureTile,
   Row,
   Screen,
   SectionHeader,
@@ -31,12 +30,11 @@ import { SyncNotice } from '../sync-status/sync-notice.tsx';
 import { LiveRoundCards } from './live-round-cards.tsx';
 import { SideAvatars } from './player-avatar.tsx';
 import { RoundRow } from './round-row.tsx';
-import { ShortcutPicture } from './shortcut-picture.tsx';
+import { ShortcutTiles } from './shortcut-tiles.tsx';
 import { useOwnRounds } from './use-own-rounds.ts';
 import type { OwnRound } from './use-round.ts';
 
 const RECENT_ROUND_COUNT = 3;
-const MAX_AVATAR_COUNT = 4;
 const START_ACTION = { label: 'Start a round', icon: Flag, onPress: () => router.push('/rounds/new') };
 
 const SHORTCUTS = [
@@ -75,7 +73,7 @@ function RepeatGroupCard({ round, player }: OwnRound): ReactNode {
           <Icon icon={Repeat} color="primary" />
           <Text variant="subheading">Same as last time</Text>
         </Row>
-        <SideAvatars round={round} playerIds={partnerIds.slice(0, MAX_AVATAR_COUNT)} size={32} />
+        <SideAvatars round={round} playerIds={partnerIds} size={32} />
       </Row>
       <Text variant="caption" color="textMuted">
         {[getSideName(round, partnerIds), round.course.name, ...round.games.map(getGameName)].join(' · ')}
@@ -146,18 +144,7 @@ export function PlayScreen(): ReactNode {
       <InviteNotice />
       <StartSection hasHistory={endedRounds.length > 0} />
       {lastGroupRound && <RepeatGroupCard {...lastGroupRound} />}
-      <Row canWrap gap={8} align="stretch">
-        {SHORTCUTS.map(({ title, pictureName, path }) => (
-          <PictureTile
-            key={path}
-            role="button"
-            columnCount={3}
-            title={title}
-            picture={<ShortcutPicture name={pictureName} />}
-            onPress={() => router.push(path)}
-          />
-        ))}
-      </Row>
+      <ShortcutTiles shortcuts={SHORTCUTS} onOpen={(path) => router.push(path)} />
       {endedRounds.length > 0 && (
         <>
           <SectionHeader

@@ -17,15 +17,15 @@ const AVATAR_COLORS = [
   '#55655B',
 ];
 
-export function Avatar({
-  name,
-  colorIndex,
-  size = 36,
-}: {
+const MAX_AVATAR_COUNT = 4;
+
+interface AvatarProps {
   name: string;
   colorIndex: number;
   size?: number;
-}): ReactNode {
+}
+
+export function Avatar({ name, colorIndex, size = 36 }: AvatarProps): ReactNode {
   const styles = useStyles();
   const backgroundColor = AVATAR_COLORS[colorIndex % AVATAR_COLORS.length];
   return (
@@ -44,19 +44,17 @@ export function Avatar({
   );
 }
 
-/** The overlapping avatars of `playerIds`. A player keeps one color throughout `round`. */
-export function SideAvatars({
-  round,
-  playerIds,
-  size = 36,
-}: {
+interface SideAvatarsProps {
   round: Round;
   playerIds: readonly string[];
   size?: number;
-}): ReactNode {
+}
+
+/** The overlapping avatars of the first four `playerIds`. A player keeps one color throughout `round`. */
+export function SideAvatars({ round, playerIds, size = 36 }: SideAvatarsProps): ReactNode {
   return (
     <Row gap={0}>
-      {getSidePlayers(round, playerIds).map((player, index) => (
+      {getSidePlayers(round, playerIds.slice(0, MAX_AVATAR_COUNT)).map((player, index) => (
         <View key={player.id} style={{ marginLeft: index === 0 ? 0 : -size * 0.28 }}>
           <Avatar name={player.name} colorIndex={round.players.indexOf(player)} size={size} />
         </View>

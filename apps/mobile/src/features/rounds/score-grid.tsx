@@ -1,7 +1,10 @@
+import type { TeeHole } from '@golf/domain/courses';
 import { sumValues } from '@golf/domain/formats';
+import type { DistanceUnit } from '@golf/domain/primitives';
 import { chunk } from 'es-toolkit/array/chunk';
 import { clamp } from 'es-toolkit/math/clamp';
 import { range } from 'es-toolkit/math/range';
+import { capitalize } from 'es-toolkit/string/capitalize';
 import type { ReactNode } from 'react';
 import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 
@@ -54,7 +57,7 @@ export function GridText({
 }
 
 /** Returns the printed row `label`, or no row when all of `values` are unknown. */
-export function createCourseRow(label: string, values: (number | null)[], hasTotal = true): GridRow[] {
+function createCourseRow(label: string, values: (number | null)[], hasTotal = true): GridRow[] {
   if (values.every((value) => value === null)) return [];
   return [
     {
@@ -68,6 +71,16 @@ export function createCourseRow(label: string, values: (number | null)[], hasTot
         return hasTotal && !nineValues.includes(null) ? String(sumValues(nineValues)) : '';
       },
     },
+  ];
+}
+
+/** Returns the distance, stroke index and par rows of `holes`, whose distances are in `unit`. */
+export function createCourseRows(holes: TeeHole[], unit: DistanceUnit): GridRow[] {
+  const getValues = (field: keyof TeeHole): (number | null)[] => holes.map((hole) => hole[field]);
+  return [
+    ...createCourseRow(capitalize(unit), getValues('distance')),
+    ...createCourseRow('Index', getValues('strokeIndex'), false),
+    ...createCourseRow('Par', getValues('par')),
   ];
 }
 

@@ -1,4 +1,4 @@
-import { computeCardStrokes, getScoringSides } from '@golf/domain/formats';
+import { computeNetStrokes, getScoringSides } from '@golf/domain/formats';
 import { getItemAt } from '@golf/domain/primitives';
 import {
   describeProgress,
@@ -7,60 +7,54 @@ import {
   getCardHoles,
   getSidePlayers,
   sumCardHoles,
-  type CardTotals,
-  type Player,
-  type Round,
 } from '@golf/domain/rounds';
-import { sumBy } from 'es-toolkit/math/sumBy';
 import type { ReactNode } from 'react';
 
-import { Card, ListCard, ListRow, NotFoundScreen, Screen, ScreenHeader, Text } from '../../ui/index.ts';
+import { Card, Column, NotFoundScreen, Row, Screen, ScreenHeader, Text } from '../../ui/index.ts';
 import { FigureRow } from './figure-row.tsx';
 import { SideAvatars } from './player-avatar.tsx';
-import { describeTees, getSideLabel } from './round-text.ts';
+import { describeTees, getShortSideLabel } from './round-text.ts';
 import { Scorecard } from './scorecard.tsx';
 import { ScoringCard } from './scoring-card.tsx';
-import { useOpenHole } from './use-open-hole.ts';
+import { useOpenHole } from './use-current-hole.ts';
 import { useRouteRound, useRouteRoundId, type OwnRound } from './use-round.ts';
 
-/** Totals every scored hole of `player`. `netStrokes` is null without a score or a handicap. */
-function computeNetTotals(round: Round, player: Player): CardTotals & { netStrokes: number | null } {
-  const scoredHoles = getCardHoles(round, player).filter(({ countedStrokes }) => countedStrokes !== null);
-  const totals = sumCardHoles(scoredHoles);
-  const receivedStrokes = computeCardStrokes(round)[player.id];
-  if (!receivedStrokes || scoredHoles.length === 0) return { ...totals, netStrokes: null };
-  const receivedStrokeCount = sumBy(
-    scoredHoles,
-    ({ playOrderIndex }) => receivedStrokes[playOrderIndex] ?? 0,
-  );
-  return { ...totals, netStrokes: totals.strokes - receivedStrokeCount };
-}
+const SIDE_TEXT_PROPS = { align: 'center', numberOfLines: 1, maxFontSizeMultiplier: 1.15 } as const;
 
 function SoloTotals({ round, player }: OwnRound): ReactNode {
-  const totals = computeNetTotals(round, player);
-  if (totals.holeCount === 0) return null;
+  const totals = sumCardHoles(getCardHoles(round, player));
+  const netStrokes = computeNetStrokes(round, player);
   return (
-    <Card variant="hero" style={{ paddingVertical: 12 }}>
-      <FigureRow
-        figures={[
-          { label: 'Strokes', value: formatTotalStrokes(totals) },
-          { label: `Thru ${totals.holeCount}`, value: formatToPar(totals.toPar) },
-          ...(totals.netStrokes === null ? [] : [{ label: 'Net', value: totals.netStrokes }]),
-        ]}
-      />
-    </Card>
+    <FigureRow
+      figures={[
+        { label: 'Strokes', value: formatTotalStrokes(totals) },
+        { label: `Thru ${totals.holeCount}`, value: formatToPar(totals.toPar) },
+        ...(netStrokes === null ? [] : [{ label: 'Net', value: netStrokes }]),
+      ]}
+    />
   );
 }
 
 function SideTotals({ round, player, playerIds }: OwnRound & { playerIds: string[] }): ReactNode {
-  const totals = computeNetTotals(round, getItemAt(getSidePlayers(round, playerIds), 0));
+  const firstPlayer = getItemAt(getSidePlayers(round, playerIds), 0);
+  const totals = sumCardHoles(getCardHoles(round, firstPlayer));
+  const netStrokes = computeNetStrokes(round, firstPlayer);
   return (
-    <ListRow
-      leading={<SideAvatars round={round} playerIds={playerIds} />}
-      title={getSideLabel(round, playerIds, player)}
-      subtitle={describeProgress(totals) + (totals.netStrokes === null ? '' : ` · net ${totals.netStrokes}`)}
-      trailing={<Text variant="title">{formatTotalStrokes(totals)}</Text>}
-    />
+    <Column accessible style={{ width: '25%' }}>
+      <Row justify="center">
+        <SideAvatars round={round} playerIds={playerIds} size={playerIds.length > 2 ? 22 : 36} />
+      </Row>
+      <Text variant="captionStrong" color="onHero" {...SIDE_TEXT_PROPS}>
+        {getShortSideLabel(round, playerIds, player)}
+      </Text>
+      <Text variant="title" color={playerIds.includes(player.id) ? 'accent' : 'onHero'} {...SIDE_TEXT_PROPS}>
+        {formatTotalStrokes(totals)}
+      </Text>
+      <Text variant="micro" color="onHeroMuted" {...SIDE_TEXT_PROPS} numberOfLines={3}>
+        {describeProgress(totals)}
+        {netStrokes !== null && `\nNet ${netStrokes}`}
+      </Text>
+    </Column>
   );
 }
 
@@ -69,24 +63,31 @@ export function ScorecardScreen(): ReactNode {
   const openHole = useOpenHole(useRouteRoundId());
   if (!ownRound) return <NotFoundScreen />;
   const { round, player } = ownRound;
-  const isSolo = round.players.length === 1;
   return (
     <Screen
       header={
         <ScreenHeader title="Scorecard" subtitle={`${round.course.name} · ${describeTees(round, player)}`} />
       }
     >
-      {isSolo && <SoloTotals {...ownRound} />}
+      <Card variant="hero" style={{ paddingVertical: 12 }}>
+        {round.players.length === 1 ? (
+          <SoloTotals {...ownRound} />
+        ) : (
+          <Row
+            canWrap
+            gap={0}
+            align="flex-start"
+            justify="space-evenly"
+            style={{ rowGap: 12, marginHorizontal: -12 }}
+          >
+            {getScoringSides(round).map((playerIds) => (
+              <SideTotals key={playerIds.join()} {...ownRound} playerIds={playerIds} />
+            ))}
+          </Row>
+        )}
+      </Card>
       <Scorecard {...ownRound} hasDetails hasStats onSelectHole={openHole} />
-      {isSolo ? (
-        <ScoringCard holes={getCardHoles(round, player)} />
-      ) : (
-        <ListCard>
-          {getScoringSides(round).map((playerIds) => (
-            <SideTotals key={playerIds.join()} {...ownRound} playerIds={playerIds} />
-          ))}
-        </ListCard>
-      )}
+      <ScoringCard holes={getCardHoles(round, player)} />
     </Screen>
   );
 }

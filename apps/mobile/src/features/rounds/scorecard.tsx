@@ -1,12 +1,11 @@
-import { computeCardStrokes, getScoringSides } from '@golf/domain/formats';
-import { convertDistance, getItemAt, type DistanceUnit } from '@golf/domain/primitives';
+import { computeCardStrokes, getGameName, getScoringSides, usesHandicaps } from '@golf/domain/formats';
+import { convertDistance, getItemAt } from '@golf/domain/primitives';
 import {
   formatTotalStrokes,
   getCardHoles,
   getPlayerHoles,
   getSidePlayers,
   sumCardHoles,
-  type PlayerHole,
 } from '@golf/domain/rounds';
 import { range } from 'es-toolkit/math/range';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -17,27 +16,13 @@ import { Button, Column, Text } from '../../ui/index.ts';
 import { NumberSheet } from '../live-round/number-sheet.tsx';
 import { useProfile } from '../profile/use-profile.ts';
 import { getShortSideLabel } from './round-text.ts';
-import { createCourseRow, ScoreGrid, useGridScale, type GridRow } from './score-grid.tsx';
+import { createCourseRows, ScoreGrid, useGridScale, type GridRow } from './score-grid.tsx';
 import { describeScore, ScoreMark } from './score-mark.tsx';
 import { createStatRows } from './stat-rows.tsx';
 import { describeReceivedStrokes, StrokeDots } from './stroke-dots.tsx';
 import type { OwnRound } from './use-round.ts';
 
 const SCORE_MARK_SIZE = 23;
-
-function createDetailRows(holes: PlayerHole[], unit: DistanceUnit): GridRow[] {
-  const distances = holes.map(
-    ({ distanceYards }) => distanceYards && Math.round(convertDistance(distanceYards, 'yards', unit)),
-  );
-  return [
-    ...createCourseRow(unit === 'yards' ? 'Yards' : 'Meters', distances),
-    ...createCourseRow(
-      'Index',
-      holes.map((hole) => hole.strokeIndex),
-      false,
-    ),
-  ];
-}
 
 function createSideRow(
   { round, player }: OwnRound,
@@ -72,8 +57,6 @@ function createSideRow(
 }
 
 interface ScorecardProps extends OwnRound {
-  /** Strokes per hole by player id, drawn as dots. */
-  receivedStrokes?: Record<string, number[]>;
   /** Adds the distance and stroke index rows. */
   hasDetails?: boolean;
   /** Adds the golfer's tracked quick stats below their scores. */
@@ -82,32 +65,28 @@ interface ScorecardProps extends OwnRound {
 }
 
 /** Every player's scores, under the course rows of the golfer's own tees. */
-export function Scorecard({
-  round,
-  player,
-  receivedStrokes = computeCardStrokes(round),
-  hasDetails,
-  hasStats,
-  onSelectHole,
-}: ScorecardProps): ReactNode {
+export function Scorecard({ round, player, hasDetails, hasStats, onSelectHole }: ScorecardProps): ReactNode {
   const { distanceUnit } = useProfile();
   const markSize = SCORE_MARK_SIZE * useGridScale();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const openSheet = onSelectHole && ((): void => setIsSheetOpen(true));
   const holes = getPlayerHoles(round, player);
+  const receivedStrokes = computeCardStrokes(round);
+  const netGame = round.games.find(usesHandicaps);
+  const printedHoles = holes.map(({ par, strokeIndex, distanceYards }) => {
+    const distance = distanceYards && Math.round(convertDistance(distanceYards, 'yards', distanceUnit));
+    return hasDetails ? { par, strokeIndex, distance } : { par, strokeIndex: null, distance: null };
+  });
   const rows = [
-    ...(hasDetails ? createDetailRows(holes, distanceUnit) : []),
-    ...createCourseRow(
-      'Par',
-      holes.map((hole) => hole.par),
-    ),
+    ...createCourseRows(printedHoles, distanceUnit),
     ...getScoringSides(round).flatMap((playerIds) => [
       createSideRow({ round, player }, playerIds, markSize, receivedStrokes[getItemAt(playerIds, 0)]),
       ...(hasStats && playerIds.includes(player.id) ? createStatRows(holes) : []),
     ]),
   ];
   const notes = [
-    Object.values(receivedStrokes).flat().some(Boolean) && 'Dots are handicap strokes.',
+    Object.values(receivedStrokes).flat().some(Boolean) &&
+      `Dots are handicap strokes${netGame ? ` for ${getGameName(netGame)}` : ''}.`,
     round.scores.some((score) => score.isPickedUp) &&
       'X is a pickup: a starred total counts it as the handicap maximum.',
   ].filter(Boolean);

@@ -3,7 +3,10 @@ import { range } from 'es-toolkit/math/range';
 import { sum } from 'es-toolkit/math/sum';
 import type { ReactNode } from 'react';
 
-import { Column, PictureTile, Row, Text, useIsShortWindow, useTheme } from '../../ui/index.ts';
+import { Column, PictureTile, Row, useIsShortWindow, useTheme } from '../../ui/index.ts';
+import { HoleLengthChart } from '../courses/hole-length-chart.tsx';
+
+const ASSUMED_PAR = 4;
 
 interface NineOptionProps {
   nine: ScannedNine;
@@ -20,42 +23,18 @@ export function NineOption({ nine, title, choiceIndex, onPress }: NineOptionProp
   const isSelected = choiceIndex >= 0;
   const { parRows, tees } = assembleCard([nine]);
   const [parCells, distanceCells] = [parRows[0]?.cells ?? [], tees[0]?.cells ?? []];
-  const maxDistance = Math.max(1, ...getReadValues(distanceCells));
+  const holes = range(HOLES_PER_NINE).map((index) => ({
+    par: parCells[index]?.value ?? ASSUMED_PAR,
+    distance: distanceCells[index]?.value ?? null,
+    strokeIndex: null,
+  }));
+  const labels = holes.map(({ distance }, index) => `${distance ?? ''}\n${parCells[index]?.value ?? ''}`);
+  const color = isSelected ? colors.primary : sceneColors.fairway;
   const holesText = [' · your holes 1–9', ' · your holes 10–18'][choiceIndex] ?? '';
   const picture = (
-    <Row
-      flex={1}
-      gap={0}
-      align="flex-end"
-      style={{ padding: 8, paddingRight: 34, backgroundColor: sceneColors.sky }}
-    >
-      {range(HOLES_PER_NINE).map((index) => (
-        <Column key={index} aria-hidden flex={1} align="center" gap={2}>
-          <Text variant="micro" maxFontSizeMultiplier={1}>
-            {distanceCells[index]?.value}
-          </Text>
-          <Column
-            justify="flex-end"
-            style={{
-              width: 22,
-              minHeight: 22,
-              height: (maxBarHeight * (distanceCells[index]?.value ?? 0)) / maxDistance,
-              borderRadius: 8,
-              backgroundColor: isSelected ? colors.primary : sceneColors.farHill,
-            }}
-          >
-            <Text
-              variant="bodyStrong"
-              color={isSelected ? 'onPrimary' : 'text'}
-              align="center"
-              maxFontSizeMultiplier={1}
-            >
-              {parCells[index]?.value}
-            </Text>
-          </Column>
-        </Column>
-      ))}
-    </Row>
+    <Column style={{ padding: 8, paddingRight: 34 }}>
+      <HoleLengthChart holes={holes} labels={labels} maxBarHeight={maxBarHeight} color={color} />
+    </Column>
   );
   return (
     <Row>
@@ -63,7 +42,7 @@ export function NineOption({ nine, title, choiceIndex, onPress }: NineOptionProp
         role="checkbox"
         title={`${title} · Par ${sum(getReadValues(parCells))}${holesText}`}
         picture={picture}
-        pictureHeight={maxBarHeight + 34}
+        pictureHeight={maxBarHeight + 38}
         isSelected={isSelected}
         onPress={onPress}
       />

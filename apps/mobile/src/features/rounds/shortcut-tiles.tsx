@@ -8,7 +8,9 @@ import {
   LocationPicture,
   OBJECT_COLORS,
   Picture,
+  PictureTile,
   ROUND_LINE,
+  Row,
   useTheme,
 } from '../../ui/index.ts';
 
@@ -54,8 +56,7 @@ function CalendarSubject(): ReactNode {
 
 type PictureName = 'course' | 'bag' | 'calendar' | 'scorecard' | 'friends' | 'trophy';
 
-/** The picture of a tile that leads to another screen. */
-export function ShortcutPicture({ name }: { name: PictureName }): ReactNode {
+function ShortcutPicture({ name }: { name: PictureName }): ReactNode {
   if (name === 'course') return <LocationPicture location="course" />;
   if (name !== 'bag' && name !== 'calendar') return <Illustration name={name} style={{ height: '100%' }} />;
   return (
@@ -63,5 +64,27 @@ export function ShortcutPicture({ name }: { name: PictureName }): ReactNode {
       <Hills />
       <G transform="translate(-8 -12) scale(0.5)">{name === 'bag' ? <BagSubject /> : <CalendarSubject />}</G>
     </Picture>
+  );
+}
+
+interface ShortcutTilesProps {
+  shortcuts: readonly { title: string; pictureName: PictureName; path: string }[];
+  onOpen(path: string): void;
+}
+
+export function ShortcutTiles({ shortcuts, onOpen }: ShortcutTilesProps): ReactNode {
+  return (
+    <Row canWrap gap={8} align="stretch">
+      {shortcuts.map(({ title, pictureName, path }) => (
+        <PictureTile
+          key={path}
+          role="button"
+          columnCount={3}
+          title={title}
+          picture={<ShortcutPicture name={pictureName} />}
+          onPress={() => onOpen(path)}
+        />
+      ))}
+    </Row>
   );
 }
