@@ -6,9 +6,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { openStoredAccount, renderApp } from '../../../test/render-app.tsx';
 
-async function openScreen(card = buildCourseCard()) {
+async function openScreen(card = buildCourseCard(), url = '/past-round') {
   const { services } = await renderApp({
-    url: '/past-round',
+    url,
     documents: [[courseCardType, card]],
   });
   return { listStoredRounds: () => openStoredAccount(services).getDocuments(roundType) };
@@ -30,6 +30,15 @@ it('saves a total typed with surrounding spaces', async () => {
 
   await screen.findByLabelText('Done');
   expect(listStoredRounds()).toMatchObject([{ players: [{ totalStrokes: 91 }] }]);
+});
+
+it('saves the round on the playedOn parameter', async () => {
+  const { listStoredRounds } = await openScreen(buildCourseCard(), '/past-round?playedOn=2026-05-09');
+
+  await submitTotal('91');
+
+  await screen.findByLabelText('Done');
+  expect(listStoredRounds()).toMatchObject([{ playedOn: '2026-05-09' }]);
 });
 
 it.each([

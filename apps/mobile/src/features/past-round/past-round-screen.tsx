@@ -1,5 +1,5 @@
 import { getCourseHoleCount, type CourseCard } from '@golf/domain/courses';
-import { toCalendarDate } from '@golf/domain/primitives';
+import { calendarDateSchema, toCalendarDate } from '@golf/domain/primitives';
 import {
   addPastRound,
   deleteRound,
@@ -8,8 +8,10 @@ import {
   type FinishedRound,
 } from '@golf/domain/rounds';
 import { selectTeeSet } from '@golf/domain/strategy';
+import { parseISO } from 'date-fns/parseISO';
 import { subDays } from 'date-fns/subDays';
 import { sumBy } from 'es-toolkit/math/sumBy';
+import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
@@ -84,11 +86,14 @@ function PastRoundForm(): ReactNode {
   const cards = useCourseCards();
   const enqueueMutation = useEnqueueMutation();
   const showToast = useToast();
-  const yesterday = subDays(clock.getNow(), 1);
+  const params = useLocalSearchParams<{ playedOn?: string; courseCardId?: string }>();
+  const playedOn = calendarDateSchema.safeParse(params.playedOn).data;
+  const initialDate = playedOn ? parseISO(`${playedOn}T12:00`) : subDays(clock.getNow(), 1);
 
   const [details, setDetails] = useState(() => {
-    const lastCard = cards.find(({ id }) => id === finishedRounds.at(-1)?.round.courseCardId) ?? cards[0];
-    return lastCard && createDetails(lastCard, yesterday, finishedRounds);
+    const initialCardId = params.courseCardId || finishedRounds.at(-1)?.round.courseCardId;
+    const card = cards.find(({ id }) => id === initialCardId) ?? cards[0];
+    return card && createDetails(card, initialDate, finishedRounds);
   });
   const [scores, setScores] = useState<EnteredScores>({});
   const [isEnteringHoles, setIsEnteringHoles] = useState(false);
@@ -135,7 +140,7 @@ function PastRoundForm(): ReactNode {
   const coursePicker = (
     <CoursePicker
       selectedCardId={details?.card.id ?? null}
-      onSelect={(card) => setDetails(createDetails(card, details?.date ?? yesterday, finishedRounds))}
+      onSelect={(card) => setDetails(createDetails(card, details?.date ?? initialDate, finishedRounds))}
     />
   );
   if (!details) {
