@@ -10,8 +10,6 @@ import { Card, Column, Icon, Notice, Row, Text, useIsShortWindow } from '../../u
 import { CourseFigure } from '../courses/course-scorecard.tsx';
 import { TeeMarker } from '../courses/tee-marker.tsx';
 
-const TALL_WINDOW_CARD_HEIGHT = 84;
-
 interface TeeCardProps {
   draft: CourseDraft;
   teeIndex: number;
@@ -23,14 +21,7 @@ export function TeeCard({ draft, teeIndex, warning, onPress }: TeeCardProps): Re
   const { name, rating } = getItemAt(draft.tees, teeIndex);
   const distances = getReadValues(getRow(draft, { teeIndex, field: 'distance' }).cells);
   return (
-    <Card
-      style={{
-        padding: 12,
-        justifyContent: 'center',
-        minHeight: useIsShortWindow() ? 0 : TALL_WINDOW_CARD_HEIGHT,
-      }}
-      onPress={onPress}
-    >
+    <Card style={{ padding: 12, paddingVertical: useIsShortWindow() ? 12 : 20 }} onPress={onPress}>
       <Row gap={12}>
         <TeeMarker teeName={name} size={32} />
         <Column flex={1}>

@@ -6,7 +6,18 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState, type ReactNode } from 'react';
 
 import { useServices } from '../../services/services.ts';
-import { Button, Chip, Column, Illustration, Notice, Row, Sheet, Text, TextField } from '../../ui/index.ts';
+import {
+  Button,
+  Column,
+  IconTile,
+  ListCard,
+  ListRow,
+  Notice,
+  Row,
+  Sheet,
+  Text,
+  TextField,
+} from '../../ui/index.ts';
 
 const BUTTON_STYLE = { flexGrow: 1, paddingHorizontal: 10 };
 const FAILURE_MESSAGES = {
@@ -38,17 +49,25 @@ function TownSearch({ onSelect }: { onSelect(town: Town): void }): ReactNode {
         value={query}
         onChangeText={setQuery}
       />
-      <Text color="textMuted">
-        {towns.length > 0 || query.trim() === ''
-          ? 'The closest larger town is near enough.'
-          : 'That one isn’t listed. Try a larger town nearby, or the state or country.'}
-      </Text>
-      {towns.length === 0 && <Illustration name="green" />}
-      <Row canWrap gap={8}>
-        {towns.map((town) => (
-          <Chip key={town.stationId} icon={MapPin} label={formatTown(town)} onPress={() => onSelect(town)} />
-        ))}
-      </Row>
+      {towns.length > 0 ? (
+        <ListCard>
+          {towns.map((town) => (
+            <ListRow
+              key={town.stationId}
+              title={town.name}
+              subtitle={town.region}
+              leading={<IconTile icon={MapPin} size={40} />}
+              onPress={() => onSelect(town)}
+            />
+          ))}
+        </ListCard>
+      ) : (
+        <Text color="textMuted">
+          {query.trim() === ''
+            ? 'The closest larger town is near enough.'
+            : 'That one isn’t listed. Try a larger town nearby, or the state or country.'}
+        </Text>
+      )}
     </Column>
   );
 }

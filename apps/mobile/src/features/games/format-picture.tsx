@@ -17,6 +17,7 @@ import { BLUE, Golfer, RED, Token } from './diagram-shapes.tsx';
 import { PENALTY_COLOR } from './points-badge.tsx';
 
 const { paper, lime, gold, forest, wood } = OBJECT_COLORS;
+const THUMBNAIL_STYLE = { width: 112, height: 70, borderRadius: RADIUS.control };
 
 function CoinStack({ x, coinCount }: { x: number; coinCount: number }): ReactNode {
   return range(coinCount).map((index) => (
@@ -135,17 +136,12 @@ export function FormatPicture({ format, style }: PictureProps & { format: GameFo
 
 /** A thumbnail of the scoring `base` of a custom format. */
 export function BasePicture({ base }: { base: CustomBase }): ReactNode {
-  return (
-    <FormatPicture
-      format={base === 'none' ? 'custom' : base}
-      style={{ width: 112, height: 70, borderRadius: RADIUS.control }}
-    />
-  );
+  return <FormatPicture format={base === 'none' ? 'custom' : base} style={THUMBNAIL_STYLE} />;
 }
 
 export function RulesPicture({ rules }: { rules: CustomRules }): ReactNode {
   return (
-    <Picture style={{ width: 88, height: 72, borderRadius: RADIUS.control, margin: -4 }}>
+    <Picture style={[THUMBNAIL_STYLE, { width: 88, margin: -4 }]}>
       <Hills />
       <PointTokens values={rules.items.map(({ points }) => points)} />
     </Picture>

@@ -22,6 +22,7 @@ export function MatchScore({
   function renderSide(standing: Standing): ReactNode {
     const isLeader = getLeaders(standings).includes(standing);
     const color = isLeader ? 'onAccent' : 'onHero';
+    const textProps = { color, align: 'center', maxFontSizeMultiplier: 1.3 } as const;
     const backgroundColor = isLeader ? colors.accent : colors.heroControl;
     return (
       <Column
@@ -33,13 +34,7 @@ export function MatchScore({
         style={{ padding: 10, borderRadius: RADIUS.control + 2, backgroundColor }}
       >
         <SideAvatars round={round} playerIds={standing.playerIds} size={44} />
-        <Text
-          variant="bodyStrong"
-          color={color}
-          align="center"
-          maxFontSizeMultiplier={1.3}
-          style={{ flexGrow: 1 }}
-        >
+        <Text variant="bodyStrong" {...textProps} style={{ flexGrow: 1 }}>
           {getSideLabel(round, standing.playerIds, player)}
         </Text>
         <Row gap={6}>
@@ -48,7 +43,7 @@ export function MatchScore({
             {formatStandingValue(standing.value, unit)}
           </Text>
         </Row>
-        <Text variant="caption" color={color} align="center" maxFontSizeMultiplier={1.3}>
+        <Text variant="caption" {...textProps}>
           {standing.detail}
         </Text>
       </Column>

@@ -23,9 +23,10 @@ import { getGameTitle } from './game-text.ts';
 
 /** The heights of the podium's steps by rank. A game with more sides gets a table. */
 const STEP_HEIGHTS = [74, 58, 48, 40];
-const MAX_TWO_COLUMN_SIDE_COUNT = 10;
+const MAX_TWO_COLUMN_SIDE_COUNT = 8;
 const MAX_OTHER_GAME_COUNT = 3;
-const TABLE_CELL_STYLE = { height: 20, paddingHorizontal: 6, borderRadius: 6 };
+const LARGE_CELL_SIZE = { width: '49.4%', height: 31 } as const;
+const SMALL_CELL_SIZE = { width: '32.5%', height: 20 } as const;
 
 /** Returns the games of `round`, followed by gross scores unless one of them already shows those. */
 function getResultGames(round: Round): Game[] {
@@ -76,16 +77,12 @@ function Podium({ round, standings, unit }: Leaderboard & { round: Round }): Rea
 
 function StandingsTable({ standings, unit }: Leaderboard): ReactNode {
   const backgroundColor = `${useTheme().colors.text}1F`;
-  const width = standings.length > MAX_TWO_COLUMN_SIDE_COUNT ? '32.5%' : '49.4%';
+  const size = standings.length > MAX_TWO_COLUMN_SIDE_COUNT ? SMALL_CELL_SIZE : LARGE_CELL_SIZE;
+  const cellStyle = { ...size, paddingHorizontal: 7, borderRadius: 7, backgroundColor };
   return (
     <Row canWrap gap={3}>
       {standings.map((standing) => (
-        <Row
-          key={standing.playerIds.join()}
-          accessible
-          gap={2}
-          style={[TABLE_CELL_STYLE, { width, backgroundColor }]}
-        >
+        <Row key={standing.playerIds.join()} accessible gap={2} style={cellStyle}>
           <CardText variant="micro" style={{ flex: 1 }}>
             {formatRank(standing)} · {standing.name}
           </CardText>

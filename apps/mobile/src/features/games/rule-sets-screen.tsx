@@ -46,6 +46,9 @@ export function RuleSetsScreen(): ReactNode {
       header={<ScreenHeader title="Custom formats" />}
       footer={<Button icon={Plus} label="New format" onPress={() => router.push('/formats/new')} />}
     >
+      {ruleSets.map((ruleSet) => (
+        <RuleSetCard key={ruleSet.id} ruleSet={ruleSet} />
+      ))}
       {ruleSets.length === 0 ? (
         <EmptyState
           illustration="trophy"
@@ -53,9 +56,6 @@ export function RuleSetsScreen(): ReactNode {
           message="Save the awards and penalties you play for, like greenies and three-putts, and add them to any round."
         />
       ) : (
-        ruleSets.map((ruleSet) => <RuleSetCard key={ruleSet.id} ruleSet={ruleSet} />)
-      )}
-      {ruleSets.length > 0 && (
         <Text variant="caption" color="textMuted" align="center">
           To play one, start a round and add a Custom game.
         </Text>

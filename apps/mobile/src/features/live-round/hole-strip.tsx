@@ -20,12 +20,12 @@ const HoleTab = memo(function HoleTab({
   const styles = useStyles();
   const { player, holes } = useLiveRound();
   const { holeNumber, par } = getItemAt(holes, playOrderIndex);
-  const [{ strokes, isPickedUp }] = useHoleScore(player.id, playOrderIndex);
+  const [score] = useHoleScore(player.id, playOrderIndex);
   return (
     <Touchable
       role="tab"
       aria-selected={isCurrent}
-      aria-label={`Hole ${holeNumber}: ${describeScore({ strokes, par, isPickedUp })}`}
+      aria-label={`Hole ${holeNumber}: ${describeScore({ ...score, par })}`}
       hasHaptic
       style={[styles.tab, isCurrent && styles.currentTab]}
       onPress={() => onSelectHole(playOrderIndex)}
@@ -33,13 +33,7 @@ const HoleTab = memo(function HoleTab({
       <Text variant="micro" color={isCurrent ? 'onPrimary' : 'textMuted'} maxFontSizeMultiplier={1.1}>
         {holeNumber}
       </Text>
-      <ScoreMark
-        strokes={strokes}
-        par={par}
-        isPickedUp={isPickedUp}
-        size={25}
-        color={isCurrent ? 'onPrimary' : undefined}
-      />
+      <ScoreMark {...score} par={par} size={25} color={isCurrent ? 'onPrimary' : undefined} />
     </Touchable>
   );
 });

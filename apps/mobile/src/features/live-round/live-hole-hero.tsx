@@ -30,8 +30,8 @@ function HoleHistory({ holeNumber }: { holeNumber: number }): ReactNode {
         {summary}
       </Text>
       <Row gap={5}>
-        {pastHoles.map(({ par, score: { strokes, isPickedUp } }, index) => (
-          <ScoreMark key={index} strokes={strokes} par={par} isPickedUp={isPickedUp} color="onHero" />
+        {pastHoles.map(({ par, score }, index) => (
+          <ScoreMark key={index} {...score} par={par} color="onHero" />
         ))}
       </Row>
     </Column>

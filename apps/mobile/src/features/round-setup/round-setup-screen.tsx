@@ -3,7 +3,6 @@ import {
   findAccountPlayer,
   getRoundDates,
   replacePlayer,
-  type Player,
   type Round,
 } from '@golf/domain/rounds';
 import { updateProfile } from '@golf/domain/profile';
@@ -37,29 +36,9 @@ import { useRoundDraft } from './use-round-draft.ts';
 const TITLE = 'New round';
 const REPEAT_NOTE = 'Handicaps are from last time. Friends bring their current one when they accept.';
 
-function DraftSections({
-  draft,
-  organizer,
-  onChange,
-}: {
-  draft: Round;
-  organizer: Player;
-  onChange(draft: Round): void;
-}): ReactNode {
-  const isRepeat = 'repeatRoundId' in useLocalSearchParams();
-  return (
-    <>
-      {draft.course.teeSets.length > 1 && (
-        <TeePicker
-          course={draft.course}
-          teeSetId={organizer.teeSetId}
-          onChange={({ id }) => onChange(replacePlayer(draft, { ...organizer, teeSetId: id }))}
-        />
-      )}
-      <HolesPicker draft={draft} onChange={onChange} />
-      <GroupEditor {...useDraftEditor(draft, onChange)} playersNote={isRepeat ? REPEAT_NOTE : undefined} />
-    </>
-  );
+function DraftGroup({ draft, onChange }: { draft: Round; onChange(draft: Round): void }): ReactNode {
+  const playersNote = 'repeatRoundId' in useLocalSearchParams() ? REPEAT_NOTE : undefined;
+  return <GroupEditor {...useDraftEditor(draft, onChange)} playersNote={playersNote} />;
 }
 
 function RoundSetup(): ReactNode {
@@ -113,7 +92,15 @@ function RoundSetup(): ReactNode {
         }
         onSelect={selectCard}
       />
-      {organizer && <DraftSections draft={draft} organizer={organizer} onChange={setDraft} />}
+      {organizer && draft.course.teeSets.length > 1 && (
+        <TeePicker
+          course={draft.course}
+          teeSetId={organizer.teeSetId}
+          onChange={({ id }) => setDraft(replacePlayer(draft, { ...organizer, teeSetId: id }))}
+        />
+      )}
+      {draft && <HolesPicker draft={draft} onChange={setDraft} />}
+      {draft && <DraftGroup draft={draft} onChange={setDraft} />}
       {discardSheet}
     </Screen>
   );

@@ -1,11 +1,11 @@
 import { describeCardHole, type CardHole, type PlannedShot } from '@golf/domain/strategy';
-import { useId, useMemo, useState, type ReactNode } from 'react';
+import { useId, useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { useTheme } from '../../ui/index.ts';
 import { useCourseLayout } from '../hole-layout/use-course-layout.ts';
-import { HoleMap } from '../hole-map/hole-map.tsx';
+import { FittedHoleMap } from '../hole-map/fitted-hole-map.tsx';
 
 /** The horizontal position of the hole, as a fraction of the backdrop's width. */
 const HOLE_CENTER_FRACTION = 0.73;
@@ -27,34 +27,24 @@ export function useDrawnHole(hole: CardHole, courseCardId: string | null): Drawn
 export function HoleBackdrop({ hole }: { hole: DrawnHole }): ReactNode {
   const { hero } = useTheme().colors;
   const gradientId = useId();
-  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
   return (
-    <View aria-hidden style={styles.backdrop} onLayout={(event) => setSize(event.nativeEvent.layout)}>
-      {height > 0 && (
-        <>
-          <HoleMap
-            hole={hole}
-            width={2 * HOLE_CENTER_FRACTION * width}
-            height={height}
-            insetTop={HOLE_INSET}
-            insetBottom={HOLE_INSET}
-          />
-          <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
-            <Defs>
-              <LinearGradient id={gradientId}>
-                <Stop offset={0.3} stopColor={hero} />
-                <Stop offset={0.5} stopColor={hero} stopOpacity={0.7} />
-                <Stop offset={0.66} stopColor={hero} stopOpacity={0} />
-              </LinearGradient>
-            </Defs>
-            <Rect width={width} height={height} fill={`url(#${gradientId})`} />
-          </Svg>
-        </>
-      )}
+    <View aria-hidden style={styles.backdrop}>
+      <FittedHoleMap hole={hole} insetTop={HOLE_INSET} insetBottom={HOLE_INSET} style={styles.map} />
+      <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
+        <Defs>
+          <LinearGradient id={gradientId}>
+            <Stop offset={0.3} stopColor={hero} />
+            <Stop offset={0.5} stopColor={hero} stopOpacity={0.7} />
+            <Stop offset={0.66} stopColor={hero} stopOpacity={0} />
+          </LinearGradient>
+        </Defs>
+        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+      </Svg>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   backdrop: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
+  map: { flex: 1, width: `${200 * HOLE_CENTER_FRACTION}%` },
 });

@@ -1,12 +1,10 @@
 import { formatCount, toCalendarDate } from '@golf/domain/primitives';
 import { computePlayerTotals, describePlayOrder, describeProgress } from '@golf/domain/rounds';
-import { router } from 'expo-router';
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type { ReactNode } from 'react';
 
 import { useNow } from '../../services/use-now.ts';
 import { Button, Card, Column, Row, Text } from '../../ui/index.ts';
-import { LiveRoundHero } from './live-round-hero.tsx';
+import { getResumeAction, LiveRoundHero } from './live-round-hero.tsx';
 import { describeLiveStatus } from './round-text.ts';
 import { useOwnRounds } from './use-own-rounds.ts';
 import type { OwnRound } from './use-round.ts';
@@ -28,12 +26,7 @@ function LiveRoundCard({ round, player }: OwnRound): ReactNode {
             {round.players.length > 1 && ` · ${formatCount(round.players.length, 'player')}`}
           </Text>
         </Column>
-        <Button
-          size="small"
-          label={hasStarted ? 'Resume' : 'Tee off'}
-          trailingIcon={ArrowRight}
-          onPress={() => router.push(`/rounds/${round.id}`)}
-        />
+        <Button size="small" {...getResumeAction(round.id, hasStarted)} />
       </Row>
     </Card>
   );

@@ -17,7 +17,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useNow } from '../../services/use-now.ts';
-import { Button, Column, createThemedStyles, RADIUS, Row, Text } from '../../ui/index.ts';
+import { Button, Column, createThemedStyles, RADIUS, Row, Text, type ButtonProps } from '../../ui/index.ts';
 import { useProfile } from '../profile/use-profile.ts';
 import { HoleBackdrop, useDrawnHole } from './hole-backdrop.tsx';
 import { SideAvatars } from './player-avatar.tsx';
@@ -25,6 +25,11 @@ import { describeCardFacts, describeLiveStatus } from './round-text.ts';
 import { describeScore, ScoreMark } from './score-mark.tsx';
 import type { OwnRound } from './use-round.ts';
 import { useStoredHoleIndex } from './use-current-hole.ts';
+
+export function getResumeAction(roundId: string, hasStarted: boolean): ButtonProps {
+  const label = hasStarted ? 'Resume' : 'Tee off';
+  return { label, trailingIcon: ArrowRight, onPress: () => router.push(`/rounds/${roundId}`) };
+}
 
 /** The nine of `holes` that includes `currentIndex`. */
 function CurrentNine({ holes, currentIndex }: { holes: PlayerHole[]; currentIndex: number }): ReactNode {
@@ -107,12 +112,7 @@ export function LiveRoundHero({ round, player }: OwnRound): ReactNode {
       <Column gap={12} style={styles.card}>
         {hasStarted && <CurrentNine holes={holes} currentIndex={currentIndex} />}
         {round.players.length > 1 && <GroupStatus round={round} />}
-        <Button
-          variant="accent"
-          label={hasStarted ? 'Resume' : 'Tee off'}
-          trailingIcon={ArrowRight}
-          onPress={() => router.push(`/rounds/${round.id}`)}
-        />
+        <Button variant="accent" {...getResumeAction(round.id, hasStarted)} />
       </Column>
     </View>
   );

@@ -61,7 +61,7 @@ interface ScorecardProps extends OwnRound {
   hasDetails?: boolean;
   /** Adds the golfer's tracked quick stats below their scores. */
   hasStats?: boolean;
-  onSelectHole?(playOrderIndex: number): void;
+  onSelectHole(playOrderIndex: number): void;
 }
 
 /** Every player's scores, under the course rows of the golfer's own tees. */
@@ -69,7 +69,7 @@ export function Scorecard({ round, player, hasDetails, hasStats, onSelectHole }:
   const { distanceUnit } = useProfile();
   const markSize = SCORE_MARK_SIZE * useGridScale();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const openSheet = onSelectHole && ((): void => setIsSheetOpen(true));
+  const openSheet = (): void => setIsSheetOpen(true);
   const holes = getPlayerHoles(round, player);
   const receivedStrokes = computeCardStrokes(round);
   const netGame = round.games.find(usesHandicaps);
@@ -98,10 +98,8 @@ export function Scorecard({ round, player, hasDetails, hasStats, onSelectHole }:
           {notes.join(' ')}
         </Text>
       )}
-      {openSheet && (
-        <Button variant="secondary" size="small" icon={Pencil} label="Change a score" onPress={openSheet} />
-      )}
-      {onSelectHole && isSheetOpen && (
+      <Button variant="secondary" size="small" icon={Pencil} label="Change a score" onPress={openSheet} />
+      {isSheetOpen && (
         <NumberSheet
           title="Which hole?"
           options={range(round.playOrder.length)}
