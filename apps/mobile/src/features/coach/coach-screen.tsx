@@ -48,7 +48,7 @@ export function CoachScreen(): ReactNode {
     <Screen header={<CoachHeader />} isScrollable={false}>
       <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.chat}>
         <Column gap={8} style={styles.margins}>
-          <SyncNotice offlineMessage="Needs connection to answer." />
+          <SyncNotice offlineMessage="Needs connection to answer. In an emergency, call for help." />
         </Column>
         {chat.exchanges.length > 0 ? (
           <ChatList chat={chat} pinnedReply={pinnedReply} onAsk={askQuestion} onEdit={editQuestion} />

@@ -1,12 +1,13 @@
 import { practicePlanType, type PlanDraft } from '@golf/domain/practice';
-import { PRACTICE_LOCATION_LABELS, PRACTICE_LOCATIONS } from '@golf/domain/skills';
+import { PRACTICE_LOCATION_LABELS, type PracticeLocation } from '@golf/domain/skills';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { useServices } from '../../services/services.ts';
 import { useDocument } from '../../sync/hooks.ts';
-import { Button, LocationPicture, Notice, PictureTile, Row, Sheet, Text } from '../../ui/index.ts';
+import { Button, Notice, Row, Sheet, Text } from '../../ui/index.ts';
+import { LocationPicker } from '../practice/location-picker.tsx';
 import { usePlanActions } from '../practice/use-plans.ts';
 
 const CHANGE_REQUESTS = ['Make it shorter', 'Make it longer', 'Make it easier', 'Different drills'];
@@ -17,6 +18,11 @@ function ChangePlanButton({ plan, onAsk }: { plan: PlanDraft; onAsk(text: string
   function requestChange(text: string): void {
     setIsOpen(false);
     onAsk(text);
+  }
+
+  function changeLocation(location: PracticeLocation): void {
+    if (location === plan.location) setIsOpen(false);
+    else requestChange(`${PRACTICE_LOCATION_LABELS[location]} instead`);
   }
 
   return (
@@ -44,22 +50,7 @@ function ChangePlanButton({ plan, onAsk }: { plan: PlanDraft; onAsk(text: string
         <Text variant="captionStrong" color="textMuted">
           Where
         </Text>
-        <Row canWrap gap={8} align="stretch">
-          {PRACTICE_LOCATIONS.map((location) => (
-            <PictureTile
-              key={location}
-              columnCount={3}
-              title={PRACTICE_LOCATION_LABELS[location]}
-              picture={<LocationPicture location={location} />}
-              isSelected={location === plan.location}
-              onPress={() =>
-                location === plan.location
-                  ? setIsOpen(false)
-                  : requestChange(`${PRACTICE_LOCATION_LABELS[location]} instead`)
-              }
-            />
-          ))}
-        </Row>
+        <LocationPicker value={plan.location} onChange={changeLocation} />
       </Sheet>
     </>
   );

@@ -1,12 +1,15 @@
 import type { HistoryEntry } from '@golf/domain/history';
+import { formatBodyAreas } from '@golf/domain/practice';
 import { CATEGORY_LABELS, FAULTS } from '@golf/domain/skills';
 import { truncate } from 'es-toolkit/compat';
 
 import { joinParagraphs, type ChatReply } from '../chat-request.ts';
 import { ENTRY_EVIDENCE, listInjuryEvidence } from '../evidence.ts';
+import { findMentionedLimitations } from '../language/health.ts';
 import type { Question } from '../language/question.ts';
 import { findFaultTopic } from '../topics/library.ts';
 import { formatAge, listLinkedDrillIds, localizeText, SUGGESTIONS } from './answer-parts.ts';
+import { LOG_INJURY_LINK } from './safety-answers.ts';
 import { getWording } from './style-wording.ts';
 import { describeExcludedDrills, ENTRY_NAMES, getClosingLine } from './topic-answer.ts';
 
@@ -60,5 +63,26 @@ export function answerAboutEntry(question: Question, entryType: HistoryEntry['ty
     drillIds: listLinkedDrillIds(question, entry.faultCodes),
     link: isSwing ? ENTRY_LINKS.swing : undefined,
     suggestions: topic ? [SUGGESTIONS.planForSubject, topic.question] : [SUGGESTIONS.priority],
+  };
+}
+
+/** Discusses the latest recap. Pain that it reports, and that is not logged, restricts the linked drills. */
+export function answerAboutRecap(question: Question): ChatReply {
+  const { golfer, constraints } = question;
+  const recapText = golfer.historyEntries.findLast(({ type }) => type === 'voice')?.text ?? '';
+  const reportedLimitations = findMentionedLimitations(recapText.split(/[.!?\n]+/)).filter(({ area }) =>
+    constraints.limitations.every((known) => known.area !== area),
+  );
+  if (reportedLimitations.length === 0) return answerAboutEntry(question, 'voice');
+
+  const limitations = [...constraints.limitations, ...reportedLimitations];
+  const reply = answerAboutEntry({ ...question, constraints: { ...constraints, limitations } }, 'voice');
+  return {
+    ...reply,
+    text: joinParagraphs(
+      reply.text,
+      `You mentioned your ${formatBodyAreas(reportedLimitations)}. If it’s still sore, log it so that your plans work around it, and see a doctor or physical therapist if it doesn’t settle.`,
+    ),
+    link: LOG_INJURY_LINK,
   };
 }

@@ -203,6 +203,31 @@ describe('topics', () => {
   });
 });
 
+describe('a recap', () => {
+  function askAboutRecap(recapText: string) {
+    const golfer = buildGolfer({ historyEntries: [buildHistoryEntry('voice', recapText, ['slice'])] });
+    return askInTurn(['What did I say in my recap?'], golfer);
+  }
+
+  it('that reports pain links to the injury log', () => {
+    expect(askAboutRecap('Sliced it all day. My back was sore by the end.').link.label).toBe('Log an injury');
+  });
+
+  it('that reports pain gets only drills that do not load the painful area', () => {
+    const { drillIds } = askAboutRecap('Sliced it all day. My back was sore by the end.');
+
+    expect(drillIds).toEqual(['face-check', 'grip-builder']);
+  });
+
+  it.each([
+    'Putting was great today, but I kept slicing the driver on the back nine.',
+    'Missed from three feet twice. The slice hurt my score.',
+    'My hips were sliding and I sliced it.',
+  ])('reports no pain in "%s"', (recapText) => {
+    expect(askAboutRecap(recapText).link).toBeUndefined();
+  });
+});
+
 describe('games', () => {
   function buildSkinsGolfer(firstHoleStrokes: number[]) {
     const round = buildGroupRound({

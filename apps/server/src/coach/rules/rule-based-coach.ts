@@ -5,7 +5,7 @@ import type { Question } from '../language/question.ts';
 import { findEntry } from '../topics/library.ts';
 import { getStyleLine, SUGGESTIONS } from './answer-parts.ts';
 import { answerAboutBag } from './bag-answer.ts';
-import { answerAboutEntry } from './history-answers.ts';
+import { answerAboutEntry, answerAboutRecap } from './history-answers.ts';
 import { selectIntent } from './intents.ts';
 import { answerWithPlan } from './plan-answer.ts';
 import { findPlanToRevise } from './plan-request.ts';
@@ -80,7 +80,7 @@ export const ANSWERS_BY_INTENT: Record<string, Answer> = {
   planRevision: (question) => answerWithPlan(question, findPlanToRevise(question)),
   practiceHistory: addRecordOpening(answerAboutPractice),
   priority: answerWhatToWorkOn,
-  recap: (question) => answerAboutEntry(question, 'voice'),
+  recap: answerAboutRecap,
   stats: addRecordOpening(answerAboutStats),
   strokesLost: addRecordOpening(answerAboutStrokesLost),
   swing: (question) => answerAboutEntry(question, 'swing'),
