@@ -5,20 +5,12 @@ import {
   isScoredByStrokes,
   STARTER_RULES,
 } from '@golf/domain/formats';
-import {
-  getSideName,
-  getSidePlayers,
-  type CustomRules,
-  type Game,
-  type GameOfFormat,
-  type Round,
-} from '@golf/domain/rounds';
+import { getSideName, getSidePlayers, type Game, type GameOfFormat, type Round } from '@golf/domain/rounds';
 import { uniqWith } from 'es-toolkit/array/uniqWith';
-import { pick } from 'es-toolkit/object/pick';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
-import { useEffect, useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import {
   Button,
@@ -32,7 +24,7 @@ import {
   Text,
 } from '../../ui/index.ts';
 import { RulesPicture } from '../games/format-picture.tsx';
-import { useRuleSets } from '../games/use-rule-sets.ts';
+import { toRules, useRuleSets } from '../games/use-rule-sets.ts';
 import { SidesPicker } from './sides-picker.tsx';
 
 const PRESS_OPTIONS = [
@@ -93,20 +85,8 @@ function HandicapOptions({ round, game, onChange }: GameOptionsProps): ReactNode
   );
 }
 
-function toRules(ruleSet: CustomRules): CustomRules {
-  return pick(ruleSet, ['name', 'base', 'items']);
-}
-
 function RulesPicker({ game, onChange }: Omit<GameOptionsProps<GameOfFormat<'custom'>>, 'round'>): ReactNode {
   const ruleSets = useRuleSets();
-  const knownRuleSets = useRef(ruleSets);
-  // Selects a format that the golfer has just saved from here.
-  useEffect(() => {
-    const newRuleSet = ruleSets.find(({ id }) => !knownRuleSets.current.some((known) => known.id === id));
-    knownRuleSets.current = ruleSets;
-    if (newRuleSet) onChange({ ...game, rules: toRules(newRuleSet) });
-  }, [ruleSets, game, onChange]);
-
   return (
     <>
       <Column role="radiogroup" aria-label="Rules" gap={8}>

@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 
 import { useServices } from '../../services/services.ts';
 import { Button, Notice, Sheet, Text } from '../../ui/index.ts';
+import { toRules, useRuleSets } from '../games/use-rule-sets.ts';
 import { ConfirmButton } from './confirm-button.tsx';
 import { FormatPicker } from './format-picker.tsx';
 import { GameOptions } from './game-options.tsx';
@@ -24,6 +25,15 @@ export function GameSheet({
   const { createId } = useServices();
   const [game, setGame] = useState(savedGame);
   const [refusal, setRefusal] = useState<string | null>(null);
+
+  // Selects a format that is saved while this sheet is hidden. The sheet's content is unmounted then.
+  const ruleSets = useRuleSets();
+  const [knownRuleSets, setKnownRuleSets] = useState(ruleSets);
+  const newRuleSet = ruleSets.find(({ id }) => !knownRuleSets.some((known) => known.id === id));
+  if (newRuleSet && game?.format === 'custom') {
+    setKnownRuleSets(ruleSets);
+    setGame({ ...game, rules: toRules(newRuleSet) });
+  }
 
   function handleResult(editRefusal: string | null): void {
     if (editRefusal === null) onClose();
@@ -67,15 +77,14 @@ export function GameSheet({
           setGame(changedGame);
         }}
       />
-      {!savedGame && (
-        <Button variant="link" size="small" label="Choose another game" onPress={() => setGame(null)} />
-      )}
-      {savedGame && (
+      {savedGame ? (
         <ConfirmButton
           label="Remove game"
           warning={round.scores.length > 0 ? 'Its presses, picks and awards are deleted. Scores stay.' : null}
           onConfirm={() => handleResult(applyEdit(removeGame, { roundId: round.id, gameId: game.id }))}
         />
+      ) : (
+        <Button variant="link" size="small" label="Choose another game" onPress={() => setGame(null)} />
       )}
     </Sheet>
   );
