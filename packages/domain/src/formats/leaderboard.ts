@@ -51,8 +51,8 @@ export function formatStandingValue(value: number | null, unit: StandingUnit): s
   return isSigned ? formatToPar(value) : String(value);
 }
 
-/** Returns one line with every side's value. A match, or a field too large for a line, has its `headline`. */
-export function summarizeLeaderboard({ unit, standings, headline }: Leaderboard): string {
-  if (isMatchUnit(unit) || standings.length > MAX_SUMMARY_SIDE_COUNT) return headline;
+/** Lists every side's final value. A match, an unfinished game or a large field has its `headline` instead. */
+export function summarizeLeaderboard({ unit, standings, headline, isFinal }: Leaderboard): string {
+  if (!isFinal || isMatchUnit(unit) || standings.length > MAX_SUMMARY_SIDE_COUNT) return headline;
   return standings.map(({ name, value }) => `${name} ${formatStandingValue(value, unit)}`).join(', ');
 }

@@ -3,7 +3,6 @@ import {
   createFieldGame,
   formatRank,
   formatStandingValue,
-  getGameName,
   getLeaders,
   summarizeLeaderboard,
   type Leaderboard,
@@ -104,6 +103,7 @@ export function ResultsScreen(): ReactNode {
   const games = getResultGames(round);
   const mainGame = games.find(({ id }) => id === gameId) ?? getItemAt(games, 0);
   const leaderboard = computeLeaderboard(round, mainGame);
+  const getGameLabel = (game: Game): string => (round.games.includes(game) ? getGameTitle(game) : 'Gross');
   const otherGames = without(games, mainGame);
   return (
     <ShareScreen overline={getGameTitle(mainGame)} title={round.course.name} date={round.playedOn}>
@@ -119,15 +119,13 @@ export function ResultsScreen(): ReactNode {
         {otherGames.slice(0, MAX_OTHER_GAME_COUNT).map((game) => (
           <CardText key={game.id} variant="micro" numberOfLines={2}>
             <CardText variant="micro" isHighlighted>
-              {round.games.includes(game) ? getGameName(game) : 'Gross'}:
+              {getGameLabel(game)}:
             </CardText>{' '}
             {summarizeLeaderboard(computeLeaderboard(round, game))}
           </CardText>
         ))}
         {otherGames.length > MAX_OTHER_GAME_COUNT && (
-          <CardText variant="micro">
-            Not shown: {otherGames.slice(MAX_OTHER_GAME_COUNT).map(getGameName).join(', ')}
-          </CardText>
+          <CardText variant="micro">And {otherGames.length - MAX_OTHER_GAME_COUNT} more in the app</CardText>
         )}
       </Column>
     </ShareScreen>

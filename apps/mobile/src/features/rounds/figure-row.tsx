@@ -14,10 +14,10 @@ export function FigureRow({ figures, variant = 'largeTitle' }: FigureRowProps): 
     <Row canWrap gap={0} align="flex-start" style={{ rowGap: 10 }}>
       {figures.map(({ label, value }) => (
         <Column key={label} accessible style={{ width: '33.3%' }}>
-          <Text variant={variant} color="onHero" maxFontSizeMultiplier={1.2}>
+          <Text variant={variant} color="onHero" maxFontSizeMultiplier={1.1}>
             {value}
           </Text>
-          <Text variant="caption" color="onHeroMuted" maxFontSizeMultiplier={1.3}>
+          <Text variant="caption" color="onHeroMuted" maxFontSizeMultiplier={1.2}>
             {label}
           </Text>
         </Column>

@@ -19,7 +19,7 @@ interface NineOptionProps {
 /** A nine with its first rows of distances and pars, by which the golfer finds it on the paper card. */
 export function NineOption({ nine, title, choiceIndex, onPress }: NineOptionProps): ReactNode {
   const { colors, sceneColors } = useTheme();
-  const maxBarHeight = useIsShortWindow() ? 44 : 96;
+  const maxBarHeight = useIsShortWindow() ? 28 : 84;
   const isSelected = choiceIndex >= 0;
   const { parRows, tees } = assembleCard([nine]);
   const [parCells, distanceCells] = [parRows[0]?.cells ?? [], tees[0]?.cells ?? []];
@@ -32,7 +32,7 @@ export function NineOption({ nine, title, choiceIndex, onPress }: NineOptionProp
   const color = isSelected ? colors.primary : sceneColors.fairway;
   const holesText = [' · your holes 1–9', ' · your holes 10–18'][choiceIndex] ?? '';
   const picture = (
-    <Column style={{ padding: 8, paddingRight: 34 }}>
+    <Column flex={1} style={{ padding: 8, paddingRight: 34, backgroundColor: sceneColors.sky }}>
       <HoleLengthChart holes={holes} labels={labels} maxBarHeight={maxBarHeight} color={color} />
     </Column>
   );
@@ -42,7 +42,7 @@ export function NineOption({ nine, title, choiceIndex, onPress }: NineOptionProp
         role="checkbox"
         title={`${title} · Par ${sum(getReadValues(parCells))}${holesText}`}
         picture={picture}
-        pictureHeight={maxBarHeight + 38}
+        pictureHeight={maxBarHeight + 46}
         isSelected={isSelected}
         onPress={onPress}
       />
