@@ -3,7 +3,6 @@ import { getItemAt, toCalendarDate } from '@golf/domain/primitives';
 import { createPlayOrder, ROUND_LAYOUTS, type Round } from '@golf/domain/rounds';
 import { parseISO } from 'date-fns/parseISO';
 import { range } from 'es-toolkit/math/range';
-import Flag from 'lucide-react-native/icons/flag';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useState, type ReactNode } from 'react';
 
@@ -41,7 +40,7 @@ export function HolesPicker({ draft, onChange }: { draft: Round; onChange(draft:
       )}
       <Row justify="space-between" canWrap gap={8}>
         {isFullCourse ? (
-          <Chip icon={Flag} label={`Start on hole ${startHoleNumber}`} onPress={() => setIsSheetOpen(true)} />
+          <Chip label={`Start on hole ${startHoleNumber}`} onPress={() => setIsSheetOpen(true)} />
         ) : (
           <Chip
             role="checkbox"
