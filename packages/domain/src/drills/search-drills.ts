@@ -14,22 +14,14 @@ const CATEGORY_KEYWORDS: Partial<Record<Category, string>> = {
   teeShots: 'driving',
   courseManagement: 'strategy',
 };
-const STOP_WORDS = new Set(
-  'a and at drill drills fix for how i in is it my of on so that the to with you your'.split(' '),
-);
+const STOP_WORDS = new Set(['a', 'and', 'drill', 'drills', 'fix', 'for', 'how', 'i', 'my', 'the', 'to']);
 /** Shorter terms are one edit away from unrelated words, such as "hook" and "look". */
 const MIN_FUZZY_TERM_LENGTH = 5;
-
-/** Replaces MiniSearch's tokenizer, whose Unicode character classes are slow without a JIT compiler. */
-function listTerms(text: string): string[] {
-  const words = text.toLowerCase().split(/[\s.,:;?!'’"“”()-]+/);
-  return words.filter((word) => word !== '' && !STOP_WORDS.has(word));
-}
 
 const getSearchIndex = once(() => {
   const searchIndex = new MiniSearch({
     fields: ['name', 'faults', 'category', 'details'],
-    tokenize: listTerms,
+    processTerm: (term) => (STOP_WORDS.has(term.toLowerCase()) ? null : term.toLowerCase()),
     searchOptions: {
       boost: { name: 3, faults: 3, category: 2 },
       combineWith: 'AND',
@@ -51,7 +43,8 @@ const getSearchIndex = once(() => {
 
 /** Returns the drills that match `query`, best first, allowing for typos. A blank `query` matches all, by category. */
 export function searchDrills(query: string): readonly Drill[] {
-  if (listTerms(query).length === 0)
+  const terms = query.toLowerCase().split(/\s+/);
+  if (terms.every((term) => term === '' || STOP_WORDS.has(term)))
     return sortBy(DRILLS, [(drill) => CATEGORIES.indexOf(drill.category), 'name']);
   return getSearchIndex()
     .search(query.slice(0, MAX_DRILL_QUERY_LENGTH))
