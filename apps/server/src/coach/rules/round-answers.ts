@@ -1,7 +1,7 @@
 import type { ChatFigure } from '@golf/domain/coach';
 import { selectRoundMoment } from '@golf/domain/coach-voice';
 import { computeDiagnosis } from '@golf/domain/diagnosis';
-import { computeLeaderboard, getGameName } from '@golf/domain/formats';
+import { computeLeaderboard, getGameName, type Standing } from '@golf/domain/formats';
 import { formatCount, formatDate } from '@golf/domain/primitives';
 import { formatToPar, type FinishedRound } from '@golf/domain/rounds';
 import type { Category, FaultCode } from '@golf/domain/skills';
@@ -56,18 +56,22 @@ function listStatFigures({ holes }: FinishedRound): ChatFigure[] {
   });
 }
 
+const ORDINAL_SUFFIXES: Record<number, string> = { 1: 'st', 2: 'nd', 3: 'rd' };
+
+function describeOutcome({ rank, isTied }: Standing, sideCount: number): string {
+  if (rank === 1 && !isTied) return 'you won';
+  if (sideCount === 2) return isTied ? 'you tied' : 'you lost';
+  return `you ${isTied ? 'tied for' : 'finished'} ${rank}${ORDINAL_SUFFIXES[rank] ?? 'th'} of ${sideCount}`;
+}
+
 /** Names no other player, because the chat can later be sent to an outside provider. */
 function listGameResults({ round, player }: FinishedRound): string[] {
   return round.games.flatMap((game) => {
     const { standings, unit, isFinal } = computeLeaderboard(round, game);
     const standing = standings.find(({ playerIds }) => playerIds.includes(player.id));
     if (!standing || !isFinal || standings.length < 2) return [];
-    const { rank, isTied, value } = standing;
-    const outcome =
-      rank === 1 && !isTied
-        ? 'you won'
-        : `you ${isTied ? 'tied for' : 'finished'} number ${rank} of ${standings.length}`;
-    return `${getGameName(game)}: ${outcome}${unit === 'skins' ? `, with ${formatCount(value ?? 0, 'skin')}` : ''}`;
+    const skinsText = unit === 'skins' ? `, with ${formatCount(standing.value ?? 0, 'skin')}` : '';
+    return `${getGameName(game)}: ${describeOutcome(standing, standings.length)}${skinsText}`;
   });
 }
 

@@ -232,14 +232,15 @@ describe('games', () => {
   function buildSkinsGolfer(firstHoleStrokes: number[]) {
     const round = buildGroupRound({
       game: { format: 'skins' },
-      holes: [firstHoleStrokes, ...Array(17).fill([4, 4])],
+      holes: [firstHoleStrokes, ...Array(17).fill(firstHoleStrokes.map(() => 4))],
     });
     return buildGolfer({ rounds: [applyToRound(round, finishRound, { status: 'finished' })] });
   }
 
   it.each([
     [[3, 4], 'Skins: you won, with 1 skin'],
-    [[4, 3], 'Skins: you finished number 2 of 2, with 0 skins'],
+    [[4, 3], 'Skins: you lost, with 0 skins'],
+    [[4, 3, 4], 'Skins: you tied for 2nd of 3, with 0 skins'],
   ])('reports the result after a deciding hole of %j', (firstHoleStrokes, expectedText) => {
     const reply = askInTurn(['How many skins did I win?'], buildSkinsGolfer(firstHoleStrokes));
 
