@@ -82,7 +82,7 @@ export const scenes: Scenes = {
   'planner--form': (context) => openDemo(context, '/planner'),
   async 'planner--focus'(context) {
     await openInjured(context, '/planner?minutes=45&category=shortGame');
-    await context.page.getByRole('switch').scrollIntoViewIfNeeded();
+    await context.page.getByText('Pick another place').scrollIntoViewIfNeeded();
   },
   'planner--long-plan': (context) => openDemo(context, '/planner?minutes=90&location=range', 'Build my plan'),
   'planner--plan': (context) => openDemo(context, '/planner', 'Build my plan'),

@@ -15,6 +15,12 @@ it('lists shared equipment once', () => {
   expect(listPlanEquipment(plan)).toEqual(['Wedge', '3 towels', 'Bucket or basket', '10 balls']);
 });
 
+it('omits an unspecified club when another drill names one', () => {
+  const plan = buildPracticePlan(['hinge-and-turn', 'towel-ladder']);
+
+  expect(listPlanEquipment(plan).filter((entry) => /club|wedge/i.test(entry))).toEqual(['Wedge']);
+});
+
 it('asks for foam balls to chip indoors', () => {
   const plan = buildPracticePlan(['bucket-challenge'], { location: 'indoor' });
 

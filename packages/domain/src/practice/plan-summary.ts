@@ -19,6 +19,7 @@ export function listFocusCategories(plan: PlanDraft): Category[] {
 /** True when `otherEntry` is a plural or a special case of `entry`, as "3 towels" is of "Towel". */
 function isCoveredBy(entry: string, otherEntry: string): boolean {
   const noun = entry.toLowerCase();
+  if (noun === 'club' || noun === 'any club') return /iron|wedge|driver/i.test(otherEntry);
   return (
     entry !== otherEntry && [noun, `${noun}s`].some((suffix) => otherEntry.toLowerCase().endsWith(suffix))
   );

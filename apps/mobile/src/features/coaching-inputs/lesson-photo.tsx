@@ -35,7 +35,7 @@ export function LessonPhoto({ mediaKey, onRemove }: { mediaKey: string; onRemove
 
 const styles = StyleSheet.create({
   photoCard: { padding: 0 },
-  preview: { width: '100%', aspectRatio: 1.6 },
+  preview: { width: '100%', aspectRatio: 2.2 },
   enlargedPhoto: { width: '100%', aspectRatio: 3 / 4 },
   removeButton: { position: 'absolute', top: 10, right: 10 },
 });

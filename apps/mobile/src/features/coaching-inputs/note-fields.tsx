@@ -6,6 +6,8 @@ import { TagEditor } from './tag-editor.tsx';
 import type { NoteDraft } from './use-note-draft.ts';
 
 const SECONDARY_HEIGHT = 72;
+/** Leaves room for the tags beneath a recording or a photo. */
+const HEIGHT_WITH_ATTACHMENT = 120;
 /** Of the window. The field must fit above the keyboard and the footer. */
 const HEIGHT_FRACTION = 0.2;
 
@@ -19,7 +21,9 @@ interface NoteFieldsProps {
 
 /** A note's text, and its tags once there is something to tag. */
 export function NoteFields({ draft, isSecondary, ...fieldProps }: NoteFieldsProps): ReactNode {
-  const fullHeight = useWindowDimensions().height * HEIGHT_FRACTION;
+  const { height } = useWindowDimensions();
+  const hasAttachment = draft.attachment.mediaKey !== null;
+  const fullHeight = hasAttachment ? HEIGHT_WITH_ATTACHMENT : height * HEIGHT_FRACTION;
   const hasText = draft.text.trim() !== '';
   const minHeight = isSecondary && !hasText ? SECONDARY_HEIGHT : fullHeight;
   return (
@@ -33,9 +37,7 @@ export function NoteFields({ draft, isSecondary, ...fieldProps }: NoteFieldsProp
         style={{ minHeight, maxHeight: 260, borderRadius: RADIUS.card }}
         onChangeText={draft.setText}
       />
-      {(hasText || draft.attachment.mediaKey !== null) && (
-        <TagEditor tags={draft.tags} onToggle={draft.toggleTag} />
-      )}
+      {(hasText || hasAttachment) && <TagEditor tags={draft.tags} onToggle={draft.toggleTag} />}
     </>
   );
 }

@@ -42,7 +42,7 @@ export function ResultCounter({ logId, drillId, measure, result, onChange }: Res
         <Column flex={1}>
           <Text variant="bodyStrong">
             {formatDrillText(measure.label, distanceUnit)}
-            {` out of\u00A0${measure.maximum}`}
+            {`, out of\u00A0${measure.maximum}`}
           </Text>
           <Text
             variant={isSuccess ? 'captionStrong' : 'caption'}

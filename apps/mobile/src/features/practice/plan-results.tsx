@@ -43,7 +43,7 @@ export function PlanResults({
   return (
     <>
       <PlanHero plan={plan} overline={overline} subtitle={PRACTICE_LOCATION_LABELS[plan.location]}>
-        <FigureRow figures={figures} />
+        <FigureRow figures={figures} variant={steps.length < 10 ? 'largeTitle' : 'heading'} />
         {coachLine !== undefined && (
           <Row>
             <CoachAvatar coachStyle={coachStyle} size={40} />
