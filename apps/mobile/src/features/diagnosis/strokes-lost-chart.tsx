@@ -71,7 +71,7 @@ export function StrokesLostChart({ title, caption, strokesLost, footer }: Stroke
   const figures = strokesLost ? roundStrokesLost(strokesLost) : undefined;
   const largestCategory = figures && findLargestLoss(figures);
   return (
-    <Card gap={0} style={styles.card}>
+    <Card gap={0} style={{ padding: 0 }}>
       <Column style={{ backgroundColor: sceneColors.sky }}>
         <Column gap={2} style={styles.header}>
           <Text role="heading" variant="subheading">
@@ -104,7 +104,6 @@ export function StrokesLostChart({ title, caption, strokesLost, footer }: Stroke
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  card: { padding: 0 },
   header: { padding: 16, paddingBottom: 10 },
   figures: { paddingHorizontal: 8 },
   figure: { paddingVertical: 7, borderRadius: RADIUS.control },

@@ -11,11 +11,13 @@ import {
   AiNotice,
   createThemedStyles,
   Icon,
-  IconButton,
+  MIN_TARGET_SIZE,
   RADIUS,
   Row,
   SCREEN_MARGIN,
   Text,
+  Touchable,
+  type IconButton,
 } from '../../ui/index.ts';
 import { FittedHoleMap } from '../hole-map/fitted-hole-map.tsx';
 import { useMapColors } from '../hole-map/map-colors.ts';
@@ -28,12 +30,12 @@ const PANEL_OVERLAP = RADIUS.hero;
 /** Trouble behind the green needs more room below the weather badge. */
 const MAP_INSETS_TOP = { clear: 38, guarded: 52 };
 
-/** The opaque disc keeps the icon legible over sand and water. */
-function MapButton(props: ComponentProps<typeof IconButton>): ReactNode {
+function MapButton({ icon, label, onPress }: ComponentProps<typeof IconButton>): ReactNode {
+  const style = [useStyles().mapButton, { backgroundColor: useMapColors().label }];
   return (
-    <View style={[useStyles().mapButton, { backgroundColor: useMapColors().label }]}>
-      <IconButton variant="onHero" {...props} />
-    </View>
+    <Touchable aria-label={label} style={style} onPress={onPress}>
+      <Icon icon={icon} color="onHero" />
+    </Touchable>
   );
 }
 
@@ -119,7 +121,13 @@ const useStyles = createThemedStyles((colors) => ({
     paddingTop: 8,
     paddingBottom: PANEL_OVERLAP + 12,
   },
-  mapButton: { alignSelf: 'flex-start', borderRadius: RADIUS.pill },
+  mapButton: {
+    width: MIN_TARGET_SIZE,
+    height: MIN_TARGET_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.pill,
+  },
   weather: { height: 34, paddingHorizontal: 12, borderRadius: RADIUS.pill },
   panel: { gap: 12, paddingHorizontal: SCREEN_MARGIN, paddingBottom: 10, backgroundColor: colors.background },
   summary: {

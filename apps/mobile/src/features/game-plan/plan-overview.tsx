@@ -67,7 +67,7 @@ export function PlanOverview(props: PlanOverviewProps): ReactNode {
     <>
       <TargetCard {...props} />
       <HoleCarousel holes={holes} onSelect={onSelectHole} />
-      <RoundKeys gamePlan={gamePlan} />
+      <RoundKeys {...gamePlan} />
       <SectionHeader title="Tee to green" />
       <RouteList holes={holes} onSelect={onSelectHole} />
       <SectionHeader title="Sharpen this plan" />

@@ -50,13 +50,8 @@ function MissSplit({ leftPercent }: { leftPercent: number }): ReactNode {
   );
 }
 
-function KeyChart({
-  roundKey: { kind, value, holeNumbers },
-  holes,
-}: {
-  roundKey: RoundKey;
-  holes: HolePlan[];
-}): ReactNode {
+function KeyChart({ roundKey, holes }: { roundKey: RoundKey; holes: HolePlan[] }): ReactNode {
+  const { kind, value, holeNumbers } = roundKey;
   if (kind === 'missLeft' || kind === 'missRight')
     return <MissSplit leftPercent={kind === 'missLeft' ? value : 100 - value} />;
   if (kind !== 'hardHoles' && kind !== 'scoringHoles') return null;
@@ -73,11 +68,7 @@ function KeyChart({
   );
 }
 
-export function RoundKeys({
-  gamePlan: { keys, holes, recentRoundCount },
-}: {
-  gamePlan: GamePlan;
-}): ReactNode {
+export function RoundKeys({ keys, holes, recentRoundCount }: GamePlan): ReactNode {
   const { coachStyle } = useProfile();
   const source =
     recentRoundCount > 0 ? `From ${formatCount(recentRoundCount, 'recent round')}.` : 'From the course card.';

@@ -122,12 +122,12 @@ export function QuestionScreen({
           ))}
         </Column>
       )}
+      {answer && children}
       <GlossaryChips
         entries={findRulesTerms(visibleTexts.join(' '))}
         selectedEntry={selectedTerm}
         onSelect={setSelectedTerm}
       />
-      {answer && children}
     </Screen>
   );
 }

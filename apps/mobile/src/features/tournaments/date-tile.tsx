@@ -6,13 +6,8 @@ import { Column, Text, TONE_COLORS, useTheme, type Tone } from '../../ui/index.t
 
 const TILE_SIZE = 46;
 
-interface DateTileProps {
-  date: string;
-  tone: Tone;
-}
-
-/** A calendar leaf for the `YYYY-MM-DD` day `date`. */
-export function DateTile({ date, tone }: DateTileProps): ReactNode {
+/** The month and day of the `YYYY-MM-DD` value `date`. */
+export function DateTile({ date, tone }: { date: string; tone: Tone }): ReactNode {
   const { colors } = useTheme();
   const { background, content } = TONE_COLORS[tone];
   const day = parseISO(date);

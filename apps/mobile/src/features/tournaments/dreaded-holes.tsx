@@ -4,6 +4,7 @@ import { upperFirst } from 'es-toolkit/string/upperFirst';
 import { router } from 'expo-router';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import { useState, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { Button, Card, Column, Notice, SectionHeader, SegmentedControl, Text } from '../../ui/index.ts';
 import { useBag } from '../bag/use-bag.ts';
@@ -13,6 +14,7 @@ import { useProfile } from '../profile/use-profile.ts';
 
 /** More tabs than this have room only for their numbers. */
 const MAX_NAMED_TAB_COUNT = 3;
+const MAP_HEIGHT_SHARE = 0.4;
 
 interface DreadedHolesProps {
   tournament: Tournament;
@@ -30,6 +32,7 @@ export function DreadedHoles({
   const { id, courseCardId, teeSetId, dreadedHoles } = tournament;
   const profile = useProfile();
   const bag = useBag();
+  const mapHeight = useWindowDimensions().height * MAP_HEIGHT_SHARE;
   const [selectedNumber, setSelectedNumber] = useState(initialHoleNumber);
   const holeNumber = dreadedHoles.find((candidate) => candidate === selectedNumber) ?? dreadedHoles[0];
   if (holeNumber === undefined) return null;
@@ -63,7 +66,12 @@ export function DreadedHoles({
         />
       )}
       <Card gap={0} style={{ padding: 0 }}>
-        <FittedHoleMap hole={hole} labelUnit={profile.distanceUnit} insetTop={18} style={{ height: 340 }} />
+        <FittedHoleMap
+          hole={hole}
+          labelUnit={profile.distanceUnit}
+          insetTop={18}
+          style={{ height: mapHeight }}
+        />
         <Column gap={4} style={{ padding: 16 }}>
           <Text variant="captionStrong" color="textMuted">
             Hole {holeNumber} · {describeHoleFacts(hole, profile.distanceUnit)}
