@@ -75,7 +75,7 @@ test('a result builds a plan for its fault', async ({ page, server }) => {
   const golfer = await createTestMember(server);
   await openApp(page, golfer, `/swings/${await storeSwing(server, golfer.userId, {})}`);
 
-  await tapButton(page, 'Build a plan from this swing');
+  await tapButton(page, 'Build a practice plan');
 
   await expect(page.getByText('Your swing video showed early extension.').last()).toBeVisible();
 });

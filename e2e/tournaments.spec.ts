@@ -74,3 +74,15 @@ test('sets up the round of the event from its tees', async ({ page, server }) =>
 
   await expect(page.getByRole('radio', { name: 'Blue' })).toBeChecked();
 });
+
+test('takes a round added after the event as its result', async ({ page, server }) => {
+  const { golfer, homeCard } = await createCourseGolfer(server);
+  const tournamentId = await seedTournament(server, golfer, homeCard, { daysToGo: -3, ageInDays: 20 });
+  await openApp(page, golfer, `/tournaments/${tournamentId}`);
+
+  await tapButton(page, 'Add the round');
+  await page.getByLabel('Total strokes').fill('70');
+  for (const label of ['Save round', 'Done']) await tapButton(page, label);
+
+  await expect(page.getByRole('heading', { name: 'You shot 70 (−2)' })).toBeVisible();
+});

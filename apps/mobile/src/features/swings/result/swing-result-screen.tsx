@@ -25,12 +25,7 @@ function PlanButton({ swing }: { swing: AnalyzedSwing }): ReactNode {
     if (planId !== null) router.push(`/plans/${planId}`);
   }
 
-  return (
-    <Button
-      label={savedPlan ? 'See the plan for this swing' : 'Build a plan from this swing'}
-      onPress={openPlan}
-    />
-  );
+  return <Button label={savedPlan ? 'See the practice plan' : 'Build a practice plan'} onPress={openPlan} />;
 }
 
 function OpinionCard({ opinion }: { opinion: SwingOpinion }): ReactNode {
