@@ -104,3 +104,8 @@ export function startConversation(golfer = buildGolfer()): (text: string) => Cha
     return reply;
   };
 }
+
+/** Returns the reply to the last of `texts`. */
+export function askInTurn(texts: string[], golfer = buildGolfer()) {
+  return texts.map(startConversation(golfer)).at(-1);
+}

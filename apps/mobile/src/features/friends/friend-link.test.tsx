@@ -47,14 +47,14 @@ it('does not reopen a friend link on return from Settings', async () => {
 
 it('shares a link to the page on the server', async () => {
   const shareContent = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
-  const fetch = (url) =>
+  const respondToRequest = (url) =>
     url.endsWith('/v1/friends/code')
       ? Promise.resolve(new Response('{"code":"ABCD2345"}'))
       : Promise.reject(new TypeError('Network request failed'));
   await renderApp({
     services: { ...createTestServices(), serverUrl: 'https://golf.example' },
     url: '/friends',
-    fetch,
+    fetch: respondToRequest,
   });
 
   await fireEvent.press(await screen.findByRole('button', { name: 'Share link' }));

@@ -6,14 +6,11 @@ import { useTheme } from '../theme.ts';
 import { RADIUS } from '../tokens.ts';
 import { useIsShortWindow } from '../use-is-short-window.ts';
 import { PineTree } from './drawing.tsx';
+import { BunkerSubject, CloudsSubject, EnvelopeSubject, GateSubject } from './status-subjects.tsx';
 import {
-  BunkerSubject,
   CameraSubject,
   ChartSubject,
-  CloudsSubject,
-  EnvelopeSubject,
   FriendsSubject,
-  GateSubject,
   GreenSubject,
   PracticeSubject,
   ScorecardSubject,
