@@ -108,5 +108,12 @@ const useStyles = createThemedStyles((colors) => ({
   backdrop: { flexGrow: 1, minHeight: 72 },
   header: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 4, paddingBottom: 8 },
   content: { gap: 12, paddingHorizontal: SCREEN_MARGIN, paddingTop: 4, paddingBottom: 16 },
-  footer: { gap: 8, paddingHorizontal: SCREEN_MARGIN, paddingTop: 4, paddingBottom: 12 },
+  footer: {
+    gap: 8,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingTop: 8,
+    paddingBottom: 12,
+    backgroundColor: colors.background,
+    boxShadow: `0 -6px 8px ${colors.background}`,
+  },
 }));

@@ -9,7 +9,16 @@ import { useState, type ReactNode } from 'react';
 
 import { useServices } from '../../services/services.ts';
 import { useEnqueueMutation } from '../../sync/hooks.ts';
-import { AiNotice, Button, Column, navigateBack, Row, Screen, Text } from '../../ui/index.ts';
+import {
+  AiNotice,
+  Button,
+  Column,
+  navigateBack,
+  Row,
+  Screen,
+  Text,
+  useIsShortWindow,
+} from '../../ui/index.ts';
 import { SetupDiagram } from '../drills/diagram/setup-diagram.tsx';
 import { DrillCaution, DrillHeading, DrillSteps } from '../drills/drill-parts.tsx';
 import { DrillGlossary } from '../drills/glossary-chips.tsx';
@@ -30,6 +39,7 @@ interface ActiveDrillProps {
 
 /** Mount one instance per drill: it keeps one log id, so that a double tap saves one log. */
 export function ActiveDrill({ plan, steps, currentStep }: ActiveDrillProps): ReactNode {
+  const isShortWindow = useIsShortWindow();
   const { clock, createId } = useServices();
   const enqueueMutation = useEnqueueMutation();
   const { getAttempt, updateAttempt, deleteAttempt } = useDrillAttempts(plan.id);
@@ -113,7 +123,8 @@ export function ActiveDrill({ plan, steps, currentStep }: ActiveDrillProps): Rea
           onChange={(value) => updateAttempt(drill.id, { timer: value })}
         />
       </Row>
-      <DrillSteps drill={drill} />
+      {/* On a short phone the steps would push the counter out of view. */}
+      {!isShortWindow && <DrillSteps drill={drill} />}
       {drill.measure && (
         <ResultCounter
           logId={logId}
@@ -123,6 +134,7 @@ export function ActiveDrill({ plan, steps, currentStep }: ActiveDrillProps): Rea
           onChange={(value) => updateAttempt(drill.id, { result: value })}
         />
       )}
+      {isShortWindow && <DrillSteps drill={drill} />}
       <Column gap={4}>
         <Text variant="caption">{item.reason}</Text>
         {drill.equipment.length > 0 && (

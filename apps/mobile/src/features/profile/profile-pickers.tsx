@@ -108,6 +108,7 @@ export function PracticeMinutesPicker(pickerProps: PickerProps<number>): ReactNo
 }
 
 export function PracticeLocationPicker({ value, onChange }: PickerProps<PracticeLocation>): ReactNode {
+  const pictureHeight = useIsShortWindow() ? 76 : 104;
   return (
     <Row role="radiogroup" aria-label="Practice location" align="stretch" canWrap>
       {PRACTICE_LOCATIONS.map((location) => (
@@ -115,7 +116,7 @@ export function PracticeLocationPicker({ value, onChange }: PickerProps<Practice
           key={location}
           title={PRACTICE_LOCATION_LABELS[location]}
           columnCount={3}
-          pictureHeight={76}
+          pictureHeight={pictureHeight}
           picture={<LocationPicture location={location} />}
           isSelected={location === value}
           onPress={() => onChange(location)}

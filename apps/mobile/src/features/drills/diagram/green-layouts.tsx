@@ -158,7 +158,7 @@ export const GREEN_LAYOUTS = {
         <ShotsToCenter points="44,110 92,62 176,46 262,40 300,92 318,148 232,162 156,178 100,146" />
       </>
     ),
-    labelPoints: [[68, 172]],
+    labelPoints: [[84, 172]],
   },
   chip: {
     drawing: (

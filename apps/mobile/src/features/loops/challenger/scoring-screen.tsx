@@ -164,7 +164,6 @@ function StageScoring({ stage }: { stage: Stage }): ReactNode {
       <Scoreboard result={result} />
       <Text>{formatDrillText(test.instructions, distanceUnit)}</Text>
       <VariantNotice stage={stage} />
-      <SetupDiagram diagram={test.diagram} />
       <Row justify="center" canWrap>
         <Button
           variant="danger"
@@ -182,6 +181,7 @@ function StageScoring({ stage }: { stage: Stage }): ReactNode {
           />
         )}
       </Row>
+      <SetupDiagram diagram={test.diagram} />
       <ConfirmSheet
         isOpen={isEndSheetOpen}
         title="End this attempt?"
