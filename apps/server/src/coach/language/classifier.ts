@@ -1,10 +1,10 @@
 import type { Handedness } from '@golf/domain/profile';
-import { difference, once, sumBy } from 'es-toolkit';
-import MiniSearch from 'minisearch';
+import { once, sumBy } from 'es-toolkit';
 
 import { EXAMPLE_QUESTIONS, LIBRARY_EXAMPLES, type Example } from './corpus.ts';
 import { extractSearchTerms, getTermBoost } from './search-terms.ts';
 import { correctSpelling } from './spelling.ts';
+import { computeTermWeights } from './term-weights.ts';
 
 /** The softmax temperature for a one-word question. It grows with length, as the scores do. */
 const BASE_TEMPERATURE = 1.1;
@@ -36,24 +36,21 @@ function computeSoftmax(scoredLabels: { label: string; score: number }[], temper
 /** Indexes one document per label, made of its `questions` and library text, and ranks the labels by BM25. */
 export function createClassifier(questions: Example[]): (words: string) => Prediction[] {
   const examplesByLabel = Map.groupBy([...questions, ...LIBRARY_EXAMPLES], (example) => example.label);
-  const index = new MiniSearch({
-    fields: ['lines'],
-    tokenize: (lines) => lines.split('\n').flatMap(extractSearchTerms),
-    searchOptions: { bm25: { k: 2, b: 0.3, d: 0 }, boostTerm: getTermBoost },
-  });
-  for (const [id, examples] of examplesByLabel)
-    index.add({ id, lines: examples.map(({ text }) => correctSpelling(text)).join('\n') });
+  const weightsByTerm = computeTermWeights(
+    [...examplesByLabel].map(([label, examples]) => ({
+      label,
+      terms: examples.flatMap(({ text }) => extractSearchTerms(correctSpelling(text))),
+    })),
+  );
 
   return (words) => {
-    const results = index.search(words);
-    // MiniSearch multiplies BM25 by the number of matched terms, which favors labels with many filler words.
-    const scoresByLabel = new Map(
-      results.map(({ id, score, queryTerms }) => [id, score / queryTerms.length]),
-    );
-    const matchedTerms = results.flatMap((result) => result.queryTerms);
-    const unknownTerms = difference(extractSearchTerms(words), matchedTerms).filter((term) =>
-      term.startsWith('content:'),
-    );
+    const terms = extractSearchTerms(words);
+    const scoresByLabel = new Map<string, number>();
+    for (const term of terms) {
+      for (const { label, weight } of weightsByTerm.get(term) ?? [])
+        scoresByLabel.set(label, (scoresByLabel.get(label) ?? 0) + weight * getTermBoost(term));
+    }
+    const unknownTerms = terms.filter((term) => term.startsWith('content:') && !weightsByTerm.has(term));
     scoresByLabel.set(
       'offTopic',
       (scoresByLabel.get('offTopic') ?? 0) + UNKNOWN_WORD_SCORE * Math.sqrt(unknownTerms.length),
