@@ -1,5 +1,8 @@
 const iosPreset = require('jest-expo/ios/jest-preset');
 
+// Fixtures hold instants and tests expect calendar dates, so every machine must use one time zone.
+process.env.TZ = 'UTC';
+
 /** Packages that publish only ES modules or untranspiled source. */
 const transformedPackages = [
   '(jest-)?react-native',
